@@ -1,0 +1,8 @@
+import { accounts } from './001-accounts'
+import { patientsAndActs } from './002-patients-and-acts'
+
+/** Run in the order of their names. A released migration is never edited. */
+export const MIGRATIONS: Record<string, string> = {
+  '001-accounts': accounts,
+  '002-patients-and-acts': patientsAndActs,
+}

@@ -1,0 +1,15 @@
+import { Command } from 'commander'
+import { VERSION } from '#platform/installation'
+import { demoCommand } from './demo'
+import { fail } from './lifecycle'
+import { professionalsCommand } from './professionals'
+import { serveCommand } from './serve'
+
+await new Command('telemed')
+  .description('Telemedicine and care coordination for health professionals')
+  .version(VERSION)
+  .addCommand(serveCommand())
+  .addCommand(demoCommand())
+  .addCommand(professionalsCommand())
+  .parseAsync()
+  .catch(fail)

@@ -1,0 +1,82 @@
+import type { Client } from '@telemed/client/client'
+import { must } from '@telemed/client/result'
+import { REGISTRANT_GROUPS, type RegistrantGroup, type RegistrantView } from '@telemed/contract/operator'
+import type { Identity } from '@telemed/domain/accounts/professional'
+import { Argument, Command } from 'commander'
+import type { Flags } from '#platform/config'
+import { StartupError } from '#platform/startup-error'
+import { asOperator } from './console'
+
+const REVIEWS = [
+  ['verify', 'verify', 'verify a pending account'],
+  ['suspend', 'suspend', 'suspend an account'],
+  ['reinstate', 'reinstate', 'lift a suspension'],
+  ['approve-change', 'approveIdentity', 'approve a change of name, profession or ID'],
+  ['reject-change', 'rejectIdentity', 'reject a change of name, profession or ID'],
+] as const
+
+export function professionalsCommand(): Command {
+  const professionals = new Command('professionals').description(
+    'list and review accounts, whether or not the server runs',
+  )
+  const subcommand = (name: string, description: string): Command =>
+    professionals
+      .command(name)
+      .description(description)
+      .option('--data <dir>', 'the data folder (default: ./data)')
+
+  subcommand('list', 'list professionals')
+    .addArgument(new Argument('[group]', 'only this group').choices(REGISTRANT_GROUPS))
+    .action((group: RegistrantGroup | undefined, flags: Flags) =>
+      asOperator(flags, (client) => list(client, group)),
+    )
+
+  for (const [name, step, description] of REVIEWS) {
+    subcommand(name, description)
+      .argument('<email>', 'the e-mail address of the account')
+      .action((email: string, flags: Flags) =>
+        asOperator(flags, async (client) => {
+          const { id, revision } = await find(client, email)
+          console.log(describe(await must(client.operator[step]({ accountId: id, revision }))))
+        }),
+      )
+  }
+  return professionals
+}
+
+async function list(client: Client, group: RegistrantGroup | undefined): Promise<void> {
+  let after: string | null = null
+  do {
+    const page: { items: RegistrantView[]; next: string | null } = await must(
+      client.operator.search({ group, after }),
+    )
+    for (const registrant of page.items) console.log(describe(registrant))
+    if (!after && page.items.length === 0) console.error('Nobody.')
+    after = page.next
+  } while (after)
+}
+
+async function find(client: Client, typed: string): Promise<RegistrantView> {
+  const email = typed.trim().toLowerCase()
+  const registrant = (await must(client.operator.search({ q: email }))).items.find(
+    (one) => one.email === email,
+  )
+  if (!registrant) throw new StartupError(`No professional has the e-mail address ${email}.`)
+  return registrant
+}
+
+/** One line, with tabs between its columns. */
+function describe(registrant: RegistrantView): string {
+  const identity = (one: Identity): string[] => [
+    `${one.firstName} ${one.lastName}`,
+    one.profession,
+    one.professionalId,
+  ]
+  const { status, email, emailConfirmed, idFailsCheck, requestedIdentity } = registrant
+  const notes = [
+    !emailConfirmed && 'e-mail not confirmed',
+    idFailsCheck && 'ID fails its check digit',
+    requestedIdentity && `asks to become ${identity(requestedIdentity).join(', ')}`,
+  ]
+  return [status, email, ...identity(registrant), notes.filter(Boolean).join('; ')].join('\t').trimEnd()
+}

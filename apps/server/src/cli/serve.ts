@@ -1,0 +1,42 @@
+import { Command } from 'commander'
+import { issueSetupLink } from '#features/operator/set-up-operator'
+import { systemClock } from '#platform/clock'
+import { type Flags, readConfig } from '#platform/config'
+import { createLog } from '#platform/log'
+import { mailFolder } from '#platform/mailer'
+import { startServer } from '../server'
+import { offerConsole } from './console'
+import { fail, stopOnSignals } from './lifecycle'
+
+export function serveCommand(): Command {
+  return new Command('serve')
+    .description('run the API, the sockets and the web app')
+    .option('--data <dir>', 'the data folder (default: ./data)')
+    .option('--port <n>', 'the port (default: 4400)')
+    .option('--host <address>', 'the address to listen on (default: 127.0.0.1)')
+    .action(serve)
+}
+
+async function serve(flags: Flags): Promise<void> {
+  const config = readConfig(flags, process.env)
+  console.log(
+    `Opening ${config.databaseUrl ? 'PostgreSQL' : 'the embedded database'}, with data in ${config.dataDir}`,
+  )
+  const server = await startServer({
+    config,
+    clock: systemClock,
+    log: createLog(config.logLevel),
+    onFatal: fail,
+  })
+  stopOnSignals(server)
+  await offerConsole(server)
+  const setupLink = await issueSetupLink(server.services)
+
+  const lines = [
+    !config.smtpUrl && `SMTP_URL is not set, so mail is written to ${mailFolder(config.dataDir)}`,
+    `Telemed is running at ${server.services.origin()}`,
+    setupLink &&
+      `Create the operator's account with this link, which works once, for 24 hours:\n  ${setupLink}`,
+  ]
+  console.log(lines.filter(Boolean).join('\n'))
+}

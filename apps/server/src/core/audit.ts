@@ -1,0 +1,68 @@
+import { randomUUID } from 'node:crypto'
+import type { AuditAction } from '@telemed/domain/audit'
+import type { Instant } from '@telemed/domain/time'
+import { sql } from 'kysely'
+import { batched } from '#platform/batched'
+import { prepared } from '#platform/database/prepared'
+import { sha256 } from '#platform/secrets'
+import type { QueryContext } from './route'
+import { perServer } from './services'
+import type { Tx } from './transaction'
+
+export interface AuditEntry {
+  action: AuditAction
+  actId?: string | null | undefined
+  patientId?: string | null | undefined
+  documentId?: string | null | undefined
+  accountId?: string | undefined
+}
+
+export interface AuditRow extends AuditEntry {
+  id: string
+  at: Instant
+  actorId: string | null
+}
+
+const insertRows = prepared((db, { rows }: { rows: string }) =>
+  db
+    .insertInto('auditEvents')
+    .columns(['id', 'action', 'at', 'actorId', 'actId', 'patientId', 'documentId', 'accountId'])
+    .expression(
+      sql`select * from json_to_recordset(${rows}) as entry(id uuid, action text, at timestamptz,
+        "actorId" uuid, "actId" uuid, "patientId" uuid, "documentId" uuid, "accountId" uuid)`,
+    )
+    .onConflict((conflict) => conflict.doNothing()),
+)
+
+/** Written in the command's own transaction, so an action without its trail cannot commit. */
+export async function recordAudit(tx: Tx, entries: AuditEntry[]): Promise<void> {
+  if (entries.length === 0) return
+  const rows = entries.map((entry): AuditRow => ({ ...entry, id: randomUUID(), at: tx.now, actorId: tx.me }))
+  await insertRows(tx.db, { rows: JSON.stringify(rows) })
+}
+
+const insertTogether = perServer(({ db }) =>
+  batched<AuditRow, void>(async (rows) => {
+    await insertRows(db, { rows: JSON.stringify(rows) })
+    return []
+  }),
+)
+
+/**
+ * Records that the caller opened something; await it before answering. The row's id is derived from the
+ * opening, so a refresh or a retry adds nothing, and there is no way to read without a first row.
+ */
+export async function recordOpening(
+  ctx: QueryContext,
+  opening: string | null | undefined,
+  entry: AuditEntry,
+): Promise<AuditRow> {
+  const id = opening ? asUuid(sha256(JSON.stringify([ctx.session.id, opening, entry]))) : randomUUID()
+  const row = { ...entry, id, at: ctx.now, actorId: ctx.me }
+  await insertTogether(ctx.services)(row)
+  return row
+}
+
+function asUuid(hex: string): string {
+  return hex.replace(/^(.{8})(.{4}).(.{3}).(.{3})(.{12}).*/, '$1-$2-8$3-8$4-$5')
+}

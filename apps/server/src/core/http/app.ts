@@ -1,0 +1,81 @@
+import fastifyCookie from '@fastify/cookie'
+import fastifyWebsocket from '@fastify/websocket'
+import { api } from '@telemed/contract/api'
+import { HEADERS } from '@telemed/contract/endpoint'
+import { openApiDocument } from '@telemed/contract/openapi'
+import { MAX_FRAME_BYTES, SOCKET_PATH } from '@telemed/contract/socket'
+import { MINUTE } from '@telemed/domain/time'
+import { type FastifyError, type FastifyInstance, fastify } from 'fastify'
+import { VERSION } from '#platform/installation'
+import { serveSocket } from '../realtime/socket'
+import { Refused } from '../refusal'
+import type { Route } from '../route'
+import type { Services } from '../services'
+import { admit } from '../sessions'
+import { checkOrigin, sessionOf } from './caller'
+import { answerError } from './errors'
+import { type Console, mountRoute } from './mount'
+import { serveWebApp } from './web-app'
+
+const SECURITY_HEADERS = {
+  'cache-control': 'no-store',
+  'referrer-policy': 'same-origin',
+  'x-content-type-options': 'nosniff',
+  'x-frame-options': 'DENY',
+}
+
+export async function createApp(
+  services: Services,
+  console: Console,
+  routes: Route[],
+): Promise<FastifyInstance> {
+  const { config, clock, log } = services
+  const app = fastify({
+    trustProxy: (_address, hop) => hop < config.proxies,
+    // Long enough for 20 MB on a poor mobile link.
+    requestTimeout: 15 * MINUTE,
+    exposeHeadRoutes: false,
+    frameworkErrors: (error, request, reply) => answerError(log, error, request, reply),
+  })
+  app.decorateRequest('session', null)
+  app.setErrorHandler<FastifyError>((error, request, reply) => answerError(log, error, request, reply))
+  await app.register(fastifyCookie, { hook: false })
+  await app.register(fastifyWebsocket, {
+    options: { maxPayload: MAX_FRAME_BYTES },
+    errorHandler: (_error, socket) => socket.terminate(),
+  })
+  app.addHook('onRequest', async (request, reply) => {
+    reply.headers(SECURITY_HEADERS).header(HEADERS.time, clock.now())
+    checkOrigin(config, request)
+  })
+  parseBodies(app)
+
+  for (const route of routes) mountRoute(app, services, console, route)
+  app.get('/healthz', { exposeHeadRoute: true }, async () => ({ ok: true }))
+  app.get('/api/openapi.json', async () => openApiDocument(api, VERSION))
+  app.get<{ Querystring: { account?: string } }>(
+    SOCKET_PATH,
+    {
+      websocket: true,
+      async onRequest(request) {
+        request.session = admit(await sessionOf(services, request, request.query.account), 'signedIn')
+        if (request.session.standing === 'suspended') throw new Refused('suspended')
+      },
+    },
+    (socket, { session }) => serveSocket(services, socket, admit(session, 'signedIn')),
+  )
+  await serveWebApp(app)
+  return app
+}
+
+function parseBodies(app: FastifyInstance): void {
+  const parseJson = app.getDefaultJsonParser('remove', 'remove')
+  app.removeAllContentTypeParsers()
+  // A step with no fields may come with no body.
+  app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) =>
+    body === '' ? done(null, {}) : parseJson(request, body, done),
+  )
+  app.addContentTypeParser<Buffer>('*', { parseAs: 'buffer' }, (_request, body, done) =>
+    done(null, body.length > 0 ? body : undefined),
+  )
+}

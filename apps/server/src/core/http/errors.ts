@@ -1,0 +1,40 @@
+import { ERRORS, type ErrorCode } from '@telemed/contract/errors'
+import { MAX_DOCUMENT_BYTES } from '@telemed/domain/documents/file-rules'
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify'
+import type { Log } from '#platform/log'
+import { Refused } from '../refusal'
+
+/** A client that is still sending cannot read its refusal, so a body up to this size is read and dropped. */
+const MAX_DRAINED_BYTES = 10 * MAX_DOCUMENT_BYTES
+
+const BAD_REQUESTS: Record<string, string> = {
+  FST_ERR_CTP_INVALID_JSON_BODY: 'The body is not valid JSON.',
+  FST_ERR_CTP_INVALID_CONTENT_LENGTH: 'The body is not as long as its Content-Length, or is not UTF-8.',
+  FST_ERR_BAD_URL: 'The address is not validly percent-encoded.',
+  FST_ERR_MAX_PARAM_LENGTH: 'A part of the address is too long.',
+  ECONNRESET: 'The body was cut short.',
+}
+
+export function answerError(
+  log: Log,
+  error: FastifyError | Refused,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): void {
+  const { body } = error instanceof Refused ? error : toRefusal(error, request)
+  if (body.code === 'server_error')
+    log.error({ err: error, route: request.routeOptions.url }, 'A request failed')
+
+  if (Number(request.headers['content-length'] ?? 0) <= MAX_DRAINED_BYTES) reply.removeHeader('connection')
+  else reply.header('connection', 'close')
+  reply.removeHeader('content-disposition').removeHeader('content-length')
+  reply.status(ERRORS[body.code][0]).type('application/json').send(body)
+}
+
+function toRefusal({ code, statusCode = 500 }: FastifyError, request: FastifyRequest): Refused {
+  const tooLarge: ErrorCode =
+    request.routeOptions.bodyLimit === MAX_DOCUMENT_BYTES ? 'file_too_large' : 'too_large'
+  if (statusCode === 413) return new Refused(tooLarge)
+  if (statusCode === 415) return new Refused('not_json')
+  return statusCode < 500 ? new Refused('invalid', BAD_REQUESTS[code]) : new Refused('server_error')
+}

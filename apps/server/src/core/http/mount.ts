@@ -1,0 +1,84 @@
+import { type Endpoint, HEADERS, hasJsonBody, MAX_JSON_BYTES } from '@telemed/contract/endpoint'
+import { validate } from '@telemed/contract/validate'
+import { MAX_DOCUMENT_BYTES } from '@telemed/domain/documents/file-rules'
+import contentDisposition from 'content-disposition'
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify'
+import { invalid, Refused } from '../refusal'
+import type { Download, Route } from '../route'
+import type { Services } from '../services'
+import { admit, type Session } from '../sessions'
+import { bearerToken, exchangeOf, sessionOf } from './caller'
+
+declare module 'fastify' {
+  interface FastifyRequest {
+    session: Session | null
+  }
+}
+
+/** The command line, which acts as an operator with a token that only this machine's owner can read. */
+export interface Console {
+  token: string
+  session: Session
+}
+
+export function mountRoute(app: FastifyInstance, services: Services, console: Console, route: Route): void {
+  const { endpoint } = route
+  const { callers } = endpoint
+  app.route({
+    method: endpoint.method,
+    url: endpoint.path,
+    bodyLimit: endpoint.upload ? MAX_DOCUMENT_BYTES : MAX_JSON_BYTES,
+    // Before the body is read, so that a stranger cannot make the server hold one.
+    async onRequest(request) {
+      // A file is judged by its content, whatever type it claims.
+      if (endpoint.upload) request.headers['content-type'] = 'application/octet-stream'
+      if (callers === 'anyone') return
+      const isConsole = callers === 'operator' && bearerToken(request) === console.token
+      request.session = isConsole ? console.session : admit(await sessionOf(services, request), callers)
+    },
+    async handler(request, reply) {
+      const input = validate(endpoint.input, rawInput(endpoint, request))
+      if (!input.ok) throw invalid(input.fields)
+
+      const exchange = exchangeOf(services.config, request, reply)
+      const answer = await route.handle(services, request.session, input.value, exchange)
+      return endpoint.output === 'file' ? sendFile(reply, answer as Download) : answer
+    },
+  })
+}
+
+function rawInput(endpoint: Endpoint, { body = {}, query, params, headers }: FastifyRequest): object {
+  if (!hasJsonBody(endpoint)) {
+    const name = endpoint.upload ? { name: fileName(headers[HEADERS.fileName]) } : {}
+    return { ...(query as object), ...name, ...(params as object) }
+  }
+  if (Buffer.isBuffer(body)) throw new Refused('not_json')
+  if (typeof body !== 'object' || body === null || Array.isArray(body)) {
+    throw new Refused('invalid', 'The body must be a JSON object.')
+  }
+  return { ...body, ...(params as object) }
+}
+
+function fileName(header: string | string[] | undefined): string {
+  try {
+    // Node reads headers as Latin-1, so a name sent as raw UTF-8 is put right first.
+    return decodeURIComponent(Buffer.from(String(header ?? ''), 'latin1').toString())
+  } catch {
+    throw new Refused('invalid', 'X-File-Name is not validly percent-encoded.', {
+      name: { code: 'bad_character' },
+    })
+  }
+}
+
+function sendFile(reply: FastifyReply, { content, mimeType, name, sizeBytes }: Download): FastifyReply {
+  if (sizeBytes !== undefined) reply.header('content-length', sizeBytes)
+  const plainName = name.replace(/[/\\]/g, '_')
+  return reply
+    .type(mimeType)
+    .header(
+      'content-disposition',
+      contentDisposition(plainName, { fallback: plainName.replace(/[^ -~]/g, '_') }),
+    )
+    .header('content-security-policy', "sandbox; default-src 'none'")
+    .send(content)
+}

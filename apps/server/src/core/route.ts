@@ -1,0 +1,75 @@
+import type { Readable } from 'node:stream'
+import type { Endpoint, Input, Output } from '@telemed/contract/endpoint'
+import type { Services } from './services'
+import type { Session } from './sessions'
+import { type Reader, type Tx, transact } from './transaction'
+
+export interface Download {
+  content: Readable
+  mimeType: string
+  name: string
+  sizeBytes?: number
+}
+
+/** What a handler may know of, and do to, its HTTP exchange. */
+export interface Exchange {
+  ip: string
+  /** The body of an upload. */
+  file: Buffer
+  setSessionCookie(token: string, session: { ownDevice: boolean }): void
+  clearSessionCookie(): void
+}
+
+export interface SignedIn {
+  me: string
+  session: Session
+}
+
+type Who<E extends Endpoint> = E['callers'] extends 'anyone' ? { me: null } : SignedIn
+type Answer<E extends Endpoint> = Promise<E['output'] extends 'file' ? Download : Output<E>>
+
+export type QueryContext<Caller = SignedIn> = Reader & Caller & { services: Services }
+export type CommandContext<Caller = SignedIn> = Tx & Caller
+export type StagedContext<Caller = SignedIn> = QueryContext<Caller> & {
+  exchange: Exchange
+  transaction<Value>(work: (tx: CommandContext<Caller>) => Promise<Value>): Promise<Value>
+}
+
+export interface Route {
+  endpoint: Endpoint
+  /** The caller has been admitted and the input validated. */
+  handle(services: Services, session: Session | null, input: object, exchange: Exchange): Promise<unknown>
+}
+
+/** For slow work that must stay outside a transaction, such as hashing a password or writing a file. */
+export function staged<E extends Endpoint>(
+  endpoint: E,
+  handler: (ctx: StagedContext<Who<E>>, input: Input<E>) => Answer<E>,
+): Route {
+  return {
+    endpoint,
+    handle(services, session, input, exchange) {
+      const who = (session ? { me: session.accountId, session } : { me: null }) as Who<E>
+      const transaction = <Value>(work: (tx: CommandContext<Who<E>>) => Promise<Value>) =>
+        transact(services, who, work)
+      const ctx = { ...who, db: services.db, now: services.clock.now(), services, exchange, transaction }
+      return handler(ctx as StagedContext<Who<E>>, input)
+    },
+  }
+}
+
+/** Reads, outside any transaction. */
+export function query<E extends Endpoint>(
+  endpoint: E,
+  handler: (ctx: QueryContext<Who<E>>, input: Input<E>) => Answer<E>,
+): Route {
+  return staged(endpoint, handler)
+}
+
+/** One transaction: lock, check access, decide, save with its audit rows. Hints go out after the commit. */
+export function command<E extends Endpoint>(
+  endpoint: E,
+  handler: (tx: CommandContext<Who<E>>, input: Input<E>) => Answer<E>,
+): Route {
+  return staged(endpoint, (ctx, input) => ctx.transaction((tx) => handler(tx, input)))
+}

@@ -1,0 +1,32 @@
+import type { Clock } from '#platform/clock'
+import type { Config } from '#platform/config'
+import type { Database } from '#platform/database/database'
+import type { FileStore } from '#platform/files/file-store'
+import type { Inspector } from '#platform/files/inspector'
+import type { Log } from '#platform/log'
+import type { Mailer } from '#platform/mailer'
+import type { Hub } from './realtime/hub'
+
+export interface Services {
+  config: Config
+  clock: Clock
+  log: Log
+  db: Database
+  files: FileStore
+  inspector: Inspector
+  mailer: Mailer
+  hub: Hub
+  /** Where links point. It never comes from a request's Host header. */
+  origin(): string
+  /** Runs a sweep now, without waiting for it. */
+  nudge(sweepName: string): void
+}
+
+/** Makes something once for each server, such as a batch that its requests share. */
+export function perServer<Value>(make: (services: Services) => Value): (services: Services) => Value {
+  const made = new WeakMap<Services, Value>()
+  return (services) => {
+    if (!made.has(services)) made.set(services, make(services))
+    return made.get(services) as Value
+  }
+}

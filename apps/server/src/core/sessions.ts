@@ -1,0 +1,93 @@
+import { randomUUID } from 'node:crypto'
+import type { Callers } from '@telemed/contract/endpoint'
+import type { ProfessionalStatus } from '@telemed/domain/accounts/professional'
+import { sessionEnd } from '@telemed/domain/accounts/session'
+import type { Instant } from '@telemed/domain/time'
+import { sql } from 'kysely'
+import { batched } from '#platform/batched'
+import { prepared } from '#platform/database/prepared'
+import { isAmong } from '#platform/database/sql'
+import { newToken, sha256 } from '#platform/secrets'
+import { Refused } from './refusal'
+import { perServer, type Services } from './services'
+import type { Tx } from './transaction'
+
+export interface Session {
+  id: string
+  accountId: string
+  standing: ProfessionalStatus | 'operator'
+  ownDevice: boolean
+  createdAt: Instant
+  expiresAt: Instant
+}
+
+const ADMITTED: Record<Exclude<Callers, 'anyone'>, Session['standing'][]> = {
+  signedIn: ['pending', 'verified', 'suspended', 'operator'],
+  professional: ['pending', 'verified'],
+  verified: ['verified'],
+  operator: ['operator'],
+}
+
+export function admit(session: Session | null, callers: keyof typeof ADMITTED): Session {
+  if (!session) throw new Refused('signed_out')
+  if (ADMITTED[callers].includes(session.standing)) return session
+  if (session.standing === 'suspended') throw new Refused('suspended')
+  throw new Refused(session.standing === 'pending' && callers === 'verified' ? 'not_verified' : 'not_allowed')
+}
+
+const selectLive = prepared((db, { hashes, now }: { hashes: string[]; now: Instant }) =>
+  db
+    .selectFrom('sessions')
+    .leftJoin('professionals', 'professionals.id', 'sessions.accountId')
+    .select(['sessions.id', 'tokenHash', 'accountId', 'ownDevice', 'createdAt', 'expiresAt'])
+    .select(sql<Session['standing']>`coalesce(professionals.status, 'operator')`.as('standing'))
+    .where(isAmong('tokenHash', hashes))
+    .where('expiresAt', '>', now),
+)
+
+const lookUp = perServer(({ db, clock }) =>
+  batched(async (hashes: string[]) => {
+    const rows = await selectLive(db, { hashes, now: clock.now() })
+    const byHash = new Map(rows.map((row) => [row.tokenHash, row]))
+    return hashes.map((hash) => byHash.get(hash) ?? null)
+  }),
+)
+
+/** Read from the database on every request, so a sign-out or a suspension holds at once. */
+export function findSession(services: Services, token: string): Promise<Session | null> {
+  return lookUp(services)(sha256(token))
+}
+
+export async function startSession(
+  tx: Tx,
+  accountId: string,
+  ownDevice: boolean,
+): Promise<{ token: string; accountId: string; ownDevice: boolean; expiresAt: Instant }> {
+  const token = newToken()
+  const expiresAt = sessionEnd({ ownDevice, createdAt: tx.now }, tx.now)
+  await tx.db
+    .insertInto('sessions')
+    .values({
+      id: randomUUID(),
+      tokenHash: sha256(token),
+      accountId,
+      ownDevice,
+      createdAt: tx.now,
+      expiresAt,
+    })
+    .execute()
+  return { token, accountId, ownDevice, expiresAt }
+}
+
+/** Ends an account's sessions and closes their sockets: all of them, `only` one, or all `except` one. */
+export async function endSessions(
+  tx: Tx,
+  accountId: string,
+  { only, except }: { only?: string; except?: string } = {},
+): Promise<void> {
+  let ending = tx.db.deleteFrom('sessions').where('accountId', '=', accountId)
+  if (only) ending = ending.where('id', '=', only)
+  if (except) ending = ending.where('id', '!=', except)
+  const ended = await ending.returning('id').execute()
+  tx.publish({ revoke: accountId, sessionIds: ended.map(({ id }) => id) })
+}

@@ -1,0 +1,47 @@
+import { batched } from '#platform/batched'
+import type { Services } from './services'
+
+/** Work that time calls for. A sweep only records and tidies: guards enforce the deadlines. */
+export interface Sweep {
+  name: string
+  everyMs: number
+  run(services: Services): Promise<unknown>
+}
+
+export interface Sweeper {
+  start(): void
+  /** Runs one sweep, or all in order, and waits for a run that began after this call. */
+  run(name?: string): Promise<void>
+  stop(): Promise<void>
+}
+
+/** Each sweep has its own turn, so a slow mail server does not hold up an expiry. */
+export function createSweeper(services: Services, sweeps: Sweep[]): Sweeper {
+  const timers: NodeJS.Timeout[] = []
+  let stopped = false
+  const turns = sweeps.map((sweep) => ({
+    ...sweep,
+    take: batched<void, void>(async () => {
+      if (!stopped) {
+        await sweep
+          .run(services)
+          .catch((err) => services.log.error({ err, sweep: sweep.name }, 'A sweep failed'))
+      }
+      return []
+    }),
+  }))
+
+  async function run(name?: string): Promise<void> {
+    for (const turn of turns) if (!name || name === turn.name) await turn.take()
+  }
+
+  return {
+    run,
+    start: () => void timers.push(...turns.map(({ take, everyMs }) => setInterval(take, everyMs))),
+    async stop() {
+      stopped = true
+      for (const timer of timers) clearInterval(timer)
+      await run()
+    },
+  }
+}

@@ -1,0 +1,28 @@
+import type { Expertise } from '@telemed/domain/acts/act'
+import type { Decision, Effect } from '@telemed/domain/decision'
+import type { ActRow } from '#core/access/acts'
+import { applyEffects } from '#core/effects'
+import { allowed } from '#core/refusal'
+import { hint, type Tx } from '#core/transaction'
+import { signReport } from './signature'
+
+/** Saves what a rule decided about a locked act, with its audit rows and notifications. */
+export async function applyDecision(tx: Tx, act: ActRow, decision: Decision<Expertise>): Promise<void> {
+  const { next, effects } = allowed(decision)
+  if (next !== act) {
+    const { status, expertId, report, closingReason, closedAt } = next
+    const signature = report === act.report ? act.signature : await signReport(tx, act.patientId)
+    await tx.db
+      .updateTable('acts')
+      .set({ status, expertId, report, signature, closingReason, closedAt })
+      .where('id', '=', act.id)
+      .execute()
+  }
+  await announceAct(tx, act, effects)
+}
+
+export async function announceAct(tx: Tx, act: ActRow, effects: Effect[]): Promise<void> {
+  if (effects.length === 0) return
+  await applyEffects(tx, { actId: act.id, patientId: act.patientId }, effects)
+  hint(tx, [act.requesterId, act.expertId], { kind: 'act', id: act.id })
+}

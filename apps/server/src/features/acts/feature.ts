@@ -1,0 +1,18 @@
+import type { Feature } from '#core/feature'
+import { accept } from './accept-expertise'
+import { addendum } from './add-addendum'
+import { answer } from './answer-expertise'
+import { attach } from './attach-documents'
+import { cancel } from './cancel-act'
+import { complete } from './complete-act'
+import { create } from './create-act'
+import { decline } from './decline-expertise'
+import { dismiss } from './dismiss-act'
+import { expirySweep } from './expiry-sweep'
+import { getAct } from './get-act'
+import { listActs } from './list-acts'
+
+export const actsFeature: Feature = {
+  routes: [create, listActs, getAct, accept, decline, answer, complete, cancel, dismiss, attach, addendum],
+  sweeps: [expirySweep],
+}

@@ -1,0 +1,59 @@
+import type { ActSummary } from '@telemed/contract/acts'
+import { statusAt } from '@telemed/domain/acts/act'
+import type { Instant } from '@telemed/domain/time'
+import type { SelectQueryBuilder } from 'kysely'
+import { sql } from 'kysely'
+import { roleInAct, seesCase, visibleActs } from '#core/access/acts'
+import type { Viewer } from '#core/access/viewer'
+import { PAGE_SIZE } from '#core/paging'
+import { patientIf, person } from '#core/people'
+import type { Database } from '#platform/database/database'
+import type { Tables } from '#platform/database/tables'
+
+export type Acts<Row = object> = SelectQueryBuilder<Tables, 'acts', Row>
+
+export interface Ordering {
+  column: 'dueAt' | 'createdAt'
+  direction: 'asc' | 'desc'
+  afterKey: string
+  afterId: string
+}
+
+/**
+ * A page of the acts that any of the branches finds. Each branch follows one index and stops at a page,
+ * and only the rows that are kept get their names, so the cost does not grow with a person's history.
+ */
+export function selectSummaryPage(
+  db: Database,
+  viewer: Viewer,
+  { column, direction, afterKey, afterId }: Ordering,
+  branches: ((acts: Acts) => Acts)[],
+): Acts<ActSummary> {
+  const limit = sql.lit(PAGE_SIZE + 1)
+  const beyond = sql<boolean>`(${sql.ref(column)}, id) ${sql.raw(direction === 'asc' ? '>' : '<')} (${afterKey}, ${afterId})`
+  const pages = branches.map((branch) =>
+    branch(db.selectFrom('acts'))
+      .select(['id', column])
+      .where(beyond)
+      .orderBy(column, direction)
+      .orderBy('id', direction)
+      .limit(limit),
+  )
+  const order = sql`${sql.ref(column)} ${sql.raw(direction)}, id ${sql.raw(direction)}`
+  const ids = sql<string>`array(select id from (${sql.join(pages, sql` union all `)}) found order by ${order} limit ${limit})`
+
+  return visibleActs(db, viewer)
+    .select(['id', 'type', 'status', 'urgency', 'dueAt', 'createdAt'])
+    .select([
+      roleInAct(viewer).as('role'),
+      person('acts.requesterId').as('requester'),
+      person<ActSummary['expert']>('acts.expertId').as('expert'),
+      patientIf(seesCase(viewer), 'acts.patientId').as('patient'),
+    ])
+    .where(sql<boolean>`acts.id = any(${ids})`)
+    .orderBy(order)
+}
+
+export function presentSummary(act: ActSummary, now: Instant): ActSummary {
+  return { ...act, status: statusAt(act, now) }
+}

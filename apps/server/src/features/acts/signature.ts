@@ -1,0 +1,21 @@
+import type { Identity } from '@telemed/domain/accounts/professional'
+import type { Tx } from '#core/transaction'
+import type { Signature } from '#platform/database/tables'
+
+/** A signed text keeps its author's identity as it was, whatever changes later. */
+export function signingIdentity(tx: Tx): Promise<Identity> {
+  return tx.db
+    .selectFrom('professionals')
+    .select(['firstName', 'lastName', 'profession', 'professionalId'])
+    .where('id', '=', tx.me)
+    .executeTakeFirstOrThrow()
+}
+
+export async function signReport(tx: Tx, patientId: string): Promise<Signature> {
+  const patient = await tx.db
+    .selectFrom('patients')
+    .select(['id', 'firstName', 'lastName', 'birthDate', 'sex', 'healthInsuranceNumber'])
+    .where('id', '=', patientId)
+    .executeTakeFirstOrThrow()
+  return { at: tx.now, author: await signingIdentity(tx), patient }
+}

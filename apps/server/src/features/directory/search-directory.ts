@@ -1,0 +1,51 @@
+import { directory } from '@telemed/contract/directory'
+import { searchCompetences } from '@telemed/domain/competences/search'
+import { foldedWords } from '@telemed/domain/fold'
+import { type RawBuilder, sql } from 'kysely'
+import { PAGE_SIZE, pageOf, positionOf } from '#core/paging'
+import { query } from '#core/route'
+import { keyPatterns, matchesAll } from '#platform/database/sql'
+
+const TITLES = ['dr', 'docteur', 'doctor', 'pr']
+
+export const searchDirectory = query(directory.search, async (ctx, { q, experts, after }) => {
+  const words = foldedWords(q ?? '')
+  if (q && words.length === 0) return { items: [], next: null }
+
+  const { afterKey, afterId } = positionOf(after, 'name')
+  let colleagues = ctx.db
+    .selectFrom('professionals')
+    .select([
+      'id',
+      'firstName',
+      'lastName',
+      'profession',
+      'professionalId',
+      'competences',
+      'acceptsExpertise',
+      'sortKey',
+    ])
+    .where('status', '=', 'verified')
+    .where('id', '!=', ctx.me)
+    .where(sql<boolean>`(sort_key, id) > (${afterKey}, ${afterId})`)
+  if (experts) colleagues = colleagues.where('acceptsExpertise', '=', true)
+  for (const word of words.filter((one, index) => index > 0 || words.length === 1 || !TITLES.includes(one))) {
+    colleagues = colleagues.where(isNameOrCompetence(word))
+  }
+
+  return pageOf(
+    await colleagues
+      .orderBy('sortKey')
+      .orderBy('id')
+      .limit(PAGE_SIZE + 1)
+      .execute(),
+    (row) => row.sortKey,
+    ({ sortKey, ...colleague }) => colleague,
+  )
+})
+
+/** Word by word, so that "costa cardio" finds her too. */
+function isNameOrCompetence(word: string): RawBuilder<boolean> {
+  const competences = searchCompetences(word, 'en').map(({ id }) => id)
+  return sql`(${matchesAll('searchKey', keyPatterns([word]))} or competences && ${competences})`
+}

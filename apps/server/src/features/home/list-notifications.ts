@@ -1,0 +1,27 @@
+import { type NotificationView, notifications } from '@telemed/contract/notifications'
+import { seesCase } from '#core/access/acts'
+import { PAGE_SIZE, pageOf, positionOf } from '#core/paging'
+import { patientIf, person } from '#core/people'
+import { query } from '#core/route'
+
+/** A notification stores ids alone. Its patient is named at each reading, while the reader may know them. */
+export const listNotifications = query(notifications.list, async (ctx, { after }) => {
+  const rows = await ctx.db
+    .selectFrom('notifications')
+    .leftJoin('acts', 'acts.id', 'notifications.actId')
+    .select(['notifications.id', 'seq', 'kind', 'read', 'actId', 'notifications.createdAt'])
+    .select([
+      person<NotificationView['actor']>('notifications.actorId').as('actor'),
+      patientIf(seesCase(ctx), 'acts.patientId').as('patient'),
+    ])
+    .where('recipientId', '=', ctx.me)
+    .where('seq', '<', Number(positionOf(after, 'latestSeq').afterKey))
+    .orderBy('seq', 'desc')
+    .limit(PAGE_SIZE + 1)
+    .execute()
+  return pageOf(
+    rows,
+    (row) => row.seq,
+    ({ seq, ...notification }) => notification,
+  )
+})

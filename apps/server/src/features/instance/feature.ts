@@ -1,0 +1,11 @@
+import { instance } from '@telemed/contract/api'
+import type { Feature } from '#core/feature'
+import { query } from '#core/route'
+import { VERSION } from '#platform/installation'
+
+const getInstance = query(instance.get, async ({ services }) => ({
+  demo: services.config.demo,
+  version: VERSION,
+}))
+
+export const instanceFeature: Feature = { routes: [getInstance] }

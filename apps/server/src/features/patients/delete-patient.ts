@@ -1,0 +1,29 @@
+import { patients } from '@telemed/contract/patients'
+import { whyNotDelete } from '@telemed/domain/patients/patient'
+import { lockPatient } from '#core/access/patients'
+import { recordAudit } from '#core/audit'
+import { Refused } from '#core/refusal'
+import { command } from '#core/route'
+import { hasActs } from './present'
+import { recordChange } from './record-change'
+
+export const deletePatient = command(patients.remove, async (tx, { patientId }) => {
+  const patient = await lockPatient(tx, patientId)
+  const refusal = whyNotDelete({ hasActs: await hasActs(tx.db, patient) })
+  if (refusal) throw new Refused(refusal)
+
+  // The sweep of documents removes their files.
+  const documents = await tx.db
+    .updateTable('documents')
+    .set({ state: 'discarded', patientId: null, name: '' })
+    .where('patientId', '=', patientId)
+    .returning('id')
+    .execute()
+  await tx.db.deleteFrom('patients').where('id', '=', patientId).execute()
+  await recordAudit(
+    tx,
+    documents.map(({ id }) => ({ action: 'document_deleted', documentId: id, patientId })),
+  )
+  await recordChange(tx, patientId, 'patient_deleted')
+  return {}
+})

@@ -1,0 +1,87 @@
+import { resolve } from 'node:path'
+import { StartupError } from './startup-error'
+
+export interface Config {
+  demo: boolean
+  dataDir: string
+  host: string
+  port: number
+  /** The origin in links. Without it the server is for this machine alone. */
+  publicUrl: string | null
+  databaseUrl: string | null
+  smtpUrl: string | null
+  mailFrom: string
+  documentKey: string | null
+  /** How many reverse proxies stand in front, and so how much of X-Forwarded-For to believe. */
+  proxies: number
+  logLevel: string
+}
+
+export interface Flags {
+  data?: string | undefined
+  port?: string | undefined
+  host?: string | undefined
+}
+
+type Environment = Record<string, string | undefined>
+
+const LOG_LEVELS = ['debug', 'info', 'warn', 'error', 'silent']
+
+export function isLoopback(hostname: string): boolean {
+  return /^(localhost|127(\.\d{1,3}){3}|::1|\[::1\])$/i.test(hostname)
+}
+
+export function readConfig(flags: Flags, env: Environment): Config {
+  const publicUrl = url(env, 'TELEMED_PUBLIC_URL', ['https:', 'http:'])
+  const config: Config = {
+    demo: false,
+    dataDir: resolve(flags.data ?? (env.TELEMED_DATA || 'data')),
+    host: flags.host ?? (env.TELEMED_HOST || '127.0.0.1'),
+    port: wholeNumber('The port', flags.port ?? (env.PORT || '4400'), 65_535),
+    publicUrl: publicUrl && new URL(publicUrl).origin,
+    databaseUrl: url(env, 'DATABASE_URL', ['postgres:', 'postgresql:']),
+    smtpUrl: url(env, 'SMTP_URL', ['smtp:', 'smtps:']),
+    mailFrom: env.MAIL_FROM || `Telemed <no-reply@${publicUrl ? new URL(publicUrl).hostname : 'localhost'}>`,
+    documentKey: env.TELEMED_DOCUMENT_KEY?.trim() || null,
+    proxies: wholeNumber('TELEMED_PROXIES', env.TELEMED_PROXIES || '0', 9),
+    logLevel: env.TELEMED_LOG || 'info',
+  }
+
+  if (!LOG_LEVELS.includes(config.logLevel)) {
+    throw new StartupError(`TELEMED_LOG must be one of ${LOG_LEVELS.join(', ')}.`)
+  }
+  if (!publicUrl && !isLoopback(config.host)) {
+    throw new StartupError(
+      `To listen on ${config.host}, set TELEMED_PUBLIC_URL to the address that people open.`,
+    )
+  }
+  if (publicUrl && new URL(publicUrl).pathname !== '/') {
+    throw new StartupError('TELEMED_PUBLIC_URL must have no path: Telemed is served from the root of a host.')
+  }
+  if (publicUrl?.startsWith('http:') && !isLoopback(new URL(publicUrl).hostname)) {
+    throw new StartupError('TELEMED_PUBLIC_URL must start with https://, or passwords would travel in clear.')
+  }
+  return config
+}
+
+/** The demo reads nothing that could point at a real instance's database, mail server or key. */
+export function readDemoConfig(flags: Flags, { PORT, TELEMED_LOG }: Environment): Config {
+  return {
+    ...readConfig({ data: flags.data ?? 'data-demo', port: flags.port }, { PORT, TELEMED_LOG }),
+    demo: true,
+  }
+}
+
+function url(env: Environment, name: string, protocols: string[]): string | null {
+  const value = env[name]?.trim()
+  if (!value) return null
+  if (URL.canParse(value) && protocols.includes(new URL(value).protocol)) return value
+  throw new StartupError(
+    `${name} must be a URL that starts with ${protocols.map((p) => `${p}//`).join(' or ')}.`,
+  )
+}
+
+function wholeNumber(name: string, value: string, max: number): number {
+  if (/^\d+$/.test(value) && Number(value) <= max) return Number(value)
+  throw new StartupError(`${name} must be a whole number from 0 to ${max}, not "${value}".`)
+}

@@ -1,0 +1,72 @@
+import { CamelCasePlugin, Kysely, PostgresDialect, type PostgresPool, type PostgresPoolClient } from 'kysely'
+import pg from 'pg'
+import type { Tables } from './tables'
+
+export type Database = Kysely<Tables>
+
+/** Upkeep that an engine needs done at intervals. */
+export interface Chore {
+  name: string
+  everyMs: number
+  run(): Promise<unknown>
+}
+
+/** Carries short messages to the other processes that share the database. */
+export interface Bus {
+  send(messages: string[]): Promise<void>
+  /** `onGap` is called when messages may have been missed. */
+  listen(onMessage: (message: string) => void, onGap: () => void): Promise<void>
+}
+
+/** The embedded engine and PostgreSQL, behind the same driver. */
+export interface Engine {
+  db: Database
+  /** Null when no other process can open the database. */
+  bus: Bus | null
+  chores: Chore[]
+  close(): Promise<void>
+}
+
+const { builtins } = pg.types
+const PARSERS: Record<number, (text: string) => unknown> = {
+  // As a Date, a birth date would shift by a day with the server's time zone.
+  [builtins.DATE]: (text) => text,
+  [builtins.TIMESTAMPTZ]: (text) => new Date(text).toISOString(),
+  [builtins.INT8]: Number,
+}
+
+const MAX_PREPARED_STATEMENTS = 500
+
+export function createPool(config: pg.PoolConfig): pg.Pool {
+  const getTypeParser = (oid: number) => PARSERS[oid] ?? pg.types.getTypeParser(oid)
+  return new pg.Pool({ ...config, types: { getTypeParser } as pg.CustomTypesConfig })
+}
+
+export function createDatabase(pool: pg.Pool): Database {
+  return new Kysely({
+    dialect: new PostgresDialect({ pool: preparing(pool) }),
+    plugins: [new CamelCasePlugin()],
+  })
+}
+
+/** Names each statement after its text, so that a connection parses and plans it once. */
+function preparing(pool: pg.Pool): PostgresPool {
+  const names = new Map<string, string>()
+  const nameOf = (text: string): string | undefined => {
+    if (!names.has(text) && names.size < MAX_PREPARED_STATEMENTS) names.set(text, `s${names.size}`)
+    return names.get(text)
+  }
+  return {
+    async connect() {
+      const client = await pool.connect()
+      const query = (text: string, values: unknown[]) =>
+        values.length > 0 ? client.query({ name: nameOf(text), text, values }) : client.query(text)
+      return { query, release: () => client.release() } as unknown as PostgresPoolClient
+    },
+    end: () => pool.end(),
+  }
+}
+
+export function violates(error: unknown, constraint: string): boolean {
+  return error instanceof pg.DatabaseError && error.constraint === constraint
+}

@@ -1,0 +1,156 @@
+import type { AddressInfo } from 'node:net'
+import type { Feature } from '#core/feature'
+import { createApp } from '#core/http/app'
+import type { Console } from '#core/http/mount'
+import { outboxSweep } from '#core/outbox'
+import { createHub } from '#core/realtime/hub'
+import { socketSweep } from '#core/realtime/socket'
+import type { Services } from '#core/services'
+import { createSweeper } from '#core/sweeps'
+import { accountsFeature } from '#features/accounts/feature'
+import { actsFeature } from '#features/acts/feature'
+import { directoryFeature } from '#features/directory/feature'
+import { documentsFeature } from '#features/documents/feature'
+import { draftsFeature } from '#features/drafts/feature'
+import { homeFeature } from '#features/home/feature'
+import { instanceFeature } from '#features/instance/feature'
+import { operatorFeature } from '#features/operator/feature'
+import { patientsFeature } from '#features/patients/feature'
+import type { Clock } from '#platform/clock'
+import type { Config } from '#platform/config'
+import { prepareDataFolder } from '#platform/data-folder'
+import type { Engine } from '#platform/database/database'
+import { openEmbedded } from '#platform/database/embedded'
+import { migrate } from '#platform/database/migrate'
+import { openPostgres } from '#platform/database/postgres'
+import { loadDocumentKey } from '#platform/files/document-key'
+import { encryptedStore } from '#platform/files/encrypted-store'
+import { openFolderStore } from '#platform/files/file-store'
+import { createInspector } from '#platform/files/inspector'
+import type { Log } from '#platform/log'
+import { createMailer } from '#platform/mailer'
+import { newToken } from '#platform/secrets'
+import { StartupError } from '#platform/startup-error'
+
+const FEATURES: Feature[] = [
+  instanceFeature,
+  accountsFeature,
+  patientsFeature,
+  documentsFeature,
+  draftsFeature,
+  actsFeature,
+  directoryFeature,
+  homeFeature,
+  operatorFeature,
+]
+
+/** The actor in the audit trail of what was done from the command line. */
+const CONSOLE_ID = '00000000-0000-0000-0000-000000000000'
+/** Requests still unfinished this long after a stop are cut. */
+const DRAIN_MS = 10_000
+
+export interface ServerOptions {
+  config: Config
+  clock: Clock
+  log: Log
+  /** The database can no longer write, and the process must end. */
+  onFatal(error: Error): void
+  /** Features beyond the product's own: the demo's controls. */
+  extraFeatures?: Feature[]
+  /** False for a server that lives for one command, and leaves timed work to the real one. */
+  sweeps?: boolean
+}
+
+export interface Server {
+  /** Where it listens on this machine. */
+  url: string
+  services: Services
+  consoleToken: string
+  /** Runs every sweep now, and waits. */
+  sweep(): Promise<void>
+  close(): Promise<void>
+}
+
+/** Puts the parts together and listens. The command line, the demo and the tests all start here. */
+export async function startServer(options: ServerOptions): Promise<Server> {
+  const { config, log, onFatal } = options
+  await prepareDataFolder(config)
+  const engine = config.databaseUrl
+    ? await openPostgres(config.databaseUrl, log)
+    : await openEmbedded(config.dataDir, onFatal)
+  try {
+    await migrate(engine.db)
+    return await serveFrom(engine, options)
+  } catch (error) {
+    await engine.close()
+    throw error
+  }
+}
+
+async function serveFrom(engine: Engine, options: ServerOptions): Promise<Server> {
+  const { config, clock, log, extraFeatures = [], sweeps = true } = options
+  const features = [...FEATURES, ...extraFeatures]
+  let port = config.port
+  const services: Services = {
+    config,
+    clock,
+    log,
+    db: engine.db,
+    files: encryptedStore(await openFolderStore(config.dataDir), await loadDocumentKey(config, engine.db)),
+    inspector: createInspector(),
+    mailer: createMailer(config, clock, log),
+    hub: await createHub(engine.bus, log),
+    origin: () => config.publicUrl ?? `http://localhost:${port}`,
+    nudge: (name) => void (sweeps && sweeper.run(name)),
+  }
+  const sweeper = createSweeper(services, [
+    ...features.flatMap((feature) => feature.sweeps ?? []),
+    socketSweep,
+    outboxSweep,
+    ...engine.chores,
+  ])
+
+  const now = clock.now()
+  const console: Console = {
+    token: newToken(),
+    session: {
+      id: CONSOLE_ID,
+      accountId: CONSOLE_ID,
+      standing: 'operator',
+      ownDevice: true,
+      createdAt: now,
+      expiresAt: now,
+    },
+  }
+  const app = await createApp(
+    services,
+    console,
+    features.flatMap(({ routes }) => routes),
+  )
+  await app.listen({ host: config.host, port }).catch((error: NodeJS.ErrnoException) => {
+    const cause = error.code === 'EADDRINUSE' ? 'it is in use. Choose another with --port' : error.code
+    throw new StartupError(`Cannot listen on ${config.host} port ${port}: ${cause}.`)
+  })
+  const address = app.server.address() as AddressInfo
+  port = address.port
+  if (sweeps) sweeper.start()
+
+  const anyAddress = { '0.0.0.0': '127.0.0.1', '::': '::1' }[address.address] ?? address.address
+  return {
+    url: `http://${address.family === 'IPv6' ? `[${anyAddress}]` : anyAddress}:${port}`,
+    services,
+    consoleToken: console.token,
+    sweep: () => sweeper.run(),
+    async close() {
+      const cut = setTimeout(() => {
+        app.server.closeAllConnections()
+        for (const socket of app.websocketServer.clients) socket.terminate()
+      }, DRAIN_MS)
+      await app.close()
+      clearTimeout(cut)
+      await Promise.all([sweeper.stop(), services.inspector.close()])
+      await services.hub.flush()
+      await engine.close()
+    },
+  }
+}

@@ -1,0 +1,181 @@
+import { randomInt, randomUUID } from 'node:crypto'
+import type { Client } from '@telemed/client/client'
+import { must } from '@telemed/client/result'
+import { openSocket, type WebSocketClass } from '@telemed/client/socket'
+import type { ServerFrame } from '@telemed/contract/socket'
+import { WebSocket } from 'ws'
+import { hashPassword } from '#features/accounts/passwords'
+import { movableClock } from '#platform/clock'
+import { readConfig } from '#platform/config'
+import { createLog } from '#platform/log'
+import { readMailFolder } from '#platform/mailer'
+import { type SeededProfile, seedAccount } from '../src/demo/seed-account'
+import { startServer } from '../src/server'
+import { checkedClient } from './checked-client'
+import { type EngineName, freshStorage } from './storage'
+
+export const PASSWORD = 'tulip-harbour-violin-42'
+export const QUESTION = 'Palpitations for three days, irregular pulse at 118. Should I start anticoagulation?'
+
+/** A signed-in person, and the client through which they act. */
+export type Member = Client & { id: string; email: string; token: string }
+export type Clinic = Awaited<ReturnType<typeof openClinic>>
+
+const passwordHash = hashPassword(PASSWORD)
+
+/** A real server on a new database, with a clock that tests can move, and short ways to people it. */
+export async function openClinic(engine: EngineName = 'embedded', env: Record<string, string> = {}) {
+  const storage = await freshStorage(engine)
+  const clock = movableClock()
+  const logLines: string[] = []
+  const log = createLog('info', {
+    write(line) {
+      logLines.push(line)
+      if (JSON.parse(line).level >= 50) console.error(line)
+    },
+  })
+  const start = (port: string) =>
+    startServer({
+      config: readConfig({ data: storage.dataDir, port }, { DATABASE_URL: storage.databaseUrl, ...env }),
+      clock,
+      log,
+      onFatal: (error) => {
+        throw error
+      },
+    })
+  let server = await start('0')
+  const { url } = server
+  const sockets: { close(): void }[] = []
+
+  async function member(name: string, profile: SeededProfile | null): Promise<Member> {
+    const email = `${name.toLowerCase()}.${randomUUID().slice(0, 8)}@example.test`
+    const { id, token } = await seedAccount(server.services, {
+      email,
+      passwordHash: await passwordHash,
+      profile,
+    })
+    return { ...checkedClient(() => url, token), id, email, token }
+  }
+
+  const clinic = {
+    engine,
+    url,
+    storage,
+    clock,
+    logLines,
+    get server() {
+      return server
+    },
+    get db() {
+      return server.services.db
+    },
+    stranger: checkedClient(() => url),
+    withToken: (token: string) => checkedClient(() => url, token),
+
+    /** Dr Ana Test, for `ana`: verified and accepting requests, unless `profile` says otherwise. */
+    professional: (name: string, profile: Partial<SeededProfile> = {}) =>
+      member(name, {
+        firstName: name.replace(/^./, (first) => first.toUpperCase()),
+        lastName: 'Test',
+        profession: 'physician',
+        professionalId: `999${randomInt(10_000_000, 100_000_000)}`,
+        status: 'verified',
+        competences: [],
+        acceptsExpertise: true,
+        profileSetUp: true,
+        ...profile,
+      }),
+    verified: <Names extends string[]>(...names: Names) =>
+      Promise.all(names.map((name) => clinic.professional(name))) as Promise<{
+        [Name in keyof Names]: Member
+      }>,
+    operator: () => member('operator', null),
+
+    patient: (owner: Member, fields = {}) =>
+      must(
+        owner.patients.create({
+          id: randomUUID(),
+          firstName: 'Louis',
+          lastName: 'Bernard',
+          birthDate: '1952-03-12',
+          sex: 'm',
+          ...fields,
+        }),
+      ),
+    document: (owner: Member, patientId: string | null, bytes: Uint8Array, name = 'ECG.pdf') =>
+      must(owner.documents.upload({ documentId: randomUUID(), patientId, name }, bytes)),
+
+    /** An urgent request, about a new patient unless `patientId` is given. */
+    async expertise({ from, to, ...fields }: { from: Member; to: Member; [field: string]: unknown }) {
+      const patientId = (fields.patientId as string) ?? (await clinic.patient(from)).id
+      const request = {
+        type: 'expertise',
+        expertId: to.id,
+        question: QUESTION,
+        urgency: 'urgent',
+        consent: true,
+      } as const
+      const act = await must(from.acts.create({ id: randomUUID(), patientId, ...request, ...fields }))
+      return { actId: act.id, patientId, act }
+    },
+
+    /** Read from the table, so that looking leaves no "viewed". */
+    async auditActions(actId: string) {
+      const rows = await clinic.db
+        .selectFrom('auditEvents')
+        .select('action')
+        .where('actId', '=', actId)
+        .orderBy('seq')
+        .execute()
+      return rows.map(({ action }) => action)
+    },
+
+    /** The mail that was sent to an address, newest first. */
+    async mailTo(email: string) {
+      await server.sweep()
+      return (await readMailFolder(storage.dataDir, 1000)).filter((mail) => mail.to === email)
+    },
+
+    /** Moves the clock and lets the sweeps run. `clock.advance` alone shows what holds before they do. */
+    async advance(ms: number) {
+      clock.advance(ms)
+      await server.sweep()
+    },
+
+    /** Opens the real socket, and collects what it hears. */
+    async listen({ token }: { token: string }) {
+      const heard = { frames: [] as ServerFrame[], revoked: false }
+      await new Promise<void>((resolve) => {
+        const socket = openSocket({
+          baseUrl: url,
+          credentials: { token },
+          WebSocket: WebSocket as unknown as WebSocketClass,
+          onFrame: (frame) => (frame.type === 'ready' ? resolve() : heard.frames.push(frame)),
+          onRevoked() {
+            heard.revoked = true
+            socket.close()
+          },
+        })
+        sockets.push(socket)
+      })
+      return heard
+    },
+
+    /** Stops the server, runs `meanwhile`, and starts it again on the same port and data. */
+    async restart(meanwhile?: () => Promise<unknown>) {
+      await server.close()
+      try {
+        await meanwhile?.()
+      } finally {
+        server = await start(new URL(url).port)
+      }
+    },
+
+    async close() {
+      for (const socket of sockets) socket.close()
+      await server.close()
+      await storage.remove()
+    },
+  }
+  return clinic
+}

@@ -1,0 +1,113 @@
+import {
+  CLIENT_SILENCE_LIMIT_MS,
+  CLOSE_CODES,
+  type ClientFrame,
+  HEARTBEAT_MS,
+  type ServerFrame,
+  SOCKET_PATH,
+} from '@telemed/contract/socket'
+import { SECOND } from '@telemed/domain/time'
+import { type Credentials, credentialHeaders } from './request'
+
+const FIRST_RETRY_MS = SECOND / 2
+const LONGEST_RETRY_MS = 15 * SECOND
+
+/** `down` lasts from a failure until the next connection is ready. */
+export type SocketState = 'connecting' | 'open' | 'down'
+
+/** React Native's WebSocket and `ws` take headers. A browser ignores them and sends its cookie. */
+export type WebSocketClass = new (
+  url: string,
+  protocols: undefined,
+  options: { headers: Record<string, string> },
+) => WebSocket
+
+export interface SocketOptions {
+  baseUrl: string
+  credentials: Credentials
+  WebSocket: WebSocketClass
+  onFrame: (frame: ServerFrame) => void
+  onState?: (state: SocketState) => void
+  /** The server has ended the session or suspended the account. */
+  onRevoked?: () => void
+}
+
+export interface Socket {
+  /** Tries at once instead of waiting, as when the network returns. */
+  wake(): void
+  close(): void
+}
+
+/** Keeps one connection to the server, through failures and silent links, until it is closed. */
+export function openSocket(options: SocketOptions): Socket {
+  const { accountId } = options.credentials
+  const url = `${options.baseUrl.replace(/^http/, 'ws')}${SOCKET_PATH}${accountId ? `?account=${accountId}` : ''}`
+  let link: WebSocket | null = null
+  let failures = 0
+  let heardAt = 0
+  let retry: ReturnType<typeof setTimeout> | undefined
+  let closed = false
+
+  function connect(): void {
+    clearTimeout(retry)
+    heardAt = Date.now()
+    link = new options.WebSocket(url, undefined, { headers: credentialHeaders(options.credentials) })
+    link.onerror = () => {} // A close always follows.
+    link.onclose = ({ code }) => {
+      reconnectLater()
+      if (code === CLOSE_CODES.revoked) options.onRevoked?.()
+    }
+    link.onmessage = ({ data }) => {
+      heardAt = Date.now()
+      const frame: ServerFrame = JSON.parse(data)
+      if (frame.type === 'ready') {
+        failures = 0
+        options.onState?.('open')
+      }
+      options.onFrame(frame)
+    }
+  }
+
+  function drop(): void {
+    if (!link) return
+    link.onclose = null
+    link.onmessage = null
+    link.close()
+    link = null
+  }
+
+  function reconnectLater(): void {
+    drop()
+    // Jitter keeps every client of a restarted server from coming back in the same instant.
+    const longest = Math.min(LONGEST_RETRY_MS, FIRST_RETRY_MS * 2 ** failures++)
+    retry = setTimeout(connect, longest * (0.25 + 0.75 * Math.random()))
+    options.onState?.('down')
+  }
+
+  function send(frame: ClientFrame): void {
+    if (link && link.readyState === link.OPEN) link.send(JSON.stringify(frame))
+  }
+
+  function beat(): void {
+    if (link && Date.now() - heardAt > CLIENT_SILENCE_LIMIT_MS) reconnectLater()
+    else send({ type: 'ping' })
+  }
+
+  const heartbeat = setInterval(beat, HEARTBEAT_MS)
+  options.onState?.('connecting')
+  connect()
+
+  return {
+    wake() {
+      if (closed) return
+      beat()
+      if (!link) connect()
+    },
+    close() {
+      closed = true
+      clearInterval(heartbeat)
+      clearTimeout(retry)
+      drop()
+    },
+  }
+}

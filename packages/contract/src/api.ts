@@ -1,0 +1,48 @@
+import { object } from 'yup'
+import { accounts, sessions } from './accounts'
+import { acts, home } from './acts'
+import { directory } from './directory'
+import { documents } from './documents'
+import { drafts } from './drafts'
+import { type Endpoint, endpoint } from './endpoint'
+import { notifications } from './notifications'
+import { operator } from './operator'
+import { patients } from './patients'
+import { profile } from './profile'
+import * as view from './view'
+
+export const instance = {
+  get: endpoint({
+    method: 'GET',
+    path: '/api/instance',
+    summary: 'What kind of server this is',
+    callers: 'anyone',
+    input: object({}),
+    output: view.shape({ demo: view.flag, version: view.text }),
+  }),
+}
+
+/** Every endpoint of a server. The typed client, OpenAPI and the access test are all built from this. */
+export const api = {
+  instance,
+  sessions,
+  accounts,
+  profile,
+  operator,
+  directory,
+  patients,
+  documents,
+  acts,
+  drafts,
+  home,
+  notifications,
+}
+
+export type EndpointGroups = Record<string, Record<string, Endpoint>>
+
+/** Endpoints by their full name, such as `acts.accept`. */
+export function namedEndpoints(groups: EndpointGroups): [string, Endpoint][] {
+  return Object.entries(groups).flatMap(([group, endpoints]) =>
+    Object.entries(endpoints).map(([name, endpoint]): [string, Endpoint] => [`${group}.${name}`, endpoint]),
+  )
+}

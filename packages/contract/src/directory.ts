@@ -1,0 +1,23 @@
+import { type InferType, object } from 'yup'
+import { endpoint } from './endpoint'
+import { cursor, flag, line, optional } from './fields'
+import { personFields } from './people'
+import * as view from './view'
+
+const colleagueView = view.shape({
+  ...personFields,
+  competences: view.listOf(view.text),
+  acceptsExpertise: view.flag,
+})
+export type ColleagueView = InferType<typeof colleagueView>
+
+export const directory = {
+  search: endpoint({
+    method: 'POST',
+    path: '/api/directory/search',
+    summary: 'Find verified colleagues by name or competence; `experts` keeps those who accept requests',
+    callers: 'verified',
+    input: object({ q: optional(line(100)), experts: flag.optional(), after: cursor }),
+    output: view.pageOf(colleagueView),
+  }),
+}

@@ -1,0 +1,134 @@
+/** The kinds of field that inputs are made of. None of them casts: a number is not a text, nor "true" a flag. */
+import { isCalendarDate } from '@telemed/domain/calendar-date'
+import {
+  type ArraySchema,
+  array,
+  type BooleanSchema,
+  boolean,
+  type ISchema,
+  type NumberSchema,
+  number,
+  type StringSchema,
+  string,
+  type TestConfig,
+} from 'yup'
+import type { FieldProblem } from './validate'
+
+type Text = StringSchema<string>
+
+/** A check that is skipped for an absent value, which `required` and `optional` deal with. */
+export function rule<Value>(
+  problem: FieldProblem,
+  holds: (value: Value) => boolean,
+): TestConfig<Value | null | undefined> {
+  return {
+    name: problem.code,
+    message: { ...problem },
+    skipAbsent: true,
+    test: (value) => value === '' || holds(value as Value),
+  }
+}
+
+/** A required string, tidied by `clean`. */
+export function cleaned(clean: (typed: string) => string): Text {
+  return string()
+    .transform((_, typed: unknown) => (typeof typed === 'string' ? clean(typed) : typed))
+    .required()
+}
+
+function sized(field: Text, min: number, max: number, forbidden: RegExp): Text {
+  return field
+    .meta({ minLength: min, maxLength: max })
+    .test(rule({ code: 'bad_character' }, (value: string) => !forbidden.test(value)))
+    .test(rule({ code: 'too_short', limit: min }, (value: string) => [...value].length >= min))
+    .test(rule({ code: 'too_long', limit: max }, (value: string) => [...value].length <= max))
+}
+
+/** PostgreSQL stores neither NUL nor half of a surrogate pair. */
+const UNSTORABLE = /[\0\p{Cs}]/u
+
+/** Text kept exactly as typed. */
+export function verbatim(max: number, min = 1): Text {
+  return sized(
+    cleaned((typed) => typed),
+    min,
+    max,
+    UNSTORABLE,
+  )
+}
+
+/** Text of several lines. */
+export function text(max: number, min = 1): Text {
+  return sized(
+    cleaned((typed) => typed.trim().replaceAll('\r\n', '\n')),
+    min,
+    max,
+    UNSTORABLE,
+  )
+}
+
+/** One line. Direction overrides are refused, since they can disguise a name. */
+export function line(max: number, min = 1): Text {
+  const field = cleaned((typed) => typed.trim().replace(/[\t\n\r ]+/g, ' '))
+  return sized(field, min, max, /[\p{Cc}\p{Cs}\u202d\u202e]/u)
+}
+
+export function matching(field: Text, pattern: RegExp, code: FieldProblem['code']): Text {
+  return field.meta({ pattern: pattern.source }).test(rule({ code }, (value: string) => pattern.test(value)))
+}
+
+/** Lets a field be absent, null or left empty. */
+export function optional(field: Text): StringSchema<string | null | undefined> {
+  return field.transform((value: unknown) => (value === '' ? null : value)).notRequired()
+}
+
+export const id: Text = matching(
+  cleaned((typed) => typed.toLowerCase()),
+  /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/,
+  'not_an_id',
+)
+
+export const email: Text = matching(
+  cleaned((typed) => typed.trim().toLowerCase()),
+  /^(?=.{3,254}$)[\w.!#$%&'*+/=?^`{|}~-]+@[a-z0-9-]+(\.[a-z0-9-]+)+$/,
+  'not_an_email',
+)
+
+export const calendarDate: Text = cleaned((typed) => typed.trim())
+  .meta({ format: 'date' })
+  .test(rule({ code: 'not_a_date' }, isCalendarDate))
+
+export function choice<Value extends string>(values: readonly Value[]): StringSchema<Value> {
+  return cleaned((typed) => typed.trim().toLowerCase()).oneOf(values)
+}
+
+export const flag: BooleanSchema<boolean> = boolean()
+  .transform((_, typed: unknown) => typed)
+  .required()
+
+export const ticked: BooleanSchema<boolean> = flag.test(
+  rule({ code: 'must_be_ticked' }, (value: boolean) => value),
+)
+
+export function integer(min: number, max = 2 ** 31 - 1): NumberSchema<number> {
+  return number()
+    .transform((_, typed: unknown) => typed)
+    .required()
+    .meta({ minimum: min, maximum: max })
+    .test(rule({ code: 'out_of_range' }, (n: number) => Number.isInteger(n) && n >= min && n <= max))
+}
+
+/** A list without repeats. It is cut just past its limit, so that a huge one is refused without being read. */
+export function setOf<Item>(item: ISchema<Item>, max: number): ArraySchema<Item[], object> {
+  return array(item)
+    .transform((items: unknown) => (Array.isArray(items) ? [...new Set(items)].slice(0, max + 1) : items))
+    .required()
+    .meta({ maxItems: max })
+    .test(rule({ code: 'too_many', limit: max }, (items: Item[]) => items.length <= max))
+}
+
+/** The `next` of the previous page. */
+export const cursor: StringSchema<string | null | undefined> = optional(verbatim(2000))
+
+/** An id that a client makes when someone opens something. Reads that repeat it are one "viewed" in the audit trail. */
+export const opening: StringSchema<string | null | undefined> = optional(id)

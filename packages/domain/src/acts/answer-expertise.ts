@@ -1,0 +1,22 @@
+import { allow, audit, type Decision, notify, refuse } from '../decision'
+import type { Instant } from '../time'
+import { type Expertise, type Participant, whyClosed } from './act'
+
+export function answerExpertise(
+  act: Expertise,
+  actor: Participant,
+  report: string,
+  now: Instant,
+): Decision<Expertise> {
+  if (actor.role !== 'expert') return refuse('not_your_role')
+  if (act.report !== null) return act.report === report ? allow(act, []) : refuse('already_answered')
+  const closed = whyClosed(act, now)
+  if (closed) return refuse(closed)
+
+  return allow({ ...act, status: 'answered', expertId: actor.id, report }, [
+    ...(act.status === 'requested' ? [audit('accepted')] : []),
+    audit('answered'),
+    audit('report_signed'),
+    notify(act.requesterId, 'expertise_answered'),
+  ])
+}

@@ -1,0 +1,36 @@
+export const ACT_AUDIT_ACTIONS = [
+  'created',
+  'viewed',
+  'accepted',
+  'declined',
+  'answered',
+  'report_signed',
+  'completed',
+  'cancelled',
+  'expired',
+  'addendum_added',
+  'document_added',
+  'document_viewed',
+  'document_exported',
+] as const
+export type ActAuditAction = (typeof ACT_AUDIT_ACTIONS)[number]
+
+export const ACCOUNT_AUDIT_ACTIONS = [
+  'verified',
+  'suspended',
+  'reinstated',
+  'identity_approved',
+  'identity_rejected',
+] as const
+
+export type AuditAction =
+  | ActAuditAction
+  | (typeof ACCOUNT_AUDIT_ACTIONS)[number]
+  | 'document_uploaded'
+  | 'document_deleted'
+  | 'patient_created'
+  | 'patient_viewed'
+  | 'patient_edited'
+  | 'patient_archived'
+  | 'patient_restored'
+  | 'patient_deleted'

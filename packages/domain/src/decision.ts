@@ -1,0 +1,41 @@
+import type { AuditAction } from './audit'
+import type { NotificationKind } from './notifications'
+
+export type Refusal =
+  | 'act_closed'
+  | 'act_expired'
+  | 'act_open'
+  | 'already_answered'
+  | 'already_taken'
+  | 'expert_unavailable'
+  | 'not_answered'
+  | 'not_your_role'
+  | 'other_patient'
+  | 'patient_archived'
+  | 'patient_has_acts'
+  | 'request_to_self'
+  | 'too_many_documents'
+  | 'wrong_account_status'
+
+export type Effect =
+  | { type: 'audit'; action: AuditAction; documentId?: string }
+  | { type: 'notify'; recipientId: string; kind: NotificationKind }
+
+/** What a rule concludes. A repeated step is allowed, with the same state and no effects. */
+export type Decision<State> = { ok: true; next: State; effects: Effect[] } | { ok: false; code: Refusal }
+
+export function allow<State>(next: State, effects: Effect[]): Decision<State> {
+  return { ok: true, next, effects }
+}
+
+export function refuse(code: Refusal): Decision<never> {
+  return { ok: false, code }
+}
+
+export function audit(action: AuditAction, documentId?: string): Effect {
+  return { type: 'audit', action, ...(documentId && { documentId }) }
+}
+
+export function notify(recipientId: string, kind: NotificationKind): Effect {
+  return { type: 'notify', recipientId, kind }
+}

@@ -1,0 +1,25 @@
+import { readFileSync } from 'node:fs'
+import { fileURLToPath } from 'node:url'
+import { build } from 'esbuild'
+
+const root = fileURLToPath(new URL('..', import.meta.url))
+
+/** The workspace's own code goes into the bundle. The root's `dependencies` stay outside it. */
+export async function bundleServer(): Promise<void> {
+  const { dependencies } = JSON.parse(readFileSync(`${root}package.json`, 'utf8'))
+  await build({
+    absWorkingDir: `${root}apps/server`,
+    entryPoints: {
+      telemed: 'src/cli/main.ts',
+      'embedded-worker': 'src/platform/database/embedded-worker.ts',
+      'inspector-worker': 'src/platform/files/inspector-worker.ts',
+    },
+    outdir: 'dist',
+    bundle: true,
+    format: 'esm',
+    platform: 'node',
+    target: 'node20',
+    external: Object.keys(dependencies),
+    logLevel: 'warning',
+  })
+}
