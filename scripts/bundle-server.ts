@@ -1,14 +1,12 @@
 import { readFileSync } from 'node:fs'
-import { fileURLToPath } from 'node:url'
 import { build } from 'esbuild'
-
-const root = fileURLToPath(new URL('..', import.meta.url))
+import { ROOT } from './root'
 
 /** The workspace's own code goes into the bundle. The root's `dependencies` stay outside it. */
 export async function bundleServer(): Promise<void> {
-  const { dependencies } = JSON.parse(readFileSync(`${root}package.json`, 'utf8'))
+  const { dependencies } = JSON.parse(readFileSync(`${ROOT}package.json`, 'utf8'))
   await build({
-    absWorkingDir: `${root}apps/server`,
+    absWorkingDir: `${ROOT}apps/server`,
     entryPoints: {
       telemed: 'src/cli/main.ts',
       'embedded-worker': 'src/platform/database/embedded-worker.ts',

@@ -1,0 +1,22 @@
+import { availableParallelism } from 'node:os'
+import { defineConfig } from '@playwright/test'
+import { chromiumOptions } from './scripts/programs/chromium'
+
+// There is no webServer: each file starts a server of its own, whose clock it can move.
+export default defineConfig({
+  testDir: 'e2e',
+  testMatch: '**/*.spec.ts',
+  globalSetup: ['./scripts/testing/embedded-setup.ts'],
+  // A worker is a browser, a server and a database.
+  workers: Math.min(Math.max(2, Math.floor(availableParallelism() / 2)), 4),
+  timeout: 120_000,
+  expect: { timeout: 15_000 },
+  reporter: 'list',
+  use: {
+    launchOptions: chromiumOptions(),
+    actionTimeout: 20_000,
+    locale: 'en-GB',
+    timezoneId: 'Europe/Paris',
+    screenshot: 'only-on-failure',
+  },
+})

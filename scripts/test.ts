@@ -1,0 +1,60 @@
+import { availableParallelism } from 'node:os'
+import { parseArgs } from 'node:util'
+import type { Suite, Tally } from './testing/suite'
+import { SUITES } from './testing/suites'
+
+const { values, positionals: names } = parseArgs({
+  allowPositionals: true,
+  options: { 'no-skips': { type: 'boolean' } },
+})
+const unknown = names.filter((name) => !SUITES.some((suite) => suite.name === name))
+if (unknown.length > 0) {
+  console.error(
+    `No suite is called ${unknown.join(' or ')}. Choose from: ${SUITES.map(({ name }) => name).join(', ')}.`,
+  )
+  process.exit(2)
+}
+
+const chosen = SUITES.filter(({ name }) => names.length === 0 || names.includes(name))
+const total: Tally = { passed: 0, failed: 0, skipped: 0 }
+const summary = new Map<Suite, string>()
+
+function describe({ passed, failed, skipped }: Tally): string {
+  return `${passed} passed, ${failed} failed${skipped > 0 ? `, ${skipped} skipped` : ''}`
+}
+
+async function attempt(suite: Suite): Promise<Tally & { note?: string }> {
+  try {
+    const missing = await suite.needs?.()
+    if (!missing) return await suite.run()
+    const failed = values['no-skips'] ? 1 : 0
+    return { passed: 0, failed, skipped: 1 - failed, note: missing }
+  } catch (error) {
+    console.error(error)
+    return { passed: 0, failed: 1, skipped: 0 }
+  }
+}
+
+async function run(suite: Suite): Promise<void> {
+  console.log(`▶ ${suite.name}: ${suite.about}`)
+  const startedAt = performance.now()
+  const { note, ...tally } = await attempt(suite)
+  for (const key of ['passed', 'failed', 'skipped'] as const) total[key] += tally[key]
+
+  const mark = tally.failed > 0 ? '✗' : note ? '–' : '✓'
+  const seconds = Math.round((performance.now() - startedAt) / 1000)
+  const line = `${mark} ${suite.name.padEnd(10)} ${note ? `skipped. ${note}` : `${describe(tally)} in ${seconds} s`}`
+  summary.set(suite, line)
+  console.log(line)
+}
+
+const light = chosen.filter((suite) => suite.oneCore)
+await Promise.all(
+  Array.from({ length: availableParallelism() }, async () => {
+    for (let suite = light.shift(); suite; suite = light.shift()) await run(suite)
+  }),
+)
+for (const suite of chosen) if (!suite.oneCore) await run(suite)
+
+console.log(['', ...chosen.map((suite) => summary.get(suite)), '', describe(total)].join('\n'))
+process.exitCode = total.failed > 0 ? 1 : 0

@@ -1,0 +1,77 @@
+import type { JSONReport } from '@playwright/test/reporter'
+import type { JsonTestResults } from 'vitest/reporters'
+import { needChromium, needPostgres } from './needs'
+import { check, inTemporaryFolder, reported, type Suite, succeeds, type Tally } from './suite'
+
+function vitest(project: string): Promise<Tally> {
+  const reporters = ['--reporter=dot', '--reporter=json']
+  return reported<JsonTestResults>(
+    (file) => succeeds('vitest', ['run', `--project=${project}`, ...reporters, `--outputFile.json=${file}`]),
+    (report) => ({
+      passed: report.numPassedTests,
+      failed: report.numFailedTests,
+      skipped: report.numPendingTests + report.numTodoTests,
+    }),
+  )
+}
+
+function playwright(): Promise<Tally> {
+  return reported<JSONReport>(
+    (file) =>
+      succeeds('playwright', ['test', '--forbid-only', '--reporter=list,json'], {
+        env: { PLAYWRIGHT_JSON_OUTPUT_FILE: file },
+      }),
+    ({ stats }) => ({
+      passed: stats.expected,
+      failed: stats.unexpected + stats.flaky,
+      skipped: stats.skipped,
+    }),
+  )
+}
+
+function exportPhoneBundles(): Promise<Tally> {
+  // Hermes's compiler has no build for Linux on Arm.
+  const bytecode = process.platform === 'linux' && process.arch !== 'x64' ? ['--no-bytecode'] : []
+  return inTemporaryFolder((folder) =>
+    check('expo', ['export', '-p', 'ios', '-p', 'android', '--output-dir', folder, ...bytecode], {
+      cwd: 'apps/app',
+      env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+    }),
+  )
+}
+
+export const SUITES: Suite[] = [
+  {
+    name: 'lint',
+    about: 'Biome',
+    oneCore: true,
+    run: () => check('biome', ['check', '--error-on-warnings', '.']),
+  },
+  {
+    name: 'types',
+    about: 'the types of the packages, server and scripts',
+    oneCore: true,
+    run: () => check('tsc', ['-p', '.']),
+  },
+  {
+    name: 'app-types',
+    about: 'the types of the app',
+    oneCore: true,
+    run: () => check('tsc', ['-p', 'apps/app']),
+  },
+  {
+    name: 'imports',
+    about: 'the import rules',
+    oneCore: true,
+    run: () => check('depcruise', ['packages', 'apps']),
+  },
+  { name: 'unit', about: 'tests that need no database', run: () => vitest('unit') },
+  { name: 'embedded', about: 'the server on the embedded database', run: () => vitest('embedded') },
+  { name: 'postgres', about: 'the server on PostgreSQL', needs: needPostgres, run: () => vitest('postgres') },
+  { name: 'browser', about: 'the web app in Chromium', needs: needChromium, run: playwright },
+  {
+    name: 'phones',
+    about: 'the iOS and Android bundles, which take a minute or two',
+    run: exportPhoneBundles,
+  },
+]
