@@ -1,0 +1,45 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8">
+    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content">
+    <meta name="color-scheme" content="light dark">
+    <link rel="icon" href="/icon.svg">
+    <title>Telemed</title>
+    <style>
+      :root {
+        --focus: #0a6468;
+        background: #f5f7f7;
+      }
+      @media (prefers-color-scheme: dark) {
+        :root {
+          --focus: #62cbc6;
+          background: #0d1618;
+        }
+      }
+      html,
+      body,
+      #root {
+        height: 100%;
+        margin: 0;
+      }
+      body {
+        overflow: hidden;
+      }
+      #root {
+        display: flex;
+      }
+      :focus-visible {
+        outline: 2px solid var(--focus);
+        outline-offset: 2px;
+      }
+      [data-ring="inside"]:focus-visible {
+        outline-offset: -2px;
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>Telemed needs JavaScript. Telemed a besoin de JavaScript.</noscript>
+    <div id="root"></div>
+  </body>
+</html>

@@ -1,0 +1,25 @@
+import { type Client, createClient } from '@telemed/client/client'
+import type { Credentials } from '@telemed/client/request'
+import type { FailureCode } from '@telemed/client/result'
+import { SERVER_URL } from '@/platform/device'
+import { readToken } from '@/platform/storage'
+import { createStore, type Store } from '@/platform/store'
+import { learnServerTime } from './clock'
+
+export const credentials: Store<Credentials> = createStore<Credentials>({ token: readToken() })
+
+const STANDING_CODES: FailureCode[] = ['signed_out', 'suspended', 'not_verified']
+
+/** Rises whenever an answer suggests that the session is not what the app believes. */
+export const sessionDoubts: Store<number> = createStore(0)
+
+export function doubtSession(): void {
+  sessionDoubts.set(sessionDoubts.get() + 1)
+}
+
+export const client: Client = createClient({
+  baseUrl: SERVER_URL,
+  credentials: credentials.get,
+  onTime: learnServerTime,
+  onFailure: ({ code }) => STANDING_CODES.includes(code) && doubtSession(),
+})

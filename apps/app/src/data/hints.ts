@@ -1,0 +1,28 @@
+import { api } from '@telemed/contract/api'
+import type { Hint } from '@telemed/contract/socket'
+import { keyOf, refresh } from './query-client'
+import { checkSession } from './session'
+
+const { acts, documents, home, notifications, operator, patients } = api
+
+/** What each kind of change may have touched. A key without an input stands for every reading of that endpoint. */
+const AFFECTED: Record<Hint['kind'], (id: string | undefined) => unknown[][]> = {
+  act: (actId) => [
+    keyOf(acts.get, { actId }),
+    ...[home.get, acts.list, documents.get, documents.list, notifications.list].map((one) => keyOf(one)),
+  ],
+  patient: (patientId) => [
+    keyOf(patients.get, { patientId }),
+    ...[patients.search, home.get, acts.list, acts.get].map((one) => keyOf(one)),
+  ],
+  document: (documentId) => [keyOf(documents.get, { documentId }), keyOf(documents.list)],
+  notifications: () => [keyOf(notifications.list), keyOf(notifications.unread)],
+  registrants: () => [keyOf(operator.search)],
+  account: () => [],
+  clock: () => [[]],
+}
+
+export function followHint({ kind, id }: Hint): void {
+  if (kind === 'account' || kind === 'clock') void checkSession()
+  for (const queryKey of AFFECTED[kind](id)) void refresh({ queryKey })
+}

@@ -1,0 +1,48 @@
+import { createNavigationContainerRef, StackActions } from '@react-navigation/native'
+import { createStore, useStore } from '@/platform/store'
+
+/** The pages that open on top of a tab. Their parameters are ids alone, since they go into the address. */
+export type Routes = {
+  Act: { actId: string }
+  Acts: undefined
+  NewAct: undefined
+  NewExpertise: { patientId: string }
+  Patient: { patientId: string }
+  NewPatient: undefined
+  EditPatient: { patientId: string }
+  Document: { documentId: string }
+  Inbox: undefined
+  Profile: undefined
+}
+
+export type EntranceRoutes = { SignIn: undefined; Register: undefined; ForgotPassword: undefined }
+
+type AllRoutes = Routes & EntranceRoutes
+type Target = {
+  [Name in keyof AllRoutes]: AllRoutes[Name] extends undefined ? [Name] : [Name, AllRoutes[Name]]
+}[keyof AllRoutes]
+
+export type ScreenProps<Name extends keyof Routes> = { route: { params: Routes[Name] } }
+
+export const navigation = createNavigationContainerRef<AllRoutes>()
+
+/** Moves within the stack that is in front. */
+export const go = {
+  to(...[name, params]: Target): void {
+    const current = navigation.getCurrentRoute()
+    if (JSON.stringify([current?.name, current?.params]) === JSON.stringify([name, params])) return
+    navigation.dispatch(StackActions.push(name, params))
+  },
+  /** Leaves a finished step out of the way back. */
+  instead: (...[name, params]: Target): void => navigation.dispatch(StackActions.replace(name, params)),
+  back: (): void => navigation.goBack(),
+  toStart: (): void => navigation.dispatch(StackActions.popToTop()),
+}
+
+export const currentParams = createStore<object | undefined>(undefined)
+
+/** Whether the page in front is about this id, so that a list can mark its row. */
+export function useIsOpen(): (id: string) => boolean {
+  const ids = Object.values(useStore(currentParams) ?? {})
+  return (id) => ids.includes(id)
+}

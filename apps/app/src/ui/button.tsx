@@ -1,0 +1,111 @@
+import type { ReactElement } from 'react'
+import { ActivityIndicator, View } from 'react-native'
+import { Count } from './badge'
+import { type Glyph, Icon } from './icon'
+import { Text } from './text'
+import { type Colors, RADIUS, TOUCH_TARGET, useColors } from './tokens'
+import { Touchable } from './touchable'
+
+type Look = { ink: keyof Colors; fill?: keyof Colors; active: keyof Colors; edge?: keyof Colors }
+
+/** A pane has at most one `filled` button. */
+const LOOKS = {
+  filled: { ink: 'onPrimary', fill: 'primary', active: 'primaryPressed' },
+  outline: { ink: 'text', active: 'sunken', edge: 'border' },
+  quiet: { ink: 'primary', active: 'primarySoft' },
+  danger: { ink: 'onDanger', fill: 'danger', active: 'danger' },
+} satisfies Record<string, Look>
+
+export interface ButtonProps {
+  label: string
+  onPress(): void
+  look?: keyof typeof LOOKS
+  icon?: Glyph
+  isBusy?: boolean
+  /** Say why beside it: a blocked action stays visible, with its reason. */
+  disabled?: boolean
+}
+
+export function Button({
+  label,
+  onPress,
+  look = 'outline',
+  icon,
+  isBusy = false,
+  disabled = false,
+}: ButtonProps): ReactElement {
+  const colors = useColors()
+  const { ink, fill, active, edge }: Look = LOOKS[look]
+  return (
+    <Touchable
+      // A busy button keeps the keyboard's focus, which a disabled one would lose.
+      onPress={() => isBusy || onPress()}
+      disabled={disabled}
+      aria-busy={isBusy}
+      activeStyle={{ backgroundColor: colors[active] }}
+      style={{
+        minHeight: TOUCH_TARGET,
+        maxWidth: '100%',
+        paddingHorizontal: look === 'quiet' ? 12 : 20,
+        paddingVertical: 8,
+        flexDirection: 'row',
+        alignItems: 'center',
+        justifyContent: 'center',
+        gap: 8,
+        borderRadius: RADIUS.control,
+        borderWidth: edge ? 1 : 0,
+        borderColor: edge && colors[edge],
+        backgroundColor: fill && colors[fill],
+        opacity: disabled ? 0.45 : 1,
+      }}
+    >
+      {isBusy ? (
+        <ActivityIndicator aria-hidden color={colors[ink]} />
+      ) : (
+        icon && <Icon glyph={icon} color={ink} />
+      )}
+      <Text strong centered color={ink}>
+        {label}
+      </Text>
+    </Touchable>
+  )
+}
+
+interface IconButtonProps extends Pick<ButtonProps, 'label' | 'onPress' | 'disabled'> {
+  icon: Glyph
+  filled?: boolean
+  count?: number
+}
+
+export function IconButton({
+  label,
+  onPress,
+  icon,
+  filled,
+  count = 0,
+  disabled = false,
+}: IconButtonProps): ReactElement {
+  const colors = useColors()
+  return (
+    <Touchable
+      aria-label={label}
+      onPress={onPress}
+      disabled={disabled}
+      activeStyle={{ backgroundColor: filled ? colors.primaryPressed : colors.sunken }}
+      style={{
+        width: TOUCH_TARGET,
+        height: TOUCH_TARGET,
+        alignItems: 'center',
+        justifyContent: 'center',
+        borderRadius: RADIUS.control,
+        backgroundColor: filled ? colors.primary : undefined,
+        opacity: disabled ? 0.45 : 1,
+      }}
+    >
+      <Icon glyph={icon} size={22} color={filled ? 'onPrimary' : 'text'} />
+      <View aria-hidden style={{ position: 'absolute', top: 3, right: 1 }}>
+        <Count value={count} />
+      </View>
+    </Touchable>
+  )
+}

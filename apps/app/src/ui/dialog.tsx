@@ -1,0 +1,111 @@
+import { type ReactElement, type ReactNode, useEffect } from 'react'
+import { KeyboardAvoidingView, Modal, ScrollView } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { createStore, useStore } from '@/platform/store'
+import { Button } from './button'
+import { Inline, Stack } from './stack'
+import { Text } from './text'
+import { useCommonTexts } from './texts'
+import { RADIUS, useColors } from './tokens'
+import { useWidth } from './width'
+
+interface DialogProps {
+  title: string
+  onClose(): void
+  /** The wording of the button that closes it. */
+  closeLabel?: string | undefined
+  /** The button that goes ahead. */
+  action?: ReactNode
+  children?: ReactNode
+}
+
+/** A sheet on a phone, a dialog elsewhere. It holds the keyboard's focus, and Escape or Back closes it. */
+export function Dialog({ title, onClose, closeLabel, action, children }: DialogProps): ReactElement {
+  const common = useCommonTexts()
+  const { scrim, surface } = useColors()
+  const insets = useSafeAreaInsets()
+  const isSheet = useWidth() === 'phone'
+  const shape = isSheet
+    ? { borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card, paddingBottom: insets.bottom }
+    : { borderRadius: RADIUS.card, maxWidth: 520 }
+  return (
+    <Modal transparent visible statusBarTranslucent onRequestClose={onClose} aria-label={title}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={{
+          flex: 1,
+          alignItems: 'center',
+          justifyContent: isSheet ? 'flex-end' : 'center',
+          backgroundColor: scrim,
+          paddingTop: insets.top,
+        }}
+      >
+        <Stack gap={0} style={[shape, { width: '100%', maxHeight: '90%', backgroundColor: surface }]}>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={{ padding: 24, paddingBottom: 8, gap: 16 }}
+          >
+            <Text size="subheading" level={2}>
+              {title}
+            </Text>
+            {children}
+          </ScrollView>
+          <Inline wrap justify="flex-end" padding={24} style={{ paddingTop: 16 }}>
+            <Button label={closeLabel ?? (action ? common.cancel : common.close)} onPress={onClose} />
+            {action}
+          </Inline>
+        </Stack>
+      </KeyboardAvoidingView>
+    </Modal>
+  )
+}
+
+export interface Question {
+  title: string
+  text: string
+  /** Names what will happen, never "OK". */
+  confirmLabel: string
+  cancelLabel?: string
+  isDestructive?: boolean
+}
+
+const asked = createStore<(Question & { answer(confirmed: boolean): void }) | null>(null)
+
+/** Asks before going on. React Native's own Alert does nothing on the web. */
+export function confirm(question: Question): Promise<boolean> {
+  asked.get()?.answer(false)
+  return new Promise((resolve) =>
+    asked.set({
+      ...question,
+      answer(confirmed) {
+        asked.set(null)
+        resolve(confirmed)
+      },
+    }),
+  )
+}
+
+/** Shows what `confirm` asks. A question may name a patient, so it goes when its host does. */
+export function ConfirmHost(): ReactElement | null {
+  const question = useStore(asked)
+  useEffect(() => () => asked.get()?.answer(false), [])
+  if (!question) return null
+
+  const { title, text, confirmLabel, cancelLabel, isDestructive, answer } = question
+  return (
+    <Dialog
+      title={title}
+      closeLabel={cancelLabel}
+      onClose={() => answer(false)}
+      action={
+        <Button
+          look={isDestructive ? 'danger' : 'filled'}
+          label={confirmLabel}
+          onPress={() => answer(true)}
+        />
+      }
+    >
+      <Text>{text}</Text>
+    </Dialog>
+  )
+}

@@ -1,0 +1,74 @@
+import Activity from 'lucide-react-native/icons/activity'
+import type { ReactElement, ReactNode } from 'react'
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native'
+import { Button } from './button'
+import { Icon } from './icon'
+import { chooseLanguage, useLanguage } from './language'
+import { Inline, Stack } from './stack'
+import { Text } from './text'
+import { RADIUS, useColors } from './tokens'
+import { useWidth } from './width'
+
+export function Logo(): ReactElement {
+  return (
+    <Inline>
+      <View style={{ padding: 6, borderRadius: RADIUS.control, backgroundColor: useColors().primary }}>
+        <Icon glyph={Activity} color="onPrimary" />
+      </View>
+      <Text size="subheading">Telemed</Text>
+    </Inline>
+  )
+}
+
+/** The frame of the pages that come before the app: one narrow column, with the language switch. */
+export function Entrance({
+  title,
+  text,
+  children,
+}: {
+  title: string
+  text?: string
+  children: ReactNode
+}): ReactElement {
+  const { canvas, surface, divider } = useColors()
+  const isPhone = useWidth() === 'phone'
+  const [other, otherName] =
+    useLanguage() === 'en' ? (['fr', 'Français'] as const) : (['en', 'English'] as const)
+  const card = {
+    padding: 32,
+    borderWidth: 1,
+    borderColor: divider,
+    borderRadius: RADIUS.card,
+    backgroundColor: surface,
+  }
+  return (
+    <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: isPhone ? surface : canvas }}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{
+          flexGrow: 1,
+          padding: 16,
+          justifyContent: isPhone ? 'flex-start' : 'center',
+        }}
+      >
+        <Stack
+          role="main"
+          gap={24}
+          style={[{ width: '100%', maxWidth: 480, alignSelf: 'center' }, !isPhone && card]}
+        >
+          <Inline justify="space-between">
+            <Logo />
+            <Button look="quiet" label={otherName} onPress={() => chooseLanguage(other)} />
+          </Inline>
+          <Stack gap={8}>
+            <Text size="title" level={1}>
+              {title}
+            </Text>
+            {text ? <Text color="muted">{text}</Text> : null}
+          </Stack>
+          {children}
+        </Stack>
+      </ScrollView>
+    </KeyboardAvoidingView>
+  )
+}

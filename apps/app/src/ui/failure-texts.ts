@@ -1,0 +1,134 @@
+import type { FailureCode } from '@telemed/client/result'
+import type { FieldProblem } from '@telemed/contract/validate'
+import { defineTexts } from './language'
+
+export const useFailureTexts = defineTexts<Record<FailureCode, string>>({
+  unreachable: [
+    'The server cannot be reached. Check your connection.',
+    'Le serveur est injoignable. Vérifiez votre connexion.',
+  ],
+  server_error: ['The server had a problem.', 'Le serveur a rencontré un problème.'],
+  invalid: ['Some of the information is not valid.', 'Certaines informations ne sont pas valides.'],
+  file_empty: ['The file is empty.', 'Le fichier est vide.'],
+  file_damaged: ['The file is damaged or incomplete.', 'Le fichier est endommagé ou incomplet.'],
+  file_too_large: ['The file is larger than 20 MB.', 'Le fichier dépasse 20 Mo.'],
+  file_type: [
+    'Only JPEG, PNG, HEIC and PDF files are accepted.',
+    'Seuls les fichiers JPEG, PNG, HEIC et PDF sont acceptés.',
+  ],
+  too_many_pixels: [
+    'The image has too many pixels. Save a smaller copy.',
+    'L’image compte trop de pixels. Enregistrez une copie plus petite.',
+  ],
+  link_expired: ['This link has expired or was already used.', 'Ce lien a expiré ou a déjà été utilisé.'],
+  signed_out: ['You are signed out.', 'Votre session est terminée.'],
+  wrong_credentials: ['Wrong e-mail address or password.', 'Adresse e-mail ou mot de passe incorrect.'],
+  not_allowed: ['Your account may not do this.', 'Votre compte ne permet pas cette action.'],
+  not_verified: ['Your account has not been verified yet.', 'Votre compte n’a pas encore été vérifié.'],
+  suspended: ['Your account is suspended.', 'Votre compte est suspendu.'],
+  not_your_role: ['Your role does not allow this.', 'Votre rôle ne permet pas cette action.'],
+  wrong_origin: [
+    'This is not the address of the Telemed server.',
+    'Cette adresse n’est pas celle du serveur Telemed.',
+  ],
+  not_found: [
+    'It no longer exists, or you no longer have access to it.',
+    'Cet élément n’existe plus, ou vous n’y avez plus accès.',
+  ],
+  act_closed: ['The act is closed.', 'L’acte est clos.'],
+  act_expired: ['The act has expired.', 'L’acte a expiré.'],
+  act_open: ['The act is still open.', 'L’acte est encore en cours.'],
+  already_answered: ['The request already has an answer.', 'La demande a déjà reçu une réponse.'],
+  already_taken: ['Already taken', 'Déjà prise en charge'],
+  document_shared: [
+    'A document that was shared cannot be deleted.',
+    'Un document partagé ne peut pas être supprimé.',
+  ],
+  edit_conflict: [
+    'This was changed elsewhere in the meantime.',
+    'Ces informations ont été modifiées ailleurs entre-temps.',
+  ],
+  email_taken: [
+    'An account already uses this e-mail address.',
+    'Un compte utilise déjà cette adresse e-mail.',
+  ],
+  expert_unavailable: [
+    'This expert no longer accepts requests. Choose another.',
+    'Cet expert n’accepte plus de demandes. Choisissez-en un autre.',
+  ],
+  id_conflict: [
+    'An earlier version was already saved, so these changes were not.',
+    'Une version précédente a déjà été enregistrée : ces modifications ne l’ont pas été.',
+  ],
+  not_answered: ['The request has no answer yet.', 'La demande n’a pas encore de réponse.'],
+  other_patient: ['The document belongs to another patient.', 'Ce document appartient à un autre patient.'],
+  patient_archived: [
+    'The file is archived. Restore it to start an act.',
+    'Le dossier est archivé. Restaurez-le pour démarrer un acte.',
+  ],
+  patient_has_acts: [
+    'A file with acts can only be archived.',
+    'Un dossier qui contient des actes peut seulement être archivé.',
+  ],
+  professional_id_taken: [
+    'Another verified account has this professional ID.',
+    'Un autre compte vérifié porte ce numéro RPPS.',
+  ],
+  request_to_self: [
+    'You cannot send a request to yourself.',
+    'Vous ne pouvez pas vous adresser une demande.',
+  ],
+  too_many_documents: ['An act holds at most 10 documents.', 'Un acte contient au plus 10 documents.'],
+  wrong_account_status: [
+    'The status of the account does not allow this.',
+    'Le statut du compte ne permet pas cette action.',
+  ],
+  too_large: ['The text is too long.', 'Le texte est trop long.'],
+  not_json: ['The request could not be read.', 'La requête est illisible.'],
+  locked: [
+    'Too many failed attempts. Try again in 15 minutes or reset your password.',
+    'Trop de tentatives infructueuses. Réessayez dans 15 minutes ou réinitialisez votre mot de passe.',
+  ],
+  too_fast: ['Too many requests. Try again later.', 'Trop de requêtes. Réessayez plus tard.'],
+})
+
+const useProblemTexts = defineTexts<Record<FieldProblem['code'], string>>({
+  required: ['This is required.', 'Ce champ est obligatoire.'],
+  wrong_type: ['This is not valid.', 'Cette valeur n’est pas valide.'],
+  too_short: ['Enter at least # characters.', 'Saisissez au moins # caractères.'],
+  too_long: ['Enter at most # characters.', 'Saisissez au plus # caractères.'],
+  too_many: ['Choose at most #.', 'Choisissez-en au plus #.'],
+  out_of_range: ['This is outside the possible range.', 'Cette valeur est hors des limites possibles.'],
+  bad_character: [
+    'This holds an invisible character. Type it again.',
+    'Ce texte contient un caractère invisible. Saisissez-le à nouveau.',
+  ],
+  not_a_choice: ['Choose one.', 'Faites un choix.'],
+  not_an_id: ['Choose one.', 'Faites un choix.'],
+  not_an_email: ['Enter an address such as name@example.org.', 'Saisissez une adresse comme nom@exemple.fr.'],
+  not_a_date: [
+    'Enter day, month and a four-digit year, such as 24/03/1952.',
+    'Saisissez le jour, le mois et l’année sur quatre chiffres, par exemple 24/03/1952.',
+  ],
+  not_a_phone: [
+    'Enter a phone number, such as 06 39 98 12 34.',
+    'Saisissez un numéro de téléphone, par exemple 06 39 98 12 34.',
+  ],
+  not_a_professional_id: ['The ID has 11 digits.', 'Le numéro RPPS compte 11 chiffres.'],
+  not_an_insurance_number: [
+    'The number has 15 characters, its key included.',
+    'Le numéro compte 15 caractères, clé comprise.',
+  ],
+  in_the_future: ['This date is in the future.', 'Cette date est dans le futur.'],
+  must_be_ticked: ['Tick this to go on.', 'Cochez cette case pour continuer.'],
+  common_password: [
+    'This password is too common. Try a few unrelated words.',
+    'Ce mot de passe est trop courant. Essayez plusieurs mots sans rapport.',
+  ],
+  wrong_password: ['This is not your current password.', 'Ce n’est pas votre mot de passe actuel.'],
+})
+
+export function useProblemText(problem: FieldProblem | undefined): string | undefined {
+  const texts = useProblemTexts()
+  return problem && texts[problem.code].replace('#', String(problem.limit))
+}

@@ -1,0 +1,70 @@
+import type { CalendarDate } from '@telemed/domain/calendar-date'
+import type { Language } from '@telemed/domain/language'
+import { DAY, HOUR, type Instant, MINUTE } from '@telemed/domain/time'
+import { useLanguage } from './language'
+
+export interface Format {
+  /** A calendar date, the same in every time zone. */
+  date(date: CalendarDate): string
+  /** These four are in the viewer's time zone. */
+  time(instant: Instant): string
+  dateTime(instant: Instant): string
+  day(instant: Instant): string
+  /** The time for today, and the day and time for any other. */
+  moment(instant: Instant, now: Instant): string
+  duration(ms: number): string
+  size(bytes: number): string
+}
+
+export function localDate(instant: Instant): CalendarDate {
+  const date = new Date(instant)
+  return new Date(date.getTime() - date.getTimezoneOffset() * MINUTE).toISOString().slice(0, 10)
+}
+
+function createFormat(locale: string, units: { day: string; kB: string; MB: string }): Format {
+  const formatter = (options: Intl.DateTimeFormatOptions): ((text: string) => string) => {
+    let format: Intl.DateTimeFormat | undefined
+    return (text) => {
+      format ??= new Intl.DateTimeFormat(locale, options)
+      return format.format(new Date(text))
+    }
+  }
+  const clock = { hour: '2-digit', minute: '2-digit' } as const
+  const time = formatter(clock)
+  const dayAndTime = formatter({ day: 'numeric', month: 'short', ...clock })
+  const dateTime = formatter({ day: 'numeric', month: 'short', year: 'numeric', ...clock })
+  return {
+    time,
+    dateTime,
+    date: formatter({ day: 'numeric', month: 'long', year: 'numeric', timeZone: 'UTC' }),
+    day: formatter({ weekday: 'long', day: 'numeric', month: 'long' }),
+    moment(instant, now) {
+      if (localDate(instant) === localDate(now)) return time(instant)
+      return instant.slice(0, 4) === now.slice(0, 4) ? dayAndTime(instant) : dateTime(instant)
+    },
+    duration(ms) {
+      if (ms < HOUR) return `${Math.max(1, Math.floor(ms / MINUTE))} min`
+      return ms < 2 * DAY
+        ? `${Math.floor((ms + MINUTE) / HOUR)} h`
+        : `${Math.floor((ms + MINUTE) / DAY)} ${units.day}`
+    },
+    size: (bytes) =>
+      bytes < 1024 * 1024
+        ? `${Math.ceil(bytes / 1024)} ${units.kB}`
+        : `${(bytes / 1024 / 1024).toLocaleString(locale, { maximumFractionDigits: 1 })} ${units.MB}`,
+  }
+}
+
+const FORMATS: Record<Language, Format> = {
+  en: createFormat('en-GB', { day: 'days', kB: 'KB', MB: 'MB' }),
+  fr: createFormat('fr-FR', { day: 'jours', kB: 'Ko', MB: 'Mo' }),
+}
+
+export function useFormat(): Format {
+  return FORMATS[useLanguage()]
+}
+
+/** Parts of one line, such as "Male · 74". */
+export function dotted(...parts: (string | false | null | undefined)[]): string {
+  return parts.filter(Boolean).join(' · ')
+}

@@ -1,0 +1,91 @@
+import ArrowLeft from 'lucide-react-native/icons/arrow-left'
+import { createContext, type ReactElement, type ReactNode, useContext } from 'react'
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native'
+import { IconButton } from './button'
+import { Inline, Stack } from './stack'
+import { Text } from './text'
+import { useCommonTexts } from './texts'
+import { useColors } from './tokens'
+import { useWidth } from './width'
+
+/** The way back from a page, where the shell has one to offer. */
+export const BackContext = createContext<(() => void) | null>(null)
+
+const READABLE_WIDTH = 760
+
+interface PageProps {
+  title: string
+  subtitle?: string | undefined
+  /** Buttons or a badge at the end of the header. */
+  actions?: ReactNode
+  /** Stays in view under the title, such as a search field. */
+  pinned?: ReactNode
+  /** A `list` is the first page of a tab. A `bare` page fills its pane and scrolls by itself. */
+  kind?: 'list' | 'detail' | 'bare'
+  children?: ReactNode
+}
+
+/** The header never scrolls away, so the patient whom a page is about stays in view. */
+export function Page({
+  title,
+  subtitle,
+  actions,
+  pinned,
+  kind = 'detail',
+  children,
+}: PageProps): ReactElement {
+  const common = useCommonTexts()
+  const colors = useColors()
+  const goBack = useContext(BackContext)
+  const isList = kind === 'list'
+  const margin = useWidth() === 'phone' || isList ? 16 : 32
+  const column = {
+    width: '100%',
+    maxWidth: kind === 'bare' ? undefined : READABLE_WIDTH + 2 * margin,
+    alignSelf: 'center',
+    paddingHorizontal: margin,
+  } as const
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={{ flex: 1, backgroundColor: isList ? colors.canvas : colors.surface }}
+    >
+      <View style={!isList && { borderBottomWidth: 1, borderColor: colors.divider }}>
+        <Stack gap={12} style={[column, { paddingTop: isList ? 16 : 12, paddingBottom: 12 }]}>
+          <Inline gap={4} style={{ minHeight: 48 }}>
+            {goBack && (
+              <View style={{ marginLeft: -12 }}>
+                <IconButton icon={ArrowLeft} label={common.back} onPress={goBack} />
+              </View>
+            )}
+            <Inline fill wrap gap={4}>
+              <Stack gap={0} style={{ flexGrow: 1, flexShrink: 1, flexBasis: isList ? 120 : 220 }}>
+                <Text size={isList ? 'title' : 'heading'} level={1} numberOfLines={3}>
+                  {title}
+                </Text>
+                {subtitle ? (
+                  <Text size="small" color="muted">
+                    {subtitle}
+                  </Text>
+                ) : null}
+              </Stack>
+              {actions ? <Inline gap={4}>{actions}</Inline> : null}
+            </Inline>
+          </Inline>
+          {pinned}
+        </Stack>
+      </View>
+      {kind === 'bare' ? (
+        <View style={{ flex: 1 }}>{children}</View>
+      ) : (
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[column, { gap: 24, paddingTop: isList ? 4 : 24, paddingBottom: 48 }]}
+        >
+          {children}
+        </ScrollView>
+      )}
+    </KeyboardAvoidingView>
+  )
+}

@@ -1,0 +1,92 @@
+import type { Failure } from '@telemed/client/result'
+import SearchX from 'lucide-react-native/icons/search-x'
+import type { ReactElement, ReactNode } from 'react'
+import { ActivityIndicator, View } from 'react-native'
+import { Button } from './button'
+import { type Glyph, Icon } from './icon'
+import { List } from './list'
+import { FailureNotice } from './notice'
+import { Stack } from './stack'
+import { Text } from './text'
+import { useCommonTexts } from './texts'
+import { useColors } from './tokens'
+
+export function Spinner(): ReactElement {
+  return (
+    <Stack padding={24} align="center">
+      <ActivityIndicator aria-label={useCommonTexts().loading} color={useColors().primary} />
+    </Stack>
+  )
+}
+
+interface EmptyProps {
+  icon: Glyph
+  title: string
+  text?: string
+  children?: ReactNode
+}
+
+export function Empty({ icon, title, text, children }: EmptyProps): ReactElement {
+  return (
+    <Stack align="center" gap={12} style={{ paddingVertical: 48, paddingHorizontal: 16 }}>
+      <View style={{ padding: 16, borderRadius: 32, backgroundColor: useColors().sunken }}>
+        <Icon glyph={icon} size={28} />
+      </View>
+      <Stack gap={4}>
+        <Text strong centered>
+          {title}
+        </Text>
+        {text ? (
+          <Text size="small" color="muted" centered>
+            {text}
+          </Text>
+        ) : null}
+      </Stack>
+      {children}
+    </Stack>
+  )
+}
+
+export interface Loadable<Value> {
+  value: Value | null | undefined
+  failure: Failure | null
+  retry(): void
+}
+
+/** The loading, failed and missing states of a reading. What was read before stays up when a refresh fails. */
+export function Loaded<Value>({
+  reading,
+  children,
+}: {
+  reading: Loadable<Value>
+  children?(value: Value): ReactNode
+}): ReactNode {
+  const common = useCommonTexts()
+  if (reading.value === null)
+    return <Empty icon={SearchX} title={common.notFound} text={common.notFoundHelp} />
+  if (reading.value !== undefined) return children?.(reading.value)
+  return reading.failure ? <FailureNotice {...reading} title={common.notLoaded} /> : <Spinner />
+}
+
+interface PagedListProps<Item> {
+  pages: Loadable<Item[]> & { more: (() => void) | null; isLoadingMore: boolean }
+  empty: ReactNode
+  /** A `Row` with its key. */
+  children(item: Item): ReactElement
+}
+
+export function PagedList<Item>({ pages, empty, children }: PagedListProps<Item>): ReactElement {
+  const common = useCommonTexts()
+  return (
+    <Loaded reading={pages}>
+      {(items) => (
+        <Stack gap={8}>
+          {items.length > 0 ? <List>{items.map(children)}</List> : empty}
+          {pages.more && (
+            <Button look="quiet" label={common.showMore} onPress={pages.more} isBusy={pages.isLoadingMore} />
+          )}
+        </Stack>
+      )}
+    </Loaded>
+  )
+}

@@ -1,0 +1,26 @@
+import { defineTexts } from './language'
+
+/** Words that any screen may need. */
+export const useCommonTexts = defineTexts({
+  back: ['Back', 'Retour'],
+  cancel: ['Cancel', 'Annuler'],
+  close: ['Close', 'Fermer'],
+  save: ['Save', 'Enregistrer'],
+  retry: ['Retry', 'Réessayer'],
+  clear: ['Clear', 'Effacer'],
+  change: ['Change', 'Modifier'],
+  loading: ['Loading', 'Chargement'],
+  showMore: ['Show more', 'Afficher plus'],
+  optional: ['optional', 'facultatif'],
+  notSaved: ['Not saved', 'Non enregistré'],
+  notLoaded: ['Could not load this', 'Chargement impossible'],
+  notFound: ['Nothing here', 'Introuvable'],
+  notFoundHelp: [
+    'It does not exist, or you no longer have access to it.',
+    'Cet élément n’existe pas, ou vous n’y avez plus accès.',
+  ],
+  showPassword: ['Show password', 'Afficher le mot de passe'],
+  hidePassword: ['Hide password', 'Masquer le mot de passe'],
+  remove: [(name: string) => `Remove ${name}`, (name: string) => `Retirer ${name}`],
+  you: ['you', 'vous'],
+})

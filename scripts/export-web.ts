@@ -1,0 +1,36 @@
+import { execFile } from 'node:child_process'
+import { mkdir, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises'
+import { createRequire } from 'node:module'
+import { dirname, join } from 'node:path'
+import { fileURLToPath } from 'node:url'
+import { promisify } from 'node:util'
+import { brotliCompress, gzip } from 'node:zlib'
+
+const app = fileURLToPath(new URL('../apps/app', import.meta.url))
+const target = fileURLToPath(new URL('../apps/server/dist/web', import.meta.url))
+const expo = createRequire(join(app, 'package.json')).resolve('expo/bin/cli')
+
+/** Builds the web app where the server looks for it. It appears there whole, or not at all. */
+export async function exportWeb(): Promise<void> {
+  const draft = join(app, 'dist')
+  await promisify(execFile)(process.execPath, [expo, 'export', '--platform', 'web', '--output-dir', draft], {
+    cwd: app,
+    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+  })
+  await compressScripts(draft)
+  await rm(target, { recursive: true, force: true })
+  await mkdir(dirname(target), { recursive: true })
+  await rename(draft, target)
+}
+
+async function compressScripts(folder: string): Promise<void> {
+  const scripts = (await readdir(folder, { recursive: true })).filter((name) => /\.m?js$/.test(name))
+  await Promise.all(
+    scripts.map(async (name) => {
+      const path = join(folder, name)
+      const content = await readFile(path)
+      await writeFile(`${path}.br`, await promisify(brotliCompress)(content))
+      await writeFile(`${path}.gz`, await promisify(gzip)(content))
+    }),
+  )
+}
