@@ -1,0 +1,3 @@
+export function warnBeforeClosing(isUnsafe: () => boolean): void {
+  window.addEventListener('beforeunload', (event) => isUnsafe() && event.preventDefault())
+}
