@@ -1,7 +1,7 @@
 import { execFile } from 'node:child_process'
-import { mkdir, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises'
+import { cp, mkdir, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises'
 import { createRequire } from 'node:module'
-import { dirname, join } from 'node:path'
+import { basename, dirname, join } from 'node:path'
 import { fileURLToPath } from 'node:url'
 import { promisify } from 'node:util'
 import { brotliCompress, gzip } from 'node:zlib'
@@ -17,10 +17,22 @@ export async function exportWeb(): Promise<void> {
     cwd: app,
     env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
   })
+  await copyPdfjs(draft)
   await compressScripts(draft)
   await rm(target, { recursive: true, force: true })
   await mkdir(dirname(target), { recursive: true })
   await rename(draft, target)
+}
+
+/** The viewer loads pdf.js as it is published. Its sandbox, which would run a document's scripts, stays out. */
+async function copyPdfjs(folder: string): Promise<void> {
+  const manifest = createRequire(join(app, 'package.json')).resolve('pdfjs-dist/package.json')
+  const { version } = JSON.parse(await readFile(manifest, 'utf8'))
+  const scripts = ['legacy/build/pdf.min.mjs', 'legacy/build/pdf.worker.min.mjs']
+  for (const part of [...scripts, 'wasm', 'iccs', 'cmaps', 'standard_fonts', 'LICENSE']) {
+    const copy = join(folder, 'assets', `pdfjs-${version}`, basename(part))
+    await cp(join(dirname(manifest), part), copy, { recursive: true })
+  }
 }
 
 async function compressScripts(folder: string): Promise<void> {

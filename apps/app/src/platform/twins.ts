@@ -5,8 +5,11 @@ export type Twins = [
   Twin<typeof import('./closing'), typeof import('./closing.web')>,
   Twin<typeof import('./device'), typeof import('./device.web')>,
   Twin<typeof import('./drop'), typeof import('./drop.web')>,
+  Twin<typeof import('./export-file'), typeof import('./export-file.web')>,
   Twin<typeof import('./links'), typeof import('./links.web')>,
+  Twin<typeof import('./pdf-view'), typeof import('./pdf-view.web')>,
   Twin<typeof import('./picker'), typeof import('./picker.web')>,
   Twin<typeof import('./remote-image'), typeof import('./remote-image.web')>,
   Twin<typeof import('./storage'), typeof import('./storage.web')>,
+  Twin<typeof import('./wheel'), typeof import('./wheel.web')>,
 ]

@@ -1,0 +1,119 @@
+import type { DocumentView } from '@telemed/contract/documents'
+import { displayName } from '@telemed/domain/accounts/professional'
+import { exportName } from '@telemed/domain/documents/file-rules'
+import Download from 'lucide-react-native/icons/download'
+import Info from 'lucide-react-native/icons/info'
+import Share from 'lucide-react-native/icons/share-2'
+import Trash from 'lucide-react-native/icons/trash'
+import { type ReactElement, useState } from 'react'
+import { client } from '@/data/client'
+import { useNow } from '@/data/clock'
+import { useMe } from '@/data/session'
+import { useWrite } from '@/data/write'
+import { newId } from '@/platform/device'
+import { exportFile } from '@/platform/export-file'
+import { Button, type ButtonProps, IconButton } from '@/ui/button'
+import { confirm } from '@/ui/dialog'
+import { dotted, useFormat } from '@/ui/format'
+import type { Glyph } from '@/ui/icon'
+import { defineTexts } from '@/ui/language'
+import { FailureNotice, Notice } from '@/ui/notice'
+import { Inline, Stack } from '@/ui/stack'
+import { Text } from '@/ui/text'
+import { useWidth } from '@/ui/width'
+import { DetailsDialog } from './details-dialog'
+import { download } from './download'
+import { ShareDialog } from './share-dialog'
+
+const useTexts = defineTexts({
+  share: ['Share to an act', 'Partager dans un acte'],
+  details: ['Details', 'Détails'],
+  export: ['Export', 'Exporter'],
+  exportTitle: [(name: string) => `Export ${name}?`, (name: string) => `Exporter ${name} ?`],
+  exportText: [
+    'The copy leaves Telemed and is no longer protected by it. The export is recorded in the audit trail.',
+    'La copie quitte Telemed et n’en a plus la protection. L’export est inscrit au journal d’audit.',
+  ],
+  exporting: ['Preparing the export…', 'Préparation de l’export…'],
+  notExported: ['Not exported', 'Non exporté'],
+  deviceRefused: [
+    'This device could not take the file. Check that it has free space.',
+    'Cet appareil n’a pas pu recevoir le fichier. Vérifiez qu’il lui reste de l’espace.',
+  ],
+  delete: ['Delete', 'Supprimer'],
+  deleteTitle: [(name: string) => `Delete ${name}?`, (name: string) => `Supprimer ${name} ?`],
+  deleteText: ['It cannot be recovered.', 'Il ne pourra pas être récupéré.'],
+  notDeleted: ['Not deleted', 'Non supprimé'],
+})
+
+/** A document's name, and what can be done with it. */
+export function DocumentBar({
+  document,
+  onDeleted,
+}: {
+  document: DocumentView
+  onDeleted(): void
+}): ReactElement {
+  const texts = useTexts()
+  const format = useFormat()
+  const now = useNow()
+  const isOwn = useMe().id === document.ownerId
+  const exporting = useWrite()
+  const deleting = useWrite()
+  const [dialog, setDialog] = useState<'share' | 'details' | null>(null)
+  const [hasDeviceRefused, setDeviceRefused] = useState(false)
+  const { id: documentId, name, mimeType } = document
+
+  async function exportIt(): Promise<void> {
+    if (
+      !(await confirm({ title: texts.exportTitle(name), text: texts.exportText, confirmLabel: texts.export }))
+    )
+      return
+    setDeviceRefused(false)
+    const opening = newId()
+    await exporting.run(
+      () => download(client.documents.export({ documentId, opening })),
+      (bytes) =>
+        exportFile({ name: exportName(name, mimeType), mimeType, bytes }).catch(() => setDeviceRefused(true)),
+    )
+  }
+
+  async function deleteIt(): Promise<void> {
+    const question = { title: texts.deleteTitle(name), text: texts.deleteText, confirmLabel: texts.delete }
+    if (await confirm({ ...question, isDestructive: true })) {
+      await deleting.run(() => client.documents.remove({ documentId }), onDeleted)
+    }
+  }
+
+  return (
+    <Stack gap={8}>
+      <Inline wrap gap={4}>
+        <Stack gap={0} style={{ flexGrow: 1, flexShrink: 1, flexBasis: 150 }}>
+          <Text strong level={2} numberOfLines={2}>
+            {name}
+          </Text>
+          <Text size="small" color="muted" numberOfLines={2}>
+            {dotted(displayName(document.owner), format.moment(document.uploadedAt, now))}
+          </Text>
+        </Stack>
+        <Inline gap={0} style={{ marginRight: -12 }}>
+          {isOwn && <Action icon={Share} label={texts.share} onPress={() => setDialog('share')} />}
+          <Action icon={Download} label={texts.export} onPress={exportIt} />
+          <IconButton icon={Info} label={texts.details} onPress={() => setDialog('details')} />
+          {isOwn && !document.shared && <IconButton icon={Trash} label={texts.delete} onPress={deleteIt} />}
+        </Inline>
+      </Inline>
+      {exporting.isBusy && <Notice tone="info" text={texts.exporting} />}
+      {hasDeviceRefused && <Notice tone="danger" title={texts.notExported} text={texts.deviceRefused} />}
+      <FailureNotice {...exporting} title={texts.notExported} />
+      <FailureNotice {...deleting} title={texts.notDeleted} />
+      {dialog === 'share' && <ShareDialog document={document} onClose={() => setDialog(null)} />}
+      {dialog === 'details' && <DetailsDialog document={document} onClose={() => setDialog(null)} />}
+    </Stack>
+  )
+}
+
+/** Shows its label where there is room. */
+function Action(props: Pick<ButtonProps, 'label' | 'onPress'> & { icon: Glyph }): ReactElement {
+  return useWidth() === 'sidebar' ? <Button look="quiet" {...props} /> : <IconButton {...props} />
+}
