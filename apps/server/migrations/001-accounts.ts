@@ -31,6 +31,9 @@ create table professionals (
 );
 create unique index professionals_verified_id on professionals (professional_id) where status = 'verified';
 create index professionals_by_name on professionals (sort_key, id);
+create index professionals_waiting on professionals (sort_key, id)
+  where status = 'pending' or (status = 'verified' and requested_identity is not null);
+create index professionals_suspended on professionals (sort_key, id) where status = 'suspended';
 
 create table sessions (
   id uuid primary key,

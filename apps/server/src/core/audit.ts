@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto'
 import type { AuditAction } from '@telemed/domain/audit'
 import type { Instant } from '@telemed/domain/time'
-import { sql } from 'kysely'
+import { type InsertQueryBuilder, type InsertResult, sql } from 'kysely'
 import { batched } from '#platform/batched'
+import type { Database } from '#platform/database/database'
 import { prepared } from '#platform/database/prepared'
+import type { Tables } from '#platform/database/tables'
 import { sha256 } from '#platform/secrets'
 import type { QueryContext } from './route'
 import { perServer } from './services'
@@ -23,22 +25,32 @@ export interface AuditRow extends AuditEntry {
   actorId: string | null
 }
 
-const insertRows = prepared((db, { rows }: { rows: string }) =>
-  db
+/** `rows` is a JSON list of `AuditRow`, so that any number of them share a statement. */
+export function auditInsert(
+  db: Database,
+  rows: string,
+): InsertQueryBuilder<Tables, 'auditEvents', InsertResult> {
+  return db
     .insertInto('auditEvents')
     .columns(['id', 'action', 'at', 'actorId', 'actId', 'patientId', 'documentId', 'accountId'])
     .expression(
       sql`select * from json_to_recordset(${rows}) as entry(id uuid, action text, at timestamptz,
         "actorId" uuid, "actId" uuid, "patientId" uuid, "documentId" uuid, "accountId" uuid)`,
     )
-    .onConflict((conflict) => conflict.doNothing()),
-)
+    .onConflict((conflict) => conflict.doNothing())
+}
+
+const insertRows = prepared((db, { rows }: { rows: string }) => auditInsert(db, rows))
+
+export function auditRows(tx: Tx, entries: AuditEntry[]): string {
+  return JSON.stringify(
+    entries.map((entry): AuditRow => ({ ...entry, id: randomUUID(), at: tx.now, actorId: tx.me })),
+  )
+}
 
 /** Written in the command's own transaction, so an action without its trail cannot commit. */
 export async function recordAudit(tx: Tx, entries: AuditEntry[]): Promise<void> {
-  if (entries.length === 0) return
-  const rows = entries.map((entry): AuditRow => ({ ...entry, id: randomUUID(), at: tx.now, actorId: tx.me }))
-  await insertRows(tx.db, { rows: JSON.stringify(rows) })
+  if (entries.length > 0) await insertRows(tx.db, { rows: auditRows(tx, entries) })
 }
 
 const insertTogether = perServer(({ db }) =>

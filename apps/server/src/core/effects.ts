@@ -1,7 +1,21 @@
 import { randomUUID } from 'node:crypto'
 import type { Effect } from '@telemed/domain/decision'
-import { type AuditEntry, recordAudit } from './audit'
+import { sql } from 'kysely'
+import { prepared } from '#platform/database/prepared'
+import { type AuditEntry, auditInsert, auditRows } from './audit'
 import { hint, type Tx } from './transaction'
+
+/** Nearly every step writes both, so they share a round trip. */
+const insertBoth = prepared((db, rows: { audits: string; notifications: string }) =>
+  db
+    .with('audited', () => auditInsert(db, rows.audits))
+    .insertInto('notifications')
+    .columns(['id', 'recipientId', 'kind', 'actorId', 'actId', 'createdAt'])
+    .expression(
+      sql`select * from json_to_recordset(${rows.notifications}) as notification(id uuid,
+        "recipientId" uuid, kind text, "actorId" uuid, "actId" uuid, "createdAt" timestamptz)`,
+    ),
+)
 
 /** Carries out what a decision asks for, about one act or account. */
 export async function applyEffects(
@@ -9,12 +23,10 @@ export async function applyEffects(
   subject: Omit<AuditEntry, 'action'>,
   effects: Effect[],
 ): Promise<void> {
-  const audits = effects.filter((effect) => effect.type === 'audit')
-  await recordAudit(
-    tx,
-    audits.map(({ action, documentId }) => ({ ...subject, action, documentId })),
-  )
-
+  if (effects.length === 0) return
+  const audits = effects
+    .filter((effect) => effect.type === 'audit')
+    .map(({ action, documentId }) => ({ ...subject, action, documentId }))
   const notifications = effects
     .filter((effect) => effect.type === 'notify')
     .map(({ recipientId, kind }) => ({
@@ -25,11 +37,8 @@ export async function applyEffects(
       actId: subject.actId ?? null,
       createdAt: tx.now,
     }))
-  if (notifications.length === 0) return
-  await tx.db.insertInto('notifications').values(notifications).execute()
-  hint(
-    tx,
-    notifications.map(({ recipientId }) => recipientId),
-    { kind: 'notifications' },
-  )
+  await insertBoth(tx.db, { audits: auditRows(tx, audits), notifications: JSON.stringify(notifications) })
+
+  const recipientIds = notifications.map(({ recipientId }) => recipientId)
+  if (recipientIds.length > 0) hint(tx, recipientIds, { kind: 'notifications' })
 }

@@ -35,12 +35,15 @@ export function admit(session: Session | null, callers: keyof typeof ADMITTED): 
   throw new Refused(session.standing === 'pending' && callers === 'verified' ? 'not_verified' : 'not_allowed')
 }
 
+/** A subquery, since for a join the planner reads every professional until there are thousands. */
+const standing = sql<Session['standing']>`coalesce(
+  (select status from professionals where professionals.id = sessions.account_id), 'operator')`
+
 const selectLive = prepared((db, { hashes, now }: { hashes: string[]; now: Instant }) =>
   db
     .selectFrom('sessions')
-    .leftJoin('professionals', 'professionals.id', 'sessions.accountId')
     .select(['sessions.id', 'tokenHash', 'accountId', 'ownDevice', 'createdAt', 'expiresAt'])
-    .select(sql<Session['standing']>`coalesce(professionals.status, 'operator')`.as('standing'))
+    .select(standing.as('standing'))
     .where(isAmong('tokenHash', hashes))
     .where('expiresAt', '>', now),
 )

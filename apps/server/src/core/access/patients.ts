@@ -28,14 +28,10 @@ export async function loadPatient(ctx: ViewerContext, patientId: string): Promis
   return found(await ownPatients(ctx.db, ctx).selectAll().where('id', '=', patientId).executeTakeFirst())
 }
 
-/** `share` keeps the file from being archived or deleted, and lets other readers in. */
-export async function lockPatient(
-  tx: ViewerContext,
-  patientId: string,
-  mode: 'update' | 'share' = 'update',
-): Promise<PatientRow> {
-  const patient = ownPatients(tx.db, tx).selectAll().where('id', '=', patientId)
-  return found(await (mode === 'share' ? patient.forShare() : patient.forUpdate()).executeTakeFirst())
+export async function lockPatient(tx: ViewerContext, patientId: string): Promise<PatientRow> {
+  return found(
+    await ownPatients(tx.db, tx).selectAll().where('id', '=', patientId).forUpdate().executeTakeFirst(),
+  )
 }
 
 /** Checks that the viewer may file a document under this patient, and keeps the file from being deleted. */

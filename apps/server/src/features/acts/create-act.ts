@@ -1,36 +1,46 @@
 import { acts } from '@telemed/contract/acts'
+import type { Expertise } from '@telemed/domain/acts/act'
 import { requestExpertise } from '@telemed/domain/acts/request-expertise'
-import { visibleActs } from '#core/access/acts'
-import { lockPatient } from '#core/access/patients'
+import type { Instant } from '@telemed/domain/time'
+import { type ActRow, visibleActs } from '#core/access/acts'
+import { ownPatients } from '#core/access/patients'
 import { allowed, checkIsRetry, found, Refused } from '#core/refusal'
 import { command } from '#core/route'
+import { prepared } from '#platform/database/prepared'
 import { announceAct } from './apply-decision'
 import { shareToAct } from './attach-documents'
 import { presentAct } from './present-act'
 
+/** Held until the commit, so that archiving or a suspension either comes first or sees this request. */
+const lockParties = prepared((db, values: { me: string; patientId: string; expertId: string }) =>
+  ownPatients(db, values)
+    .innerJoin('professionals as expert', (join) => join.on('expert.id', '=', values.expertId))
+    .select(['archived', 'expert.id', 'expert.status', 'expert.acceptsExpertise'])
+    .where('patients.id', '=', values.patientId)
+    .where('expert.status', '!=', 'pending')
+    .forShare(),
+)
+
+type NewAct = Expertise &
+  Pick<ActRow, 'id' | 'type' | 'patientId' | 'question' | 'urgency'> & { now: Instant }
+
+const insertAct = prepared((db, act: NewAct) => {
+  const { id, type, status, patientId, requesterId, expertId, question, urgency, dueAt, now } = act
+  const parties = { patientId, requesterId, expertId }
+  return db
+    .insertInto('acts')
+    .values({ id, type, status, ...parties, question, urgency, dueAt, consentAt: now, createdAt: now })
+    .onConflict((conflict) => conflict.doNothing())
+    .returningAll()
+})
+
 export const create = command(acts.create, async (tx, input) => {
   const { id, type, patientId, expertId, question, urgency, documentIds = [] } = input
-  const patient = await lockPatient(tx, patientId, 'share')
-  // Held until the commit, so that a suspension either comes first or sees this request.
-  const expert = await tx.db
-    .selectFrom('professionals')
-    .select(['id', 'status', 'acceptsExpertise'])
-    .where('id', '=', expertId)
-    .where('status', '!=', 'pending')
-    .forShare()
-    .executeTakeFirst()
-  const decision = requestExpertise({ requesterId: tx.me, patient, expert: found(expert), urgency }, tx.now)
+  const { archived, ...expert } = found((await lockParties(tx.db, { me: tx.me, patientId, expertId }))[0])
+  const decision = requestExpertise({ requesterId: tx.me, patient: { archived }, expert, urgency }, tx.now)
 
   const asked = { type, patientId, question, urgency }
-  const act =
-    decision.ok &&
-    (await tx.db
-      .insertInto('acts')
-      .values({ id, ...asked, ...decision.next, consentAt: tx.now, createdAt: tx.now })
-      .onConflict((conflict) => conflict.doNothing())
-      .returningAll()
-      .executeTakeFirst())
-
+  const act = decision.ok && (await insertAct(tx.db, { id, ...asked, ...decision.next, now: tx.now }))[0]
   if (act) {
     await announceAct(tx, act, decision.effects)
     await shareToAct(tx, act, [], documentIds)

@@ -8,6 +8,7 @@ import type { Viewer } from '#core/access/viewer'
 import { PAGE_SIZE } from '#core/paging'
 import { patientIf, person } from '#core/people'
 import type { Database } from '#platform/database/database'
+import { instant } from '#platform/database/sql'
 import type { Tables } from '#platform/database/tables'
 
 export type Acts<Row = object> = SelectQueryBuilder<Tables, 'acts', Row>
@@ -43,15 +44,19 @@ export function selectSummaryPage(
   const ids = sql<string>`array(select id from (${sql.join(pages, sql` union all `)}) found order by ${order} limit ${limit})`
 
   return visibleActs(db, viewer)
-    .select(['id', 'type', 'status', 'urgency', 'dueAt', 'createdAt'])
+    .select(['id', 'type', 'status', 'urgency'])
     .select([
+      // PostgreSQL writes forty instants in far less time than the driver parses them.
+      instant('acts.dueAt').as('dueAt'),
+      instant('acts.createdAt').as('createdAt'),
       roleInAct(viewer).as('role'),
       person('acts.requesterId').as('requester'),
       person<ActSummary['expert']>('acts.expertId').as('expert'),
       patientIf(seesCase(viewer), 'acts.patientId').as('patient'),
     ])
     .where(sql<boolean>`acts.id = any(${ids})`)
-    .orderBy(order)
+    .orderBy(`acts.${column}`, direction)
+    .orderBy('acts.id', direction)
 }
 
 export function presentSummary(act: ActSummary, now: Instant): ActSummary {
