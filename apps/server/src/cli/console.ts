@@ -14,17 +14,32 @@ import { fail } from './lifecycle'
 
 const PATIENCE_MS = 60 * SECOND
 
-type Access = Pick<Server, 'url' | 'consoleToken'>
+/** What the server leaves for commands at each start. */
+interface Access {
+  url: string
+  /** The origin of its links. */
+  origin: string
+  /** Only with the embedded database, which admits one process: commands then go through the server's API. */
+  consoleToken: string | undefined
+}
 
 const accessFile = ({ dataDir }: Config): string => join(dataDir, 'console.json')
 
-const clientOf = ({ url, consoleToken }: Access): Client =>
+const clientOf = ({ url, consoleToken }: Pick<Access, 'url' | 'consoleToken'>): Client =>
   createClient({ baseUrl: url, credentials: () => ({ token: consoleToken }) })
 
-/** The embedded database admits one process, so a running server lets commands in through its API. */
 export async function offerConsole({ url, consoleToken, services }: Server): Promise<void> {
-  if (!services.config.databaseUrl)
-    await writeDurably(accessFile(services.config), JSON.stringify({ url, consoleToken }))
+  const { config } = services
+  const access: Access = {
+    url,
+    origin: services.origin(),
+    consoleToken: config.databaseUrl ? undefined : consoleToken,
+  }
+  await writeDurably(accessFile(config), JSON.stringify(access))
+}
+
+function readAccess(config: Config): Promise<Access | null> {
+  return readFile(accessFile(config), 'utf8').then(JSON.parse, () => null)
 }
 
 /** Runs an operator's command through the running server or, when there is none to join, a short-lived one. */
@@ -47,14 +62,14 @@ export async function asOperator(flags: Flags, work: (client: Client) => Promise
   }
 }
 
-function startOwnServer(config: Config): Promise<Server> {
+async function startOwnServer(config: Config): Promise<Server> {
   return startServer({
     // Links in the mail that it queues must point to the real server.
     config: {
       ...config,
       host: '127.0.0.1',
       port: 0,
-      publicUrl: config.publicUrl ?? `http://localhost:${config.port}`,
+      publicUrl: config.publicUrl ?? (await readAccess(config))?.origin ?? `http://localhost:${config.port}`,
     },
     clock: systemClock,
     log: createLog('error', process.stderr),
@@ -64,7 +79,7 @@ function startOwnServer(config: Config): Promise<Server> {
 }
 
 async function joinRunningServer(config: Config): Promise<Client | null> {
-  const access = await readFile(accessFile(config), 'utf8').catch(() => null)
-  const client = access === null ? null : clientOf(JSON.parse(access))
+  const access = await readAccess(config)
+  const client = access && clientOf(access)
   return client && (await client.operator.search({ group: 'suspended' })).ok ? client : null
 }

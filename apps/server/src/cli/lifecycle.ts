@@ -1,19 +1,26 @@
+import { getSystemErrorMap } from 'node:util'
 import { RequestFailed } from '@telemed/client/result'
 import { StartupError } from '#platform/startup-error'
 import type { Server } from '../server'
 
 /** Ends the process, with one plain sentence for a fault that the operator can mend. */
 export function fail(error: unknown): never {
-  if (error instanceof RequestFailed) console.error(error.failure.message)
-  else console.error(error instanceof StartupError ? error.message : error)
+  console.error(inPlainWords(error) ?? error)
   process.exit(1)
 }
 
+function inPlainWords(error: unknown): string | undefined {
+  if (error instanceof StartupError) return error.message
+  if (error instanceof RequestFailed) return error.failure.message
+
+  const { errno = 0, path, syscall } = error as NodeJS.ErrnoException
+  const cause = getSystemErrorMap().get(errno)?.[1]
+  return cause && `Cannot ${path ? `use ${path}` : syscall}: ${cause}.`
+}
+
 export function stopOnSignals(server: Server): void {
-  let _stopping: Promise<void> | undefined
-  // npm passes Ctrl-C on, so the same signal often comes twice.
-  const stop = (): void => {
-    _stopping ??= server.close().then(() => process.exit(0), fail)
-  }
-  process.on('SIGINT', stop).on('SIGTERM', stop)
+  // The listeners stay, since npm passes Ctrl-C on and the same signal often comes twice.
+  new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve))
+    .then(() => server.close())
+    .then(() => process.exit(0), fail)
 }

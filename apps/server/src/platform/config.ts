@@ -31,7 +31,16 @@ export function isLoopback(hostname: string): boolean {
   return /^(localhost|127(\.\d{1,3}){3}|::1|\[::1\])$/i.test(hostname)
 }
 
-export function readConfig(flags: Flags, env: Environment): Config {
+export function readConfig(flags: Flags, environment: Environment): Config {
+  // A file of settings that was saved on Windows leaves a carriage return after each value.
+  const env: Environment = Object.fromEntries(
+    Object.entries(environment).map(([name, value]) => [name, value?.trim()]),
+  )
+  // An unset shell variable in `--data "$DIR"` would otherwise mean the current folder.
+  for (const name of ['data', 'host'] as const) {
+    if (flags[name] === '') throw new StartupError(`--${name} is empty.`)
+  }
+
   const publicUrl = url(env, 'TELEMED_PUBLIC_URL', ['https:', 'http:'])
   const config: Config = {
     demo: false,
@@ -42,13 +51,16 @@ export function readConfig(flags: Flags, env: Environment): Config {
     databaseUrl: url(env, 'DATABASE_URL', ['postgres:', 'postgresql:']),
     smtpUrl: url(env, 'SMTP_URL', ['smtp:', 'smtps:']),
     mailFrom: env.MAIL_FROM || `Telemed <no-reply@${publicUrl ? new URL(publicUrl).hostname : 'localhost'}>`,
-    documentKey: env.TELEMED_DOCUMENT_KEY?.trim() || null,
+    documentKey: env.TELEMED_DOCUMENT_KEY || null,
     proxies: wholeNumber('TELEMED_PROXIES', env.TELEMED_PROXIES || '0', 9),
     logLevel: env.TELEMED_LOG || 'info',
   }
 
   if (!LOG_LEVELS.includes(config.logLevel)) {
     throw new StartupError(`TELEMED_LOG must be one of ${LOG_LEVELS.join(', ')}.`)
+  }
+  if (!/\S@\S/.test(config.mailFrom)) {
+    throw new StartupError('MAIL_FROM must hold an e-mail address, as in "Telemed <no-reply@example.org>".')
   }
   if (!publicUrl && !isLoopback(config.host)) {
     throw new StartupError(
@@ -73,11 +85,15 @@ export function readDemoConfig(flags: Flags, { PORT, TELEMED_LOG }: Environment)
 }
 
 function url(env: Environment, name: string, protocols: string[]): string | null {
-  const value = env[name]?.trim()
+  const value = env[name]
   if (!value) return null
-  if (URL.canParse(value) && protocols.includes(new URL(value).protocol)) return value
+  const starts = protocols.map((protocol) => `${protocol}//`)
+  if (!starts.some((start) => value.toLowerCase().startsWith(start))) {
+    throw new StartupError(`${name} must be a URL that starts with ${starts.join(' or ')}.`)
+  }
+  if (URL.canParse(value)) return value
   throw new StartupError(
-    `${name} must be a URL that starts with ${protocols.map((p) => `${p}//`).join(' or ')}.`,
+    `${name} is not a valid URL: check its host and port, and percent-encode any password.`,
   )
 }
 

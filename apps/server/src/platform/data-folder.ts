@@ -14,15 +14,46 @@ export function isDataFolder(dataDir: string): boolean {
   return existsSync(join(dataDir, MARKER))
 }
 
+export function embeddedFolder(dataDir: string): string {
+  return join(dataDir, 'database')
+}
+
 /** Makes the folder, or checks that it is of the right kind: demo data and real data never mix. */
-export async function prepareDataFolder({ dataDir, demo }: Config): Promise<void> {
+export async function prepareDataFolder(config: Config): Promise<void> {
+  const { dataDir, demo } = config
   await mkdir(dataDir, { recursive: true, mode: 0o700 })
   const marker = join(dataDir, MARKER)
   if (!existsSync(marker)) return writeDurably(marker, JSON.stringify({ demo }))
 
-  if (JSON.parse(await readFile(marker, 'utf8')).demo !== demo) {
+  if (parseMarker(marker, await readFile(marker, 'utf8')).demo !== demo) {
     const holds = demo ? 'the data of a real instance, which the demo' : 'demo data, which a real instance'
     throw new StartupError(`${dataDir} holds ${holds} never opens. Choose another folder with --data.`)
+  }
+  checkEngine(config)
+}
+
+function parseMarker(file: string, content: string): { demo: boolean } {
+  try {
+    return JSON.parse(content)
+  } catch {
+    throw new StartupError(`${file} is damaged. Restore it from a backup.`)
+  }
+}
+
+/** A DATABASE_URL that is stray or forgotten would start an empty instance, which offers a new operator's link. */
+function checkEngine({ dataDir, databaseUrl }: Config): void {
+  const isEmbedded = existsSync(embeddedFolder(dataDir))
+  if (databaseUrl && isEmbedded) {
+    throw new StartupError(
+      `${dataDir} holds an embedded database, which DATABASE_URL would hide. Unset DATABASE_URL, or choose another folder with --data.`,
+    )
+  }
+  // The file store makes these only once a database has opened.
+  const wasUsed = ['incoming', 'documents'].some((name) => existsSync(join(dataDir, name)))
+  if (!databaseUrl && !isEmbedded && wasUsed) {
+    throw new StartupError(
+      `${dataDir} has been in use, but has no database in it. Set DATABASE_URL, or restore ${embeddedFolder(dataDir)}.`,
+    )
   }
 }
 
