@@ -22,6 +22,11 @@ export function credentialHeaders({ token, accountId }: Credentials): Record<str
   }
 }
 
+/** Windows allows half of a surrogate pair in a file name, and `encodeURIComponent` would throw on it. */
+function encode(value: unknown): string {
+  return encodeURIComponent(String(value).replace(/\p{Cs}/gu, '\ufffd'))
+}
+
 /** Puts each field of an input where the contract says that it travels. */
 export function toHttpRequest(
   baseUrl: string,
@@ -31,8 +36,7 @@ export function toHttpRequest(
 ): HttpRequest {
   const { method } = endpoint
   const headers = credentialHeaders(credentials)
-  const url =
-    baseUrl + endpoint.path.replace(/:(\w+)/g, (_, field) => encodeURIComponent(String(input[field])))
+  const url = baseUrl + endpoint.path.replace(/:(\w+)/g, (_, field) => encode(input[field]))
   const rest = { ...input }
   for (const field of pathFields(endpoint)) delete rest[field]
 
@@ -46,12 +50,12 @@ export function toHttpRequest(
   }
   if (endpoint.upload) {
     headers['content-type'] = 'application/octet-stream'
-    if (rest.name) headers[HEADERS.fileName] = encodeURIComponent(String(rest.name))
+    if (rest.name) headers[HEADERS.fileName] = encode(rest.name)
     delete rest.name
   }
   const query = Object.entries(rest)
     .filter(([, value]) => value !== undefined && value !== null)
-    .map(([field, value]) => `${field}=${encodeURIComponent(String(value))}`)
+    .map(([field, value]) => `${field}=${encode(value)}`)
   return { method, url: query.length > 0 ? `${url}?${query.join('&')}` : url, headers }
 }
 

@@ -45,6 +45,7 @@ export function openSocket(options: SocketOptions): Socket {
   let link: WebSocket | null = null
   let failures = 0
   let heardAt = 0
+  let awaitsPong = false
   let retry: ReturnType<typeof setTimeout> | undefined
   let closed = false
 
@@ -59,6 +60,7 @@ export function openSocket(options: SocketOptions): Socket {
     }
     link.onmessage = ({ data }) => {
       heardAt = Date.now()
+      awaitsPong = false
       const frame: ServerFrame = JSON.parse(data)
       if (frame.type === 'ready') {
         failures = 0
@@ -88,9 +90,15 @@ export function openSocket(options: SocketOptions): Socket {
     if (link && link.readyState === link.OPEN) link.send(JSON.stringify(frame))
   }
 
+  function isSilent(): boolean {
+    return link !== null && Date.now() - heardAt > CLIENT_SILENCE_LIMIT_MS
+  }
+
+  /** A background tab beats once a minute, so silence counts only after a ping has gone unanswered. */
   function beat(): void {
-    if (link && Date.now() - heardAt > CLIENT_SILENCE_LIMIT_MS) reconnectLater()
+    if (awaitsPong && isSilent()) reconnectLater()
     else send({ type: 'ping' })
+    awaitsPong = true
   }
 
   const heartbeat = setInterval(beat, HEARTBEAT_MS)
@@ -100,8 +108,9 @@ export function openSocket(options: SocketOptions): Socket {
   return {
     wake() {
       if (closed) return
-      beat()
-      if (!link) connect()
+      if (isSilent()) reconnectLater()
+      if (link) beat()
+      else if (!closed) connect()
     },
     close() {
       closed = true

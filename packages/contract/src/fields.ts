@@ -67,10 +67,18 @@ export function text(max: number, min = 1): Text {
   )
 }
 
-/** One line. Direction overrides are refused, since they can disguise a name. */
+/** Pasted names and numbers carry these unseen. Kept, they could disguise a name. */
+const DIRECTION_MARKS = /[\u200e\u200f\u202a-\u202e\u2066-\u2069]/g
+
+/** One line of plain text. */
 export function line(max: number, min = 1): Text {
-  const field = cleaned((typed) => typed.trim().replace(/[\t\n\r ]+/g, ' '))
-  return sized(field, min, max, /[\p{Cc}\p{Cs}\u202d\u202e]/u)
+  const field = cleaned((typed) =>
+    typed
+      .replace(DIRECTION_MARKS, '')
+      .trim()
+      .replace(/[\t\n\r ]+/g, ' '),
+  )
+  return sized(field, min, max, /[\p{Cc}\p{Cs}]/u)
 }
 
 export function matching(field: Text, pattern: RegExp, code: FieldProblem['code']): Text {

@@ -1,4 +1,17 @@
-const UNDECOMPOSED: Record<string, string> = { œ: 'oe', æ: 'ae', ß: 'ss', ø: 'o', ł: 'l', đ: 'd', ı: 'i' }
+const UNDECOMPOSED: Record<string, string> = {
+  œ: 'oe',
+  æ: 'ae',
+  ß: 'ss',
+  ø: 'o',
+  ł: 'l',
+  đ: 'd',
+  ı: 'i',
+  ς: 'σ',
+}
+
+/** Keys are indexed, an index row holds 2,704 bytes, and folding can multiply a name's length (Hangul, by three). */
+const MAX_SEARCH_KEY = 450
+const MAX_SORT_KEY = 150
 
 /** The form in which texts are compared: lower case, no accents, words parted by one space. */
 export function fold(text: string): string {
@@ -6,7 +19,7 @@ export function fold(text: string): string {
     .normalize('NFKD')
     .toLowerCase()
     .replace(/\p{M}/gu, '')
-    .replace(/[œæßøłđı]/g, (letter) => UNDECOMPOSED[letter] ?? letter)
+    .replace(/[œæßøłđıς]/g, (letter) => UNDECOMPOSED[letter] ?? letter)
     .replace(/(?:[^\p{L}\p{N}]|ʼ)+/gu, ' ')
     .trim()
 }
@@ -21,7 +34,16 @@ export function foldedWords(text: string): string[] {
  */
 export function searchKey(...names: string[]): string {
   const words = names.flatMap((name) => [...foldedWords(name), foldedWords(name).join('')])
-  return [...new Set(words)].map((word) => ` ${word}`).join('')
+  return cut([...new Set(words)].map((word) => ` ${word}`).join(''), MAX_SEARCH_KEY)
+}
+
+/** Orders people by last name, then first name. */
+export function sortKey({ firstName, lastName }: { firstName: string; lastName: string }): string {
+  return cut(`${fold(lastName)}  ${fold(firstName)}`, MAX_SORT_KEY)
+}
+
+function cut(text: string, most: number): string {
+  return text.length <= most ? text : [...text].slice(0, most).join('')
 }
 
 /** A key matches when each typed word starts one of its words. */

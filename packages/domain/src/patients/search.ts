@@ -1,5 +1,5 @@
 import { parseCalendarDate } from '../calendar-date'
-import { fold, foldedWords, searchKey } from '../fold'
+import { foldedWords, searchKey, sortKey } from '../fold'
 import type { PatientIdentity } from './patient'
 
 type Searchable = Pick<PatientIdentity, 'firstName' | 'lastName' | 'birthDate'>
@@ -8,17 +8,18 @@ type Searchable = Pick<PatientIdentity, 'firstName' | 'lastName' | 'birthDate'>
 export function patientSearchKey({ firstName, lastName, birthDate }: Searchable): string {
   const [year = '', month, day] = birthDate.split('-')
   const dates = [`${day}${month}${year}`, `${day}${month}${year.slice(2)}`, `${year}${month}${day}`]
-  return searchKey(firstName, lastName, ...dates)
+  return searchKey(...dates, lastName, firstName)
 }
 
-export function patientSortKey({ firstName, lastName }: Searchable): string {
-  return `${fold(lastName)}  ${fold(firstName)}`
+export function patientSortKey(patient: Searchable): string {
+  return sortKey(patient)
 }
 
 /** The words to look for. A date, whole or half typed, becomes one word. */
 export function patientSearchWords(typed: string): string[] {
   const date = parseCalendarDate(typed)
-  if (date) return [date.replaceAll('-', '')]
+  const lacksLastFigure = /^\d{4}-\d\d-\d$/.test(typed)
+  if (date && !lacksLastFigure) return [date.replaceAll('-', '')]
 
   const joinFigures = (figures: string): string =>
     figures

@@ -1,3 +1,4 @@
+import { isUtf8 } from 'node:buffer'
 import fastifyCookie from '@fastify/cookie'
 import fastifyWebsocket from '@fastify/websocket'
 import { api } from '@telemed/contract/api'
@@ -71,10 +72,12 @@ export async function createApp(
 function parseBodies(app: FastifyInstance): void {
   const parseJson = app.getDefaultJsonParser('remove', 'remove')
   app.removeAllContentTypeParsers()
-  // A step with no fields may come with no body.
-  app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) =>
-    body === '' ? done(null, {}) : parseJson(request, body, done),
-  )
+  app.addContentTypeParser<Buffer>('application/json', { parseAs: 'buffer' }, (request, body, done) => {
+    // Decoded anyway, a name sent in Latin-1 would lose its accents without a word.
+    if (!isUtf8(body)) done(new Refused('invalid', 'The body is not UTF-8.'))
+    // A step with no fields may come with no body.
+    else parseJson(request, body.toString() || '{}', done)
+  })
   app.addContentTypeParser<Buffer>('*', { parseAs: 'buffer' }, (_request, body, done) =>
     done(null, body.length > 0 ? body : undefined),
   )

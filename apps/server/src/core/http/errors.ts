@@ -9,7 +9,7 @@ const MAX_DRAINED_BYTES = 10 * MAX_DOCUMENT_BYTES
 
 const BAD_REQUESTS: Record<string, string> = {
   FST_ERR_CTP_INVALID_JSON_BODY: 'The body is not valid JSON.',
-  FST_ERR_CTP_INVALID_CONTENT_LENGTH: 'The body is not as long as its Content-Length, or is not UTF-8.',
+  FST_ERR_CTP_INVALID_CONTENT_LENGTH: 'The body is not as long as its Content-Length.',
   FST_ERR_BAD_URL: 'The address is not validly percent-encoded.',
   FST_ERR_MAX_PARAM_LENGTH: 'A part of the address is too long.',
   ECONNRESET: 'The body was cut short.',

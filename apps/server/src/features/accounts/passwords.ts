@@ -3,7 +3,16 @@ import type { ZxcvbnFactory } from '@zxcvbn-ts/core'
 import { invalid } from '#core/refusal'
 import { newToken } from '#platform/secrets'
 
-const LOCAL_WORDS = ['telemed', 'motdepasse', 'mot de passe', 'azertyuiop', 'bonjour', 'docteur', 'medecin']
+const LOCAL_WORDS = [
+  'telemed',
+  'motdepasse',
+  'mot de passe',
+  'azertyuiop',
+  'bonjour',
+  'docteur',
+  'medecin',
+  'administrateur',
+]
 /** The estimator's time grows fast with length, and a common password shows in its beginning. */
 const JUDGED_LENGTH = 32
 
@@ -23,11 +32,11 @@ async function loadEstimator(): Promise<ZxcvbnFactory> {
   })
 }
 
-/** Refuses a password that under a million guesses would find. */
+/** Refuses a password that under 100 million guesses would find, as they would "Password2026!". */
 export async function hashNewPassword(password: string, email = ''): Promise<string> {
   estimator ??= loadEstimator()
   const { score } = (await estimator).check(password.slice(0, JUDGED_LENGTH), [...LOCAL_WORDS, email])
-  if (score < 2) throw invalid({ password: { code: 'common_password' } })
+  if (score < 3) throw invalid({ password: { code: 'common_password' } })
   return hashPassword(password)
 }
 

@@ -1,6 +1,6 @@
 import type { Identity, Professional } from '@telemed/domain/accounts/professional'
 import type { Decision } from '@telemed/domain/decision'
-import { fold, searchKey } from '@telemed/domain/fold'
+import { searchKey, sortKey } from '@telemed/domain/fold'
 import type { Selectable } from 'kysely'
 import { applyEffects } from '#core/effects'
 import { identityOf } from '#core/people'
@@ -16,8 +16,8 @@ export function identityColumns(identity: Identity): Identity & { searchKey: str
   const { firstName, lastName, professionalId } = identity
   return {
     ...identityOf(identity),
-    searchKey: searchKey(firstName, lastName, professionalId),
-    sortKey: `${fold(lastName)}  ${fold(firstName)}`,
+    searchKey: searchKey(professionalId, lastName, firstName),
+    sortKey: sortKey(identity),
   }
 }
 

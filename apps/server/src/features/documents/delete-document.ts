@@ -7,17 +7,17 @@ import { hint } from '#core/transaction'
 import { discardSweep } from './discard-sweep'
 
 export const deleteDocument = command(documents.remove, async (tx, { documentId }) => {
-  await lockOwnDocuments(tx, [documentId])
+  const [document] = await lockOwnDocuments(tx, [documentId])
   const discarded = await tx.db
     .updateTable('documents')
-    .set({ state: 'discarded', name: '' })
+    .set({ state: 'discarded', patientId: null, name: '' })
     .where('id', '=', documentId)
     .where((eb) => eb.not(isShared()))
-    .returning('patientId')
+    .returning('id')
     .executeTakeFirst()
   if (!discarded) throw new Refused('document_shared')
 
-  await recordAudit(tx, [{ action: 'document_deleted', documentId, patientId: discarded.patientId }])
+  await recordAudit(tx, [{ action: 'document_deleted', documentId, patientId: document?.patientId }])
   hint(tx, [tx.me], { kind: 'document', id: documentId })
   tx.nudge(discardSweep.name)
   return {}

@@ -47,7 +47,7 @@ export const uploadDocument = staged(
 )
 
 async function reserve(tx: CommandContext, upload: Upload): Promise<DocumentRow['state']> {
-  const { ownerId, patientId, sha256 } = upload
+  const { ownerId, patientId, sha256, storagePath } = upload
   if (patientId) await holdKnownPatient(tx, patientId)
 
   const row = await tx.db
@@ -66,7 +66,8 @@ async function reserve(tx: CommandContext, upload: Upload): Promise<DocumentRow[
     )
     .returningAll()
     .executeTakeFirst()
-  checkIsRetry(row, { ownerId, patientId, sha256 })
+  // The path keeps the patient that the upload named, though sharing may have filed the document since.
+  checkIsRetry(row, { ownerId, storagePath, sha256 })
   if (row.state === 'discarded') throw new Refused('id_conflict')
   return row.state
 }

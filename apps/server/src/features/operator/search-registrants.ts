@@ -13,13 +13,16 @@ const GROUPS: Record<RegistrantGroup, RawBuilder<boolean>> = {
 }
 
 export const searchRegistrants = query(operator.search, async ({ db }, { q, group, after }) => {
+  const words = foldedWords(q ?? '')
+  if (q && words.length === 0) return { items: [], next: null }
+
   const { afterKey, afterId } = positionOf(after, 'name')
   let registrants = selectRegistrants(db).where(
     sql<boolean>`(sort_key, professionals.id) > (${afterKey}, ${afterId})`,
   )
   if (group) registrants = registrants.where(GROUPS[group])
   if (q?.includes('@')) registrants = registrants.where('email', '=', q.toLowerCase())
-  else if (q) registrants = registrants.where(matchesAll('searchKey', keyPatterns(foldedWords(q))))
+  else if (q) registrants = registrants.where(matchesAll('searchKey', keyPatterns(words)))
 
   const rows = await registrants
     .orderBy('sortKey')

@@ -8,6 +8,8 @@ const THUMBNAIL_SIDE = 192
 const MAX_BASELINE_JPEG_PIXELS = 210_000_000
 /** Every other image is decoded whole. */
 const MAX_PIXELS = 65_000_000
+/** What one JPEG segment holds of a colour profile. */
+const PROFILE_PART_BYTES = 65_519
 
 class TooManyPixels extends Error {}
 
@@ -54,7 +56,14 @@ async function drawHeic(file: Buffer): Promise<Renditions> {
     if (!first) throw new Error('No image')
     if (first.width * first.height > MAX_PIXELS) throw new TooManyPixels()
     const { width, height, data } = await first.decode()
-    return await render(sharp(data, { raw: { width, height, channels: 4 } }))
+    // iPhones shoot in Display P3. Read as sRGB, those pixels would show skin and wounds paler than they are.
+    const icc = await sharp(file, { limitInputPixels: false })
+      .metadata()
+      .then(
+        ({ icc }) => icc,
+        () => undefined,
+      ) // A header that only sharp's stricter reader refuses loses no photo.
+    return await render(sharp(data, { raw: { width, height, channels: 4 } }), icc)
   } finally {
     images.dispose()
   }
@@ -74,13 +83,26 @@ function checkBoxesAreWhole(file: Buffer): void {
 }
 
 /** sharp writes no metadata unless asked, so location and camera data are left behind. */
-async function render(image: Sharp): Promise<Renditions> {
+async function render(image: Sharp, profile?: Buffer): Promise<Renditions> {
   const within = (side: number) =>
     ({ width: side, height: side, fit: 'inside', withoutEnlargement: true }) as const
-  const preview = await image
+  const drawn = await image
     .resize(within(PREVIEW_SIDE))
     .flatten({ background: 'white' })
     .jpeg({ quality: 88 })
     .toBuffer()
+  const preview = profile ? withProfile(drawn, profile) : drawn
   return { preview, thumbnail: await sharp(preview).resize(within(THUMBNAIL_SIDE)).jpeg().toBuffer() }
+}
+
+/** Labels a JPEG's colours without touching them, which sharp cannot do: it converts to a profile it is given. */
+function withProfile(jpeg: Buffer, profile: Buffer): Buffer {
+  const count = Math.ceil(profile.length / PROFILE_PART_BYTES)
+  const segments = Array.from({ length: count }, (_, index) => {
+    const part = profile.subarray(index * PROFILE_PART_BYTES, (index + 1) * PROFILE_PART_BYTES)
+    const head = Buffer.from(`\xff\xe2..ICC_PROFILE\0${String.fromCharCode(index + 1, count)}`, 'latin1')
+    head.writeUInt16BE(head.length - 2 + part.length, 2)
+    return Buffer.concat([head, part])
+  })
+  return Buffer.concat([jpeg.subarray(0, 2), ...segments, jpeg.subarray(2)])
 }
