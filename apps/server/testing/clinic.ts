@@ -21,6 +21,30 @@ export const QUESTION = 'Palpitations for three days, irregular pulse at 118. Sh
 export type Member = Client & { id: string; email: string; token: string }
 export type Clinic = Awaited<ReturnType<typeof openClinic>>
 
+/** `ok`, or the code of the refusal. */
+export const outcome = (result: { ok: boolean; code?: string }) => (result.ok ? 'ok' : result.code)
+
+/** The pages of a list, followed to its end. */
+export async function allPages(call, input = {}) {
+  const pages = [await must(call(input))]
+  while (pages.at(-1).next) pages.push(await must(call({ ...input, after: pages.at(-1).next })))
+  return pages.map(({ items }) => items)
+}
+
+export function registration(fields = {}) {
+  const id = randomUUID()
+  return {
+    id,
+    email: `anne.${id.slice(0, 8)}@example.test`,
+    password: PASSWORD,
+    firstName: 'Anne',
+    lastName: 'Durand',
+    profession: 'physician',
+    professionalId: `999${randomInt(10_000_000, 100_000_000)}`,
+    ...fields,
+  } as const
+}
+
 const passwordHash = hashPassword(PASSWORD)
 
 /** A real server on a new database, with a clock that tests can move, and short ways to people it. */
@@ -134,6 +158,12 @@ export async function openClinic(engine: EngineName = 'embedded', env: Record<st
     async mailTo(email: string) {
       await server.sweep()
       return (await readMailFolder(storage.dataDir, 1000)).filter((mail) => mail.to === email)
+    },
+
+    /** The token of the latest link mailed to an address. */
+    async tokenMailedTo(email: string, purpose: 'confirm' | 'reset') {
+      const texts = (await clinic.mailTo(email)).map(({ text }) => text).join('\n')
+      return texts.match(new RegExp(`/${purpose}#token=(\\S+)`))?.[1]
     },
 
     /** Moves the clock and lets the sweeps run. `clock.advance` alone shows what holds before they do. */
