@@ -6,6 +6,11 @@ import * as view from './view'
 const key = matching(line(80), /^[a-z0-9.-]+$/, 'bad_character')
 const path = '/api/drafts/:key'
 
+export const draftKeys = {
+  request: (patientId: string): string => `request.${patientId}`,
+  report: (actId: string): string => `report.${actId}`,
+}
+
 export const drafts = {
   get: endpoint({
     method: 'GET',

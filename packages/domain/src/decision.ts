@@ -32,6 +32,11 @@ export function refuse(code: Refusal): Decision<never> {
   return { ok: false, code }
 }
 
+/** Whether the step would do something, as opposed to being refused or already done. */
+export function isProgress(decision: Decision<unknown>): boolean {
+  return decision.ok && decision.effects.length > 0
+}
+
 export function audit(action: AuditAction, documentId?: string): Effect {
   return { type: 'audit', action, ...(documentId && { documentId }) }
 }

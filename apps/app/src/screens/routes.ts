@@ -8,7 +8,7 @@ export type Routes = {
   NewAct: undefined
   NewExpertise: { patientId: string }
   Patient: { patientId: string }
-  NewPatient: undefined
+  NewPatient: { next: 'expertise' } | undefined
   EditPatient: { patientId: string }
   Document: { documentId: string }
   Inbox: undefined
@@ -19,7 +19,9 @@ export type EntranceRoutes = { SignIn: undefined; Register: undefined; ForgotPas
 
 type AllRoutes = Routes & EntranceRoutes
 type Target = {
-  [Name in keyof AllRoutes]: AllRoutes[Name] extends undefined ? [Name] : [Name, AllRoutes[Name]]
+  [Name in keyof AllRoutes]: undefined extends AllRoutes[Name]
+    ? [Name, AllRoutes[Name]?]
+    : [Name, AllRoutes[Name]]
 }[keyof AllRoutes]
 
 export type ScreenProps<Name extends keyof Routes> = { route: { params: Routes[Name] } }
@@ -35,6 +37,8 @@ export const go = {
   },
   /** Leaves a finished step out of the way back. */
   instead: (...[name, params]: Target): void => navigation.dispatch(StackActions.replace(name, params)),
+  /** Returns to a page, or shows it in place of this one when the app was opened here. */
+  backTo: (...[name, params]: Target): void => navigation.dispatch(StackActions.popTo(name, params)),
   back: (): void => navigation.goBack(),
   toStart: (): void => navigation.dispatch(StackActions.popToTop()),
 }

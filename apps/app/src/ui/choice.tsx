@@ -91,7 +91,8 @@ export interface Option<Value> {
   hint?: string
 }
 
-interface ChoiceProps<Value> extends ControlProps<Value | undefined> {
+interface ChoiceProps<Value> extends Omit<ControlProps<NoInfer<Value> | undefined>, 'onChange'> {
+  onChange(value: NoInfer<Value>): void
   options: Option<Value>[]
   /** For a filter, whose options speak for themselves. */
   isLabelHidden?: boolean

@@ -27,7 +27,8 @@ interface FormOptions<Schema extends AnyObjectSchema, Typed> {
   initial: Typed
   /** Turns what was typed into what the schema takes. */
   prepare?(typed: Typed): object
-  onChange?(changes: Partial<Typed>): void
+  /** Hears each change, as a draft does. */
+  onChange?(changes: object): void
   onValid(input: InferType<Schema>): unknown
   /** Of the write that `onValid` starts. */
   failure: Failure | null
@@ -78,7 +79,7 @@ export function useForm<Schema extends AnyObjectSchema, Typed extends object>(
         ref: (control) => control && ref({ name, focus: () => control.focus() }),
         onChange(value) {
           setValue<string>(name, value, { shouldValidate: isSubmitted })
-          options.onChange?.({ [name as string]: value } as Partial<Typed>)
+          options.onChange?.({ [name]: value })
         },
       }
     },

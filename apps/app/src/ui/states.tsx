@@ -21,7 +21,7 @@ export function Spinner(): ReactElement {
 
 interface EmptyProps {
   icon: Glyph
-  title: string
+  title?: string
   text?: string
   children?: ReactNode
 }
@@ -33,9 +33,11 @@ export function Empty({ icon, title, text, children }: EmptyProps): ReactElement
         <Icon glyph={icon} size={28} />
       </View>
       <Stack gap={4}>
-        <Text strong centered>
-          {title}
-        </Text>
+        {title ? (
+          <Text strong centered>
+            {title}
+          </Text>
+        ) : null}
         {text ? (
           <Text size="small" color="muted" centered>
             {text}

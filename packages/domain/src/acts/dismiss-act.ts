@@ -1,9 +1,10 @@
 import type { Refusal } from '../decision'
 import type { Instant } from '../time'
-import { type Expertise, type Participant, whyClosed } from './act'
+import { type Expertise, type Participant, statusAt, whyClosed } from './act'
 
 /** A request that came to nothing stays on Home until its requester has taken note. An open one cannot leave. */
 export function whyNotDismiss(act: Expertise, actor: Participant, now: Instant): Refusal | null {
   if (actor.role !== 'requester') return 'not_your_role'
-  return whyClosed(act, now) ? null : 'act_open'
+  if (!whyClosed(act, now)) return 'act_open'
+  return ['declined', 'expired'].includes(statusAt(act, now)) ? null : 'act_closed'
 }

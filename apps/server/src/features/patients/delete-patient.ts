@@ -1,3 +1,4 @@
+import { draftKeys } from '@telemed/contract/drafts'
 import { patients } from '@telemed/contract/patients'
 import { whyNotDelete } from '@telemed/domain/patients/patient'
 import { lockPatient } from '#core/access/patients'
@@ -18,6 +19,11 @@ export const deletePatient = command(patients.remove, async (tx, { patientId }) 
     .set({ state: 'discarded', patientId: null, name: '' })
     .where('patientId', '=', patientId)
     .returning('id')
+    .execute()
+  await tx.db
+    .deleteFrom('drafts')
+    .where('ownerId', '=', tx.me)
+    .where('key', '=', draftKeys.request(patientId))
     .execute()
   await tx.db.deleteFrom('patients').where('id', '=', patientId).execute()
   await recordAudit(

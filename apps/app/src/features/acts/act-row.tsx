@@ -1,0 +1,35 @@
+import type { ActSummary } from '@telemed/contract/acts'
+import { displayName } from '@telemed/domain/accounts/professional'
+import Stethoscope from 'lucide-react-native/icons/stethoscope'
+import type { ReactElement } from 'react'
+import { useNow } from '@/data/clock'
+import { patientName } from '@/features/patients/naming'
+import { dotted, useFormat } from '@/ui/format'
+import { Row, type RowProps } from '@/ui/list'
+import { ActBadge } from './act-badge'
+import { useActTexts } from './texts'
+
+interface ActRowProps extends Pick<RowProps, 'isSelected' | 'onPress'> {
+  act: ActSummary
+  /** A worklist needs no dates. A patient's file needs no name. */
+  context: 'worklist' | 'history' | 'file'
+}
+
+export function ActRow({ act, context, ...row }: ActRowProps): ReactElement {
+  const texts = useActTexts()
+  const format = useFormat()
+  const now = useNow()
+  const other =
+    act.role === 'requester'
+      ? act.expert && texts.askedOf(displayName(act.expert))
+      : texts.opinionFor(displayName(act.requester))
+  return (
+    <Row
+      {...row}
+      icon={Stethoscope}
+      title={act.patient && context !== 'file' ? patientName(act.patient) : texts[act.type]}
+      subtitle={dotted(other, context !== 'worklist' && format.moment(act.createdAt, now))}
+      trailing={<ActBadge act={act} />}
+    />
+  )
+}

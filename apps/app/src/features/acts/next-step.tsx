@@ -1,0 +1,130 @@
+import type { ActView } from '@telemed/contract/acts'
+import { displayName } from '@telemed/domain/accounts/professional'
+import { acceptExpertise } from '@telemed/domain/acts/accept-expertise'
+import { type ActStatus, statusAt } from '@telemed/domain/acts/act'
+import { answerExpertise } from '@telemed/domain/acts/answer-expertise'
+import { cancelExpertise } from '@telemed/domain/acts/cancel-expertise'
+import { completeExpertise } from '@telemed/domain/acts/complete-expertise'
+import { declineExpertise, EXPERT_UNAVAILABLE } from '@telemed/domain/acts/decline-expertise'
+import { whyNotDismiss } from '@telemed/domain/acts/dismiss-act'
+import { isProgress } from '@telemed/domain/decision'
+import { type ReactElement, useState } from 'react'
+import { client } from '@/data/client'
+import { useNow } from '@/data/clock'
+import { useMe } from '@/data/session'
+import { Button } from '@/ui/button'
+import { FailureNotice } from '@/ui/notice'
+import { Panel } from '@/ui/section'
+import { Inline, Stack } from '@/ui/stack'
+import { Text } from '@/ui/text'
+import { type Ending, ReasonDialog } from './reason-dialog'
+import { useHeadlineTexts, useStepTexts } from './step-texts'
+import { useStatusTexts } from './texts'
+import { useActStep } from './use-act-step'
+
+const COURSE: ActStatus[] = ['requested', 'accepted', 'answered', 'completed']
+
+interface NextStepProps {
+  act: ActView
+  /** Null once the answer is being written. */
+  onAnswer: (() => void) | null
+}
+
+/** What is expected next. The rules that the server applies decide which buttons there are. */
+export function NextStep({ act, onAnswer }: NextStepProps): ReactElement {
+  const texts = useStepTexts()
+  const headlines = useHeadlineTexts()
+  const now = useNow()
+  const step = useActStep()
+  const [ending, setEnding] = useState<Ending | null>(null)
+  const actor = { id: useMe().id, role: act.role }
+  const actId = act.id
+  const status = statusAt(act, now)
+  const other = act.role === 'requester' ? act.expert : act.requester
+
+  const mayAccept = isProgress(acceptExpertise(act, actor, now))
+  const closing = completeExpertise(act, actor, now)
+  const isTooEarlyToClose = !closing.ok && closing.code === 'not_answered'
+  const buttons = [
+    mayAccept && (
+      <Button
+        key="accept"
+        look={onAnswer ? 'filled' : 'outline'}
+        label={texts.accept}
+        isBusy={step.isBusy}
+        onPress={() => step.run(() => client.acts.accept({ actId }))}
+      />
+    ),
+    isProgress(answerExpertise(act, actor, '', now)) && onAnswer && (
+      <Button key="answer" look={mayAccept ? 'outline' : 'filled'} label={texts.answer} onPress={onAnswer} />
+    ),
+    isProgress(declineExpertise(act, actor, '', now)) && (
+      <Button key="decline" label={texts.decline} onPress={() => setEnding('decline')} />
+    ),
+    (isProgress(closing) || isTooEarlyToClose) && (
+      <Button
+        key="close"
+        look="filled"
+        label={texts.close}
+        disabled={isTooEarlyToClose}
+        isBusy={step.isBusy}
+        onPress={() => step.run(() => client.acts.complete({ actId }))}
+      />
+    ),
+    isProgress(cancelExpertise(act, actor, null, now)) && (
+      <Button key="cancel" label={texts.cancel} onPress={() => setEnding('cancel')} />
+    ),
+    !whyNotDismiss(act, actor, now) && !act.dismissed && (
+      <Button
+        key="dismiss"
+        label={texts.dismiss}
+        isBusy={step.isBusy}
+        onPress={() => step.run(() => client.acts.dismiss({ actId }))}
+      />
+    ),
+  ].filter(Boolean)
+
+  return (
+    <Panel look="sunken">
+      <Stack gap={4} role="status">
+        <Text strong>{headlines[`${act.role}.${status}`]?.(other ? displayName(other) : '')}</Text>
+        {COURSE.includes(status) && <Course status={status} />}
+        {act.closingReason ? (
+          <Text selectable>
+            {texts.reasonIs(
+              act.closingReason === EXPERT_UNAVAILABLE ? texts.expertUnavailable : act.closingReason,
+            )}
+          </Text>
+        ) : null}
+      </Stack>
+      <FailureNotice {...step} />
+      {buttons.length > 0 && <Inline wrap>{buttons}</Inline>}
+      {isTooEarlyToClose && (
+        <Text size="small" color="muted">
+          {texts.closeLater}
+        </Text>
+      )}
+      {ending && <ReasonDialog act={act} ending={ending} onClose={() => setEnding(null)} />}
+    </Panel>
+  )
+}
+
+function Course({ status }: { status: ActStatus }): ReactElement {
+  const statuses = useStatusTexts()
+  return (
+    <Text size="small" color="muted">
+      {COURSE.map((stage, index) => (
+        <Text
+          key={stage}
+          size="small"
+          strong={stage === status}
+          color={stage === status ? 'text' : 'muted'}
+          aria-current={stage === status && 'step'}
+        >
+          {index > 0 && ' › '}
+          {statuses[stage]}
+        </Text>
+      ))}
+    </Text>
+  )
+}

@@ -1,0 +1,175 @@
+import { acts, QUESTION_LENGTH } from '@telemed/contract/acts'
+import type { ColleagueView } from '@telemed/contract/directory'
+import type { DocumentSummary } from '@telemed/contract/documents'
+import { draftKeys } from '@telemed/contract/drafts'
+import type { Urgency } from '@telemed/domain/acts/act'
+import { type ReactElement, useState } from 'react'
+import { client } from '@/data/client'
+import { type Draft, useDraft } from '@/data/drafts'
+import { ColleagueRow, ExpertSearch } from '@/features/directory/colleague-search'
+import { newId } from '@/platform/device'
+import { Button } from '@/ui/button'
+import { Checkbox, Choice } from '@/ui/choice'
+import { confirm } from '@/ui/dialog'
+import { Problem, TextField } from '@/ui/field'
+import { useForm } from '@/ui/form'
+import { useLanguage } from '@/ui/language'
+import { List } from '@/ui/list'
+import { FailureNotice, Notice } from '@/ui/notice'
+import { Section } from '@/ui/section'
+import { Inline, Stack } from '@/ui/stack'
+import { Loaded } from '@/ui/states'
+import { Text } from '@/ui/text'
+import { useCommonTexts } from '@/ui/texts'
+import { DraftStatus } from './draft-status'
+import { RequestDocuments } from './request-documents'
+import { useActTexts } from './texts'
+import { useActStep } from './use-act-step'
+
+interface Request {
+  /** Made with the draft, so that sending it again after a reload cannot make a second act. */
+  id: string
+  expert: ColleagueView | null
+  question: string
+  urgency: Urgency
+  documents: DocumentSummary[]
+  consent: boolean
+}
+
+const blankRequest = (): Request => ({
+  id: newId(),
+  expert: null,
+  question: '',
+  urgency: 'routine',
+  documents: [],
+  consent: false,
+})
+
+interface RequestFormProps {
+  patientId: string
+  onSent(actId: string): void
+  onOpenDocument(documentId: string): void
+}
+
+/** Each patient has a draft of their own, so a question can never be sent about the wrong one. */
+export function RequestForm(props: RequestFormProps): ReactElement {
+  const reading = useDraft(draftKeys.request(props.patientId), blankRequest)
+  return (
+    <Loaded reading={reading}>{(draft) => <Fields key={draft.content.id} draft={draft} {...props} />}</Loaded>
+  )
+}
+
+function Fields({
+  draft,
+  patientId,
+  onSent,
+  onOpenDocument,
+}: RequestFormProps & { draft: Draft<Request> }): ReactElement {
+  const texts = useActTexts()
+  const common = useCommonTexts()
+  const language = useLanguage()
+  const step = useActStep()
+  const [unsettled, setUnsettled] = useState(0)
+  const { id, expert, question, urgency, documents, consent } = draft.content
+
+  const form = useForm({
+    schema: acts.create.input,
+    initial: { expertId: expert?.id, question, urgency, consent },
+    prepare: (typed) => ({
+      ...typed,
+      id,
+      type: 'expertise',
+      patientId,
+      documentIds: documents.map((document) => document.id),
+    }),
+    onChange: draft.change,
+    failure: step.failure,
+    onValid: (input) =>
+      step.run(
+        () => client.acts.create(input),
+        () => {
+          draft.discard()
+          onSent(id)
+        },
+      ),
+  })
+  const expertField = form.field('expertId')
+
+  function choose(colleague: ColleagueView | null): void {
+    expertField.onChange(colleague?.id)
+    draft.change({ expert: colleague })
+  }
+
+  async function discard(): Promise<void> {
+    if (
+      await confirm({
+        title: texts.discardTitle,
+        text: texts.discardText,
+        confirmLabel: texts.discardDraft,
+        isDestructive: true,
+      })
+    )
+      draft.discard()
+  }
+
+  return (
+    <Stack gap={24}>
+      <Section title={texts.expert}>
+        {expert ? (
+          <List>
+            <ColleagueRow
+              colleague={expert}
+              action={<Button look="quiet" label={common.change} onPress={() => choose(null)} />}
+            />
+          </List>
+        ) : (
+          <ExpertSearch ref={expertField.ref} onPick={choose} />
+        )}
+        <Problem problem={expertField.problem} />
+      </Section>
+      <TextField
+        {...form.field('question')}
+        label={texts.question}
+        multiline
+        hint={texts.questionHint([...question].length, QUESTION_LENGTH.max.toLocaleString(language))}
+      />
+      <Stack gap={8}>
+        <Choice
+          {...form.field('urgency')}
+          label={texts.urgency}
+          options={[
+            { value: 'routine', label: texts.routine, hint: texts.routineHint },
+            { value: 'urgent', label: texts.urgent, hint: texts.urgentHint },
+          ]}
+        />
+        <Text size="small" color="muted">
+          {texts.notForEmergencies}
+        </Text>
+      </Stack>
+      <RequestDocuments
+        patientId={patientId}
+        documents={documents}
+        onAdd={(document) => draft.change((current) => ({ documents: [...current.documents, document] }))}
+        onRemove={(documentId) =>
+          draft.change({ documents: documents.filter((document) => document.id !== documentId) })
+        }
+        onOpen={onOpenDocument}
+        onUnsettledChange={setUnsettled}
+      />
+      <Checkbox {...form.field('consent')} label={texts.consentLabel} />
+      {unsettled > 0 && <Notice tone="info" text={texts.uploadsUnsettled} />}
+      <FailureNotice failure={form.failure} retry={form.submit} />
+      <Inline wrap gap={12}>
+        <Button
+          look="filled"
+          label={texts.send}
+          onPress={form.submit}
+          isBusy={step.isBusy}
+          disabled={unsettled > 0}
+        />
+        {question !== '' && <Button look="quiet" label={texts.discardDraft} onPress={discard} />}
+        {question !== '' && <DraftStatus status={draft.status} />}
+      </Inline>
+    </Stack>
+  )
+}

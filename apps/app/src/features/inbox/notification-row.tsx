@@ -1,0 +1,67 @@
+import type { NotificationView } from '@telemed/contract/notifications'
+import { displayName } from '@telemed/domain/accounts/professional'
+import type { NotificationKind } from '@telemed/domain/notifications'
+import Bell from 'lucide-react-native/icons/bell'
+import type { ReactElement } from 'react'
+import { useNow } from '@/data/clock'
+import { patientName } from '@/features/patients/naming'
+import { Badge } from '@/ui/badge'
+import { dotted, useFormat } from '@/ui/format'
+import { defineTexts } from '@/ui/language'
+import { Row } from '@/ui/list'
+import { useInboxTexts } from './texts'
+
+/** The name is the actor's, or empty when something happened by itself. */
+const useKindTexts = defineTexts<Record<NotificationKind, (name: string) => string>>({
+  expertise_requested: [(name) => `${name} asks for your opinion`, (name) => `${name} demande votre avis`],
+  expertise_accepted: [
+    (name) => `${name} accepted your request`,
+    (name) => `${name} a accepté votre demande`,
+  ],
+  expertise_declined: [
+    (name) => (name ? `${name} declined your request` : 'Your request was declined'),
+    (name) => (name ? `${name} a refusé votre demande` : 'Votre demande a été refusée'),
+  ],
+  expertise_answered: [
+    (name) => `${name} answered your request`,
+    (name) => `${name} a répondu à votre demande`,
+  ],
+  expertise_expired: [
+    () => 'Your request expired without an answer',
+    () => 'Votre demande a expiré sans réponse',
+  ],
+  act_cancelled: [(name) => `${name} cancelled an act`, (name) => `${name} a annulé un acte`],
+  addendum_added: [(name) => `${name} added an addendum`, (name) => `${name} a ajouté un addendum`],
+  document_added: [(name) => `${name} added a document`, (name) => `${name} a ajouté un document`],
+  account_verified: [() => 'Your account is verified', () => 'Votre compte est vérifié'],
+  identity_approved: [
+    () => 'Your change of identity was approved',
+    () => 'Votre changement d’identité a été accepté',
+  ],
+  identity_rejected: [
+    () => 'Your change of identity was rejected',
+    () => 'Votre changement d’identité a été refusé',
+  ],
+})
+
+export function NotificationRow({
+  notification,
+  onPress,
+}: {
+  notification: NotificationView
+  onPress(): void
+}): ReactElement {
+  const texts = useInboxTexts()
+  const kinds = useKindTexts()
+  const format = useFormat()
+  const now = useNow()
+  const { kind, actor, patient, createdAt, read } = notification
+  return (
+    <Row
+      title={kinds[kind](actor ? displayName(actor) : '')}
+      subtitle={dotted(patient && patientName(patient), format.moment(createdAt, now))}
+      trailing={!read && <Badge tone="primary" icon={Bell} label={texts.unread} />}
+      onPress={onPress}
+    />
+  )
+}

@@ -1,0 +1,136 @@
+import type { Result } from '@telemed/client/result'
+import { type PatientInput, type PatientView, patientInput } from '@telemed/contract/patients'
+import { parseCalendarDate } from '@telemed/domain/calendar-date'
+import { hasRightKey } from '@telemed/domain/patients/insurance-number'
+import { SEXES } from '@telemed/domain/patients/patient'
+import { type ReactElement, useState } from 'react'
+import { client } from '@/data/client'
+import { remember } from '@/data/read'
+import { useWrite } from '@/data/write'
+import { newId } from '@/platform/device'
+import { Button } from '@/ui/button'
+import { Choice } from '@/ui/choice'
+import { confirm } from '@/ui/dialog'
+import { TextField } from '@/ui/field'
+import { useForm } from '@/ui/form'
+import { useFormat } from '@/ui/format'
+import { useLeaveGuard } from '@/ui/leave-guard'
+import { FailureNotice, Notice } from '@/ui/notice'
+import { Inline, Stack } from '@/ui/stack'
+import { useCommonTexts } from '@/ui/texts'
+import { patientName, usePatientLine, useSexTexts } from './naming'
+import { usePatientTexts } from './texts'
+import { differences, fromTyped, type TypedPatient, toTyped } from './typed-patient'
+
+interface PatientFormProps {
+  /** The file as the server has it now, or nothing for a new one. */
+  patient?: PatientView
+  onSaved(patient: PatientView): void
+}
+
+export function PatientForm({ patient, onSaved }: PatientFormProps): ReactElement {
+  const texts = usePatientTexts()
+  const common = useCommonTexts()
+  const sexes = useSexTexts()
+  const format = useFormat()
+  const patientLine = usePatientLine()
+  const write = useWrite()
+  const [id] = useState(() => patient?.id ?? newId())
+  // The version that the form was filled from. The server refuses a save on top of any other.
+  const [base, setBase] = useState(patient)
+
+  async function doubts(input: PatientInput): Promise<string[]> {
+    const { healthInsuranceNumber: number, firstName, lastName, birthDate } = input
+    const isRenamed =
+      base?.firstName !== firstName || base.lastName !== lastName || base.birthDate !== birthDate
+    const similar = isRenamed ? await client.patients.duplicates({ firstName, lastName, birthDate }) : null
+    const others = similar?.ok ? similar.value.items.filter((other) => other.id !== id) : []
+    return [
+      ...(number && number !== base?.healthInsuranceNumber && !hasRightKey(number) ? [texts.wrongKey] : []),
+      ...others.map((other) => texts.duplicate(`${patientName(other)} (${patientLine(other)})`)),
+    ]
+  }
+
+  async function save(input: PatientInput): Promise<Result<PatientView | null>> {
+    const text = (await doubts(input)).join('\n\n')
+    const question = {
+      title: texts.checkFirst,
+      text,
+      confirmLabel: texts.saveAnyway,
+      cancelLabel: texts.keepEditing,
+    }
+    if (text && !(await confirm(question))) return { ok: true, value: null }
+    return base
+      ? client.patients.update({ ...input, patientId: id, version: base.version })
+      : client.patients.create({ ...input, id })
+  }
+
+  const form = useForm({
+    schema: patientInput,
+    initial: toTyped(patient),
+    prepare: fromTyped,
+    failure: write.failure,
+    onValid: (input) =>
+      write.run(
+        () => save(input),
+        (saved) => {
+          if (!saved) return
+          remember(client.patients.get, { patientId: id }, saved)
+          guard.release()
+          onSaved(saved)
+        },
+      ),
+  })
+  const mine = differences(toTyped(base), form.values)
+  const guard = useLeaveGuard(Object.keys(mine).length > 0)
+
+  const isStale = patient && base && patient.version !== base.version && !write.isBusy
+  const theirs = Object.entries(differences(toTyped(base), toTyped(patient))).map(([name, value]) => {
+    const shown = name === 'sex' && patient ? sexes[patient.sex] : value || texts.notRecorded
+    return `${texts[name as keyof TypedPatient]} — ${shown}`
+  })
+  function rebase(): void {
+    form.reset({ ...toTyped(patient), ...mine })
+    setBase(patient)
+  }
+
+  const birthDate = parseCalendarDate(form.values.birthDate)
+  const plain = { autoComplete: 'off', autoCorrect: false, onSubmitEditing: form.submit } as const
+  return (
+    <Stack>
+      <TextField {...form.field('lastName')} {...plain} label={texts.lastName} autoCapitalize="words" />
+      <TextField {...form.field('firstName')} {...plain} label={texts.firstName} autoCapitalize="words" />
+      <TextField
+        {...form.field('birthDate')}
+        {...plain}
+        label={texts.birthDate}
+        inputMode="numeric"
+        hint={birthDate ? format.date(birthDate) : texts.dateForm}
+      />
+      <Choice
+        {...form.field('sex')}
+        label={texts.sex}
+        options={SEXES.map((value) => ({ value, label: sexes[value] }))}
+      />
+      <TextField
+        {...form.field('healthInsuranceNumber')}
+        {...plain}
+        label={texts.healthInsuranceNumber}
+        isOptional
+        autoCapitalize="characters"
+      />
+      <TextField {...form.field('phone')} {...plain} label={texts.phone} isOptional inputMode="tel" />
+      {isStale && (
+        <Notice tone="warning" text={[texts.changedElsewhere, ...theirs].join('\n')}>
+          <Button label={texts.applyMine} onPress={rebase} />
+        </Notice>
+      )}
+      {(isStale || form.failure?.code !== 'edit_conflict') && (
+        <FailureNotice failure={form.failure} retry={form.submit} />
+      )}
+      <Inline>
+        <Button look="filled" label={common.save} onPress={form.submit} isBusy={write.isBusy} />
+      </Inline>
+    </Stack>
+  )
+}

@@ -1,0 +1,57 @@
+import FolderOpen from 'lucide-react-native/icons/folder-open'
+import SearchX from 'lucide-react-native/icons/search-x'
+import type { ReactElement } from 'react'
+import { client } from '@/data/client'
+import { usePages } from '@/data/read'
+import { Button } from '@/ui/button'
+import { Row } from '@/ui/list'
+import { Empty, PagedList } from '@/ui/states'
+import { patientName, usePatientLine } from './naming'
+import { usePatientTexts } from './texts'
+
+interface PatientListProps {
+  q: string
+  archived?: boolean
+  isSelected?(patientId: string): boolean
+  onPick(patientId: string): void
+  onAdd(): void
+}
+
+export function PatientList({
+  q,
+  archived = false,
+  isSelected,
+  onPick,
+  onAdd,
+}: PatientListProps): ReactElement {
+  const texts = usePatientTexts()
+  const patientLine = usePatientLine()
+  const pages = usePages(client.patients.search, { q: q.trim(), archived })
+
+  const add = !archived && <Button label={texts.addPatient} onPress={onAdd} />
+  const empty = q.trim() ? (
+    <Empty icon={SearchX} title={texts.noMatch}>
+      {add}
+    </Empty>
+  ) : (
+    <Empty
+      icon={FolderOpen}
+      {...(archived ? { title: texts.noArchived } : { title: texts.noPatients, text: texts.noPatientsHelp })}
+    >
+      {add}
+    </Empty>
+  )
+  return (
+    <PagedList pages={pages} empty={empty}>
+      {(patient) => (
+        <Row
+          key={patient.id}
+          title={patientName(patient)}
+          subtitle={patientLine(patient)}
+          isSelected={isSelected?.(patient.id)}
+          onPress={() => onPick(patient.id)}
+        />
+      )}
+    </PagedList>
+  )
+}

@@ -1,0 +1,40 @@
+import type { PatientView } from '@telemed/contract/patients'
+import { parseCalendarDate } from '@telemed/domain/calendar-date'
+import type { Sex } from '@telemed/domain/patients/patient'
+
+/** A patient as the form holds them. */
+export interface TypedPatient {
+  lastName: string
+  firstName: string
+  birthDate: string
+  sex: Sex | undefined
+  healthInsuranceNumber: string
+  phone: string
+}
+
+/** In the groups of the insurance card. */
+export function spacedInsuranceNumber(number: string): string {
+  return number.replace(/^(.)(..)(..)(..)(...)(...)(..)$/, '$1 $2 $3 $4 $5 $6 $7')
+}
+
+export function toTyped(patient: PatientView | undefined): TypedPatient {
+  return {
+    lastName: patient?.lastName ?? '',
+    firstName: patient?.firstName ?? '',
+    birthDate: patient?.birthDate.split('-').reverse().join('/') ?? '',
+    sex: patient?.sex,
+    healthInsuranceNumber: spacedInsuranceNumber(patient?.healthInsuranceNumber ?? ''),
+    phone: patient?.phone ?? '',
+  }
+}
+
+export function fromTyped(typed: TypedPatient): object {
+  return { ...typed, birthDate: parseCalendarDate(typed.birthDate) ?? typed.birthDate }
+}
+
+/** The fields of `after` that differ from `before`. */
+export function differences(before: TypedPatient, after: TypedPatient): Partial<TypedPatient> {
+  return Object.fromEntries(
+    Object.entries(after).filter(([name, value]) => before[name as keyof TypedPatient] !== value),
+  )
+}

@@ -1,0 +1,59 @@
+import { useIsFocused } from '@react-navigation/native'
+import FolderOpen from 'lucide-react-native/icons/folder-open'
+import { type ReactElement, useEffect } from 'react'
+import { client } from '@/data/client'
+import { useRead } from '@/data/read'
+import { ActBadge } from '@/features/acts/act-badge'
+import { ActDetail } from '@/features/acts/act-detail'
+import { useActTexts } from '@/features/acts/texts'
+import { patientName, usePatientLine } from '@/features/patients/naming'
+import { IconButton } from '@/ui/button'
+import { Page } from '@/ui/page'
+import { Loaded } from '@/ui/states'
+import { go, type ScreenProps } from './routes'
+
+export function ActScreen({ route }: ScreenProps<'Act'>): ReactElement {
+  const { actId } = route.params
+  const texts = useActTexts()
+  const patientLine = usePatientLine()
+  const reading = useRead(client.acts.get, { actId })
+  const act = reading.value
+  const patient = act?.patient
+
+  // What the act shows needs no notification any more.
+  const eventsSeen = useIsFocused() ? act?.audit.length : undefined
+  useEffect(() => {
+    if (eventsSeen) void client.notifications.markRead({ actId })
+  }, [actId, eventsSeen])
+
+  return (
+    <Page
+      title={patient ? patientName(patient) : texts[act?.type ?? 'act']}
+      subtitle={patient ? patientLine(patient) : undefined}
+      actions={
+        act && (
+          <>
+            <ActBadge act={act} showsDeadline />
+            {act.role === 'requester' && patient && (
+              <IconButton
+                icon={FolderOpen}
+                label={texts.patientFile}
+                onPress={() => go.to('Patient', { patientId: patient.id })}
+              />
+            )}
+          </>
+        )
+      }
+    >
+      <Loaded reading={reading}>
+        {(loaded) => (
+          <ActDetail
+            key={actId}
+            act={loaded}
+            onOpenDocument={(documentId) => go.to('Document', { documentId })}
+          />
+        )}
+      </Loaded>
+    </Page>
+  )
+}

@@ -1,0 +1,79 @@
+import type { ActSummary } from '@telemed/contract/acts'
+import CircleCheckBig from 'lucide-react-native/icons/circle-check-big'
+import Plus from 'lucide-react-native/icons/plus'
+import type { ReactElement } from 'react'
+import { client } from '@/data/client'
+import { useNow } from '@/data/clock'
+import { type Pages, usePages } from '@/data/read'
+import { ActRow } from '@/features/acts/act-row'
+import { useActTexts } from '@/features/acts/texts'
+import { Button, IconButton } from '@/ui/button'
+import { useFormat } from '@/ui/format'
+import { defineTexts } from '@/ui/language'
+import { Page } from '@/ui/page'
+import { Section } from '@/ui/section'
+import { Empty, Loaded, PagedList } from '@/ui/states'
+import { useWidth } from '@/ui/width'
+import { HeaderActions } from './header-actions'
+import { go, useIsOpen } from './routes'
+
+const useTexts = defineTexts({
+  today: ['Today', 'Aujourd’hui'],
+  empty: ['Nothing waiting. Start an act with +', 'Rien en attente. Démarrez un acte avec +'],
+  todo: ['Needs you, soonest first', 'À traiter, par échéance'],
+  waiting: ['Waiting for an answer', 'En attente d’une réponse'],
+})
+
+export function HomeScreen(): ReactElement {
+  const texts = useTexts()
+  const actTexts = useActTexts()
+  const format = useFormat()
+  const isPhone = useWidth() === 'phone'
+  const todo = usePages(client.home.get, { group: 'todo' })
+  const waiting = usePages(client.home.get, { group: 'waiting' })
+  const unloaded = [todo, waiting].find(({ value }) => !value)
+
+  return (
+    <Page
+      kind="list"
+      title={texts.today}
+      subtitle={format.day(useNow())}
+      actions={
+        <>
+          <HeaderActions />
+          {isPhone && (
+            <IconButton filled icon={Plus} label={actTexts.newAct} onPress={() => go.to('NewAct')} />
+          )}
+        </>
+      }
+    >
+      {unloaded && <Loaded reading={{ ...unloaded, retry: () => [todo.retry(), waiting.retry()] }} />}
+      {todo.value?.length === 0 && waiting.value?.length === 0 && (
+        <Empty icon={CircleCheckBig} title={texts.empty} />
+      )}
+      <Worklist title={texts.todo} pages={todo} />
+      <Worklist title={texts.waiting} pages={waiting} />
+      <Button look="quiet" label={actTexts.allActs} onPress={() => go.to('Acts')} />
+    </Page>
+  )
+}
+
+function Worklist({ title, pages }: { title: string; pages: Pages<ActSummary> }): ReactElement | null {
+  const isOpen = useIsOpen()
+  if (!pages.value?.length) return null
+  return (
+    <Section title={title}>
+      <PagedList pages={pages} empty={null}>
+        {(act) => (
+          <ActRow
+            key={act.id}
+            act={act}
+            context="worklist"
+            isSelected={isOpen(act.id)}
+            onPress={() => go.to('Act', { actId: act.id })}
+          />
+        )}
+      </PagedList>
+    </Section>
+  )
+}

@@ -1,0 +1,52 @@
+import type { NotificationView } from '@telemed/contract/notifications'
+import Bell from 'lucide-react-native/icons/bell'
+import type { ReactElement } from 'react'
+import { client } from '@/data/client'
+import { usePages, useRead } from '@/data/read'
+import { useWrite } from '@/data/write'
+import { NotificationRow } from '@/features/inbox/notification-row'
+import { useInboxTexts } from '@/features/inbox/texts'
+import { Button } from '@/ui/button'
+import { FailureNotice } from '@/ui/notice'
+import { Page } from '@/ui/page'
+import { Empty, PagedList } from '@/ui/states'
+import { go } from './routes'
+
+export function InboxScreen(): ReactElement {
+  const texts = useInboxTexts()
+  const write = useWrite()
+  const pages = usePages(client.notifications.list, {})
+  const hasUnread = !!useRead(client.notifications.unread, {}).value?.count
+
+  function open({ id, actId }: NotificationView): void {
+    void write.run(() => client.notifications.markRead({ notificationId: id }))
+    if (actId) go.to('Act', { actId })
+    else go.to('Profile')
+  }
+
+  return (
+    <Page
+      title={texts.inbox}
+      actions={
+        hasUnread && (
+          <Button
+            look="quiet"
+            label={texts.markAllRead}
+            onPress={() => write.run(client.notifications.markRead)}
+          />
+        )
+      }
+    >
+      <FailureNotice {...write} />
+      <PagedList pages={pages} empty={<Empty icon={Bell} title={texts.empty} text={texts.emptyHelp} />}>
+        {(notification) => (
+          <NotificationRow
+            key={notification.id}
+            notification={notification}
+            onPress={() => open(notification)}
+          />
+        )}
+      </PagedList>
+    </Page>
+  )
+}

@@ -1,0 +1,57 @@
+import UserPlus from 'lucide-react-native/icons/user-plus'
+import { type ReactElement, useState } from 'react'
+import { RequestForm } from '@/features/acts/request-form'
+import { useActTexts } from '@/features/acts/texts'
+import { PatientList } from '@/features/patients/patient-list'
+import { usePatientTexts } from '@/features/patients/texts'
+import { Button } from '@/ui/button'
+import { Choice } from '@/ui/choice'
+import { SearchField } from '@/ui/field'
+import { Page } from '@/ui/page'
+import { Section } from '@/ui/section'
+import { PatientPage } from './patient-page'
+import { go, type ScreenProps } from './routes'
+
+export function NewActScreen(): ReactElement {
+  const texts = useActTexts()
+  const patientTexts = usePatientTexts()
+  const [type, setType] = useState<'expertise'>('expertise')
+  const [q, setQ] = useState('')
+  const addPatient = (): void => go.instead('NewPatient', { next: type })
+  return (
+    <Page
+      title={texts.newAct}
+      actions={<Button look="quiet" icon={UserPlus} label={patientTexts.newPatient} onPress={addPatient} />}
+    >
+      <Choice
+        label={texts.type}
+        value={type}
+        onChange={setType}
+        options={[{ value: 'expertise', label: texts.expertise, hint: texts.expertiseHint }]}
+      />
+      <Section title={patientTexts.patient}>
+        <SearchField label={patientTexts.search} value={q} onChange={setQ} />
+        <PatientList
+          q={q}
+          onPick={(patientId) => go.instead('NewExpertise', { patientId })}
+          onAdd={addPatient}
+        />
+      </Section>
+    </Page>
+  )
+}
+
+export function NewExpertiseScreen({ route }: ScreenProps<'NewExpertise'>): ReactElement {
+  return (
+    <PatientPage patientId={route.params.patientId} purpose={useActTexts().expertise}>
+      {({ id }) => (
+        <RequestForm
+          key={id}
+          patientId={id}
+          onSent={(actId) => go.instead('Act', { actId })}
+          onOpenDocument={(documentId) => go.to('Document', { documentId })}
+        />
+      )}
+    </PatientPage>
+  )
+}

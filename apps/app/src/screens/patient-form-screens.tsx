@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react'
+import { PatientForm } from '@/features/patients/patient-form'
+import { usePatientTexts } from '@/features/patients/texts'
+import { Page } from '@/ui/page'
+import { PatientPage } from './patient-page'
+import { go, type ScreenProps } from './routes'
+
+export function NewPatientScreen({ route }: ScreenProps<'NewPatient'>): ReactElement {
+  return (
+    <Page title={usePatientTexts().newPatient}>
+      <PatientForm
+        onSaved={({ id }) =>
+          go.instead(route.params?.next === 'expertise' ? 'NewExpertise' : 'Patient', { patientId: id })
+        }
+      />
+    </Page>
+  )
+}
+
+export function EditPatientScreen({ route }: ScreenProps<'EditPatient'>): ReactElement {
+  return (
+    <PatientPage patientId={route.params.patientId} purpose={usePatientTexts().editPatient}>
+      {(patient) => <PatientForm patient={patient} onSaved={() => go.backTo('Patient', route.params)} />}
+    </PatientPage>
+  )
+}

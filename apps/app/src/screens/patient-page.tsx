@@ -1,0 +1,34 @@
+import type { PatientView } from '@telemed/contract/patients'
+import type { ReactElement, ReactNode } from 'react'
+import { client } from '@/data/client'
+import { useRead } from '@/data/read'
+import { patientName, usePatientLine } from '@/features/patients/naming'
+import { usePatientTexts } from '@/features/patients/texts'
+import { dotted } from '@/ui/format'
+import { Page } from '@/ui/page'
+import { Loaded } from '@/ui/states'
+
+interface PatientPageProps {
+  patientId: string
+  /** What is being done for the patient. */
+  purpose?: string
+  actions?: ReactNode
+  children(patient: PatientView): ReactNode
+}
+
+/** A page under the patient's name, sex, age and birth date. */
+export function PatientPage({ patientId, purpose, actions, children }: PatientPageProps): ReactElement {
+  const texts = usePatientTexts()
+  const patientLine = usePatientLine()
+  const reading = useRead(client.patients.get, { patientId })
+  const patient = reading.value
+  return (
+    <Page
+      title={patient ? patientName(patient) : texts.patient}
+      subtitle={dotted(purpose, patient && patientLine(patient))}
+      actions={patient && actions}
+    >
+      <Loaded reading={reading}>{children}</Loaded>
+    </Page>
+  )
+}

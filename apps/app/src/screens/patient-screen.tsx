@@ -1,0 +1,85 @@
+import Pencil from 'lucide-react-native/icons/pencil'
+import Plus from 'lucide-react-native/icons/plus'
+import type { ReactElement } from 'react'
+import { client } from '@/data/client'
+import { usePages } from '@/data/read'
+import { ActRow } from '@/features/acts/act-row'
+import { useActTexts } from '@/features/acts/texts'
+import { DocumentRow } from '@/features/documents/document-row'
+import { Uploader } from '@/features/documents/uploader'
+import { FileActions } from '@/features/patients/file-actions'
+import { usePatientTexts } from '@/features/patients/texts'
+import { spacedInsuranceNumber } from '@/features/patients/typed-patient'
+import { Button } from '@/ui/button'
+import { Notice } from '@/ui/notice'
+import { Divider, Facts, Section } from '@/ui/section'
+import { Inline } from '@/ui/stack'
+import { PagedList } from '@/ui/states'
+import { Text } from '@/ui/text'
+import { PatientPage } from './patient-page'
+import { go, type ScreenProps } from './routes'
+
+export function PatientScreen({ route }: ScreenProps<'Patient'>): ReactElement {
+  const { patientId } = route.params
+  const texts = usePatientTexts()
+  const actTexts = useActTexts()
+  const acts = usePages(client.acts.list, { patientId })
+  const documents = usePages(client.documents.list, { patientId })
+
+  return (
+    <PatientPage patientId={patientId}>
+      {(patient) => (
+        <>
+          {patient.archived && <Notice tone="warning" title={texts.archived} text={texts.archivedHelp} />}
+          <Inline wrap>
+            <Button
+              look="filled"
+              icon={Plus}
+              label={actTexts.askOpinion}
+              disabled={patient.archived}
+              onPress={() => go.to('NewExpertise', { patientId })}
+            />
+            <Button icon={Pencil} label={texts.edit} onPress={() => go.to('EditPatient', { patientId })} />
+          </Inline>
+          <Section title={texts.identity}>
+            <Facts
+              facts={[
+                [
+                  texts.healthInsuranceNumber,
+                  spacedInsuranceNumber(patient.healthInsuranceNumber ?? texts.notRecorded),
+                ],
+                [texts.phone, patient.phone ?? texts.notRecorded],
+              ]}
+            />
+          </Section>
+          <Section title={texts.acts}>
+            <PagedList pages={acts} empty={<Text color="muted">{texts.noActs}</Text>}>
+              {(act) => (
+                <ActRow
+                  key={act.id}
+                  act={act}
+                  context="file"
+                  onPress={() => go.to('Act', { actId: act.id })}
+                />
+              )}
+            </PagedList>
+          </Section>
+          <Section title={texts.documents}>
+            <PagedList pages={documents} empty={<Text color="muted">{texts.noDocuments}</Text>}>
+              {(document) => (
+                <DocumentRow
+                  key={document.id}
+                  document={document}
+                  onPress={() => go.to('Document', { documentId: document.id })}
+                />
+              )}
+            </PagedList>
+            <Uploader patientId={patientId} />
+          </Section>
+          <Divider />
+          <FileActions patient={patient} onDeleted={go.toStart} />
+        </>
+      )}
+    </PatientPage>
+  )
+}

@@ -1,0 +1,49 @@
+import UserPlus from 'lucide-react-native/icons/user-plus'
+import { type ReactElement, useState } from 'react'
+import { PatientList } from '@/features/patients/patient-list'
+import { usePatientTexts } from '@/features/patients/texts'
+import { Button, IconButton } from '@/ui/button'
+import { SearchField } from '@/ui/field'
+import { Page } from '@/ui/page'
+import { useWidth } from '@/ui/width'
+import { HeaderActions } from './header-actions'
+import { go, useIsOpen } from './routes'
+
+export function PatientsScreen(): ReactElement {
+  const texts = usePatientTexts()
+  const [q, setQ] = useState('')
+  const [archived, setArchived] = useState(false)
+  const add = (): void => go.to('NewPatient')
+  return (
+    <Page
+      kind="list"
+      title={texts.patients}
+      subtitle={archived ? texts.archivedFiles : undefined}
+      actions={
+        <>
+          <HeaderActions />
+          <IconButton
+            filled={useWidth() === 'phone'}
+            icon={UserPlus}
+            label={texts.newPatient}
+            onPress={add}
+          />
+        </>
+      }
+      pinned={<SearchField label={texts.search} value={q} onChange={setQ} />}
+    >
+      <PatientList
+        q={q}
+        archived={archived}
+        isSelected={useIsOpen()}
+        onPick={(patientId) => go.to('Patient', { patientId })}
+        onAdd={add}
+      />
+      <Button
+        look="quiet"
+        label={archived ? texts.showActive : texts.showArchived}
+        onPress={() => setArchived(!archived)}
+      />
+    </Page>
+  )
+}

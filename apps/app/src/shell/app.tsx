@@ -1,0 +1,75 @@
+import { QueryClientProvider } from '@tanstack/react-query'
+import { StatusBar } from 'expo-status-bar'
+import { lazy, type ReactElement, Suspense } from 'react'
+import { View } from 'react-native'
+import { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-context'
+import { queryClient } from '@/data/query-client'
+import { SignedInContext, sessionState, startSession } from '@/data/session'
+import { DemoBanner } from '@/features/demo/demo-banner'
+import { openedLink } from '@/platform/links'
+import { useStore } from '@/platform/store'
+import type { MailedLink } from '@/screens/link-screen'
+import { Spinner } from '@/ui/states'
+import { useColors } from '@/ui/tokens'
+import { EntranceNavigator } from './entrance-navigator'
+import { Workplace } from './workplace'
+
+const LinkScreen = lazy(() => import('@/screens/link-screen'))
+
+/** Where to go after signing in: the link that was opened, or the page that a time-out closed. */
+let destination = openedLink.get()
+const headFor = (path: string): void => {
+  destination = path
+}
+
+openedLink.subscribe(() => headFor(openedLink.get()))
+sessionState.subscribe(() => {
+  const state = sessionState.get()
+  if (state.phase === 'signedOut' && state.because === 'left') headFor('/')
+})
+startSession()
+
+export function App(): ReactElement {
+  return (
+    <SafeAreaProvider>
+      <QueryClientProvider client={queryClient}>
+        <StatusBar />
+        <Frame />
+      </QueryClientProvider>
+    </SafeAreaProvider>
+  )
+}
+
+function Frame(): ReactElement {
+  const { top, left, right } = useSafeAreaInsets()
+  return (
+    <View
+      style={{
+        flex: 1,
+        backgroundColor: useColors().canvas,
+        paddingTop: top,
+        paddingLeft: left,
+        paddingRight: right,
+      }}
+    >
+      <DemoBanner />
+      <Suspense fallback={<Spinner />}>
+        <Stage />
+      </Suspense>
+    </View>
+  )
+}
+
+function Stage(): ReactElement {
+  const state = useStore(sessionState)
+  const [, purpose, token] = useStore(openedLink).match(/^\/(reset|confirm|setup)#token=([\w-]+)/) ?? []
+
+  if (token) return <LinkScreen key={token} purpose={purpose as MailedLink['purpose']} token={token} />
+  if (state.phase === 'checking') return <Spinner />
+  if (state.phase === 'signedOut') return <EntranceNavigator startAt={destination} />
+  return (
+    <SignedInContext value={state}>
+      <Workplace key={state.session.accountId} startAt={destination} onMove={headFor} />
+    </SignedInContext>
+  )
+}

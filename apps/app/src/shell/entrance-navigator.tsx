@@ -1,0 +1,24 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack'
+import type { ReactElement } from 'react'
+import { ForgotPasswordScreen, RegisterScreen, SignInScreen } from '@/screens/entrance-screens'
+import type { EntranceRoutes } from '@/screens/routes'
+import { NavigationRoot } from './navigation-root'
+
+const Stack = createNativeStackNavigator<EntranceRoutes>()
+
+const ADDRESSES = {
+  initialRouteName: 'SignIn',
+  screens: { SignIn: '', Register: 'register', ForgotPassword: 'forgot-password' },
+}
+
+export function EntranceNavigator({ startAt }: { startAt: string }): ReactElement {
+  return (
+    <NavigationRoot addresses={ADDRESSES as never} startAt={startAt}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="SignIn" component={SignInScreen} />
+        <Stack.Screen name="Register" component={RegisterScreen} />
+        <Stack.Screen name="ForgotPassword" component={ForgotPasswordScreen} />
+      </Stack.Navigator>
+    </NavigationRoot>
+  )
+}

@@ -1,0 +1,75 @@
+import type { LinkingOptions } from '@react-navigation/native'
+import Folder from 'lucide-react-native/icons/folder'
+import House from 'lucide-react-native/icons/house'
+import type { ComponentType } from 'react'
+import { ActScreen } from '@/screens/act-screen'
+import { ActsScreen } from '@/screens/acts-screen'
+import { DocumentScreen } from '@/screens/document-screen'
+import { HomeScreen } from '@/screens/home-screen'
+import { InboxScreen } from '@/screens/inbox-screen'
+import { NewActScreen, NewExpertiseScreen } from '@/screens/new-act-screens'
+import { EditPatientScreen, NewPatientScreen } from '@/screens/patient-form-screens'
+import { PatientScreen } from '@/screens/patient-screen'
+import { PatientsScreen } from '@/screens/patients-screen'
+import { ProfileScreen } from '@/screens/profile-screen'
+import type { Routes, ScreenProps } from '@/screens/routes'
+import type { Glyph } from '@/ui/icon'
+import { defineTexts } from '@/ui/language'
+
+export type TabName = 'home' | 'patients'
+
+interface Tab {
+  icon: Glyph
+  path: string
+  list: ComponentType
+  /** The page that its list opens, which needs no Back button while the list is beside it. */
+  opens: keyof Routes
+}
+
+export const TABS: Record<TabName, Tab> = {
+  home: { icon: House, path: '', list: HomeScreen, opens: 'Act' },
+  patients: { icon: Folder, path: 'patients', list: PatientsScreen, opens: 'Patient' },
+}
+
+export const useTabTexts = defineTexts<Record<TabName, { label: string; invitation: string }>>({
+  home: [
+    { label: 'Home', invitation: 'Choose an act to open it here.' },
+    { label: 'Accueil', invitation: 'Choisissez un acte pour l’ouvrir ici.' },
+  ],
+  patients: [
+    { label: 'Patients', invitation: 'Choose a patient to open their file here.' },
+    { label: 'Patients', invitation: 'Choisissez un patient pour ouvrir son dossier ici.' },
+  ],
+})
+
+/** Any page can open on any tab. On its own tab it has this address, and on another the tab's name comes first. */
+export const PAGES: {
+  [Name in keyof Routes]: { tab: TabName; path: string; screen: ComponentType<ScreenProps<Name>> }
+} = {
+  Act: { tab: 'home', path: 'acts/:actId', screen: ActScreen },
+  Acts: { tab: 'home', path: 'acts', screen: ActsScreen },
+  NewAct: { tab: 'home', path: 'new-act', screen: NewActScreen },
+  NewExpertise: { tab: 'home', path: 'new-act/expertise/:patientId', screen: NewExpertiseScreen },
+  Document: { tab: 'home', path: 'documents/:documentId', screen: DocumentScreen },
+  Inbox: { tab: 'home', path: 'notifications', screen: InboxScreen },
+  Profile: { tab: 'home', path: 'profile', screen: ProfileScreen },
+  Patient: { tab: 'patients', path: 'patients/:patientId', screen: PatientScreen },
+  NewPatient: { tab: 'patients', path: 'patients/new', screen: NewPatientScreen },
+  EditPatient: { tab: 'patients', path: 'patients/:patientId/edit', screen: EditPatientScreen },
+}
+
+export const LIST_ROUTE = 'List'
+
+function addressesOn(tab: string): Record<string, string> {
+  const pages = Object.entries(PAGES).map(([name, page]) => [
+    name,
+    page.tab === tab ? page.path : `${tab}/${page.path}`,
+  ])
+  return { [LIST_ROUTE]: TABS[tab as TabName].path, ...Object.fromEntries(pages) }
+}
+
+export const ADDRESSES = {
+  screens: Object.fromEntries(
+    Object.keys(TABS).map((tab) => [tab, { initialRouteName: LIST_ROUTE, screens: addressesOn(tab) }]),
+  ),
+} as NonNullable<LinkingOptions<object>['config']>

@@ -1,0 +1,26 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs'
+import type { ReactElement } from 'react'
+import { useWidth } from '@/ui/width'
+import { NavigationRoot } from './navigation-root'
+import { ADDRESSES, TABS } from './site-map'
+import { TabBar } from './tab-bar'
+import { TabStack } from './tab-stack'
+
+const Tab = createBottomTabNavigator()
+
+export function Tabs({ startAt, onMove }: { startAt: string; onMove(path: string): void }): ReactElement {
+  const tabBarPosition = useWidth() === 'phone' ? 'bottom' : 'left'
+  return (
+    <NavigationRoot addresses={ADDRESSES} startAt={startAt} onMove={onMove}>
+      <Tab.Navigator
+        backBehavior="fullHistory"
+        tabBar={(props) => <TabBar {...props} />}
+        screenOptions={{ headerShown: false, tabBarPosition }}
+      >
+        {Object.keys(TABS).map((name) => (
+          <Tab.Screen key={name} name={name} component={TabStack} />
+        ))}
+      </Tab.Navigator>
+    </NavigationRoot>
+  )
+}

@@ -1,0 +1,36 @@
+import { lazy, type ReactElement, useEffect } from 'react'
+import { saveDrafts } from '@/data/drafts'
+import { useLive } from '@/data/live'
+import { useSignedIn } from '@/data/session'
+import { useKeepAlive } from '@/data/use-keep-alive'
+import { ProfileScreen, ProfileSetupScreen } from '@/screens/profile-screen'
+import { ConfirmHost } from '@/ui/dialog'
+import { Tabs } from './tabs'
+
+const OperatorScreen = lazy(() => import('@/screens/operator-screen'))
+
+interface WorkplaceProps {
+  startAt: string
+  onMove(path: string): void
+}
+
+/** Everything behind the sign-in. */
+export function Workplace(props: WorkplaceProps): ReactElement {
+  const { vault } = useSignedIn()
+  useLive()
+  useKeepAlive()
+  useEffect(() => void saveDrafts(vault), [vault])
+  return (
+    <>
+      <ByStanding {...props} />
+      <ConfirmHost />
+    </>
+  )
+}
+
+function ByStanding(props: WorkplaceProps): ReactElement {
+  const { professional } = useSignedIn().session
+  if (!professional) return <OperatorScreen />
+  if (!professional.profileSetUp && professional.status !== 'suspended') return <ProfileSetupScreen />
+  return professional.status === 'verified' ? <Tabs {...props} /> : <ProfileScreen />
+}

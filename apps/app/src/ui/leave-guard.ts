@@ -1,0 +1,27 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native'
+import { useRef } from 'react'
+import { confirm } from './dialog'
+import { defineTexts } from './language'
+
+const useTexts = defineTexts({
+  title: ['Leave without saving?', 'Quitter sans enregistrer ?'],
+  text: ['What you typed here will be lost.', 'Ce que vous avez saisi ici sera perdu.'],
+  confirmLabel: ['Leave', 'Quitter'],
+  cancelLabel: ['Stay', 'Rester'],
+})
+
+/** Asks before a page with unsaved input is closed. Call `release` just before leaving after a save. */
+export function useLeaveGuard(hasUnsaved: boolean): { release(): void } {
+  const texts = useTexts()
+  const navigation = useNavigation()
+  const isReleased = useRef(false)
+  usePreventRemove(hasUnsaved, async ({ data }) => {
+    if (isReleased.current || (await confirm({ ...texts, isDestructive: true })))
+      navigation.dispatch(data.action)
+  })
+  return {
+    release() {
+      isReleased.current = true
+    },
+  }
+}

@@ -1,0 +1,42 @@
+import { type BrowserContextOptions, test as base, type Page } from '@playwright/test'
+import { type Clinic, type Member, openClinic } from '../../apps/server/testing/clinic'
+
+export { expect } from '@playwright/test'
+
+export const PHONE = { viewport: { width: 390, height: 844 }, hasTouch: true }
+
+/** A new browser at `path`, signed in as `member`, or signed out for null. */
+type Visit = (member: Member | null, path?: string, options?: BrowserContextOptions) => Promise<Page>
+
+/** Each test has a real server of its own, and fails on any uncaught error in its pages. */
+export const test = base.extend<{ clinic: Clinic; visit: Visit }>({
+  // biome-ignore lint/correctness/noEmptyPattern: Playwright reads a fixture's dependencies from this pattern
+  clinic: async ({}, use) => {
+    const clinic = await openClinic()
+    await use(clinic)
+    await clinic.close()
+  },
+  visit: async ({ browser, clinic }, use) => {
+    const pages: Page[] = []
+    const errors: Error[] = []
+    await use(async (member, path = '/', options = {}) => {
+      const context = await browser.newContext({
+        baseURL: clinic.server.services.origin(),
+        locale: 'en-GB',
+        ...options,
+      })
+      if (member) {
+        await context.addCookies([
+          { name: 'telemed_session', value: member.token, domain: 'localhost', path: '/api', httpOnly: true },
+        ])
+      }
+      context.on('weberror', (thrown) => errors.push(thrown.error()))
+      const page = await context.newPage()
+      pages.push(page)
+      await page.goto(path)
+      return page
+    })
+    await Promise.all(pages.map((page) => page.context().close()))
+    if (errors[0]) throw errors[0]
+  },
+})
