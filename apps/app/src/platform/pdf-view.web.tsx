@@ -1,7 +1,7 @@
 import type { PDFDocumentLoadingTask, PDFDocumentProxy } from 'pdfjs-dist'
 import { type ReactElement, useEffect, useEffectEvent, useRef, useState } from 'react'
 import type { PdfViewProps } from './pdf-view'
-import { loadLibrary, openPdf } from './pdfjs/library'
+import { forgetLibrary, loadLibrary, openPdf } from './pdfjs/library'
 import { Page, type Size } from './pdfjs/page'
 import { useAnchoredZoom } from './pdfjs/use-anchored-zoom'
 
@@ -31,8 +31,11 @@ export function PdfView(props: PdfViewProps): ReactElement {
       scroller.current?.focus()
     }
     open().catch(({ name }: Error) => {
-      if (isWanted)
-        fail(name === 'PasswordException' ? 'locked' : name.endsWith('Exception') ? 'damaged' : 'unreachable')
+      if (!isWanted) return
+      // What pdf.js finds wrong with a document is an "…Exception". Anything else is its own failure to load.
+      if (name.endsWith('Exception')) return fail(name === 'PasswordException' ? 'locked' : 'damaged')
+      forgetLibrary()
+      fail('unreachable')
     })
     return () => {
       isWanted = false

@@ -6,18 +6,17 @@ type Library = typeof import('pdfjs-dist')
 /** The web build copies pdf.js here as it is, with its worker, decoders and fonts. */
 const HOME = `${location.origin}/assets/pdfjs-${version}`
 
-/** A browser remembers a failed import, so each new try needs another address. */
-let failures = 0
+let attempt = 0
 
 export async function loadLibrary(): Promise<Library> {
-  try {
-    const library: Library = await import(/* @metro-ignore */ `${HOME}/pdf.min.mjs?try=${failures}`)
-    library.GlobalWorkerOptions.workerSrc = `${HOME}/pdf.worker.min.mjs`
-    return library
-  } catch (error) {
-    failures++
-    throw error
-  }
+  const library: Library = await import(/* @metro-ignore */ `${HOME}/pdf.min.mjs?attempt=${attempt}`)
+  library.GlobalWorkerOptions.workerSrc = `${HOME}/pdf.worker.min.mjs?attempt=${attempt}`
+  return library
+}
+
+/** A browser remembers a failed import, and pdf.js a failed worker, so the next try needs other addresses. */
+export function forgetLibrary(): void {
+  attempt++
 }
 
 /** A document's own scripts never run: that takes pdf.js's sandbox, which is not served. */
