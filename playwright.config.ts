@@ -6,7 +6,7 @@ import { chromiumOptions } from './scripts/programs/chromium'
 export default defineConfig({
   testDir: 'e2e',
   testMatch: '**/*.spec.ts',
-  globalSetup: ['./scripts/testing/embedded-setup.ts'],
+  globalSetup: ['./scripts/testing/embedded-setup.ts', './scripts/build-web.ts'],
   // A worker is a browser, a server and a database.
   workers: Math.min(Math.max(2, Math.floor(availableParallelism() / 2)), 4),
   timeout: 120_000,

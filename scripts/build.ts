@@ -1,3 +1,4 @@
+import buildWeb from './build-web'
 import { bundleServer } from './bundle-server'
 
-await bundleServer()
+await Promise.all([bundleServer(), buildWeb()])

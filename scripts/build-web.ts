@@ -1,0 +1,27 @@
+import { existsSync } from 'node:fs'
+import { readFile, rm, writeFile } from 'node:fs/promises'
+import { join } from 'node:path'
+import { contentHash } from './content-hash'
+import { exportWeb } from './export-web'
+import { ROOT } from './root'
+
+const INPUTS = ['apps/app', 'packages', 'package-lock.json', 'tsconfig.base.json', 'scripts/export-web.ts']
+const NOT_INPUTS = /\/(node_modules|\.expo|\.DS_Store)$|^apps\/app\/(dist|android|ios)$|\.test\.tsx?$/
+
+const PAGE = join(ROOT, 'apps/server/dist/web/index.html')
+const STAMP = join(ROOT, 'apps/server/dist/web.hash')
+
+/** Exports the web app, unless it was last exported from these very files. */
+export default async function buildWeb(): Promise<void> {
+  const hash = contentHash(INPUTS, NOT_INPUTS)
+  if (existsSync(PAGE) && existsSync(STAMP) && (await readFile(STAMP, 'utf8')) === hash) return
+
+  console.log('Building the web app, which takes a minute or two the first time…')
+  const startedAt = performance.now()
+  const elapsed = (): string => `${Math.round((performance.now() - startedAt) / 1000)} s`
+  const progress = setInterval(() => console.log(`  still building (${elapsed()})`), 15_000)
+  await rm(STAMP, { force: true })
+  await exportWeb().finally(() => clearInterval(progress))
+  await writeFile(STAMP, hash)
+  console.log(`Built the web app in ${elapsed()}.`)
+}
