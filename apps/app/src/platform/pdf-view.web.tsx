@@ -70,6 +70,7 @@ export function PdfView(props: PdfViewProps): ReactElement {
       style={{
         position: 'absolute',
         inset: 0,
+        isolation: 'isolate',
         overflow: 'auto',
         scrollbarGutter: 'stable',
         touchAction: 'pan-x pan-y',
@@ -77,7 +78,17 @@ export function PdfView(props: PdfViewProps): ReactElement {
     >
       <link rel="stylesheet" href="/pdf-page.css" />
       {opened && room > 0 && (
-        <div style={{ display: 'grid', gap: MARGIN * zoom, padding: MARGIN, width, margin: '0 auto' }}>
+        <div
+          style={{
+            position: 'relative',
+            zIndex: -1,
+            display: 'grid',
+            gap: MARGIN * zoom,
+            padding: MARGIN,
+            width,
+            margin: '0 auto',
+          }}
+        >
           {Array.from({ length: opened.pdf.numPages }, (_, index) => index + 1).map((number) => (
             <Page
               key={number}

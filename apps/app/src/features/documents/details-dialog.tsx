@@ -1,6 +1,5 @@
 import type { DocumentView } from '@telemed/contract/documents'
 import { displayName } from '@telemed/domain/accounts/professional'
-import { EXTENSIONS } from '@telemed/domain/documents/file-rules'
 import type { ReactElement } from 'react'
 import { Dialog } from '@/ui/dialog'
 import { useFormat } from '@/ui/format'
@@ -36,7 +35,7 @@ export function DetailsDialog({
       <Facts
         facts={[
           [texts.patient, document.patient && patientName(document.patient)],
-          [texts.type, EXTENSIONS[document.mimeType][0].toUpperCase()],
+          [texts.type, document.mimeType.split('/')[1]?.toUpperCase()],
           [texts.size, format.size(document.sizeBytes)],
           [texts.owner, displayName(document.owner)],
           [texts.date, format.dateTime(document.uploadedAt)],

@@ -54,7 +54,9 @@ export function FileChooser({ onFiles }: { onFiles(files: LocalFile[]): void }):
   }
 
   const buttons = SOURCES.map((source) => (
-    <Button key={source} icon={GLYPHS[source]} label={texts[source]} onPress={() => pick(source)} />
+    <Stack key={source} style={!CAN_DROP && { flexGrow: 1 }}>
+      <Button icon={GLYPHS[source]} label={texts[source]} onPress={() => pick(source)} />
+    </Stack>
   ))
   const limits = (
     <Text size="caption" color="muted">

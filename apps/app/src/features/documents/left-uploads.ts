@@ -1,4 +1,5 @@
-import { useEffect, useRef } from 'react'
+import { useIsFocused } from '@react-navigation/native'
+import { useEffect } from 'react'
 import { confirm, type Question } from '@/ui/dialog'
 import { useFailureTexts } from '@/ui/failure-texts'
 import { defineTexts } from '@/ui/language'
@@ -10,46 +11,53 @@ const useTexts = defineTexts({
   discard: ['Discard', 'Abandonner'],
 })
 
-/** The holders whose screen is gone while they still have uploads. */
-const left = new Map<string, (failed: Upload[]) => Question>()
-let askedAbout = ''
+/** A holder whose screen is gone is not listed. */
+const holders = new Map<string, 'inFront' | 'behind'>()
+/** Failures that happened before the person's eyes. */
+const seen = new WeakSet<Upload>()
+let askedAbout: Upload[] = []
+let toQuestion: (failed: Upload[]) => Question
 
-/** Once the screen is left its uploads go on, and one that fails is put to the person wherever they are. */
+/**
+ * Uploads go on once their screen is left. A failure that happens out of sight, or would go with the screen,
+ * is put to the person wherever they are.
+ */
 export function useAskWhenLeft(holder: string): void {
   const texts = useTexts()
   const common = useCommonTexts()
   const failures = useFailureTexts()
-  const toQuestion = (failed: Upload[]): Question => ({
-    title: texts.title,
-    text: failed.map(({ name, failure }) => `${name}\n${failure && failures[failure.code]}`).join('\n\n'),
-    confirmLabel: common.retry,
-    cancelLabel: texts.discard,
-  })
-  const latest = useRef(toQuestion)
-  latest.current = toQuestion
+  const isInFront = useIsFocused()
 
   useEffect(() => {
-    left.delete(holder)
-    return () => {
-      left.set(holder, latest.current)
+    holders.set(holder, isInFront ? 'inFront' : 'behind')
+    toQuestion = (failed) => ({
+      title: texts.title,
+      text: failed.map(({ name, failure }) => `${name}\n${failure && failures[failure.code]}`).join('\n\n'),
+      confirmLabel: common.retry,
+      cancelLabel: texts.discard,
+    })
+  })
+  useEffect(
+    () => () => {
+      holders.delete(holder)
       void ask()
-    }
-  }, [holder])
+    },
+    [holder],
+  )
 }
 
 async function ask(): Promise<void> {
-  for (const holder of left.keys())
-    if (!uploads.get().some((one) => one.holder === holder)) left.delete(holder)
-  const failed = uploads.get().filter(({ holder, failure }) => failure && left.has(holder))
-  const ids = failed.map(({ id }) => id).join()
-  const toQuestion = failed[0] && left.get(failed[0].holder)
-  // A further failure replaces the question by a longer one. Answering, which shortens the list, asks nothing.
-  const isNew = failed.some(({ id }) => !askedAbout.includes(id))
-  askedAbout = ids
-  if (!toQuestion || !isNew) return
+  const failed = uploads.get().filter(({ failure }) => failure)
+  for (const upload of failed) if (holders.get(upload.holder) === 'inFront') seen.add(upload)
+  const untold = failed.filter((upload) => !holders.has(upload.holder) || !seen.has(upload))
+  if (!toQuestion || untold.every((upload) => askedAbout.includes(upload))) return
 
-  const shouldRetry = await confirm(toQuestion(failed))
-  if (askedAbout === ids) failed.forEach(shouldRetry ? retryUpload : cancelUpload)
+  askedAbout = untold
+  const shouldRetry = await confirm(toQuestion(untold))
+  // A further failure replaces the question by a longer one, which then decides.
+  if (askedAbout !== untold) return
+  for (const upload of untold)
+    if (uploads.get().includes(upload)) (shouldRetry ? retryUpload : cancelUpload)(upload)
 }
 
 uploads.subscribe(ask)

@@ -97,8 +97,8 @@ function forget({ id, cancelling, file }: Upload): void {
 warnBeforeClosing(() => uploads.get().length > 0)
 
 // One person's files never leave under the next person's name.
-let uploader = credentials.get().accountId
+let accountId = credentials.get().accountId
 credentials.subscribe(() => {
-  if (credentials.get().accountId !== uploader) uploads.get().forEach(forget)
-  uploader = credentials.get().accountId
+  if (credentials.get().accountId !== accountId) uploads.get().forEach(forget)
+  accountId = credentials.get().accountId
 })

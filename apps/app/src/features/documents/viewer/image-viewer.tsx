@@ -57,6 +57,8 @@ export function ImageViewer({ document }: { document: DocumentSummary }): ReactE
         {/* Laid out at the fitted size and scaled from there, so that a pinch costs no layout. */}
         <Stack
           style={{
+            // Under the focus ring.
+            zIndex: -1,
             width: width / framing.zoom,
             height: height / framing.zoom,
             transform: [
