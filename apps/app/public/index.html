@@ -33,6 +33,9 @@
         outline: 2px solid var(--focus);
         outline-offset: 2px;
       }
+      :is(input, textarea):focus-visible {
+        outline-offset: -1px;
+      }
       [data-ring="inside"]:focus-visible {
         outline-offset: -2px;
       }

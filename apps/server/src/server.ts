@@ -9,11 +9,13 @@ import type { Services } from '#core/services'
 import { createSweeper } from '#core/sweeps'
 import { accountsFeature } from '#features/accounts/feature'
 import { actsFeature } from '#features/acts/feature'
+import { chatFeature } from '#features/chat/feature'
 import { directoryFeature } from '#features/directory/feature'
 import { documentsFeature } from '#features/documents/feature'
 import { draftsFeature } from '#features/drafts/feature'
 import { homeFeature } from '#features/home/feature'
 import { instanceFeature } from '#features/instance/feature'
+import { networksFeature } from '#features/networks/feature'
 import { operatorFeature } from '#features/operator/feature'
 import { patientsFeature } from '#features/patients/feature'
 import type { Clock } from '#platform/clock'
@@ -38,6 +40,8 @@ const FEATURES: Feature[] = [
   patientsFeature,
   documentsFeature,
   draftsFeature,
+  chatFeature,
+  networksFeature,
   actsFeature,
   directoryFeature,
   homeFeature,

@@ -10,7 +10,10 @@ import { issueLink } from '#features/accounts/links'
 import { type Clinic, type Member, PASSWORD, QUESTION, registration } from './clinic'
 import { png } from './files'
 
-/** A request with a photo, and one caller of each kind. `decliner` was asked the same, and declined. */
+/**
+ * A request with a photo, a network whose channel shows it too, and one caller of each kind.
+ * `decliner` has lost both: they were asked the same and declined, and were removed from the network.
+ */
 export async function buildScene(clinic: Clinic) {
   const [requester, expert, decliner, outsider] = await clinic.verified('gp', 'ana', 'ben', 'eve')
   const callers = {
@@ -32,8 +35,27 @@ export async function buildScene(clinic: Clinic) {
   const { actId } = await clinic.expertise({ ...request, to: expert })
   await must(requester.drafts.save({ key: 'question', content: 'About Zorglub' }))
 
-  const secrets = ['Zorglub', 'Rash.png', patient.id, actId]
-  return { clinic, callers, ...callers, patient, patientId: patient.id, documentId, actId, file, secrets }
+  const { id: networkId, conversationId } = await clinic.network({
+    owner: requester,
+    members: [expert, decliner],
+  })
+  await must(requester.chat.send({ conversationId, id: randomUUID(), body: 'About Zorglub', documentId }))
+  await must(requester.networks.removeMember({ networkId, professionalId: decliner.id }))
+
+  const secrets = ['Zorglub', 'Rash.png', patient.id, actId, conversationId]
+  return {
+    clinic,
+    callers,
+    ...callers,
+    networkId,
+    conversationId,
+    patient,
+    patientId: patient.id,
+    documentId,
+    actId,
+    file,
+    secrets,
+  }
 }
 
 type Scene = Awaited<ReturnType<typeof buildScene>>
@@ -72,6 +94,16 @@ const report = 'Start apixaban.'
 const act = ({ actId }: Scene) => ({ actId })
 const patient = ({ patientId }: Scene) => ({ patientId })
 const document = ({ documentId }: Scene) => ({ documentId })
+const network = ({ networkId }: Scene) => ({ networkId })
+const channel = ({ conversationId }: Scene) => ({ conversationId })
+const newcomer = async ({ clinic }: Scene) => ({ professionalId: (await clinic.professional('lea')).id })
+
+async function thirdMember(scene: Scene) {
+  const invited = await newcomer(scene)
+  await must(scene.requester.networks.invite({ ...network(scene), ...invited }))
+  return invited
+}
+
 const naming = { firstName: 'Louis', lastName: 'Martin', birthDate: '1952-03-12' }
 
 async function answered({ expert, actId }: Scene) {
@@ -185,6 +217,28 @@ export const ACCESS: Record<string, Row> = {
   'drafts.save': [VERIFIED, () => ({ key: 'question', content: 'Dear colleague' })],
   'drafts.discard': [VERIFIED, () => ({ key: 'question' })],
 
+  'networks.create': [VERIFIED, () => ({ id: randomUUID(), name: 'Heart failure' })],
+  'networks.list': [VERIFIED],
+  'networks.get': [BOTH_SIDES, network],
+  'networks.rename': [REQUESTER, ({ networkId }) => ({ networkId, name: 'Cardiology' })],
+  'networks.invite': [REQUESTER, async (scene) => ({ ...network(scene), ...(await newcomer(scene)) })],
+  'networks.removeMember': [
+    REQUESTER,
+    async (scene) => ({ ...network(scene), ...(await thirdMember(scene)) }),
+  ],
+  'networks.handOver': [REQUESTER, async (scene) => ({ ...network(scene), ...(await thirdMember(scene)) })],
+
+  'chat.createConversation': [BOTH_SIDES, act],
+  'chat.addParticipant': [REQUESTER, async (scene) => ({ ...channel(scene), ...(await newcomer(scene)) })],
+  'chat.send': [BOTH_SIDES, (scene) => ({ ...channel(scene), id: randomUUID(), body: 'Hello' })],
+  'chat.raiseHorizon': [BOTH_SIDES, (scene) => ({ ...channel(scene), readSeq: 1 })],
+  'chat.list': [VERIFIED],
+  'chat.unread': [VERIFIED],
+  'chat.get': [BOTH_SIDES, channel],
+  'chat.messages': [BOTH_SIDES, channel],
+  'chat.search': [VERIFIED, () => ({ q: 'zorglub' })],
+
+  'cache.check': [VERIFIED, ({ actId, patientId, networkId }) => ({ ids: [actId, patientId, networkId] })],
   'home.get': [VERIFIED],
   'notifications.list': [VERIFIED],
   'notifications.unread': [VERIFIED],

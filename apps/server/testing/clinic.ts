@@ -129,12 +129,22 @@ export async function openClinic(engine: EngineName = 'embedded', env: Record<st
     document: (owner: Member, patientId: string | null, bytes: Uint8Array, name = 'ECG.pdf') =>
       must(owner.documents.upload({ documentId: randomUUID(), patientId, name }, bytes)),
 
-    /** An urgent request, about a new patient unless `patientId` is given. */
-    async expertise({ from, to, ...fields }: { from: Member; to: Member; [field: string]: unknown }) {
+    network: ({
+      owner,
+      members,
+      name = 'Heart failure',
+    }: {
+      owner: Member
+      members: Member[]
+      name?: string
+    }) => must(owner.networks.create({ id: randomUUID(), name, memberIds: members.map(({ id }) => id) })),
+
+    /** An urgent request to a colleague or a network, about a new patient unless `patientId` is given. */
+    async expertise({ from, to, ...fields }: { from: Member; to: { id: string }; [field: string]: unknown }) {
       const patientId = (fields.patientId as string) ?? (await clinic.patient(from)).id
       const request = {
         type: 'expertise',
-        expertId: to.id,
+        ['memberIds' in to ? 'networkId' : 'expertId']: to.id,
         question: QUESTION,
         urgency: 'urgent',
         consent: true,

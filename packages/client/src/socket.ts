@@ -1,3 +1,6 @@
+import { api, namedEndpoints } from '@telemed/contract/api'
+import type { Endpoint, Input, Output } from '@telemed/contract/endpoint'
+import { ERRORS } from '@telemed/contract/errors'
 import {
   CLIENT_SILENCE_LIMIT_MS,
   CLOSE_CODES,
@@ -8,6 +11,7 @@ import {
 } from '@telemed/contract/socket'
 import { SECOND } from '@telemed/domain/time'
 import { type Credentials, credentialHeaders } from './request'
+import { type Result, UNREACHABLE } from './result'
 
 const FIRST_RETRY_MS = SECOND / 2
 const LONGEST_RETRY_MS = 15 * SECOND
@@ -32,7 +36,16 @@ export interface SocketOptions {
   onRevoked?: () => void
 }
 
+/** Answers `unreachable` when the socket is down, or goes down before the answer comes. */
+export type SocketCall = <E extends Endpoint & { socket: true }>(
+  endpoint: E,
+  input: Input<E>,
+) => Promise<Result<Output<E>>>
+
+const CALL_NAMES = new Map(namedEndpoints(api).map(([name, endpoint]) => [endpoint, name]))
+
 export interface Socket {
+  call: SocketCall
   /** Tries at once instead of waiting, as when the network returns. */
   wake(): void
   close(): void
@@ -48,6 +61,13 @@ export function openSocket(options: SocketOptions): Socket {
   let awaitsPong = false
   let retry: ReturnType<typeof setTimeout> | undefined
   let closed = false
+  let lastCallId = 0
+  const awaited = new Map<number, (result: Result<never>) => void>()
+
+  function settle(id: number, result: Result<unknown>): void {
+    awaited.get(id)?.(result as Result<never>)
+    awaited.delete(id)
+  }
 
   function connect(): void {
     clearTimeout(retry)
@@ -66,7 +86,10 @@ export function openSocket(options: SocketOptions): Socket {
         failures = 0
         options.onState?.('open')
       }
-      options.onFrame(frame)
+      if (frame.type === 'result') settle(frame.id, { ok: true, value: frame.value })
+      else if (frame.type === 'error' && frame.id)
+        settle(frame.id, { ...frame.error, ok: false, status: ERRORS[frame.error.code][0] })
+      else options.onFrame(frame)
     }
   }
 
@@ -76,6 +99,7 @@ export function openSocket(options: SocketOptions): Socket {
     link.onmessage = null
     link.close()
     link = null
+    for (const id of [...awaited.keys()]) settle(id, UNREACHABLE)
   }
 
   function reconnectLater(): void {
@@ -86,8 +110,10 @@ export function openSocket(options: SocketOptions): Socket {
     options.onState?.('down')
   }
 
-  function send(frame: ClientFrame): void {
-    if (link && link.readyState === link.OPEN) link.send(JSON.stringify(frame))
+  function send(frame: ClientFrame): boolean {
+    if (!link || link.readyState !== link.OPEN) return false
+    link.send(JSON.stringify(frame))
+    return true
   }
 
   function isSilent(): boolean {
@@ -106,6 +132,12 @@ export function openSocket(options: SocketOptions): Socket {
   connect()
 
   return {
+    call: (endpoint, input) =>
+      new Promise((resolve) => {
+        const id = ++lastCallId
+        if (send({ type: 'call', id, call: CALL_NAMES.get(endpoint) ?? '', input })) awaited.set(id, resolve)
+        else resolve(UNREACHABLE)
+      }),
     wake() {
       if (closed) return
       if (isSilent()) reconnectLater()

@@ -1,6 +1,7 @@
 import { ACT_ROLES, ACT_STATUSES, URGENCIES } from '@telemed/domain/acts/act'
 import { ACT_AUDIT_ACTIONS } from '@telemed/domain/audit'
 import { MAX_DOCUMENTS_PER_ACT } from '@telemed/domain/documents/file-rules'
+import { SEXES } from '@telemed/domain/patients/patient'
 import { type InferType, type ObjectShape, object } from 'yup'
 import { documentSummaryView } from './documents'
 import { endpoint } from './endpoint'
@@ -25,6 +26,10 @@ const summaryFields = {
   createdAt: view.instant,
   requester: personView,
   expert: personView.nullable(),
+  networkId: view.id.nullable(),
+  networkName: view.text.nullable(),
+  /** All that a member of the network learns of the patient before accepting. Null for other readers. */
+  outline: view.shape({ age: view.count, sex: view.oneOf(SEXES), documentCount: view.count }).nullable(),
 }
 
 /** `patient` is null once the reader may no longer know who it is. */
@@ -67,6 +72,8 @@ const actView = view.shape({
     }),
   ),
   documents: view.listOf(documentSummaryView),
+  /** The members of the network who declined, for the requester alone. */
+  declines: view.listOf(view.shape({ member: personView, reason: view.text })),
   audit: view.listOf(auditEventView),
 })
 export type ActView = InferType<typeof actView>
@@ -85,13 +92,14 @@ export const acts = {
   create: endpoint({
     method: 'POST',
     path: '/api/acts',
-    summary: 'Send a tele-expertise request',
+    summary: 'Send a tele-expertise request, to an expert or to a network of yours',
     callers: 'verified',
     input: object({
       id,
       type: choice(['expertise']),
       patientId: id,
-      expertId: id,
+      expertId: optional(id),
+      networkId: optional(id),
       question: text(QUESTION_LENGTH.max, QUESTION_LENGTH.min),
       urgency: choice(URGENCIES),
       documentIds: documentIds.optional(),
@@ -116,7 +124,12 @@ export const acts = {
     output: actView,
   }),
   accept: step('accept', 'Accept a request', {}),
-  decline: step('decline', 'Decline a request', { reason }),
+  decline: endpoint({
+    ...step('decline', 'Decline a request; a member of a network is answered null, and sees it no more', {
+      reason,
+    }),
+    output: actView.nullable(),
+  }),
   answer: step('answer', 'Sign and send the opinion', { report: text(MAX_REPORT_LENGTH) }),
   complete: step('complete', 'Close an answered request', {}),
   cancel: step('cancel', 'Cancel an open act', { reason: optional(reason) }),

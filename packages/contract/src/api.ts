@@ -1,10 +1,13 @@
 import { object } from 'yup'
 import { accounts, sessions } from './accounts'
 import { acts, home } from './acts'
+import { cache } from './cache'
+import { chat } from './chat'
 import { directory } from './directory'
 import { documents } from './documents'
 import { drafts } from './drafts'
 import { type Endpoint, endpoint } from './endpoint'
+import { networks } from './networks'
 import { notifications } from './notifications'
 import { operator } from './operator'
 import { patients } from './patients'
@@ -34,6 +37,9 @@ export const api = {
   documents,
   acts,
   drafts,
+  networks,
+  chat,
+  cache,
   home,
   notifications,
 }

@@ -15,9 +15,15 @@ export const directory = {
   search: endpoint({
     method: 'POST',
     path: '/api/directory/search',
-    summary: 'Find verified colleagues by name or competence; `experts` keeps those who accept requests',
+    summary:
+      'Find verified colleagues by name or competence; `experts` keeps those who accept requests, `contacts` those with whom you share a network, an act or a chat',
     callers: 'verified',
-    input: object({ q: optional(line(100)), experts: flag.optional(), after: cursor }),
+    input: object({
+      q: optional(line(100)),
+      experts: flag.optional(),
+      contacts: flag.optional(),
+      after: cursor,
+    }),
     output: view.pageOf(colleagueView),
   }),
 }

@@ -17,6 +17,8 @@ export interface Endpoint {
   output: Schema | 'file'
   /** The body is a file, its name is in `X-File-Name`, and the other fields are in the query. */
   upload?: true
+  /** It can also be called by name on the socket. */
+  socket?: true
 }
 
 export type Input<E extends Endpoint> = InferType<E['input']>

@@ -106,6 +106,20 @@ export const calendarDate: Text = cleaned((typed) => typed.trim())
   .meta({ format: 'date' })
   .test(rule({ code: 'not_a_date' }, isCalendarDate))
 
+const INSTANT = /^[12]\d{3}-\d\d-\d\dT\d\d:\d\d(:\d\d(\.\d+)?)?(Z|[+-]\d\d:\d\d)$/
+
+function isInstant(typed: string): boolean {
+  return INSTANT.test(typed) && isCalendarDate(typed.slice(0, 10)) && !Number.isNaN(Date.parse(typed))
+}
+
+/** A time with its zone, which becomes an `Instant`. Without a zone it would be a guess. */
+export const instant: Text = cleaned((typed) => (isInstant(typed) ? new Date(typed).toISOString() : typed))
+  .meta({ format: 'date-time' })
+  .test(rule({ code: 'not_an_instant' }, isInstant))
+
+/** A message's number, in a query. */
+export const position: Text = matching(line(9), /^\d+$/, 'out_of_range')
+
 export function choice<Value extends string>(values: readonly Value[]): StringSchema<Value> {
   return cleaned((typed) => typed.trim().toLowerCase()).oneOf(values)
 }

@@ -13,6 +13,8 @@ const notificationView = view.shape({
   read: view.flag,
   actor: personView.nullable(),
   actId: view.id.nullable(),
+  networkId: view.id.nullable(),
+  networkName: view.text.nullable(),
   patient: patientSummaryView.nullable(),
 })
 export type NotificationView = InferType<typeof notificationView>

@@ -28,6 +28,12 @@ export type AuditAction =
   | (typeof ACCOUNT_AUDIT_ACTIONS)[number]
   | 'document_uploaded'
   | 'document_deleted'
+  | 'document_shared'
+  | 'network_created'
+  | 'network_renamed'
+  | 'network_handed_over'
+  | 'member_added'
+  | 'member_removed'
   | 'patient_created'
   | 'patient_viewed'
   | 'patient_edited'

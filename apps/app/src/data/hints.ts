@@ -3,7 +3,7 @@ import type { Hint } from '@telemed/contract/socket'
 import { keyOf, refresh } from './query-client'
 import { checkSession } from './session'
 
-const { acts, documents, home, notifications, operator, patients } = api
+const { acts, documents, home, networks, notifications, operator, patients } = api
 
 /** What each kind of change may have touched. A key without an input stands for every reading of that endpoint. */
 const AFFECTED: Record<Hint['kind'], (id: string | undefined) => unknown[][]> = {
@@ -17,6 +17,13 @@ const AFFECTED: Record<Hint['kind'], (id: string | undefined) => unknown[][]> = 
   ],
   document: (documentId) => [keyOf(documents.get, { documentId }), keyOf(documents.list)],
   notifications: () => [keyOf(notifications.list), keyOf(notifications.unread)],
+  network: (networkId) => [
+    keyOf(networks.get, { networkId }),
+    ...[networks.list, home.get, acts.get, documents.get].map((one) => keyOf(one)),
+  ],
+  // The chat follows these two itself.
+  conversation: () => [],
+  messages: () => [],
   registrants: () => [keyOf(operator.search)],
   account: () => [],
   clock: () => [[]],

@@ -1,4 +1,12 @@
-import { openSocket, type SocketState, type WebSocketClass } from '@telemed/client/socket'
+import { UNREACHABLE } from '@telemed/client/result'
+import {
+  openSocket,
+  type Socket,
+  type SocketCall,
+  type SocketState,
+  type WebSocketClass,
+} from '@telemed/client/socket'
+import type { ServerFrame } from '@telemed/contract/socket'
 import { useEffect } from 'react'
 import { onWake, SERVER_URL } from '@/platform/device'
 import { createStore, type Store } from '@/platform/store'
@@ -8,6 +16,20 @@ import { refresh } from './query-client'
 import { checkSession, useSignedIn } from './session'
 
 export const socketState: Store<SocketState> = createStore<SocketState>('connecting')
+
+const listeners = new Set<(frame: ServerFrame) => void>([
+  (frame) => frame.type === 'hint' && followHint(frame),
+])
+let current: Socket | null = null
+
+/** Hears every frame of the app's one socket, until the returned function is called. */
+export function onFrame(listener: (frame: ServerFrame) => void): () => void {
+  listeners.add(listener)
+  return () => listeners.delete(listener)
+}
+
+export const callServer: SocketCall = async (endpoint, input) =>
+  current ? current.call(endpoint, input) : UNREACHABLE
 
 /** Keeps what is on screen up to date for as long as someone is signed in. */
 export function useLive(): void {
@@ -21,7 +43,9 @@ export function useLive(): void {
       baseUrl: SERVER_URL,
       credentials: { ...credentials.get(), accountId },
       WebSocket: WebSocket as WebSocketClass,
-      onFrame: (frame) => frame.type === 'hint' && followHint(frame),
+      onFrame(frame) {
+        for (const listener of listeners) listener(frame)
+      },
       onState(state) {
         socketState.set(state)
         // A browser is not told why a socket was refused, and anything may have changed while it was down.
@@ -29,10 +53,13 @@ export function useLive(): void {
         if (state === 'open') void refresh()
       },
     })
+    current = socket
     const stopWaking = onWake(socket.wake)
     return () => {
       stopWaking()
       socket.close()
+      current = null
+      socketState.set('connecting')
     }
   }, [accountId, isSuspended])
 }

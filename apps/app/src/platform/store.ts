@@ -1,29 +1,9 @@
+import type { ReadonlyStore } from '@telemed/client/store'
 import { useSyncExternalStore } from 'react'
 
-/** A value that lives outside React, and that components can follow. */
-export interface Store<Value> {
-  get(): Value
-  set(value: Value): void
-  subscribe(listener: () => void): () => void
-}
+export { createStore, type Store } from '@telemed/client/store'
 
-export function createStore<Value>(initial: Value): Store<Value> {
-  let value = initial
-  const listeners = new Set<() => void>()
-  return {
-    get: () => value,
-    set(next) {
-      if (Object.is(next, value)) return
-      value = next
-      for (const listener of [...listeners]) listener()
-    },
-    subscribe(listener) {
-      listeners.add(listener)
-      return () => listeners.delete(listener)
-    },
-  }
-}
-
-export function useStore<Value>(store: Pick<Store<Value>, 'get' | 'subscribe'>): Value {
+/** Follows a value that lives outside React. */
+export function useStore<Value>(store: ReadonlyStore<Value>): Value {
   return useSyncExternalStore(store.subscribe, store.get)
 }

@@ -46,7 +46,7 @@ export function Button({
       style={{
         minHeight: TOUCH_TARGET,
         maxWidth: '100%',
-        paddingHorizontal: look === 'quiet' ? 12 : 20,
+        paddingHorizontal: look === 'quiet' ? 12 : 16,
         paddingVertical: 8,
         flexDirection: 'row',
         alignItems: 'center',

@@ -60,6 +60,21 @@ export const useFailureTexts = defineTexts<Record<FailureCode, string>>({
     'An earlier version was already saved, so these changes were not.',
     'Une version précédente a déjà été enregistrée : ces modifications ne l’ont pas été.',
   ],
+  hand_over_first: [
+    'Hand the network to a member before you leave.',
+    'Confiez le réseau à un membre avant de le quitter.',
+  ],
+  network_empty: ['Nobody else is in this network.', 'Ce réseau ne compte aucun autre membre.'],
+  network_full: ['A network has at most 500 members.', 'Un réseau compte au plus 500 membres.'],
+  nobody_to_write_to: [
+    'No colleague takes part in this act yet.',
+    'Aucun confrère ne participe encore à cet acte.',
+  ],
+  not_a_member: ['This person is not a member of the network.', 'Cette personne n’est pas membre du réseau.'],
+  not_a_network: [
+    'Nobody can be added to this conversation.',
+    'Personne ne peut être ajouté à cette conversation.',
+  ],
   not_answered: ['The request has no answer yet.', 'La demande n’a pas encore de réponse.'],
   other_patient: ['The document belongs to another patient.', 'Ce document appartient à un autre patient.'],
   patient_archived: [
@@ -110,6 +125,8 @@ const useProblemTexts = defineTexts<Record<FieldProblem['code'], string>>({
     'Enter day, month and a four-digit year, such as 24/03/1952.',
     'Saisissez le jour, le mois et l’année sur quatre chiffres, par exemple 24/03/1952.',
   ],
+  not_an_instant: ['Enter a date and a time.', 'Saisissez une date et une heure.'],
+  one_only: ['Choose only one.', 'N’en choisissez qu’un.'],
   not_a_phone: [
     'Enter a phone number, such as 06 39 98 12 34.',
     'Saisissez un numéro de téléphone, par exemple 06 39 98 12 34.',

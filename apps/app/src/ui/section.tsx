@@ -85,10 +85,10 @@ export function Facts({
         ([label, value]) =>
           !!value && (
             <Inline key={label} wrap gap={0} align="baseline" style={{ columnGap: 16 }}>
-              <Text size="small" color="muted" style={{ width: 150 }}>
+              <Text size="small" color="muted" style={{ width: 176 }}>
                 {label}
               </Text>
-              <Text selectable style={{ flexGrow: 1, flexBasis: 160 }}>
+              <Text selectable style={{ flexGrow: 1, flexBasis: 140 }}>
                 {value}
               </Text>
             </Inline>

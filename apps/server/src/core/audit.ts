@@ -17,6 +17,7 @@ export interface AuditEntry {
   patientId?: string | null | undefined
   documentId?: string | null | undefined
   accountId?: string | undefined
+  networkId?: string | undefined
 }
 
 export interface AuditRow extends AuditEntry {
@@ -32,10 +33,10 @@ export function auditInsert(
 ): InsertQueryBuilder<Tables, 'auditEvents', InsertResult> {
   return db
     .insertInto('auditEvents')
-    .columns(['id', 'action', 'at', 'actorId', 'actId', 'patientId', 'documentId', 'accountId'])
+    .columns(['id', 'action', 'at', 'actorId', 'actId', 'patientId', 'documentId', 'accountId', 'networkId'])
     .expression(
       sql`select * from json_to_recordset(${rows}) as entry(id uuid, action text, at timestamptz,
-        "actorId" uuid, "actId" uuid, "patientId" uuid, "documentId" uuid, "accountId" uuid)`,
+        "actorId" uuid, "actId" uuid, "patientId" uuid, "documentId" uuid, "accountId" uuid, "networkId" uuid)`,
     )
     .onConflict((conflict) => conflict.doNothing())
 }

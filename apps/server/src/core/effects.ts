@@ -10,14 +10,14 @@ const insertBoth = prepared((db, rows: { audits: string; notifications: string }
   db
     .with('audited', () => auditInsert(db, rows.audits))
     .insertInto('notifications')
-    .columns(['id', 'recipientId', 'kind', 'actorId', 'actId', 'createdAt'])
+    .columns(['id', 'recipientId', 'kind', 'actorId', 'actId', 'networkId', 'createdAt'])
     .expression(
       sql`select * from json_to_recordset(${rows.notifications}) as notification(id uuid,
-        "recipientId" uuid, kind text, "actorId" uuid, "actId" uuid, "createdAt" timestamptz)`,
+        "recipientId" uuid, kind text, "actorId" uuid, "actId" uuid, "networkId" uuid, "createdAt" timestamptz)`,
     ),
 )
 
-/** Carries out what a decision asks for, about one act or account. */
+/** Carries out what a decision asks for, about one act, account or network. */
 export async function applyEffects(
   tx: Tx,
   subject: Omit<AuditEntry, 'action'>,
@@ -35,6 +35,7 @@ export async function applyEffects(
       kind,
       actorId: tx.me,
       actId: subject.actId ?? null,
+      networkId: subject.networkId ?? null,
       createdAt: tx.now,
     }))
   await insertBoth(tx.db, { audits: auditRows(tx, audits), notifications: JSON.stringify(notifications) })

@@ -8,6 +8,9 @@ export interface Sweep {
   run(services: Services): Promise<unknown>
 }
 
+/** Acts own this sweep. It is named here so that networks, a layer below them, can nudge it. */
+export const UNANSWERABLE_SWEEP = 'unanswerable'
+
 export interface Sweeper {
   start(): void
   /** Runs one sweep, or all in order, and waits for a run that began after this call. */

@@ -16,7 +16,8 @@ export type ActStatus = (typeof ACT_STATUSES)[number]
 export const URGENCIES = ['routine', 'urgent'] as const
 export type Urgency = (typeof URGENCIES)[number]
 
-export const ACT_ROLES = ['requester', 'expert'] as const
+/** A `candidate` is a member of the network that was asked, who has not accepted. */
+export const ACT_ROLES = ['requester', 'expert', 'candidate'] as const
 export type ActRole = (typeof ACT_ROLES)[number]
 
 /** What the rules need of a tele-expertise. The server's row and the app's view both fit it. */
@@ -49,6 +50,12 @@ export function whyClosed(act: Expertise, now: Instant): 'act_expired' | 'act_cl
   const status = statusAt(act, now)
   if (OPEN_STATUSES.includes(status)) return null
   return status === 'expired' ? 'act_expired' : 'act_closed'
+}
+
+/** Why this person cannot act as the expert, or null. Of a network, the first to accept becomes the expert. */
+export function whyNotExpert(act: Expertise, actor: Participant): 'not_your_role' | 'already_taken' | null {
+  if (actor.role === 'candidate') return act.expertId === null ? null : 'already_taken'
+  return actor.role === 'expert' ? null : 'not_your_role'
 }
 
 export function notifyOthers(act: Expertise, actor: Participant, kind: NotificationKind): Effect[] {

@@ -1,6 +1,6 @@
 import { allow, audit, type Decision, notify, refuse } from '../decision'
 import type { Instant } from '../time'
-import { type Expertise, type Participant, whyClosed } from './act'
+import { type Expertise, type Participant, whyClosed, whyNotExpert } from './act'
 
 export function answerExpertise(
   act: Expertise,
@@ -8,7 +8,8 @@ export function answerExpertise(
   report: string,
   now: Instant,
 ): Decision<Expertise> {
-  if (actor.role !== 'expert') return refuse('not_your_role')
+  const notExpert = whyNotExpert(act, actor)
+  if (notExpert) return refuse(notExpert)
   if (act.report !== null) return act.report === report ? allow(act, []) : refuse('already_answered')
   const closed = whyClosed(act, now)
   if (closed) return refuse(closed)

@@ -5,27 +5,36 @@ import type { Expertise, Urgency } from './act'
 
 export const TIME_TO_ANSWER_MS: Record<Urgency, number> = { urgent: DAY, routine: 7 * DAY }
 
-export interface ExpertiseRequest {
+export type Addressee =
+  | { expert: { id: string; status: ProfessionalStatus; acceptsExpertise: boolean } }
+  /** The verified members of a network. */
+  | { memberIds: string[] }
+
+export type ExpertiseRequest = Addressee & {
   requesterId: string
   patient: { archived: boolean }
-  expert: { id: string; status: ProfessionalStatus; acceptsExpertise: boolean }
   urgency: Urgency
 }
 
 export function requestExpertise(request: ExpertiseRequest, now: Instant): Decision<Expertise> {
-  const { requesterId, patient, expert, urgency } = request
+  const { requesterId, patient, urgency } = request
+  const expert = 'expert' in request ? request.expert : null
+  const askedIds = ('expert' in request ? [request.expert.id] : request.memberIds).filter(
+    (id) => id !== requesterId,
+  )
   if (patient.archived) return refuse('patient_archived')
-  if (expert.id === requesterId) return refuse('request_to_self')
-  if (expert.status !== 'verified' || !expert.acceptsExpertise) return refuse('expert_unavailable')
+  if (askedIds.length === 0) return refuse(expert ? 'request_to_self' : 'network_empty')
+  if (expert && (expert.status !== 'verified' || !expert.acceptsExpertise))
+    return refuse('expert_unavailable')
 
   const act: Expertise = {
     status: 'requested',
     requesterId,
-    expertId: expert.id,
+    expertId: expert?.id ?? null,
     dueAt: after(now, TIME_TO_ANSWER_MS[urgency]),
     report: null,
     closingReason: null,
     closedAt: null,
   }
-  return allow(act, [audit('created'), notify(expert.id, 'expertise_requested')])
+  return allow(act, [audit('created'), ...askedIds.map((id) => notify(id, 'expertise_requested'))])
 }

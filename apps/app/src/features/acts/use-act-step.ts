@@ -5,7 +5,7 @@ import { remember } from '@/data/read'
 import { useWrite, type Writing } from '@/data/write'
 
 export interface ActStep extends Omit<Writing, 'run'> {
-  run(step: () => Promise<Result<ActView>>, onDone?: (act: ActView) => void): Promise<void>
+  run(step: () => Promise<Result<ActView | null>>, onDone?: (act: ActView | null) => void): Promise<void>
 }
 
 /** A write that answers with the act, which is shown at once. */
@@ -15,7 +15,7 @@ export function useActStep(): ActStep {
     ...write,
     run: (step, onDone) =>
       write.run(step, (act) => {
-        remember(client.acts.get, { actId: act.id }, act)
+        if (act) remember(client.acts.get, { actId: act.id }, act)
         onDone?.(act)
       }),
   }

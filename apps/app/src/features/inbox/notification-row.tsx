@@ -33,6 +33,15 @@ const useKindTexts = defineTexts<Record<NotificationKind, (name: string) => stri
   act_cancelled: [(name) => `${name} cancelled an act`, (name) => `${name} a annulé un acte`],
   addendum_added: [(name) => `${name} added an addendum`, (name) => `${name} a ajouté un addendum`],
   document_added: [(name) => `${name} added a document`, (name) => `${name} a ajouté un document`],
+  network_joined: [(name) => `${name} added you to a network`, (name) => `${name} vous a ajouté à un réseau`],
+  network_removed: [
+    (name) => `${name} removed you from a network`,
+    (name) => `${name} vous a retiré d’un réseau`,
+  ],
+  network_handed_over: [
+    (name) => `${name} handed a network to you`,
+    (name) => `${name} vous a confié un réseau`,
+  ],
   account_verified: [() => 'Your account is verified', () => 'Votre compte est vérifié'],
   identity_approved: [
     () => 'Your change of identity was approved',
@@ -59,7 +68,11 @@ export function NotificationRow({
   return (
     <Row
       title={kinds[kind](actor ? displayName(actor) : '')}
-      subtitle={dotted(patient && patientName(patient), format.moment(createdAt, now))}
+      subtitle={dotted(
+        patient && patientName(patient),
+        notification.networkName,
+        format.moment(createdAt, now),
+      )}
       trailing={!read && <Badge tone="primary" icon={Bell} label={texts.unread} />}
       onPress={onPress}
     />

@@ -5,13 +5,33 @@ import { prepared } from '#platform/database/prepared'
 import { isOneOf } from '#platform/database/sql'
 import type { Tables } from '#platform/database/tables'
 import { found } from '../refusal'
+import { belongsTo } from './networks'
 import type { Viewer, ViewerContext } from './viewer'
 
 export type ActRow = Selectable<Tables['acts']>
 
 /** The viewer's role in the act, or null for someone who takes no part in it. */
 export function roleInAct({ me }: Viewer): RawBuilder<Participant['role']> {
-  return sql`case when acts.requester_id = ${me} then 'requester' when acts.expert_id = ${me} then 'expert' end`
+  return sql`case when acts.requester_id = ${me} then 'requester' when acts.expert_id = ${me} then 'expert'
+    when acts.network_id is not null and ${belongsTo({ me }, sql.ref('acts.networkId'))} then 'candidate' end`
+}
+
+/** The columns that name an act's professionals. */
+export const PARTICIPANT_COLUMNS = ['acts.requesterId', 'acts.expertId']
+
+/** Sent to a network, and nobody has accepted yet. */
+export function isOnOffer({ now }: Pick<Viewer, 'now'>): RawBuilder<SqlBool> {
+  return sql`(acts.status = 'requested' and acts.expert_id is null and acts.due_at > ${now})`
+}
+
+export function hasDeclined(member: RawBuilder<unknown> | string): RawBuilder<boolean> {
+  return sql`exists (select from act_declines where act_declines.act_id = acts.id and act_declines.professional_id = ${member})`
+}
+
+export function membersYetToAnswer(): RawBuilder<number> {
+  return sql`(select count(*) from network_members m join professionals p on p.id = m.professional_id
+    where m.network_id = acts.network_id and p.status = 'verified' and p.id <> acts.requester_id
+      and not ${hasDeclined(sql.ref('p.id'))})`
 }
 
 export function awaitsAnswer({ now }: Pick<Viewer, 'now'>): RawBuilder<SqlBool> {
@@ -19,13 +39,20 @@ export function awaitsAnswer({ now }: Pick<Viewer, 'now'>): RawBuilder<SqlBool> 
 }
 
 /** Whether the viewer may know the act's patient and read its documents. An expert who never answered loses both. */
-export function seesCase(viewer: Viewer): RawBuilder<boolean> {
+export function seesCase(viewer: {
+  me: RawBuilder<unknown> | string
+  now: Viewer['now']
+}): RawBuilder<boolean> {
   return sql`(acts.requester_id = ${viewer.me} or
     (acts.expert_id = ${viewer.me} and (acts.report is not null or ${awaitsAnswer(viewer)})))`
 }
 
+/** A member of the network sees a request while it is on offer, unless they have declined it. */
 export function visibleActs(db: Database, viewer: Viewer): SelectQueryBuilder<Tables, 'acts', object> {
-  return db.selectFrom('acts').where(roleInAct(viewer), 'is not', null)
+  return db.selectFrom('acts').where(
+    sql<boolean>`case ${roleInAct(viewer)} when 'candidate' then ${isOnOffer(viewer)} and not ${hasDeclined(viewer.me)}
+      else ${roleInAct(viewer)} is not null end`,
+  )
 }
 
 const lockById = prepared((db, values: Viewer & { actId: string }) =>
@@ -37,12 +64,29 @@ const lockById = prepared((db, values: Viewer & { actId: string }) =>
     .forNoKeyUpdate(),
 )
 
-/** Locks first and judges visibility after, so that the loser of a race reads the winner's result. */
-export async function lockAct(
+export interface LockedAct {
+  act: ActRow
+  actor: Participant
+}
+
+/**
+ * Locks first and judges after, so that the loser of a race reads the winner's result.
+ * `declined` is true for a member of the network who has already said no.
+ */
+export async function lockRequest(
   tx: ViewerContext,
   actId: string,
-): Promise<{ act: ActRow; actor: Participant }> {
+): Promise<LockedAct & { declined: boolean }> {
   const rows = await lockById(tx.db, { me: tx.me, now: tx.now, actId })
   const { role, ...act } = found(rows.find((row) => row.role !== null))
-  return { act, actor: { id: tx.me, role } }
+  const declined =
+    role === 'candidate' &&
+    (await tx.db.selectFrom('acts').select('id').where('id', '=', actId).where(hasDeclined(tx.me)).execute())
+      .length > 0
+  return { act, actor: { id: tx.me, role }, declined }
+}
+
+export async function lockAct(tx: ViewerContext, actId: string): Promise<LockedAct> {
+  const locked = await lockRequest(tx, actId)
+  return found(locked.declined ? undefined : locked)
 }

@@ -4,6 +4,7 @@ import { isAmong } from '#platform/database/sql'
 import type { Tables } from '#platform/database/tables'
 import { Refused } from '../refusal'
 import { seesCase } from './acts'
+import { isMemberOf } from './conversations'
 import type { Viewer, ViewerContext } from './viewer'
 
 export type DocumentRow = Selectable<Tables['documents']>
@@ -15,7 +16,8 @@ export function actsShowingDocument(viewer: Viewer): RawBuilder<string[]> {
 }
 
 export function isShared(): RawBuilder<boolean> {
-  return sql`exists (select from act_documents where act_documents.document_id = documents.id)`
+  return sql`(exists (select from act_documents where act_documents.document_id = documents.id) or
+    exists (select from messages where messages.document_id = documents.id))`
 }
 
 export function visibleDocuments(
@@ -26,7 +28,9 @@ export function visibleDocuments(
     .selectFrom('documents')
     .where('documents.state', '=', 'stored')
     .where(
-      sql<boolean>`(documents.owner_id = ${viewer.me} or cardinality(${actsShowingDocument(viewer)}) > 0)`,
+      sql<boolean>`(documents.owner_id = ${viewer.me} or cardinality(${actsShowingDocument(viewer)}) > 0 or
+        exists (select from messages where messages.document_id = documents.id
+          and ${isMemberOf(viewer, sql.ref('messages.conversationId'))} offset 0))`,
     )
 }
 

@@ -9,6 +9,7 @@ import { MINUTE } from '@telemed/domain/time'
 import { type FastifyError, type FastifyInstance, fastify } from 'fastify'
 import { VERSION } from '#platform/installation'
 import { serveSocket } from '../realtime/socket'
+import { socketRoutes } from '../realtime/socket-calls'
 import { Refused } from '../refusal'
 import type { Route } from '../route'
 import type { Services } from '../services'
@@ -54,6 +55,7 @@ export async function createApp(
   for (const route of routes) mountRoute(app, services, console, route)
   app.get('/healthz', { exposeHeadRoute: true }, async () => ({ ok: true }))
   app.get('/api/openapi.json', async () => openApiDocument(api, VERSION))
+  const calls = socketRoutes(routes)
   app.get<{ Querystring: { account?: string } }>(
     SOCKET_PATH,
     {
@@ -63,7 +65,7 @@ export async function createApp(
         if (request.session.standing === 'suspended') throw new Refused('suspended')
       },
     },
-    (socket, { session }) => serveSocket(services, socket, admit(session, 'signedIn')),
+    (socket, { session }) => serveSocket(services, calls, socket, admit(session, 'signedIn')),
   )
   await serveWebApp(app)
   return app

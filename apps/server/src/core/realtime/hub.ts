@@ -6,7 +6,8 @@ import type { Log } from '#platform/log'
 import type { Session } from '../sessions'
 
 export type Publication =
-  | { to: string[] | 'operators' | 'everyone'; frame: ServerFrame }
+  /** Other servers are sent ids alone, so a frame with content names the hint that stands for it. */
+  | { to: string[] | 'operators' | 'everyone'; frame: ServerFrame; relayAs?: ServerFrame }
   /** Closes the sockets of an account, or of some of its sessions. */
   | { revoke: string; sessionIds?: string[] }
 
@@ -94,7 +95,6 @@ function inSmallParts(publication: Publication): Publication[] {
     const { sessionIds } = publication
     return sessionIds ? slices(sessionIds).map((ids) => ({ ...publication, sessionIds: ids })) : [publication]
   }
-  return Array.isArray(publication.to)
-    ? slices(publication.to).map((to) => ({ ...publication, to }))
-    : [publication]
+  const { to, frame, relayAs = frame } = publication
+  return (Array.isArray(to) ? slices(to) : [to]).map((part) => ({ to: part, frame: relayAs }))
 }

@@ -1,25 +1,32 @@
 import type { WebSocket } from '@fastify/websocket'
-import { CLOSE_CODES, SERVER_SILENCE_LIMIT_MS, type ServerFrame } from '@telemed/contract/socket'
+import { CLOSE_CODES } from '@telemed/contract/socket'
 import { SECOND } from '@telemed/domain/time'
 import { isAmong } from '#platform/database/sql'
+import { Refused } from '../refusal'
 import type { Services } from '../services'
 import type { Session } from '../sessions'
 import type { Sweep } from '../sweeps'
+import { openLink } from './link'
+import { answerCall, type SocketRoutes } from './socket-calls'
 
-export function serveSocket({ hub }: Services, socket: WebSocket, session: Session): void {
-  const send = (frame: ServerFrame): void => socket.send(JSON.stringify(frame))
-  const silence = setTimeout(() => socket.terminate(), SERVER_SILENCE_LIMIT_MS)
-  const leave = hub.add({ session, send: (text) => socket.send(text), close: (code) => socket.close(code) })
-
-  socket.on('message', () => {
-    silence.refresh()
-    send({ type: 'pong' })
+export function serveSocket(
+  services: Services,
+  routes: SocketRoutes,
+  socket: WebSocket,
+  session: Session,
+): void {
+  const link = openLink(socket, services.clock, async (frame) => {
+    const { type, id, call, input } = frame
+    if (type !== 'call' || typeof id !== 'number' || typeof call !== 'string') {
+      return link.refuse(
+        new Refused('invalid', 'A frame is a ping, or a call with a number as its id and a name.'),
+        frame,
+      )
+    }
+    link.send(JSON.stringify(await answerCall(services, routes, session, { type, id, call, input })))
   })
-  socket.on('close', () => {
-    clearTimeout(silence)
-    leave()
-  })
-  send({ type: 'ready' })
+  socket.on('close', services.hub.add({ session, send: link.send, close: (code) => socket.close(code) }))
+  link.send('{"type":"ready"}')
 }
 
 /** Catches what no publication announces: a session that ran out, or ended just as its socket opened. */

@@ -1,6 +1,7 @@
 import type { Expertise } from '@telemed/domain/acts/act'
 import type { Decision, Effect } from '@telemed/domain/decision'
 import type { ActRow } from '#core/access/acts'
+import { activeMemberIds } from '#core/access/networks'
 import { applyEffects } from '#core/effects'
 import { allowed } from '#core/refusal'
 import { hint, type Tx } from '#core/transaction'
@@ -24,5 +25,7 @@ export async function applyDecision(tx: Tx, act: ActRow, decision: Decision<Expe
 export async function announceAct(tx: Tx, act: ActRow, effects: Effect[]): Promise<void> {
   if (effects.length === 0) return
   await applyEffects(tx, { actId: act.id, patientId: act.patientId }, effects)
-  hint(tx, [act.requesterId, act.expertId], { kind: 'act', id: act.id })
+  // The members of a network follow a request until one of them has taken it.
+  const members = act.networkId && !act.expertId ? await activeMemberIds(tx.db, act.networkId) : []
+  hint(tx, [act.requesterId, act.expertId, ...members], { kind: 'act', id: act.id })
 }

@@ -3,7 +3,7 @@ import { notifyOthers } from '@telemed/domain/acts/act'
 import { attachDocuments } from '@telemed/domain/acts/attach-documents'
 import { type ActRow, lockAct } from '#core/access/acts'
 import { lockOwnDocuments } from '#core/access/documents'
-import { allowed } from '#core/refusal'
+import { allowed, Refused } from '#core/refusal'
 import { type CommandContext, command } from '#core/route'
 import { isAmong } from '#platform/database/sql'
 import { announceAct } from './apply-decision'
@@ -12,6 +12,7 @@ import { presentAct } from './present-act'
 export const attach = command(acts.attach, async (tx, { actId, documentIds }) => {
   // The act's lock makes the count of its documents exact.
   const { act, actor } = await lockAct(tx, actId)
+  if (actor.role === 'candidate') throw new Refused('not_your_role')
   const attached = await tx.db
     .selectFrom('actDocuments')
     .select('documentId')

@@ -11,8 +11,9 @@ import { dismiss } from './dismiss-act'
 import { expirySweep } from './expiry-sweep'
 import { getAct } from './get-act'
 import { listActs } from './list-acts'
+import { unanswerableSweep } from './unanswerable-sweep'
 
 export const actsFeature: Feature = {
   routes: [create, listActs, getAct, accept, decline, answer, complete, cancel, dismiss, attach, addendum],
-  sweeps: [expirySweep],
+  sweeps: [expirySweep, unanswerableSweep],
 }

@@ -6,7 +6,7 @@ import { loadAct } from './present-act'
 export const getAct = query(acts.get, async (ctx, { actId, opening }) => {
   const { view, patientId } = await loadAct(ctx, actId)
   const { id, at } = await recordOpening(ctx, opening, { action: 'viewed', actId, patientId })
-  if (view.audit.some((event) => event.id === id)) return view
+  if (view.role === 'candidate' || view.audit.some((event) => event.id === id)) return view
 
   // The trail was read just before this opening joined it.
   const viewed = {

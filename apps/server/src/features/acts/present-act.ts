@@ -1,20 +1,32 @@
 import type { ActView, AuditEventView } from '@telemed/contract/acts'
-import { statusAt } from '@telemed/domain/acts/act'
+import type { ErrorCode } from '@telemed/contract/errors'
+import type { PersonView } from '@telemed/contract/people'
+import { statusAt, whyClosed, whyNotExpert } from '@telemed/domain/acts/act'
 import { sql } from 'kysely'
 import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres'
-import { roleInAct, seesCase, visibleActs } from '#core/access/acts'
+import { hasDeclined, roleInAct, seesCase, visibleActs } from '#core/access/acts'
 import type { Viewer, ViewerContext } from '#core/access/viewer'
 import { person } from '#core/people'
-import { found } from '#core/refusal'
+import { Refused } from '#core/refusal'
 import { selectSummaries } from '#features/documents/present'
 import { prepared } from '#platform/database/prepared'
 import { instant } from '#platform/database/sql'
+import { networkColumns } from './present-summary'
 
 const selectAct = prepared((db, viewer: Viewer & { actId: string }) =>
   visibleActs(db, viewer)
     .select(['id', 'type', 'status', 'urgency', 'question', 'requesterId', 'expertId', 'report', 'signature'])
     .select(['createdAt', 'consentAt', 'dueAt', 'closedAt', 'closingReason', 'dismissed', 'patientId'])
+    .select(['networkId', ...networkColumns(viewer)])
     .select((eb) => [
+      jsonArrayFrom(
+        eb
+          .selectFrom('actDeclines')
+          .select(['reason', person('actDeclines.professionalId').as('member')])
+          .whereRef('actDeclines.actId', '=', 'acts.id')
+          .where('acts.requesterId', '=', viewer.me)
+          .orderBy('declinedAt'),
+      ).as('declines'),
       roleInAct(viewer).as('role'),
       person('acts.requesterId').as('requester'),
       person<ActView['expert']>('acts.expertId').as('expert'),
@@ -43,6 +55,10 @@ const selectAct = prepared((db, viewer: Viewer & { actId: string }) =>
         eb
           .selectFrom('auditEvents')
           .select(['id', 'action', 'actorId', 'documentId', instant('at').as('at')])
+          .select(
+            sql<PersonView | null>`case when actor_id not in (acts.requester_id, coalesce(acts.expert_id, acts.requester_id))
+            then ${person('auditEvents.actorId')} end`.as('actor'),
+          )
           .$narrowType<Pick<AuditEventView, 'action'>>()
           .whereRef('auditEvents.actId', '=', 'acts.id')
           .orderBy('seq'),
@@ -58,20 +74,36 @@ export interface LoadedAct {
 }
 
 /** The whole act as this reader may see it, in one query. */
-export async function loadAct({ db, me, now }: ViewerContext, actId: string): Promise<LoadedAct> {
-  const act = found((await selectAct(db, { me, now, actId }))[0])
+export async function loadAct(ctx: ViewerContext, actId: string): Promise<LoadedAct> {
+  const { db, me, now } = ctx
+  const [act] = await selectAct(db, { me, now, actId })
+  if (!act) throw new Refused(await whyUnseen(ctx, actId))
   const people = [act.requester, act.expert]
   const view: ActView = {
     ...act,
     status: statusAt(act, now),
     patientId: act.patient?.id ?? null,
     dismissed: act.role === 'requester' && act.dismissed,
-    audit: act.audit.map((event) => ({
+    audit: (act.role === 'candidate' ? [] : act.audit).map((event) => ({
       ...event,
-      actor: people.find((one) => one?.id === event.actorId) ?? null,
+      actor: event.actor ?? people.find((one) => one?.id === event.actorId) ?? null,
     })),
   }
   return { view, patientId: act.patientId }
+}
+
+/** Of a request that is no longer on offer, the other members of the network keep only why. */
+async function whyUnseen(ctx: ViewerContext, actId: string): Promise<ErrorCode> {
+  const act = await ctx.db
+    .selectFrom('acts')
+    .selectAll()
+    .where('id', '=', actId)
+    .where(roleInAct(ctx), '=', 'candidate')
+    .where((eb) => eb.not(hasDeclined(ctx.me)))
+    .executeTakeFirst()
+  return (
+    (act && (whyNotExpert(act, { id: ctx.me, role: 'candidate' }) ?? whyClosed(act, ctx.now))) ?? 'not_found'
+  )
 }
 
 export async function presentAct(ctx: ViewerContext, actId: string): Promise<ActView> {

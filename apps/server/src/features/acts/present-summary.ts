@@ -1,7 +1,7 @@
 import type { ActSummary } from '@telemed/contract/acts'
 import { statusAt } from '@telemed/domain/acts/act'
 import type { Instant } from '@telemed/domain/time'
-import type { SelectQueryBuilder } from 'kysely'
+import type { AliasedRawBuilder, SelectQueryBuilder } from 'kysely'
 import { sql } from 'kysely'
 import { roleInAct, seesCase, visibleActs } from '#core/access/acts'
 import type { Viewer } from '#core/access/viewer'
@@ -44,7 +44,8 @@ export function selectSummaryPage(
   const ids = sql<string>`array(select id from (${sql.join(pages, sql` union all `)}) found order by ${order} limit ${limit})`
 
   return visibleActs(db, viewer)
-    .select(['id', 'type', 'status', 'urgency'])
+    .select(['id', 'type', 'status', 'urgency', 'networkId'])
+    .select(networkColumns(viewer))
     .select([
       // PostgreSQL writes forty instants in far less time than the driver parses them.
       instant('acts.dueAt').as('dueAt'),
@@ -57,6 +58,19 @@ export function selectSummaryPage(
     .where(sql<boolean>`acts.id = any(${ids})`)
     .orderBy(`acts.${column}`, direction)
     .orderBy('acts.id', direction)
+}
+
+/** Which network was asked, and what its members learn of the patient before they accept. */
+export function networkColumns(
+  viewer: Viewer,
+): [AliasedRawBuilder<string | null, 'networkName'>, AliasedRawBuilder<ActSummary['outline'], 'outline'>] {
+  return [
+    sql<string | null>`(select name from networks where networks.id = acts.network_id)`.as('networkName'),
+    sql<ActSummary['outline']>`case when ${roleInAct(viewer)} = 'candidate' then (
+      select json_build_object('sex', sex, 'age', extract(year from age(${viewer.now}::timestamptz at time zone 'UTC', birth_date)),
+        'documentCount', (select count(*) from act_documents where act_id = acts.id))
+      from patients where patients.id = acts.patient_id) end`.as('outline'),
+  ]
 }
 
 export function presentSummary(act: ActSummary, now: Instant): ActSummary {

@@ -8,7 +8,7 @@ import { keyPatterns, matchesAll } from '#platform/database/sql'
 
 const TITLES = ['dr', 'docteur', 'doctor', 'pr']
 
-export const searchDirectory = query(directory.search, async (ctx, { q, experts, after }) => {
+export const searchDirectory = query(directory.search, async (ctx, { q, experts, contacts, after }) => {
   const words = foldedWords(q ?? '')
   if (q && words.length === 0) return { items: [], next: null }
 
@@ -28,6 +28,7 @@ export const searchDirectory = query(directory.search, async (ctx, { q, experts,
     .where('status', '=', 'verified')
     .where('id', '!=', ctx.me)
     .where(sql<boolean>`(sort_key, id) > (${afterKey}, ${afterId})`)
+  if (contacts) colleagues = colleagues.where(isContactOf(ctx.me))
   if (experts) colleagues = colleagues.where('acceptsExpertise', '=', true)
   for (const word of words.filter((one, index) => index > 0 || words.length === 1 || !TITLES.includes(one))) {
     colleagues = colleagues.where(isNameOrCompetence(word))
@@ -43,6 +44,17 @@ export const searchDirectory = query(directory.search, async (ctx, { q, experts,
     ({ sortKey, ...colleague }) => colleague,
   )
 })
+
+/** Those with whom one shares a network, an act or a chat. */
+function isContactOf(me: string): RawBuilder<boolean> {
+  return sql`id = any(array(
+    select theirs.professional_id from network_members mine join network_members theirs using (network_id)
+      where mine.professional_id = ${me}
+    union select expert_id from acts where requester_id = ${me}
+    union select requester_id from acts where expert_id = ${me}
+    union select second_id from conversations where first_id = ${me} and last_seq > 0
+    union select first_id from conversations where second_id = ${me} and last_seq > 0))`
+}
 
 /** Word by word, so that "costa cardio" finds her too. */
 function isNameOrCompetence(word: string): RawBuilder<boolean> {

@@ -1,7 +1,7 @@
 import { home } from '@telemed/contract/acts'
 import { AWAITING_ANSWER } from '@telemed/domain/acts/act'
 import { sql } from 'kysely'
-import { awaitsAnswer } from '#core/access/acts'
+import { awaitsAnswer, hasDeclined, isOnOffer } from '#core/access/acts'
 import type { Viewer } from '#core/access/viewer'
 import { type Position, pageOf, positionOf } from '#core/paging'
 import { query } from '#core/route'
@@ -31,6 +31,14 @@ const GROUPS = {
         .where('requesterId', '=', viewer.me)
         .where(isOneOf('status', ['answered', 'declined', 'expired']))
         .where(notDismissed),
+    (acts) =>
+      acts
+        .where(
+          sql<boolean>`network_id = any(array(select network_id from network_members where professional_id = ${viewer.me}))`,
+        )
+        .where(isOnOffer(viewer))
+        .where('requesterId', '!=', viewer.me)
+        .where((eb) => eb.not(hasDeclined(viewer.me))),
     // Expired, though the sweep has not recorded it yet.
     (acts) =>
       acts

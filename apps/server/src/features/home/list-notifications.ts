@@ -9,6 +9,8 @@ export const listNotifications = query(notifications.list, async (ctx, { after }
   const rows = await ctx.db
     .selectFrom('notifications')
     .leftJoin('acts', 'acts.id', 'notifications.actId')
+    .leftJoin('networks', 'networks.id', 'notifications.networkId')
+    .select(['notifications.networkId', 'networks.name as networkName'])
     .select(['notifications.id', 'seq', 'kind', 'read', 'actId', 'notifications.createdAt'])
     .select([
       person<NotificationView['actor']>('notifications.actorId').as('actor'),

@@ -1,10 +1,11 @@
 import type { RegistrantView } from '@telemed/contract/operator'
 import { passesLuhn } from '@telemed/domain/accounts/professional-id'
+import { ACCOUNT_AUDIT_ACTIONS } from '@telemed/domain/audit'
 import type { SelectQueryBuilder } from 'kysely'
 import { jsonArrayFrom } from 'kysely/helpers/postgres'
 import { selectProfiles } from '#features/accounts/present'
 import type { Database } from '#platform/database/database'
-import { instant } from '#platform/database/sql'
+import { instant, isOneOf } from '#platform/database/sql'
 import type { Tables } from '#platform/database/tables'
 
 type Registrant = Omit<RegistrantView, 'idFailsCheck'> & { sortKey: string }
@@ -21,6 +22,7 @@ export function selectRegistrants(
           .select(['action', instant('at').as('at')])
           .$narrowType<Pick<RegistrantView['history'][number], 'action'>>()
           .whereRef('auditEvents.accountId', '=', 'professionals.id')
+          .where(isOneOf('action', ACCOUNT_AUDIT_ACTIONS))
           .orderBy('seq'),
       ).as('history'),
     )

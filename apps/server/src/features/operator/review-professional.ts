@@ -29,6 +29,8 @@ function review(
 export const verify = review(operator.verify, async (tx, professional) => {
   if (await saveProfessional(tx, professional, verifyProfessional(professional))) {
     await mailAccount(tx, professional.id, 'verified', tx.origin)
+    // An open socket has the standing that it connected with, so it connects again.
+    tx.publish({ revoke: professional.id })
   }
 })
 

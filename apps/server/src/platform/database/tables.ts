@@ -2,6 +2,7 @@ import type { Identity, Profession, ProfessionalStatus } from '@telemed/domain/a
 import type { ActStatus, Urgency } from '@telemed/domain/acts/act'
 import type { AuditAction } from '@telemed/domain/audit'
 import type { CalendarDate } from '@telemed/domain/calendar-date'
+import type { ConversationKind } from '@telemed/domain/chat/message'
 import type { MimeType } from '@telemed/domain/documents/file-rules'
 import type { Language } from '@telemed/domain/language'
 import type { NotificationKind } from '@telemed/domain/notifications'
@@ -81,6 +82,7 @@ export interface Tables {
     patientId: string | null
     documentId: string | null
     accountId: string | null
+    networkId: string | null
   }
   patients: {
     id: string
@@ -104,6 +106,7 @@ export interface Tables {
     patientId: string
     requesterId: string
     expertId: string | null
+    networkId: string | null
     question: string
     urgency: Urgency
     consentAt: Instant
@@ -146,7 +149,41 @@ export interface Tables {
     kind: NotificationKind
     actorId: string | null
     actId: string | null
+    networkId: string | null
     read: Generated<boolean>
     createdAt: Instant
   }
+  networks: {
+    id: string
+    ownerId: string
+    name: string
+    description: string
+    sortKey: string
+    createdAt: Instant
+  }
+  networkMembers: { networkId: string; professionalId: string; sinceSeq: number }
+  actDeclines: { actId: string; professionalId: string; reason: string; declinedAt: Instant }
+  conversations: {
+    id: string
+    kind: ConversationKind
+    networkId: string | null
+    actId: string | null
+    /** The pair of a direct conversation, the lower id first. */
+    firstId: string | null
+    secondId: string | null
+    lastSeq: Generated<number>
+    lastMessageAt: Instant
+  }
+  messages: {
+    conversationId: string
+    seq: number
+    id: string
+    authorId: string
+    body: string
+    documentId: string | null
+    searchKey: string
+    writtenAt: Instant
+    sentAt: Instant
+  }
+  horizons: { conversationId: string; memberId: string; deliveredSeq: number; readSeq: number }
 }

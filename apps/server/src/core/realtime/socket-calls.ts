@@ -1,0 +1,55 @@
+import { api, namedEndpoints } from '@telemed/contract/api'
+import type { CallFrame, ServerFrame } from '@telemed/contract/socket'
+import { validate } from '@telemed/contract/validate'
+import { invalid, Refused } from '../refusal'
+import type { Exchange, Route } from '../route'
+import type { Services } from '../services'
+import { admit, type Session } from '../sessions'
+
+export type SocketRoutes = Map<string, Route>
+
+const NO_EXCHANGE: Exchange = {
+  ip: '',
+  file: Buffer.alloc(0),
+  setSessionCookie() {},
+  clearSessionCookie() {},
+}
+
+/** The endpoints that the contract also offers on the socket, by name. They run the same handlers as over HTTP. */
+export function socketRoutes(routes: Route[]): SocketRoutes {
+  const names = new Map(namedEndpoints(api).map(([name, endpoint]) => [endpoint, name]))
+  return new Map(
+    routes.filter(({ endpoint }) => endpoint.socket).map((route) => [names.get(route.endpoint) ?? '', route]),
+  )
+}
+
+export async function answerCall(
+  services: Services,
+  routes: SocketRoutes,
+  session: Session,
+  frame: CallFrame,
+): Promise<ServerFrame> {
+  try {
+    const route = routes.get(frame.call)
+    if (!route) throw new Refused('invalid', 'There is no such call.')
+    const { callers, input: schema } = route.endpoint
+    if (callers !== 'anyone') admit(session, callers)
+    if (typeof frame.input !== 'object' || frame.input === null)
+      throw new Refused('invalid', 'The input must be an object.')
+    const input = validate(schema, frame.input)
+    if (!input.ok) throw invalid(input.fields)
+
+    return {
+      type: 'result',
+      id: frame.id,
+      value: await route.handle(services, session, input.value, NO_EXCHANGE),
+    }
+  } catch (err) {
+    if (!(err instanceof Refused)) services.log.error({ err, call: frame.call }, 'A call failed')
+    return {
+      type: 'error',
+      id: frame.id,
+      error: (err instanceof Refused ? err : new Refused('server_error')).body,
+    }
+  }
+}

@@ -1,0 +1,48 @@
+import { chat, MESSAGE_RATE, type MessageView } from '@telemed/contract/chat'
+import { invalid, Refused } from '#core/refusal'
+import { staged } from '#core/route'
+import { perServer } from '#core/services'
+import { transact } from '#core/transaction'
+import { batched } from '#platform/batched'
+import { tokenBucket } from '#platform/token-bucket'
+import { type Posting, storeMessages } from './store-messages'
+
+type Outcome = MessageView | Error
+
+const allowances = perServer(() => new Map<string, () => boolean>())
+
+/** Everyone's sends share one transaction, and so one commit. */
+const storeTogether = perServer((services) => {
+  const store = (postings: Posting[]): Promise<Outcome[]> =>
+    transact(services, { me: null }, (tx) => storeMessages(tx, postings))
+  return batched<Posting, Outcome>((postings) =>
+    store(postings).catch(async (error) => {
+      if (postings.length === 1) return [error]
+      // One person's message must not fail another's, so each gets a try of its own.
+      const outcomes: Outcome[] = []
+      for (const posting of postings) outcomes.push(...(await store([posting]).catch((own) => [own])))
+      return outcomes
+    }),
+  )
+})
+
+export const sendMessage = staged(
+  chat.send,
+  async ({ services, me, now }, { id, conversationId, body, documentId = null, writtenAt }) => {
+    if (!body && !documentId) throw invalid({ body: { code: 'required' } })
+    const mayPass = allowances(services).get(me) ?? tokenBucket(services.clock, MESSAGE_RATE)
+    allowances(services).set(me, mayPass)
+    if (!mayPass()) throw new Refused('too_fast')
+
+    const outcome = await storeTogether(services)({
+      id,
+      conversationId,
+      authorId: me,
+      body: body ?? '',
+      documentId,
+      writtenAt: writtenAt && writtenAt < now ? writtenAt : now,
+    })
+    if (outcome instanceof Error) throw outcome
+    return outcome
+  },
+)

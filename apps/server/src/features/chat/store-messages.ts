@@ -1,0 +1,108 @@
+import type { MessageView } from '@telemed/contract/chat'
+import { fold } from '@telemed/domain/fold'
+import { sql } from 'kysely'
+import { holds, Refused } from '#core/refusal'
+import type { Tx } from '#core/transaction'
+import { prepared } from '#platform/database/prepared'
+import { isAmong } from '#platform/database/sql'
+import { loadMembers } from './members'
+import { selectMessages } from './present'
+import { shareToConversation } from './share-document'
+
+export type Posting = Pick<
+  MessageView,
+  'id' | 'conversationId' | 'authorId' | 'body' | 'documentId' | 'writtenAt'
+>
+
+/** In the order of their ids, so that two servers cannot wait for each other. */
+const lockConversations = prepared((db, { ids }: { ids: string[] }) =>
+  db
+    .selectFrom('conversations')
+    .select(['id', 'lastSeq', 'actId'])
+    .where(isAmong('id', ids))
+    .orderBy('id')
+    .forNoKeyUpdate(),
+)
+
+const selectEarlier = prepared((db, { ids }: { ids: string[] }) =>
+  selectMessages(db).where(isAmong('messages.id', ids)),
+)
+
+const insertMessages = prepared((db, { rows, now }: { rows: string; now: string }) =>
+  db
+    .with('added', (added) =>
+      added
+        .insertInto('messages')
+        .columns([
+          'conversationId',
+          'seq',
+          'id',
+          'authorId',
+          'body',
+          'documentId',
+          'searchKey',
+          'writtenAt',
+          'sentAt',
+        ])
+        .expression(
+          sql`select *, ${now}::timestamptz from json_to_recordset(${rows}) as message("conversationId" uuid, seq integer,
+            id uuid, "authorId" uuid, body text, "documentId" uuid, "searchKey" text, "writtenAt" timestamptz)`,
+        )
+        .returning(['conversationId', 'seq']),
+    )
+    .updateTable('conversations')
+    .set({
+      lastSeq: sql`(select max(seq) from added where conversation_id = conversations.id)`,
+      lastMessageAt: now,
+    })
+    .where(sql<boolean>`id = any(array(select conversation_id from added))`),
+)
+
+/**
+ * Numbers and stores messages under their conversations' locks. A removal takes the same lock, so the
+ * members read here are exactly those who may write and be told. Gives a message or a refusal for each.
+ */
+export async function storeMessages(tx: Tx, postings: Posting[]): Promise<(MessageView | Refused)[]> {
+  const ids = [...new Set(postings.map(({ conversationId }) => conversationId))]
+  const conversations = new Map((await lockConversations(tx.db, { ids })).map((row) => [row.id, row]))
+  const membersOf = await loadMembers(
+    tx,
+    ids,
+    postings.map(({ authorId }) => authorId),
+  )
+  const earlier = await selectEarlier(tx.db, { ids: postings.map(({ id }) => id) })
+  const stored = new Map(earlier.map((message) => [message.conversationId + message.id, message]))
+  const rows: object[] = []
+
+  async function place(posting: Posting): Promise<MessageView | Refused> {
+    const { id, conversationId, authorId, body, documentId } = posting
+    const conversation = conversations.get(conversationId)
+    const members = membersOf.get(conversationId)
+    const author = members?.get(authorId)
+    if (!conversation || !members || !author) return new Refused('not_found')
+
+    const repeated = stored.get(conversationId + id)
+    if (repeated)
+      return holds(repeated, { authorId, body, documentId }) ? repeated : new Refused('id_conflict')
+    const document = documentId
+      ? await shareToConversation({ ...tx, me: authorId }, conversation, documentId)
+      : null
+    if (document instanceof Refused) return document
+
+    const seq = ++conversation.lastSeq
+    const message = { ...posting, seq, author, document, sentAt: tx.now }
+    stored.set(conversationId + id, message)
+    rows.push({ ...posting, seq, searchKey: ` ${fold(`${body} ${document?.name ?? ''}`)}` })
+    tx.publish({
+      to: [...members.keys()],
+      frame: { type: 'messageAdded', message },
+      relayAs: { type: 'hint', kind: 'messages', id: conversationId },
+    })
+    return message
+  }
+
+  const outcomes: (MessageView | Refused)[] = []
+  for (const posting of postings) outcomes.push(await place(posting))
+  if (rows.length > 0) await insertMessages(tx.db, { rows: JSON.stringify(rows), now: tx.now })
+  return outcomes
+}

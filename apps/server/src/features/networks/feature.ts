@@ -1,0 +1,9 @@
+import type { Feature } from '#core/feature'
+import { addParticipant, invite, remove, transfer } from './change-members'
+import { createNetwork } from './create-network'
+import { getNetwork, listNetworks } from './read-networks'
+import { renameNetwork } from './rename-network'
+
+export const networksFeature: Feature = {
+  routes: [createNetwork, listNetworks, getNetwork, renameNetwork, invite, addParticipant, remove, transfer],
+}

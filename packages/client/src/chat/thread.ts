@@ -1,0 +1,151 @@
+import { type ConversationView, MESSAGES_A_PAGE, type MessageView } from '@telemed/contract/chat'
+import { type Horizon, raise } from '@telemed/domain/chat/message'
+import type { Client } from '../client'
+import { type Failure, must, RequestFailed } from '../result'
+import { createStore, type ReadonlyStore } from '../store'
+
+/** Further behind than this, the latest page replaces what is held, and the rest is read by paging back. */
+const MAX_CATCH_UP = 4 * MESSAGES_A_PAGE
+
+export interface ThreadContent {
+  /** Undefined until it is read, null once the reader is not, or no longer, a member. */
+  conversation: ConversationView | null | undefined
+  /** In order and without a gap. There are older ones if the first is not number 1. */
+  messages: MessageView[]
+}
+
+export interface ThreadState extends ThreadContent {
+  /** False while an old part is shown, as after a search: new messages then wait for `loadNewer`. */
+  isAtLatest: boolean
+  failure: Failure | null
+}
+
+/** One conversation as this device knows it. */
+export interface Thread extends ReadonlyStore<ThreadState> {
+  /** Reads the members, and whatever was missed. */
+  sync(): Promise<void>
+  loadOlder(): Promise<void>
+  loadNewer(): Promise<void>
+  showAround(seq: number): Promise<void>
+  showLatest(): Promise<void>
+  receive(message: MessageView): void
+  receiveHorizon(memberId: string, horizon: Horizon): void
+  forget(): void
+}
+
+export function createThread(client: Client, conversationId: string, cached?: ThreadContent): Thread {
+  const state = createStore<ThreadState>({
+    conversation: undefined,
+    messages: [],
+    ...cached,
+    isAtLatest: true,
+    failure: null,
+  })
+  // Events may overtake the answer to a read, so what they said is kept apart and laid over it.
+  const horizons = new Map<string, Horizon>()
+  let lastSeq = 0
+  let turn = Promise.resolve()
+
+  const heldUpTo = (): number => state.get().messages.at(-1)?.seq ?? 0
+
+  function change(changes: Partial<ThreadState>): void {
+    const next = { ...state.get(), ...changes }
+    const { conversation } = next
+    lastSeq = Math.max(lastSeq, conversation?.lastSeq ?? 0, next.messages.at(-1)?.seq ?? 0)
+    const members = conversation?.members.map((member) => raise(member, horizons.get(member.id))) ?? []
+    state.set({ ...next, conversation: conversation && { ...conversation, members, lastSeq } })
+  }
+
+  function forget(): void {
+    horizons.clear()
+    change({ conversation: null, messages: [], isAtLatest: true, failure: null })
+  }
+
+  /** Reads take turns, so each starts from what the last one left. */
+  function inTurn(read: () => Promise<void>): Promise<void> {
+    turn = turn.then(read).then(
+      () => void (state.get().failure && change({ failure: null })),
+      (error) => {
+        if (!(error instanceof RequestFailed)) throw error
+        if (error.failure.code === 'not_found') forget()
+        else change({ failure: error.failure })
+      },
+    )
+    return turn
+  }
+
+  async function page(range: { after?: number; before?: number }): Promise<MessageView[]> {
+    const { items } = await must(
+      client.chat.messages({
+        conversationId,
+        after: range.after?.toString(),
+        before: range.before?.toString(),
+      }),
+    )
+    return items
+  }
+
+  function append(messages: MessageView[]): void {
+    const fresh = messages.filter(({ seq }) => seq > heldUpTo())
+    if (fresh[0]?.seq === heldUpTo() + 1) change({ messages: [...state.get().messages, ...fresh] })
+  }
+
+  async function catchUp(): Promise<void> {
+    while (state.get().isAtLatest && state.get().conversation && heldUpTo() < lastSeq) {
+      const from = heldUpTo()
+      if (from === 0 || lastSeq - from > MAX_CATCH_UP) change({ messages: await page({}) })
+      else append(await page({ after: from }))
+      if (heldUpTo() <= from) return
+    }
+  }
+
+  return {
+    get: state.get,
+    subscribe: state.subscribe,
+    forget,
+    sync: () =>
+      inTurn(async () => {
+        const conversation = await must(client.chat.get({ conversationId }))
+        // The first reading arrives whole, so that the screen knows at once where to open.
+        const isFirst = heldUpTo() === 0 && conversation.lastSeq > 0
+        change({ conversation, ...(isFirst && { messages: await page({}) }) })
+        await catchUp()
+      }),
+    loadOlder: () =>
+      inTurn(async () => {
+        const before = state.get().messages[0]?.seq ?? 1
+        const older = before > 1 ? await page({ before }) : []
+        if (older.length > 0 && state.get().conversation)
+          change({ messages: [...older, ...state.get().messages] })
+      }),
+    loadNewer: () =>
+      inTurn(async () => {
+        append(await page({ after: heldUpTo() }))
+        if (heldUpTo() >= lastSeq) change({ isAtLatest: true })
+      }),
+    showAround: (seq) =>
+      inTurn(async () => {
+        if (state.get().messages.some((message) => message.seq === seq)) return
+        const messages = await page({ after: Math.max(0, seq - MESSAGES_A_PAGE / 2) })
+        change({ messages, isAtLatest: (messages.at(-1)?.seq ?? 0) >= lastSeq })
+      }),
+    showLatest: () =>
+      inTurn(async () => {
+        if (!state.get().isAtLatest) change({ messages: await page({}), isAtLatest: true })
+        await catchUp()
+      }),
+    receive(message) {
+      lastSeq = Math.max(lastSeq, message.seq)
+      const { conversation, isAtLatest } = state.get()
+      if (conversation && isAtLatest) append([message])
+      if (heldUpTo() < lastSeq) {
+        change({})
+        void inTurn(catchUp)
+      }
+    },
+    receiveHorizon(memberId, horizon) {
+      horizons.set(memberId, raise(horizon, horizons.get(memberId)))
+      change({})
+    },
+  }
+}
