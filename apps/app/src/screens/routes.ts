@@ -11,6 +11,8 @@ export type Routes = {
   NewPatient: { next: 'expertise' } | undefined
   EditPatient: { patientId: string }
   Document: { documentId: string }
+  /** `at` is the number of the message to open at. */
+  Conversation: { conversationId: string; at?: string }
   Inbox: undefined
   Profile: undefined
 }

@@ -1,12 +1,15 @@
 import type { LinkingOptions } from '@react-navigation/native'
 import Folder from 'lucide-react-native/icons/folder'
 import House from 'lucide-react-native/icons/house'
+import MessageSquare from 'lucide-react-native/icons/message-square'
 import type { ComponentType } from 'react'
 import { ActScreen } from '@/screens/act-screen'
 import { ActsScreen } from '@/screens/acts-screen'
+import { ConversationScreen } from '@/screens/conversation-screen'
 import { DocumentScreen } from '@/screens/document-screen'
 import { HomeScreen } from '@/screens/home-screen'
 import { InboxScreen } from '@/screens/inbox-screen'
+import { MessagesScreen } from '@/screens/messages-screen'
 import { NewActScreen, NewExpertiseScreen } from '@/screens/new-act-screens'
 import { EditPatientScreen, NewPatientScreen } from '@/screens/patient-form-screens'
 import { PatientScreen } from '@/screens/patient-screen'
@@ -16,7 +19,7 @@ import type { Routes, ScreenProps } from '@/screens/routes'
 import type { Glyph } from '@/ui/icon'
 import { defineTexts } from '@/ui/language'
 
-export type TabName = 'home' | 'patients'
+export type TabName = 'home' | 'patients' | 'messages'
 
 interface Tab {
   icon: Glyph
@@ -29,6 +32,7 @@ interface Tab {
 export const TABS: Record<TabName, Tab> = {
   home: { icon: House, path: '', list: HomeScreen, opens: 'Act' },
   patients: { icon: Folder, path: 'patients', list: PatientsScreen, opens: 'Patient' },
+  messages: { icon: MessageSquare, path: 'messages', list: MessagesScreen, opens: 'Conversation' },
 }
 
 export const useTabTexts = defineTexts<Record<TabName, { label: string; invitation: string }>>({
@@ -39,6 +43,10 @@ export const useTabTexts = defineTexts<Record<TabName, { label: string; invitati
   patients: [
     { label: 'Patients', invitation: 'Choose a patient to open their file here.' },
     { label: 'Patients', invitation: 'Choisissez un patient pour ouvrir son dossier ici.' },
+  ],
+  messages: [
+    { label: 'Messages', invitation: 'Choose a conversation to open it here.' },
+    { label: 'Messages', invitation: 'Choisissez une conversation pour l’ouvrir ici.' },
   ],
 })
 
@@ -56,6 +64,7 @@ export const PAGES: {
   Patient: { tab: 'patients', path: 'patients/:patientId', screen: PatientScreen },
   NewPatient: { tab: 'patients', path: 'patients/new', screen: NewPatientScreen },
   EditPatient: { tab: 'patients', path: 'patients/:patientId/edit', screen: EditPatientScreen },
+  Conversation: { tab: 'messages', path: 'conversations/:conversationId', screen: ConversationScreen },
 }
 
 export const LIST_ROUTE = 'List'

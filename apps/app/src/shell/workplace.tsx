@@ -1,4 +1,5 @@
 import { lazy, type ReactElement, useEffect } from 'react'
+import { useRunningChat } from '@/data/chat'
 import { saveDrafts } from '@/data/drafts'
 import { useLive } from '@/data/live'
 import { useSignedIn } from '@/data/session'
@@ -17,6 +18,7 @@ interface WorkplaceProps {
 /** Everything behind the sign-in. */
 export function Workplace(props: WorkplaceProps): ReactElement {
   const { vault } = useSignedIn()
+  useRunningChat()
   useLive()
   useKeepAlive()
   useEffect(() => void saveDrafts(vault), [vault])
