@@ -1,9 +1,10 @@
 import type { Result } from '@telemed/client/result'
 import type { SessionView } from '@telemed/contract/accounts'
 import type { ProfessionalView } from '@telemed/contract/people'
+import { SECOND } from '@telemed/domain/time'
 import { createContext, useContext } from 'react'
 import { IS_PERSONAL_DEVICE } from '@/platform/device'
-import { deviceShelf, writeToken } from '@/platform/storage'
+import { deviceShelf, onSetElsewhere, writeToken } from '@/platform/storage'
 import { createStore, type Store } from '@/platform/store'
 import { client, credentials, sessionDoubts } from './client'
 import { serverNow } from './clock'
@@ -18,19 +19,24 @@ export interface SignedIn {
 export type SessionState =
   | { phase: 'checking' }
   | ({ phase: 'signedIn' } & SignedIn)
-  /** `ended` is anything but the person's own sign-out: a time-out, a reset, another tab. */
+  /** `ended` is anything but the person's own sign-out: a time-out or a reset. */
   | { phase: 'signedOut'; because: 'never' | 'left' | 'ended' | 'unreachable' }
 
 /** Set while a sign-out has not reached the server, whose cookie no script can remove. */
 const SIGN_OUT_OWED = 'signOutOwed'
+const SIGN_OUT_RETRY_MS = 3 * SECOND
 
 export const sessionState: Store<SessionState> = createStore<SessionState>({ phase: 'checking' })
 
 /** Rises at each sign-in and sign-out, so that a late answer about an earlier session is ignored. */
 let generation = 0
 let isChecking = false
+let settling: Promise<boolean> | null = null
+let nextSettling: ReturnType<typeof setTimeout> | undefined
 
 export function startSession(): void {
+  if (deviceShelf.get(SIGN_OUT_OWED)) forget(['cache', 'kept'])
+  onSetElsewhere(SIGN_OUT_OWED, () => leave('left'))
   const remembered = peekVault<SessionView>('cache', 'session')
   if (remembered && serverNow() < remembered.expiresAt) enter(remembered)
   sessionDoubts.subscribe(() => {
@@ -77,8 +83,18 @@ export async function signOut(): Promise<void> {
   await settleSignOut()
 }
 
-/** Says whether no sign-out is owed any more. */
-async function settleSignOut(): Promise<boolean> {
+/** Says whether no sign-out is owed any more, and tries again until then. One at a time, so a sign-in can wait for it. */
+function settleSignOut(): Promise<boolean> {
+  clearTimeout(nextSettling)
+  settling ??= endOwedSession().then((isSettled) => {
+    settling = null
+    if (!isSettled) nextSettling = setTimeout(settleSignOut, SIGN_OUT_RETRY_MS)
+    return isSettled
+  })
+  return settling
+}
+
+async function endOwedSession(): Promise<boolean> {
   if (!deviceShelf.get(SIGN_OUT_OWED)) return true
   const asked = generation
   const result = await client.sessions.end()

@@ -7,7 +7,9 @@ import { amendSession, checkSession, useSignedIn } from './session'
 
 /** Tells the server that someone is there, and notices the end of the session even when it cannot be reached. */
 export function useKeepAlive(): void {
-  const { ownDevice, expiresAt } = useSignedIn().session
+  const { ownDevice, expiresAt, professional } = useSignedIn().session
+  // A suspended account has no socket on which to hear that it is reinstated.
+  const isSuspended = professional?.status === 'suspended'
 
   useEffect(() => {
     if (ownDevice) return undefined
@@ -21,7 +23,7 @@ export function useKeepAlive(): void {
   }, [ownDevice])
 
   useEffect(() => {
-    const timer = setInterval(() => serverNow() >= expiresAt && checkSession(), 5 * SECOND)
+    const timer = setInterval(() => (isSuspended || serverNow() >= expiresAt) && checkSession(), 5 * SECOND)
     return () => clearInterval(timer)
-  }, [expiresAt])
+  }, [expiresAt, isSuspended])
 }

@@ -1,3 +1,5 @@
-export function warnBeforeClosing(isUnsafe: () => boolean): void {
-  window.addEventListener('beforeunload', (event) => isUnsafe() && event.preventDefault())
+export function warnBeforeClosing(isUnsafe: () => boolean): () => void {
+  const warn = (event: Event) => isUnsafe() && event.preventDefault()
+  window.addEventListener('beforeunload', warn)
+  return () => window.removeEventListener('beforeunload', warn)
 }

@@ -47,6 +47,9 @@ export const deviceShelf: Shelf = {
 /** In a browser, dies with the tab. A phone has no such thing. */
 export const tabShelf: Shelf = deviceShelf
 
+/** Hears another tab of the browser set a key of the device's shelf. */
+export function onSetElsewhere(_key: string, _listener: () => void): void {}
+
 export function readToken(): string | undefined {
   return SecureStore.getItem('token', THIS_DEVICE_ONLY) || undefined
 }

@@ -19,6 +19,10 @@ function shelfOn(storage: Storage): Shelf {
 export const deviceShelf: Shelf = shelfOn(localStorage)
 export const tabShelf: Shelf = shelfOn(sessionStorage)
 
+export function onSetElsewhere(key: string, listener: () => void): void {
+  window.addEventListener('storage', (event) => event.key === key && event.newValue !== null && listener())
+}
+
 /** A browser's token is an HttpOnly cookie, which no script sees. */
 export function readToken(): string | undefined {
   return undefined

@@ -18,6 +18,7 @@ const LinkScreen = lazy(() => import('@/screens/link-screen'))
 
 /** Where to go after signing in: the link that was opened, or the page that a time-out closed. */
 let destination = openedLink.get()
+let lastAccountId: string | undefined
 const headFor = (path: string): void => {
   destination = path
 }
@@ -26,6 +27,10 @@ openedLink.subscribe(() => headFor(openedLink.get()))
 sessionState.subscribe(() => {
   const state = sessionState.get()
   if (state.phase === 'signedOut' && state.because === 'left') headFor('/')
+  if (state.phase !== 'signedIn') return
+  // The page that a time-out closed is not the next person's.
+  if (lastAccountId && lastAccountId !== state.session.accountId) headFor('/')
+  lastAccountId = state.session.accountId
 })
 startSession()
 

@@ -8,7 +8,8 @@ const Stack = createNativeStackNavigator<EntranceRoutes>()
 
 const ADDRESSES = {
   initialRouteName: 'SignIn',
-  screens: { SignIn: '', Register: 'register', ForgotPassword: 'forgot-password' },
+  // Any other address shows the sign-in and stays in the address bar, so that a reload does not lose it.
+  screens: { SignIn: { path: '', alias: ['*'] }, Register: 'register', ForgotPassword: 'forgot-password' },
 }
 
 export function EntranceNavigator({ startAt }: { startAt: string }): ReactElement {

@@ -1,5 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native'
-import { useRef } from 'react'
+import { useEffect, useRef } from 'react'
+import { warnBeforeClosing } from '@/platform/closing'
 import { confirm } from './dialog'
 import { defineTexts } from './language'
 
@@ -15,6 +16,7 @@ export function useLeaveGuard(hasUnsaved: boolean): { release(): void } {
   const texts = useTexts()
   const navigation = useNavigation()
   const isReleased = useRef(false)
+  useEffect(() => warnBeforeClosing(() => hasUnsaved && !isReleased.current), [hasUnsaved])
   usePreventRemove(hasUnsaved, async ({ data }) => {
     if (isReleased.current || (await confirm({ ...texts, isDestructive: true })))
       navigation.dispatch(data.action)

@@ -45,7 +45,8 @@ export function ActDetail({
   const draft = writing.value
   const isSigned =
     !!draft &&
-    (draft.content.body.trim() === act.report || act.addenda.some(({ id }) => id === draft.content.id))
+    ((draft.content.isOpinion && draft.content.body.trim() === act.report) ||
+      act.addenda.some(({ id }) => id === draft.content.id))
   useEffect(() => {
     if (!isSigned) return
     draft.discard()

@@ -19,9 +19,11 @@ export interface Writing {
   /** Of the addendum that this may become. */
   id: string
   body: string
+  /** Typed while the act still waited for its answer. */
+  isOpinion: boolean
 }
 
-export const blankWriting = (): Writing => ({ id: newId(), body: '' })
+export const blankWriting = (): Writing => ({ id: newId(), body: '', isOpinion: false })
 
 interface ComposerProps {
   act: ActView
@@ -48,7 +50,7 @@ export function Composer({ act, kind, draft, autoFocus, onClose }: ComposerProps
     // An opinion and an addendum have the same limits.
     schema: acts.addAddendum.input,
     initial: { ...draft.content, actId: act.id },
-    onChange: draft.change,
+    onChange: (changes) => draft.change({ ...changes, isOpinion: isAnswer }),
     failure: step.failure,
     async onValid({ actId, id, body }) {
       const title = texts.signTitle(act.patient ? patientName(act.patient) : texts.thePatient)
@@ -86,7 +88,7 @@ export function Composer({ act, kind, draft, autoFocus, onClose }: ComposerProps
         autoFocus={autoFocus}
         style={{ minHeight: 192 }}
       />
-      <FailureNotice failure={form.failure} retry={step.retry} />
+      <FailureNotice failure={form.failure} retry={form.submit} />
       <Inline wrap gap={12}>
         <Button
           look="filled"

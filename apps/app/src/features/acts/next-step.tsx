@@ -43,6 +43,10 @@ export function NextStep({ act, onAnswer }: NextStepProps): ReactElement {
   const other = act.role === 'requester' ? act.expert : act.requester
 
   const mayAccept = isProgress(acceptExpertise(act, actor, now))
+  const mayEnd = {
+    decline: isProgress(declineExpertise(act, actor, '', now)),
+    cancel: isProgress(cancelExpertise(act, actor, null, now)),
+  }
   const closing = completeExpertise(act, actor, now)
   const isTooEarlyToClose = !closing.ok && closing.code === 'not_answered'
   const buttons = [
@@ -58,9 +62,7 @@ export function NextStep({ act, onAnswer }: NextStepProps): ReactElement {
     isProgress(answerExpertise(act, actor, '', now)) && onAnswer && (
       <Button key="answer" look={mayAccept ? 'outline' : 'filled'} label={texts.answer} onPress={onAnswer} />
     ),
-    isProgress(declineExpertise(act, actor, '', now)) && (
-      <Button key="decline" label={texts.decline} onPress={() => setEnding('decline')} />
-    ),
+    mayEnd.decline && <Button key="decline" label={texts.decline} onPress={() => setEnding('decline')} />,
     (isProgress(closing) || isTooEarlyToClose) && (
       <Button
         key="close"
@@ -71,9 +73,7 @@ export function NextStep({ act, onAnswer }: NextStepProps): ReactElement {
         onPress={() => step.run(() => client.acts.complete({ actId }))}
       />
     ),
-    isProgress(cancelExpertise(act, actor, null, now)) && (
-      <Button key="cancel" label={texts.cancel} onPress={() => setEnding('cancel')} />
-    ),
+    mayEnd.cancel && <Button key="cancel" label={texts.cancel} onPress={() => setEnding('cancel')} />,
     !whyNotDismiss(act, actor, now) && !act.dismissed && (
       <Button
         key="dismiss"
@@ -104,7 +104,7 @@ export function NextStep({ act, onAnswer }: NextStepProps): ReactElement {
           {texts.closeLater}
         </Text>
       )}
-      {ending && <ReasonDialog act={act} ending={ending} onClose={() => setEnding(null)} />}
+      {ending && mayEnd[ending] && <ReasonDialog act={act} ending={ending} onClose={() => setEnding(null)} />}
     </Panel>
   )
 }
