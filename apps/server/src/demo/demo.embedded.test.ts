@@ -19,6 +19,7 @@ import { expect, test } from '#testing/test'
 import { type Server, startServer } from '../server'
 import { CASES } from './seed/cases'
 import { expertiseId } from './seed/expertise'
+import { OFFERED_ACT_ID } from './seed/networks'
 import { patientId } from './seed/patients'
 import { SIGN_INS } from './seed/people'
 import { startDemo } from './start-demo'
@@ -114,7 +115,31 @@ describe('the demo', { timeout: 180_000 }, () => {
   test('leaves the new account empty', async () => {
     const fresh = await signIn('new')
     const lists = [fresh.home.get(), fresh.acts.list(), fresh.patients.search(), fresh.notifications.list()]
+    lists.push(fresh.networks.list(), fresh.chat.list(), fresh.directory.search({ contacts: true }))
     for (const list of lists) expect((await must(list)).items).toEqual([])
+  })
+
+  test('gives the GP two networks, each kind of conversation, a shared document and unread messages', async () => {
+    const gp = await signIn('gp')
+    const { items } = await must(gp.chat.list())
+
+    expect(items.map(({ kind, networkName, unread }) => [networkName ?? kind, unread])).toEqual([
+      ['direct', 1],
+      ['Heart failure network', 2],
+      ['act', 0],
+      ['Wound care', 0],
+    ])
+    const history = await must(gp.chat.messages({ conversationId: items[1].id }))
+    const { documentId } = history.items.find(({ document }) => document)
+    const nurse = await signIn('nurse')
+    expect(await (await must(nurse.documents.content({ documentId }))).text()).toMatch(/^%PDF/)
+  })
+
+  test('offers one request to two accounts that can race for it', async () => {
+    for (const name of ['derm', 'nurse']) {
+      const { items } = await must((await signIn(name)).home.get())
+      expect(items.map(({ id }) => id)).toContain(OFFERED_ACT_ID)
+    }
   })
 
   test('gives the operator two registrants, one with a doubtful ID', async () => {
@@ -188,7 +213,7 @@ test('a demo that was killed while it was being made starts whole', { timeout: 1
   const server = await open(dataDir)
   onTestFinished(() => server.close().then(remove))
   const { db } = server.services
-  expect(await db.selectFrom('acts').select('id').execute()).toHaveLength(CASES.length)
+  expect(await db.selectFrom('acts').select('id').execute()).toHaveLength(CASES.length + 1)
   const created = await db.selectFrom('auditEvents').select('id').where('action', '=', 'created').execute()
-  expect(created).toHaveLength(CASES.length)
+  expect(created).toHaveLength(CASES.length + 1)
 })
