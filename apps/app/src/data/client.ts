@@ -5,6 +5,7 @@ import { SERVER_URL } from '@/platform/device'
 import { readToken } from '@/platform/storage'
 import { createStore, type Store } from '@/platform/store'
 import { learnServerTime } from './clock'
+import { probeServer } from './offline'
 
 export const credentials: Store<Credentials> = createStore<Credentials>({ token: readToken() })
 
@@ -21,5 +22,8 @@ export const client: Client = createClient({
   baseUrl: SERVER_URL,
   credentials: credentials.get,
   onTime: learnServerTime,
-  onFailure: ({ code }) => STANDING_CODES.includes(code) && doubtSession(),
+  onFailure({ code }) {
+    if (STANDING_CODES.includes(code)) doubtSession()
+    if (code === 'unreachable') void probeServer()
+  },
 })

@@ -1,9 +1,10 @@
 import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query'
 import type { Call } from '@telemed/client/client'
-import { type Failure, RequestFailed, type Result } from '@telemed/client/result'
+import { type Failure, type FailureCode, RequestFailed, type Result } from '@telemed/client/result'
 import type { Endpoint, Input, Output } from '@telemed/contract/endpoint'
 import { useMemo } from 'react'
 import { newId } from '@/platform/device'
+import { useIsOffline } from './offline'
 import { keyOf, queryClient } from './query-client'
 
 export interface Reading<Value> {
@@ -11,6 +12,9 @@ export interface Reading<Value> {
   value: Value | null | undefined
   failure: Failure | null
   retry(): void
+  /** Why the value is null. */
+  lostBecause?: FailureCode | undefined
+  isOffline?: boolean
 }
 
 export interface Pages<Item> extends Reading<Item[]> {
@@ -22,11 +26,23 @@ export interface Pages<Item> extends Reading<Item[]> {
 type Reader<E extends Endpoint> = Call<E> & { endpoint: E }
 type ItemOf<E extends Endpoint> = Output<E> extends { items: (infer Item)[] } ? Item : never
 
-/** "Not found" is a value, so that it replaces in the cache what the reader has lost. */
-async function fetchValue<Value>(call: unknown, input: object): Promise<Value | null> {
+/** The last three are all that the other members of a network keep of a request. */
+const LOSS_CODES: FailureCode[] = ['not_found', 'invalid', 'already_taken', 'act_closed', 'act_expired']
+
+/** A loss is a value, so that it replaces in the cache what the reader may no longer see. */
+interface Loss {
+  lostBecause: FailureCode
+}
+
+export function isLoss(data: unknown): data is Loss {
+  return !!(data as Partial<Loss> | undefined)?.lostBecause
+}
+
+async function fetchValue<Value>(call: unknown, input: object): Promise<Value | Loss> {
   const result = await (call as (input: object) => Promise<Result<Value>>)(input)
   if (result.ok) return result.value
-  if (result.code === 'not_found' || result.code === 'invalid') return null
+  if (LOSS_CODES.includes(result.code))
+    return { lostBecause: result.code === 'invalid' ? 'not_found' : result.code }
   throw new RequestFailed(result)
 }
 
@@ -47,7 +63,10 @@ export function useRead<E extends Endpoint>(call: Reader<E>, input: Input<E>): R
     queryFn: () =>
       fetchValue<Output<E>>(call, 'opening' in call.endpoint.input.fields ? { ...input, opening } : input),
   })
-  return { value: data, failure: failureOf(error), retry: refetch }
+  const state = { failure: failureOf(error), retry: refetch, isOffline: useIsOffline() }
+  return isLoss(data)
+    ? { ...state, value: null, ...data }
+    : { ...state, value: data as Output<E> | undefined }
 }
 
 /** Reads a list page by page. While a search is typed, the last results stay. */
@@ -57,16 +76,18 @@ export function usePages<E extends Endpoint>(call: Reader<E>, input: Input<E>): 
     queryFn: ({ pageParam }) =>
       fetchValue<{ items: ItemOf<E>[]; next: string | null }>(call, { ...input, after: pageParam }),
     initialPageParam: null as string | null,
-    getNextPageParam: (page) => page?.next,
+    getNextPageParam: (page) => (isLoss(page) ? null : page.next),
     ...('q' in input && { placeholderData: keepPreviousData }),
     ...(input.q && { gcTime: 0 }),
   })
   const pages = query.data?.pages
+  const isOffline = useIsOffline()
   return {
-    value: pages?.[0] && pages.flatMap((page) => page?.items ?? []),
+    value: isLoss(pages?.[0]) ? null : pages?.flatMap((page) => (isLoss(page) ? [] : page.items)),
+    isOffline,
     failure: failureOf(query.error),
     retry: query.refetch,
-    more: query.hasNextPage ? query.fetchNextPage : null,
+    more: query.hasNextPage && !isOffline ? query.fetchNextPage : null,
     isLoadingMore: query.isFetchingNextPage,
   }
 }
@@ -74,4 +95,11 @@ export function usePages<E extends Endpoint>(call: Reader<E>, input: Input<E>): 
 /** Shows at once what a write has just answered. */
 export function remember<E extends Endpoint>(call: Reader<E>, input: Input<E>, value: Output<E>): void {
   queryClient.setQueryData<unknown>(keyOf(call.endpoint, input), value)
+}
+
+/** Everything that is still held of what `useRead` has read from an endpoint. */
+export function recall<E extends Endpoint>(call: Reader<E>): Output<E>[] {
+  return queryClient
+    .getQueriesData({ queryKey: keyOf(call.endpoint) })
+    .flatMap(([, data]) => (data && !isLoss(data) ? [data as Output<E>] : []))
 }

@@ -8,6 +8,7 @@ export type Twins = [
   Twin<typeof import('./export-file'), typeof import('./export-file.web')>,
   Twin<typeof import('./links'), typeof import('./links.web')>,
   Twin<typeof import('./other-tabs'), typeof import('./other-tabs.web')>,
+  Twin<typeof import('./network'), typeof import('./network.web')>,
   Twin<typeof import('./pdf-view'), typeof import('./pdf-view.web')>,
   Twin<typeof import('./picker'), typeof import('./picker.web')>,
   Twin<typeof import('./remote-image'), typeof import('./remote-image.web')>,

@@ -5,6 +5,7 @@ import { client } from '@/data/client'
 import { useRead } from '@/data/read'
 import { ActBadge } from '@/features/acts/act-badge'
 import { ActDetail } from '@/features/acts/act-detail'
+import { UnsentOpinion, useOutline } from '@/features/acts/network-request'
 import { useActTexts } from '@/features/acts/texts'
 import { patientName, usePatientLine } from '@/features/patients/naming'
 import { IconButton } from '@/ui/button'
@@ -19,6 +20,8 @@ export function ActScreen({ route }: ScreenProps<'Act'>): ReactElement {
   const reading = useRead(client.acts.get, { actId })
   const act = reading.value
   const patient = act?.patient
+  const describe = useOutline()
+  const outline = act?.outline && describe(act.outline)
 
   // What the act shows needs no notification any more.
   const eventsSeen = useIsFocused() ? act?.audit.length : undefined
@@ -28,8 +31,8 @@ export function ActScreen({ route }: ScreenProps<'Act'>): ReactElement {
 
   return (
     <Page
-      title={patient ? patientName(patient) : texts[act?.type ?? 'act']}
-      subtitle={patient ? patientLine(patient) : undefined}
+      title={patient ? patientName(patient) : (outline?.patient ?? texts[act?.type ?? 'act'])}
+      subtitle={patient ? patientLine(patient) : outline?.documents}
       actions={
         act && (
           <>
@@ -51,9 +54,11 @@ export function ActScreen({ route }: ScreenProps<'Act'>): ReactElement {
             key={actId}
             act={loaded}
             onOpenDocument={(documentId) => go.to('Document', { documentId })}
+            onLeft={go.back}
           />
         )}
       </Loaded>
+      {act === null && <UnsentOpinion key={actId} actId={actId} />}
     </Page>
   )
 }

@@ -1,5 +1,7 @@
 import UserPlus from 'lucide-react-native/icons/user-plus'
 import { type ReactElement, useState } from 'react'
+import { useIsOffline } from '@/data/offline'
+import { NoActOffline } from '@/features/acts/offline-notice'
 import { RequestForm } from '@/features/acts/request-form'
 import { useActTexts } from '@/features/acts/texts'
 import { PatientList } from '@/features/patients/patient-list'
@@ -18,6 +20,13 @@ export function NewActScreen(): ReactElement {
   const [type, setType] = useState<'expertise'>('expertise')
   const [q, setQ] = useState('')
   const addPatient = (): void => go.instead('NewPatient', { next: type })
+  if (useIsOffline()) {
+    return (
+      <Page title={texts.newAct}>
+        <NoActOffline />
+      </Page>
+    )
+  }
   return (
     <Page
       title={texts.newAct}

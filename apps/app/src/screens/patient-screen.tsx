@@ -2,8 +2,10 @@ import Pencil from 'lucide-react-native/icons/pencil'
 import Plus from 'lucide-react-native/icons/plus'
 import type { ReactElement } from 'react'
 import { client } from '@/data/client'
+import { useIsOffline } from '@/data/offline'
 import { usePages } from '@/data/read'
 import { ActRow } from '@/features/acts/act-row'
+import { NoActOffline } from '@/features/acts/offline-notice'
 import { useActTexts } from '@/features/acts/texts'
 import { DocumentRow } from '@/features/documents/document-row'
 import { Uploader } from '@/features/documents/uploader'
@@ -23,6 +25,7 @@ export function PatientScreen({ route }: ScreenProps<'Patient'>): ReactElement {
   const { patientId } = route.params
   const texts = usePatientTexts()
   const actTexts = useActTexts()
+  const isOffline = useIsOffline()
   const acts = usePages(client.acts.list, { patientId })
   const documents = usePages(client.documents.list, { patientId })
 
@@ -31,12 +34,13 @@ export function PatientScreen({ route }: ScreenProps<'Patient'>): ReactElement {
       {(patient) => (
         <>
           {patient.archived && <Notice tone="warning" title={texts.archived} text={texts.archivedHelp} />}
+          <NoActOffline />
           <Inline wrap>
             <Button
               look="filled"
               icon={Plus}
               label={actTexts.askOpinion}
-              disabled={patient.archived}
+              disabled={patient.archived || isOffline}
               onPress={() => go.to('NewExpertise', { patientId })}
             />
             <Button icon={Pencil} label={texts.edit} onPress={() => go.to('EditPatient', { patientId })} />

@@ -3,6 +3,7 @@ import { StatusBar } from 'expo-status-bar'
 import { lazy, type ReactElement, Suspense } from 'react'
 import { View } from 'react-native'
 import { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-context'
+import { watchConnection } from '@/data/offline'
 import { queryClient } from '@/data/query-client'
 import { SignedInContext, sessionState, startSession } from '@/data/session'
 import { DemoBanner } from '@/features/demo/demo-banner'
@@ -32,6 +33,7 @@ sessionState.subscribe(() => {
   if (lastAccountId && lastAccountId !== state.session.accountId) headFor('/')
   lastAccountId = state.session.accountId
 })
+watchConnection()
 startSession()
 
 export function App(): ReactElement {

@@ -6,6 +6,7 @@ import { useSignedIn } from '@/data/session'
 import { useKeepAlive } from '@/data/use-keep-alive'
 import { ProfileScreen, ProfileSetupScreen } from '@/screens/profile-screen'
 import { ConfirmHost } from '@/ui/dialog'
+import { OfflineBanner } from './offline-banner'
 import { Tabs } from './tabs'
 
 const OperatorScreen = lazy(() => import('@/screens/operator-screen'))
@@ -24,6 +25,7 @@ export function Workplace(props: WorkplaceProps): ReactElement {
   useEffect(() => void saveDrafts(vault), [vault])
   return (
     <>
+      <OfflineBanner />
       <ByStanding {...props} />
       <ConfirmHost />
     </>

@@ -1,8 +1,11 @@
-import type { Failure } from '@telemed/client/result'
+import type { Failure, FailureCode } from '@telemed/client/result'
+import CloudOff from 'lucide-react-native/icons/cloud-off'
+import Lock from 'lucide-react-native/icons/lock'
 import SearchX from 'lucide-react-native/icons/search-x'
 import type { ReactElement, ReactNode } from 'react'
 import { ActivityIndicator, View } from 'react-native'
 import { Button } from './button'
+import { useFailureTexts } from './failure-texts'
 import { type Glyph, Icon } from './icon'
 import { List } from './list'
 import { FailureNotice } from './notice'
@@ -53,6 +56,8 @@ export interface Loadable<Value> {
   value: Value | null | undefined
   failure: Failure | null
   retry(): void
+  lostBecause?: FailureCode | undefined
+  isOffline?: boolean
 }
 
 /** The loading, failed and missing states of a reading. What was read before stays up when a refresh fails. */
@@ -64,9 +69,13 @@ export function Loaded<Value>({
   children?(value: Value): ReactNode
 }): ReactNode {
   const common = useCommonTexts()
+  const failures = useFailureTexts()
+  const { lostBecause = 'not_found' } = reading
+  if (lostBecause !== 'not_found') return <Empty icon={Lock} title={failures[lostBecause]} />
   if (reading.value === null)
     return <Empty icon={SearchX} title={common.notFound} text={common.notFoundHelp} />
   if (reading.value !== undefined) return children?.(reading.value)
+  if (reading.isOffline) return <Empty icon={CloudOff} title={common.notStored} text={common.notStoredHelp} />
   return reading.failure ? <FailureNotice {...reading} title={common.notLoaded} /> : <Spinner />
 }
 

@@ -14,6 +14,11 @@ export const useCommonTexts = defineTexts({
   optional: ['optional', 'facultatif'],
   notSaved: ['Not saved', 'Non enregistré'],
   notLoaded: ['Could not load this', 'Chargement impossible'],
+  notStored: ['Not available offline', 'Indisponible hors ligne'],
+  notStoredHelp: [
+    'This device holds no copy of it. It loads when the connection returns.',
+    'Cet appareil n’en a pas de copie. Le chargement reprendra avec la connexion.',
+  ],
   notFound: ['Nothing here', 'Introuvable'],
   notFoundHelp: [
     'It does not exist, or you no longer have access to it.',

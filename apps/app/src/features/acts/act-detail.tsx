@@ -23,6 +23,7 @@ import { useCommonTexts } from '@/ui/texts'
 import { ActDocuments } from './act-documents'
 import { AuditTrail } from './audit-trail'
 import { blankWriting, Composer } from './composer'
+import { Declines } from './network-request'
 import { NextStep } from './next-step'
 import { Report } from './report'
 import { useActTexts, useReportTexts } from './texts'
@@ -30,9 +31,11 @@ import { useActTexts, useReportTexts } from './texts'
 export function ActDetail({
   act,
   onOpenDocument,
+  onLeft,
 }: {
   act: ActView
   onOpenDocument(documentId: string): void
+  onLeft(): void
 }): ReactElement {
   const texts = useActTexts()
   const reportTexts = useReportTexts()
@@ -53,14 +56,17 @@ export function ActDetail({
     setAsked(false)
   })
 
+  const isCandidate = act.role === 'candidate'
   const mayAnswer = isProgress(answerExpertise(act, actor, '', now))
   const mayAdd = addAddendum(act, actor, now).ok
   const isWriting = (mayAnswer || mayAdd) && !isSigned && (isAsked || !!draft?.content.body)
 
   return (
     <>
-      <NextStep act={act} onAnswer={isWriting ? null : () => setAsked(true)} />
-      {!act.patient && <Notice tone="muted" text={texts.identityWithdrawn} />}
+      <NextStep act={act} onAnswer={isWriting ? null : () => setAsked(true)} onLeft={onLeft} />
+      {!act.patient && (
+        <Notice tone="muted" text={isCandidate ? texts.identityOnAcceptance : texts.identityWithdrawn} />
+      )}
       <Section title={texts.question}>
         <Text selectable>{act.question}</Text>
       </Section>
@@ -90,8 +96,9 @@ export function ActDetail({
         </Loaded>
       )}
       <ActDocuments act={act} onOpen={onOpenDocument} />
+      <Declines declines={act.declines} />
       <Participants act={act} />
-      <AuditTrail act={act} />
+      {!isCandidate && <AuditTrail act={act} />}
     </>
   )
 }
@@ -113,6 +120,7 @@ function Participants({ act }: { act: ActView }): ReactElement {
       <Facts
         facts={[
           [texts.requester, named(act.requester)],
+          [texts.network, act.networkName],
           [texts.expert, named(act.expert)],
           [
             patientTexts.healthInsuranceNumber,

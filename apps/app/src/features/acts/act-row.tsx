@@ -7,6 +7,7 @@ import { patientName } from '@/features/patients/naming'
 import { dotted, useFormat } from '@/ui/format'
 import { Row, type RowProps } from '@/ui/list'
 import { ActBadge } from './act-badge'
+import { useOutline } from './network-request'
 import { useActTexts } from './texts'
 
 interface ActRowProps extends Pick<RowProps, 'isSelected' | 'onPress'> {
@@ -19,16 +20,23 @@ export function ActRow({ act, context, ...row }: ActRowProps): ReactElement {
   const texts = useActTexts()
   const format = useFormat()
   const now = useNow()
+  const describe = useOutline()
+  const outline = act.outline && describe(act.outline)
+  const asked = act.expert ? displayName(act.expert) : act.networkName
   const other =
-    act.role === 'requester'
-      ? act.expert && texts.askedOf(displayName(act.expert))
-      : texts.opinionFor(displayName(act.requester))
+    act.role === 'requester' ? asked && texts.askedOf(asked) : texts.opinionFor(displayName(act.requester))
   return (
     <Row
       {...row}
       icon={Stethoscope}
-      title={act.patient && context !== 'file' ? patientName(act.patient) : texts[act.type]}
-      subtitle={dotted(other, context !== 'worklist' && format.moment(act.createdAt, now))}
+      title={
+        act.patient && context !== 'file' ? patientName(act.patient) : (outline?.patient ?? texts[act.type])
+      }
+      subtitle={dotted(
+        other,
+        outline && dotted(act.networkName, outline.documents),
+        context !== 'worklist' && format.moment(act.createdAt, now),
+      )}
       trailing={<ActBadge act={act} />}
     />
   )

@@ -5,7 +5,7 @@ import { type ActStatus, statusAt } from '@telemed/domain/acts/act'
 import { answerExpertise } from '@telemed/domain/acts/answer-expertise'
 import { cancelExpertise } from '@telemed/domain/acts/cancel-expertise'
 import { completeExpertise } from '@telemed/domain/acts/complete-expertise'
-import { declineExpertise, EXPERT_UNAVAILABLE } from '@telemed/domain/acts/decline-expertise'
+import { declineExpertise, EXPERT_UNAVAILABLE, NOBODY_LEFT } from '@telemed/domain/acts/decline-expertise'
 import { whyNotDismiss } from '@telemed/domain/acts/dismiss-act'
 import { isProgress } from '@telemed/domain/decision'
 import { type ReactElement, useState } from 'react'
@@ -28,10 +28,12 @@ interface NextStepProps {
   act: ActView
   /** Null once the answer is being written. */
   onAnswer: (() => void) | null
+  /** A member of the network has declined, and no longer sees the request. */
+  onLeft(): void
 }
 
 /** What is expected next. The rules that the server applies decide which buttons there are. */
-export function NextStep({ act, onAnswer }: NextStepProps): ReactElement {
+export function NextStep({ act, onAnswer, onLeft }: NextStepProps): ReactElement {
   const texts = useStepTexts()
   const headlines = useHeadlineTexts()
   const now = useNow()
@@ -41,6 +43,12 @@ export function NextStep({ act, onAnswer }: NextStepProps): ReactElement {
   const actId = act.id
   const status = statusAt(act, now)
   const other = act.role === 'requester' ? act.expert : act.requester
+  const worded = new Map([
+    [EXPERT_UNAVAILABLE, texts.expertUnavailable],
+    [NOBODY_LEFT, texts.nobodyLeft],
+  ])
+  // The reason of the last member to decline is listed with the others'.
+  const isListed = !act.expert && status === 'declined' && act.declines.at(-1)?.reason === act.closingReason
 
   const mayAccept = isProgress(acceptExpertise(act, actor, now))
   const mayEnd = {
@@ -87,14 +95,12 @@ export function NextStep({ act, onAnswer }: NextStepProps): ReactElement {
   return (
     <Panel look="sunken">
       <Stack gap={4} role="status">
-        <Text strong>{headlines[`${act.role}.${status}`]?.(other ? displayName(other) : '')}</Text>
+        <Text strong>
+          {headlines[`${act.role}.${status}`]?.(other ? displayName(other) : (act.networkName ?? ''))}
+        </Text>
         {COURSE.includes(status) && <Course status={status} />}
-        {act.closingReason ? (
-          <Text selectable>
-            {texts.reasonIs(
-              act.closingReason === EXPERT_UNAVAILABLE ? texts.expertUnavailable : act.closingReason,
-            )}
-          </Text>
+        {act.closingReason && !isListed ? (
+          <Text selectable>{texts.reasonIs(worded.get(act.closingReason) ?? act.closingReason)}</Text>
         ) : null}
       </Stack>
       <FailureNotice {...step} />
@@ -104,7 +110,9 @@ export function NextStep({ act, onAnswer }: NextStepProps): ReactElement {
           {texts.closeLater}
         </Text>
       )}
-      {ending && mayEnd[ending] && <ReasonDialog act={act} ending={ending} onClose={() => setEnding(null)} />}
+      {ending && mayEnd[ending] && (
+        <ReasonDialog act={act} ending={ending} onClose={() => setEnding(null)} onLeft={onLeft} />
+      )}
     </Panel>
   )
 }

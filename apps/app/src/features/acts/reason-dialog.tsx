@@ -16,10 +16,12 @@ export function ReasonDialog({
   act,
   ending,
   onClose,
+  onLeft,
 }: {
   act: ActView
   ending: Ending
   onClose(): void
+  onLeft(): void
 }): ReactElement {
   const texts = useStepTexts()
   const step = useActStep()
@@ -28,7 +30,10 @@ export function ReasonDialog({
     initial: { actId: act.id, reason: '' },
     failure: step.failure,
     onValid: ({ actId, reason }) =>
-      step.run(() => client.acts[ending]({ actId, reason: reason ?? '' }), onClose),
+      step.run(
+        () => client.acts[ending]({ actId, reason: reason ?? '' }),
+        (after) => (after ? onClose() : onLeft()),
+      ),
   })
   return (
     <Dialog
@@ -39,7 +44,7 @@ export function ReasonDialog({
         <Button look="danger" label={texts[`${ending}Confirm`]} onPress={form.submit} isBusy={step.isBusy} />
       }
     >
-      <Text>{texts[`${ending}Text`]}</Text>
+      <Text>{act.role === 'candidate' ? texts.stepAsideText : texts[`${ending}Text`]}</Text>
       <TextField
         {...form.field('reason')}
         label={texts.reason}

@@ -1,13 +1,12 @@
 import { acts, QUESTION_LENGTH } from '@telemed/contract/acts'
-import type { ColleagueView } from '@telemed/contract/directory'
 import type { DocumentSummary } from '@telemed/contract/documents'
 import { draftKeys } from '@telemed/contract/drafts'
+import { id as anId, optional } from '@telemed/contract/fields'
 import type { Urgency } from '@telemed/domain/acts/act'
 import { type ReactElement, useState } from 'react'
 import { client } from '@/data/client'
 import { type Draft, useDraft } from '@/data/drafts'
-import { ColleagueRow } from '@/features/directory/colleague-row'
-import { ExpertSearch } from '@/features/directory/expert-search'
+import { useIsOffline } from '@/data/offline'
 import { newId } from '@/platform/device'
 import { Button } from '@/ui/button'
 import { Checkbox, Choice } from '@/ui/choice'
@@ -15,22 +14,25 @@ import { confirm } from '@/ui/dialog'
 import { Problem, TextField } from '@/ui/field'
 import { useForm } from '@/ui/form'
 import { useLanguage } from '@/ui/language'
-import { List } from '@/ui/list'
 import { FailureNotice, Notice } from '@/ui/notice'
 import { Section } from '@/ui/section'
 import { Inline, Stack } from '@/ui/stack'
 import { Loaded } from '@/ui/states'
 import { Text } from '@/ui/text'
-import { useCommonTexts } from '@/ui/texts'
+import { type Addressee, AddresseePicker } from './addressee-picker'
 import { DraftStatus } from './draft-status'
+import { NoActOffline } from './offline-notice'
 import { RequestDocuments } from './request-documents'
 import { useActTexts } from './texts'
 import { useActStep } from './use-act-step'
 
-interface Request {
+const schema = acts.create.input.shape({
+  expertId: optional(anId).when('networkId', ([networkId], field) => (networkId ? field : anId)),
+})
+
+interface Request extends Addressee {
   /** Made with the draft, so that sending it again after a reload cannot make a second act. */
   id: string
-  expert: ColleagueView | null
   question: string
   urgency: Urgency
   documents: DocumentSummary[]
@@ -40,6 +42,7 @@ interface Request {
 const blankRequest = (): Request => ({
   id: newId(),
   expert: null,
+  network: null,
   question: '',
   urgency: 'routine',
   documents: [],
@@ -55,6 +58,7 @@ interface RequestFormProps {
 /** Each patient has a draft of their own, so a question can never be sent about the wrong one. */
 export function RequestForm(props: RequestFormProps): ReactElement {
   const reading = useDraft(draftKeys.request(props.patientId), blankRequest)
+  if (useIsOffline() && !reading.value) return <NoActOffline />
   return (
     <Loaded reading={reading}>{(draft) => <Fields key={draft.content.id} draft={draft} {...props} />}</Loaded>
   )
@@ -67,15 +71,15 @@ function Fields({
   onOpenDocument,
 }: RequestFormProps & { draft: Draft<Request> }): ReactElement {
   const texts = useActTexts()
-  const common = useCommonTexts()
+  const isOffline = useIsOffline()
   const language = useLanguage()
   const step = useActStep()
   const [unsettled, setUnsettled] = useState(0)
-  const { id, expert, question, urgency, documents, consent } = draft.content
+  const { id, expert, network, question, urgency, documents, consent } = draft.content
 
   const form = useForm({
-    schema: acts.create.input,
-    initial: { expertId: expert?.id, question, urgency, consent },
+    schema,
+    initial: { expertId: expert?.id, networkId: network?.id, question, urgency, consent },
     prepare: (typed) => ({
       ...typed,
       id,
@@ -96,9 +100,10 @@ function Fields({
   })
   const expertField = form.field('expertId')
 
-  function choose(colleague: ColleagueView | null): void {
-    expertField.onChange(colleague?.id)
-    draft.change({ expert: colleague })
+  function choose(addressee: Addressee): void {
+    form.field('networkId').onChange(addressee.network?.id)
+    expertField.onChange(addressee.expert?.id)
+    draft.change(addressee)
   }
 
   async function discard(): Promise<void> {
@@ -115,17 +120,8 @@ function Fields({
 
   return (
     <Stack gap={24}>
-      <Section title={texts.expert}>
-        {expert ? (
-          <List>
-            <ColleagueRow
-              colleague={expert}
-              action={<Button look="quiet" label={common.change} onPress={() => choose(null)} />}
-            />
-          </List>
-        ) : (
-          <ExpertSearch ref={expertField.ref} onPick={choose} />
-        )}
+      <Section title={texts.expertOrNetwork}>
+        <AddresseePicker ref={expertField.ref} value={{ expert, network }} onChange={choose} />
         <Problem problem={expertField.problem} />
       </Section>
       <TextField
@@ -159,6 +155,7 @@ function Fields({
       />
       <Checkbox {...form.field('consent')} label={texts.consentLabel} />
       {unsettled > 0 && <Notice tone="info" text={texts.uploadsUnsettled} />}
+      <NoActOffline />
       <FailureNotice failure={form.failure} retry={form.submit} />
       <Inline wrap gap={12}>
         <Button
@@ -166,7 +163,7 @@ function Fields({
           label={texts.send}
           onPress={form.submit}
           isBusy={step.isBusy}
-          disabled={unsettled > 0}
+          disabled={unsettled > 0 || isOffline}
         />
         {question !== '' && <Button look="quiet" label={texts.discardDraft} onPress={discard} />}
         {question !== '' && <DraftStatus status={draft.status} />}

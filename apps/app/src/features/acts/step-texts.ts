@@ -2,8 +2,16 @@ import { defineTexts } from '@/ui/language'
 
 type Named = (name: string) => string
 
-/** What the panel says, by role and status. The name is the other participant's. */
+/** What the panel says, by role and status. The name is the other participant's or, until someone accepts, the network's. */
 export const useHeadlineTexts = defineTexts<Record<string, Named>>({
+  'candidate.requested': [
+    (name) => `${name} is asking your network for an opinion`,
+    (name) => `${name} demande un avis à votre réseau`,
+  ],
+  'candidate.expired': [
+    () => 'This request expired without an answer',
+    () => 'Cette demande a expiré sans réponse',
+  ],
   'expert.requested': [
     (name) => `${name} is asking for your opinion`,
     (name) => `${name} demande votre avis`,
@@ -56,6 +64,10 @@ export const useStepTexts = defineTexts({
     'The requester reads your reason. You lose access to the patient’s identity and documents.',
     'Le requérant lira votre motif. Vous perdrez l’accès à l’identité du patient et à ses documents.',
   ],
+  stepAsideText: [
+    'The requester reads your reason. The other members can still accept, and you no longer see the request.',
+    'Le requérant lira votre motif. Les autres membres pourront encore accepter, et vous ne verrez plus la demande.',
+  ],
   declineConfirm: ['Decline request', 'Refuser la demande'],
   cancel: ['Cancel…', 'Annuler…'],
   cancelTitle: ['Cancel this request', 'Annuler cette demande'],
@@ -68,6 +80,10 @@ export const useStepTexts = defineTexts({
   reason: ['Reason', 'Motif'],
   reasonIs: [(reason: string) => `Reason: ${reason}`, (reason: string) => `Motif : ${reason}`],
   expertUnavailable: ['the expert is no longer available', 'l’expert n’est plus disponible'],
+  nobodyLeft: [
+    'nobody is left in the network to answer',
+    'il ne reste personne dans le réseau pour répondre',
+  ],
   close: ['Close act', 'Clôturer l’acte'],
   closeLater: [
     'You can close the act once it is answered.',

@@ -42,6 +42,13 @@ export const useActTexts = defineTexts({
     'The patient’s identity and documents are no longer shared with you.',
     'L’identité du patient et ses documents ne sont plus partagés avec vous.',
   ],
+  identityOnAcceptance: [
+    'The patient’s identity and documents come with acceptance. The first member to accept takes the request.',
+    'L’identité du patient et ses documents s’affichent après acceptation. Le premier membre qui accepte prend la demande en charge.',
+  ],
+  notOffline: ['An act cannot be created without a connection.', 'Il faut une connexion pour créer un acte.'],
+  expertOrNetwork: ['Expert or network', 'Expert ou réseau'],
+  network: ['Network', 'Réseau'],
   opinionFor: [(name: string) => `Opinion for ${name}`, (name: string) => `Avis pour ${name}`],
   askedOf: [(name: string) => `Asked of ${name}`, (name: string) => `Demandé à ${name}`],
   urgency: ['Urgency', 'Degré d’urgence'],

@@ -1,0 +1,28 @@
+import type { NetworkSummary } from '@telemed/contract/networks'
+import Network from 'lucide-react-native/icons/network'
+import type { ReactElement } from 'react'
+import { dotted } from '@/ui/format'
+import { defineTexts } from '@/ui/language'
+import { Row, type RowProps } from '@/ui/list'
+
+export const useMemberCount = defineTexts({
+  members: [
+    (count: number) => `${count} member${count > 1 ? 's' : ''}`,
+    (count: number) => `${count} membre${count > 1 ? 's' : ''}`,
+  ],
+})
+
+export function NetworkRow({
+  network,
+  ...row
+}: { network: NetworkSummary } & Partial<RowProps>): ReactElement {
+  const { members } = useMemberCount()
+  return (
+    <Row
+      icon={Network}
+      title={network.name}
+      subtitle={dotted(members(network.memberIds.length), network.description)}
+      {...row}
+    />
+  )
+}
