@@ -26,6 +26,8 @@ test('from a first start: the operator is created, a doctor registers and is ver
     await expect(field(page, 'First name')).toBeFocused()
     await fill(page, { 'First name': 'Anne', 'Last name': 'Durand', 'E-mail': 'anne@example.test' })
     await fill(page, { Password: PASSWORD, 'Professional ID (RPPS)': '99900000028' })
+    await button(page, 'Create an account').click()
+    await expect(page.getByRole('radio', { name: 'Physician' })).toBeFocused()
     await choose(page, 'Physician')
     await expect(text(page, 'This number fails its check digit.')).toBeVisible()
     await button(page, 'Create an account').click()

@@ -1,6 +1,6 @@
 import type { FieldProblem } from '@telemed/contract/validate'
 import Check from 'lucide-react-native/icons/check'
-import type { ReactElement } from 'react'
+import type { ReactElement, Ref } from 'react'
 import { View } from 'react-native'
 import { Problem } from './field'
 import { Icon } from './icon'
@@ -15,6 +15,8 @@ interface ControlProps<Value> {
   onChange(value: NonNullable<Value>): void
   hint?: string | undefined
   problem?: FieldProblem | undefined
+  /** Lets a form bring the control into view when it is the first one wrong. */
+  ref?: Ref<View>
 }
 
 const LINE = {
@@ -47,13 +49,14 @@ export function Checkbox({
   value = false,
   onChange,
   problem,
+  ref,
 }: ControlProps<boolean | undefined>): ReactElement {
   const { primary, border, danger, surface } = useColors()
   const edge = problem ? danger : border
   const box = { backgroundColor: value ? primary : surface, borderColor: value ? primary : edge }
   return (
     <Stack gap={0}>
-      <Touchable role="checkbox" aria-checked={value} onPress={() => onChange(!value)} style={LINE}>
+      <Touchable ref={ref} role="checkbox" aria-checked={value} onPress={() => onChange(!value)} style={LINE}>
         <Stack
           align="center"
           justify="center"
@@ -106,6 +109,7 @@ export function Choice<Value extends string | number>({
   onChange,
   problem,
   isLabelHidden,
+  ref,
 }: ChoiceProps<Value>): ReactElement {
   const { primary, primarySoft, border, danger, surface } = useColors()
   const edge = problem ? danger : border
@@ -117,11 +121,12 @@ export function Choice<Value extends string | number>({
         </Text>
       )}
       <Inline role="radiogroup" aria-label={label} wrap align="stretch">
-        {options.map((option) => {
+        {options.map((option, index) => {
           const isChosen = option.value === value
           return (
             <Touchable
               key={option.value}
+              ref={index === 0 ? ref : undefined}
               role="radio"
               aria-checked={isChosen}
               onPress={() => onChange(option.value)}

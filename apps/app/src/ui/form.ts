@@ -24,6 +24,7 @@ export interface Form<Typed> {
 interface FormOptions<Schema extends AnyObjectSchema, Typed> {
   /** From the contract, so that the form and the server apply the same rules. */
   schema: Schema
+  /** In the order of the fields on screen. */
   initial: Typed
   /** Turns what was typed into what the schema takes. */
   prepare?(typed: Typed): object
@@ -57,6 +58,8 @@ export function useForm<Schema extends AnyObjectSchema, Typed extends object>(
         : { values: {}, errors: toErrors(result.fields) }
     },
   })
+  // The focus follows the order of registration, which would otherwise put a nested component's fields last.
+  for (const name of Object.keys(initial)) register(name)
   const values = watch() as Typed
   const { errors, isSubmitted } = formState
 

@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from 'react'
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native'
+import type { ReactElement, ReactNode, Ref } from 'react'
+import { Pressable, type PressableProps, type StyleProp, type View, type ViewStyle } from 'react-native'
 import { useColors } from './tokens'
 
 interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
@@ -9,6 +9,7 @@ interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'on
   activeStyle?: StyleProp<ViewStyle>
   /** Draws the focus ring inside, where a container would clip it. */
   ringInside?: boolean
+  ref?: Ref<View> | undefined
   children: ReactNode
 }
 
