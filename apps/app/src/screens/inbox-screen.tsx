@@ -9,6 +9,7 @@ import { useInboxTexts } from '@/features/inbox/texts'
 import { Button } from '@/ui/button'
 import { FailureNotice } from '@/ui/notice'
 import { Page } from '@/ui/page'
+import { Inline } from '@/ui/stack'
 import { Empty, PagedList } from '@/ui/states'
 import { go } from './routes'
 
@@ -25,18 +26,16 @@ export function InboxScreen(): ReactElement {
   }
 
   return (
-    <Page
-      title={texts.inbox}
-      actions={
-        hasUnread && (
+    <Page title={texts.inbox}>
+      {hasUnread && (
+        <Inline justify="flex-end">
           <Button
             look="quiet"
             label={texts.markAllRead}
             onPress={() => write.run(client.notifications.markRead)}
           />
-        )
-      }
-    >
+        </Inline>
+      )}
       <FailureNotice {...write} />
       <PagedList pages={pages} empty={<Empty icon={Bell} title={texts.empty} text={texts.emptyHelp} />}>
         {(notification) => (

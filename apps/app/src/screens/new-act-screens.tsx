@@ -11,6 +11,7 @@ import { Choice } from '@/ui/choice'
 import { SearchField } from '@/ui/field'
 import { Page } from '@/ui/page'
 import { Section } from '@/ui/section'
+import { Inline } from '@/ui/stack'
 import { PatientPage } from './patient-page'
 import { go, type ScreenProps } from './routes'
 
@@ -28,10 +29,7 @@ export function NewActScreen(): ReactElement {
     )
   }
   return (
-    <Page
-      title={texts.newAct}
-      actions={<Button look="quiet" icon={UserPlus} label={patientTexts.newPatient} onPress={addPatient} />}
-    >
+    <Page title={texts.newAct}>
       <Choice
         label={texts.type}
         value={type}
@@ -40,6 +38,9 @@ export function NewActScreen(): ReactElement {
       />
       <Section title={patientTexts.patient}>
         <SearchField label={patientTexts.search} value={q} onChange={setQ} />
+        <Inline>
+          <Button look="quiet" icon={UserPlus} label={patientTexts.newPatient} onPress={addPatient} />
+        </Inline>
         <PatientList
           q={q}
           onPick={(patientId) => go.instead('NewExpertise', { patientId })}

@@ -129,7 +129,11 @@ function Course({ status }: { status: ActStatus }): ReactElement {
           color={stage === status ? 'text' : 'muted'}
           aria-current={stage === status && 'step'}
         >
-          {index > 0 && ' › '}
+          {index > 0 && (
+            <Text size="small" color="muted">
+              {' › '}
+            </Text>
+          )}
           {statuses[stage]}
         </Text>
       ))}

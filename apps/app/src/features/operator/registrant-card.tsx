@@ -84,7 +84,12 @@ export function RegistrantCard({ registrant }: { registrant: RegistrantView }): 
       <FailureNotice {...write} />
       <Inline wrap>
         {steps.map((step) => (
-          <Button key={step} label={texts[step]} onPress={() => review(step)} />
+          <Button
+            key={step}
+            look={step === 'verify' ? 'filled' : 'outline'}
+            label={texts[step]}
+            onPress={() => review(step)}
+          />
         ))}
       </Inline>
     </Stack>
