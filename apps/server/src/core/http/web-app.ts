@@ -14,6 +14,8 @@ export async function serveWebApp(app: FastifyInstance): Promise<void> {
     await app.register(fastifyStatic, {
       root,
       preCompressed: true,
+      // A catch-all route would answer for API addresses that are merely malformed.
+      wildcard: false,
       cacheControl: false,
       setHeaders: (response, path) =>
         response.setHeader(
