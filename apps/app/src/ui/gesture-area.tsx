@@ -54,7 +54,6 @@ export function GestureArea({ label, onMove, onZoom, onDoubleTap, ...rest }: Ges
       Date.now() - tap.time < DOUBLE_TAP_MS && Math.hypot(grip.x - tap.x, grip.y - tap.y) < TAP_SLOP
     if (isDouble) onDoubleTap(fromMiddle(grip))
     lastTap.current = { ...grip, time: isDouble ? 0 : Date.now() }
-    last.current = grip
     // Keeps a native scroll view or back swipe from taking over.
     return true
   }
@@ -80,6 +79,9 @@ export function GestureArea({ label, onMove, onZoom, onDoubleTap, ...rest }: Ges
       onStartShouldSetResponder={() => true}
       onResponderTerminationRequest={() => false}
       onResponderGrant={start}
+      onResponderStart={(event) => {
+        last.current = gripOf(event)
+      }}
       onResponderMove={move}
       style={[{ flex: 1, alignItems: 'center', justifyContent: 'center', overflow: 'hidden' }, webStyle]}
     />
