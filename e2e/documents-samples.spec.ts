@@ -1,7 +1,7 @@
 import decodeHeic from 'heic-decode'
 import sharp from 'sharp'
 import { hasSamples, sample } from '../apps/server/testing/files'
-import { chooseFiles, difference, documentRow, drawnPage, ink } from './support/documents'
+import { chooseFiles, difference, documentRow, ink } from './support/documents'
 import { expect, test } from './support/documents-test'
 
 test.use({ viewport: { width: 1280, height: 1400 } })
@@ -52,11 +52,11 @@ if (hasSamples) {
 
       await expect(page.getByText(`Page 1 of ${pages}`)).toBeVisible()
       for (let number = 1; number <= pages; number++) {
-        const share = await ink(await drawnPage(page, number))
+        const share = await ink(page, number)
         expect(share, `page ${number}`).toBeGreaterThan(0.0002)
         expect(share, `page ${number}`).toBeLessThan(0.5)
       }
-      expect(await page.locator('canvas').count()).toBeLessThanOrEqual(6)
+      await expect.poll(() => page.locator('canvas').count()).toBeLessThanOrEqual(6)
     })
   }
 }

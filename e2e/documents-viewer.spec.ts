@@ -46,7 +46,7 @@ test('an image is turned, zoomed and moved by buttons, keys, wheel and mouse', a
   await seen(image).toEqual(UPRIGHT)
   const { x, y, width, height } = await image.boundingBox()
   await page.mouse.move(x + width * 0.2, y + height * 0.1)
-  for (let notch = 0; notch < 6; notch++) await page.mouse.wheel(0, -100)
+  for (let notch = 0; notch < 10; notch++) await page.mouse.wheel(0, -100)
   await seen(stage).toEqual(Array(4).fill('red'))
 
   const before = await image.boundingBox()

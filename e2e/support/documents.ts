@@ -1,5 +1,5 @@
 import { expect, type Locator, type Page } from '@playwright/test'
-import sharp from 'sharp'
+import type sharp from 'sharp'
 import type { Clinic } from '../../apps/server/testing/clinic'
 import { quadrants } from '../../apps/server/testing/files'
 
@@ -77,12 +77,16 @@ export async function difference(one: sharp.Sharp, other: sharp.Sharp): Promise<
   return a.reduce((sum, value, at) => sum + Math.abs(value - b[at]), 0) / a.length
 }
 
-/** The share of a page that is dark, away from its edges. */
-export async function ink(screenshot: Buffer): Promise<number> {
-  const { width, height } = await sharp(screenshot).metadata()
-  const inside = { left: 4, top: 4, width: width - 8, height: height - 8 }
-  const pixels = await sharp(screenshot).extract(inside).greyscale().raw().toBuffer()
-  return pixels.filter((value) => value < 180).length / pixels.length
+/** Scrolls to a page of a PDF, and gives the share of it that is dark. Far quicker than a screenshot. */
+export async function ink(page: Page, number: number): Promise<number> {
+  const frame = page.locator(`[aria-label="Page ${number}"]`)
+  await frame.evaluate((element) => element.scrollIntoView())
+  return frame.locator('canvas').evaluate((canvas: HTMLCanvasElement) => {
+    const { data } = canvas.getContext('2d').getImageData(0, 0, canvas.width, canvas.height)
+    let dark = 0
+    for (let green = 1; green < data.length; green += 4) if (data[green] < 180) dark++
+    return dark / (data.length / 4)
+  })
 }
 
 export async function documentAudit(clinic: Clinic, documentId: string): Promise<string[]> {
