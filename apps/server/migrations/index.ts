@@ -1,10 +1,12 @@
 import { accounts } from './001-accounts'
 import { patientsAndActs } from './002-patients-and-acts'
 import { networksAndChat } from './003-networks-and-chat'
+import { consultations } from './004-consultations'
 
 /** Run in the order of their names. A released migration is never edited. */
 export const MIGRATIONS: Record<string, string> = {
   '001-accounts': accounts,
   '002-patients-and-acts': patientsAndActs,
   '003-networks-and-chat': networksAndChat,
+  '004-consultations': consultations,
 }

@@ -9,6 +9,7 @@ import type { Services } from '#core/services'
 import { createSweeper } from '#core/sweeps'
 import { accountsFeature } from '#features/accounts/feature'
 import { actsFeature } from '#features/acts/feature'
+import { callsFeature } from '#features/calls/feature'
 import { chatFeature } from '#features/chat/feature'
 import { directoryFeature } from '#features/directory/feature'
 import { documentsFeature } from '#features/documents/feature'
@@ -43,6 +44,7 @@ const FEATURES: Feature[] = [
   chatFeature,
   networksFeature,
   actsFeature,
+  callsFeature,
   directoryFeature,
   homeFeature,
   operatorFeature,
@@ -126,11 +128,7 @@ async function serveFrom(engine: Engine, options: ServerOptions): Promise<Server
       expiresAt: now,
     },
   }
-  const app = await createApp(
-    services,
-    console,
-    features.flatMap(({ routes }) => routes),
-  )
+  const app = await createApp(services, console, features)
   await app.listen({ host: config.host, port }).catch((error: NodeJS.ErrnoException) => {
     const cause = error.code === 'EADDRINUSE' ? 'it is in use. Choose another with --port' : error.code
     throw new StartupError(`Cannot listen on ${config.host} port ${port}: ${cause}.`)

@@ -1,82 +1,78 @@
-import { ACT_ROLES, ACT_STATUSES, URGENCIES } from '@telemed/domain/acts/act'
-import { ACT_AUDIT_ACTIONS } from '@telemed/domain/audit'
+import { ACT_TYPES, CONSULTATION_TYPES, URGENCIES } from '@telemed/domain/acts/act'
+import { isWithin, MEASURES, type Measure, SCALES } from '@telemed/domain/consultations/measurements'
+import { DURATIONS_MIN } from '@telemed/domain/consultations/schedule'
 import { MAX_DOCUMENTS_PER_ACT } from '@telemed/domain/documents/file-rules'
-import { SEXES } from '@telemed/domain/patients/patient'
-import { type InferType, type ObjectShape, object } from 'yup'
-import { documentSummaryView } from './documents'
+import { LANGUAGES } from '@telemed/domain/language'
+import { isTimeZone } from '@telemed/domain/time-zone'
+import { type InferType, type ObjectSchema, type ObjectShape, object } from 'yup'
+import { actSummaryView, actView } from './act-views'
 import { endpoint } from './endpoint'
-import { choice, cursor, id, opening, optional, setOf, text, ticked } from './fields'
-import { patientIdentityView, patientSummaryView } from './patients'
-import { identityView, personView } from './people'
+import {
+  choice,
+  cursor,
+  decimal,
+  email,
+  id,
+  instant,
+  integer,
+  line,
+  opening,
+  optional,
+  rule,
+  setOf,
+  text,
+  ticked,
+} from './fields'
+import { phone } from './patients'
 import * as view from './view'
+
+export type { ActSummary, ActView, AuditEventView, MeasurementView } from './act-views'
 
 export const QUESTION_LENGTH = { min: 20, max: 4000 }
 export const MAX_REPORT_LENGTH = 20_000
 const reason = text(1000)
+const report = text(MAX_REPORT_LENGTH)
 const documentIds = setOf(id, MAX_DOCUMENTS_PER_ACT)
 
-const summaryFields = {
-  id: view.id,
-  type: view.oneOf(['expertise']),
-  status: view.oneOf(ACT_STATUSES),
-  /** The reader's role. */
-  role: view.oneOf(ACT_ROLES),
-  urgency: view.oneOf(URGENCIES),
-  dueAt: view.instant,
-  createdAt: view.instant,
-  requester: personView,
-  expert: personView.nullable(),
-  networkId: view.id.nullable(),
-  networkName: view.text.nullable(),
-  /** All that a member of the network learns of the patient before accepting. Null for other readers. */
-  outline: view.shape({ age: view.count, sex: view.oneOf(SEXES), documentCount: view.count }).nullable(),
-}
+const slot = { scheduledAt: instant, durationMin: integer(1).oneOf(DURATIONS_MIN) }
+const contact = { patientEmail: optional(email), patientPhone: optional(phone) }
 
-/** `patient` is null once the reader may no longer know who it is. */
-const actSummaryView = view.shape({ ...summaryFields, patient: patientSummaryView.nullable() })
-export type ActSummary = InferType<typeof actSummaryView>
-
-const auditEventView = view.shape({
-  id: view.id,
-  action: view.oneOf(ACT_AUDIT_ACTIONS),
-  at: view.instant,
-  /** Null for what happened by itself, or by the operator's doing. */
-  actorId: view.id.nullable(),
-  actor: personView.nullable(),
-  documentId: view.id.nullable(),
+export const expertiseInput = object({
+  id,
+  type: choice(['expertise']),
+  patientId: id,
+  expertId: optional(id),
+  networkId: optional(id),
+  question: text(QUESTION_LENGTH.max, QUESTION_LENGTH.min),
+  urgency: choice(URGENCIES),
+  documentIds: documentIds.optional(),
+  consent: ticked,
 })
-export type AuditEventView = InferType<typeof auditEventView>
 
-const actView = view.shape({
-  ...summaryFields,
-  patientId: view.id.nullable(),
-  patient: patientIdentityView.nullable(),
-  requesterId: view.id,
-  expertId: view.id.nullable(),
-  question: view.text,
-  consentAt: view.instant,
-  closedAt: view.instant.nullable(),
-  closingReason: view.text.nullable(),
-  /** The requester has taken this declined or expired request off Home. */
-  dismissed: view.flag,
-  report: view.text.nullable(),
-  /** Who signed the report, and about whom, as both were named at that moment. */
-  signature: view.shape({ at: view.instant, author: identityView, patient: patientIdentityView }).nullable(),
-  addenda: view.listOf(
-    view.shape({
-      id: view.id,
-      body: view.text,
-      signedAt: view.instant,
-      authorId: view.id,
-      author: identityView,
-    }),
-  ),
-  documents: view.listOf(documentSummaryView),
-  /** The members of the network who declined, for the requester alone. */
-  declines: view.listOf(view.shape({ member: personView, reason: view.text })),
-  audit: view.listOf(auditEventView),
+export const consultationInput = object({
+  id,
+  type: choice(CONSULTATION_TYPES),
+  patientId: id,
+  ...slot,
+  reason: optional(reason),
+  ...contact,
+  nurseId: optional(id),
+  /** Of the invitation. By default Europe/Paris, and the requester's language. */
+  timeZone: optional(line(60).test(rule({ code: 'not_a_choice' }, isTimeZone))),
+  language: choice(LANGUAGES).optional(),
+  documentIds: documentIds.optional(),
 })
-export type ActView = InferType<typeof actView>
+
+type NewAct = InferType<typeof expertiseInput> | InferType<typeof consultationInput>
+
+const measure = (name: Measure) =>
+  decimal
+    .test(rule({ code: 'out_of_range' }, (value: number) => isWithin(value, SCALES[name].possible)))
+    .notRequired()
+const measures = Object.fromEntries(MEASURES.map((name) => [name, measure(name)])) as Record<
+  Measure,
+  ReturnType<typeof measure>
+>
 
 const step = <Fields extends ObjectShape>(name: string, summary: string, fields: Fields) =>
   endpoint({
@@ -92,19 +88,18 @@ export const acts = {
   create: endpoint({
     method: 'POST',
     path: '/api/acts',
-    summary: 'Send a tele-expertise request, to an expert or to a network of yours',
+    summary:
+      'Send a request (`question`, `urgency`, `consent`, and `expertId` or `networkId`), ' +
+      'or schedule a consultation (`scheduledAt`, `durationMin`, and `nurseId` if assisted)',
     callers: 'verified',
+    // Which fields are required follows from `type`: the handler applies that type's own schema.
     input: object({
+      ...expertiseInput.partial().fields,
+      ...consultationInput.partial().fields,
       id,
-      type: choice(['expertise']),
+      type: choice(ACT_TYPES),
       patientId: id,
-      expertId: optional(id),
-      networkId: optional(id),
-      question: text(QUESTION_LENGTH.max, QUESTION_LENGTH.min),
-      urgency: choice(URGENCIES),
-      documentIds: documentIds.optional(),
-      consent: ticked,
-    }),
+    }) as unknown as ObjectSchema<NewAct>,
     output: actView,
   }),
   list: endpoint({
@@ -115,6 +110,14 @@ export const acts = {
     input: object({ patientId: optional(id), after: cursor }),
     output: view.pageOf(actSummaryView),
   }),
+  overlaps: endpoint({
+    method: 'POST',
+    path: '/api/acts/overlaps',
+    summary: 'Your open consultations that overlap this time',
+    callers: 'verified',
+    input: object(slot),
+    output: view.pageOf(actSummaryView),
+  }),
   get: endpoint({
     method: 'GET',
     path: '/api/acts/:actId',
@@ -123,19 +126,39 @@ export const acts = {
     input: object({ actId: id, opening }),
     output: actView,
   }),
-  accept: step('accept', 'Accept a request', {}),
+  accept: step('accept', "Accept a request, or a nurse's invitation", {}),
   decline: endpoint({
-    ...step('decline', 'Decline a request; a member of a network is answered null, and sees it no more', {
+    ...step('decline', 'Decline a request or an invitation; a member of a network is answered null', {
       reason,
     }),
     output: actView.nullable(),
   }),
-  answer: step('answer', 'Sign and send the opinion', { report: text(MAX_REPORT_LENGTH) }),
-  complete: step('complete', 'Close an answered request', {}),
+  answer: step('answer', 'Sign and send the opinion', { report }),
+  complete: step('complete', 'Close an answered request or, with its `report`, a consultation', {
+    report: optional(report),
+  }),
   cancel: step('cancel', 'Cancel an open act', { reason: optional(reason) }),
-  dismiss: step('dismiss', 'Take a declined or expired request off Home', {}),
+  dismiss: step('dismiss', 'Take a declined or expired act off Home', {}),
   attach: step('documents', 'Share documents of yours to the act', { documentIds }),
-  addAddendum: step('addenda', 'Sign an addendum', { id, body: text(MAX_REPORT_LENGTH) }),
+  addAddendum: step('addenda', 'Sign an addendum', { id, body: report }),
+  reschedule: step(
+    'schedule',
+    'Move a consultation, which gives it a new code and asks the nurse again',
+    slot,
+  ),
+  reissueInvitation: step(
+    'invitation',
+    'Replace the code that you name, and mail the new one; a contact left out stays',
+    {
+      inviteCode: line(20),
+      ...contact,
+    },
+  ),
+  chooseNurse: step('nurse', 'Invite another nurse', { nurseId: id }),
+  addMeasurements: step('measurements', 'Record measurements, in mmHg, /min, °C, %, kg, 0 to 10 and g/L', {
+    id,
+    ...measures,
+  }),
 }
 
 export const home = {
@@ -143,9 +166,10 @@ export const home = {
     method: 'GET',
     path: '/api/home',
     summary:
-      'By due time, the acts that need you or, with `group=waiting`, your requests that wait for an answer',
+      'By due time, the acts that need you, with consultations up to `until` (the end of your day); ' +
+      'with `group=waiting`, your unanswered requests and later consultations',
     callers: 'verified',
-    input: object({ group: choice(['todo', 'waiting']).optional(), after: cursor }),
+    input: object({ group: choice(['todo', 'waiting']).optional(), until: optional(instant), after: cursor }),
     output: view.pageOf(actSummaryView),
   }),
 }

@@ -2,11 +2,13 @@ import { object } from 'yup'
 import { accounts, sessions } from './accounts'
 import { acts, home } from './acts'
 import { cache } from './cache'
+import { calls } from './calls'
 import { chat } from './chat'
 import { directory } from './directory'
 import { documents } from './documents'
 import { drafts } from './drafts'
 import { type Endpoint, endpoint } from './endpoint'
+import { guest } from './guest'
 import { networks } from './networks'
 import { notifications } from './notifications'
 import { operator } from './operator'
@@ -21,7 +23,11 @@ export const instance = {
     summary: 'What kind of server this is',
     callers: 'anyone',
     input: object({}),
-    output: view.shape({ demo: view.flag, version: view.text }),
+    output: view.shape({
+      demo: view.flag,
+      version: view.text,
+      /** Without a relay, calls only work inside one network. */ hasRelay: view.flag,
+    }),
   }),
 }
 
@@ -39,6 +45,8 @@ export const api = {
   drafts,
   networks,
   chat,
+  calls,
+  guest,
   cache,
   home,
   notifications,

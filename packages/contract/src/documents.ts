@@ -14,6 +14,8 @@ const summaryFields = {
   uploadedAt: view.instant,
   ownerId: view.id,
   owner: personView,
+  /** The patient sent it during a call, and it is in the owner's care. */
+  fromPatient: view.flag,
 }
 export const documentSummaryView = view.shape(summaryFields)
 export type DocumentSummary = InferType<typeof documentSummaryView>

@@ -2,9 +2,9 @@ import type { AnyObjectSchema, InferType, Schema } from 'yup'
 
 /**
  * Who may call an endpoint, before any row is looked at.
- * `signedIn` is any account, `professional` a pending or verified one.
+ * `signedIn` is any account, `professional` a pending or verified one, `guest` a device that entered with a code.
  */
-export type Callers = 'anyone' | 'signedIn' | 'professional' | 'verified' | 'operator'
+export type Callers = 'anyone' | 'guest' | 'signedIn' | 'professional' | 'verified' | 'operator'
 
 export interface Endpoint {
   method: 'GET' | 'POST' | 'PUT' | 'DELETE'

@@ -132,10 +132,12 @@ export const ticked: BooleanSchema<boolean> = flag.test(
   rule({ code: 'must_be_ticked' }, (value: boolean) => value),
 )
 
+export const decimal: NumberSchema<number> = number()
+  .transform((_, typed: unknown) => typed)
+  .required()
+
 export function integer(min: number, max = 2 ** 31 - 1): NumberSchema<number> {
-  return number()
-    .transform((_, typed: unknown) => typed)
-    .required()
+  return decimal
     .meta({ minimum: min, maximum: max })
     .test(rule({ code: 'out_of_range' }, (n: number) => Number.isInteger(n) && n >= min && n <= max))
 }

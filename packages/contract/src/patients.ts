@@ -24,6 +24,8 @@ const naming = {
   birthDate: calendarDate.test(rule({ code: 'out_of_range' }, (date: string) => date >= EARLIEST_BIRTH_DATE)),
 }
 
+export const phone = matching(line(30), /^[+(]*(\d[\s.()/-]*){6,17}$/, 'not_a_phone')
+
 export const patientInput = object({
   ...naming,
   sex: choice(SEXES),
@@ -34,7 +36,7 @@ export const patientInput = object({
       'not_an_insurance_number',
     ),
   ),
-  phone: optional(matching(line(30), /^[+(]*(\d[\s.()/-]*){6,17}$/, 'not_a_phone')),
+  phone: optional(phone),
 })
 export type PatientInput = InferType<typeof patientInput>
 

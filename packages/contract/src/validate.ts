@@ -14,6 +14,7 @@ export const FIELD_PROBLEMS = {
   not_a_date: 'is not a real date written YYYY-MM-DD',
   not_an_instant: 'is not a time such as 2027-01-06T09:30:00Z, with its zone',
   one_only: 'cannot be given together with its alternative',
+  not_a_code: 'must have 8 letters and digits',
   not_a_phone: 'is not a phone number',
   not_a_professional_id: 'must have 11 digits',
   not_an_insurance_number: 'must have 15 characters: digits, with 2A or 2B for Corsica',

@@ -12,6 +12,15 @@ export const ACT_AUDIT_ACTIONS = [
   'document_added',
   'document_viewed',
   'document_exported',
+  'rescheduled',
+  'nurse_invited',
+  'code_reissued',
+  'guest_arrived',
+  'guest_admitted',
+  'joined',
+  'left',
+  'measurements_added',
+  'incident',
 ] as const
 export type ActAuditAction = (typeof ACT_AUDIT_ACTIONS)[number]
 

@@ -18,3 +18,11 @@ export function after(instant: Instant, ms: number): Instant {
 export function msBetween(from: Instant, to: Instant): number {
   return Date.parse(to) - Date.parse(from)
 }
+
+export function earlier(a: Instant, b: Instant): Instant {
+  return msBetween(a, b) > 0 ? a : b
+}
+
+export function later(a: Instant, b: Instant): Instant {
+  return msBetween(a, b) > 0 ? b : a
+}

@@ -2,6 +2,7 @@
 type Twin<Native, Web extends Native> = [Native, Web]
 
 export type Twins = [
+  Twin<typeof import('./rtc'), typeof import('./rtc.web')>,
   Twin<typeof import('./closing'), typeof import('./closing.web')>,
   Twin<typeof import('./device'), typeof import('./device.web')>,
   Twin<typeof import('./drop'), typeof import('./drop.web')>,

@@ -34,6 +34,7 @@ async function serve(flags: Flags): Promise<void> {
 
   const lines = [
     !config.smtpUrl && `SMTP_URL is not set, so mail is written to ${mailFolder(config.dataDir)}`,
+    !config.turn && 'TURN_URLS is not set, so calls only work inside one network',
     `Telemed is running at ${server.services.origin()}`,
     setupLink &&
       `Create the operator's account with this link, which works once, for 24 hours:\n  ${setupLink}`,

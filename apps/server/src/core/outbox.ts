@@ -64,7 +64,7 @@ async function attempt({ db, clock, log, mailer }: Services, { id, job, attempts
     const failure = (err as { code?: string }).code ?? 'unknown'
     log.warn({ err, job: id, attempts, final }, 'A delivery failed')
     // The text of a mail can hold a link that signs someone in, so it is not kept once it cannot go.
-    const kept = final ? { ...job, mail: { ...job.mail, text: '' } } : job
+    const kept = final ? { ...job, mail: { to: job.mail.to, subject: job.mail.subject, text: '' } } : job
     await db.updateTable('outbox').set({ runAt, failure, job: kept }).where('id', '=', id).execute()
     return
   }

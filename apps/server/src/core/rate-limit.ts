@@ -31,6 +31,15 @@ export async function isWithinLimit(
   return count <= limit.most
 }
 
+/** Gives back a use that turned out not to be what the limit is against. */
+export async function refund({ db }: Reader, limit: RateLimit, subject: string): Promise<void> {
+  await db
+    .updateTable('rateLimits')
+    .set({ count: sql`greatest(0, count - 1)` })
+    .where('key', '=', `${limit.name}:${subject}`)
+    .execute()
+}
+
 export async function enforceLimit(reader: Reader, limit: RateLimit, subject: string): Promise<void> {
   if (!(await isWithinLimit(reader, limit, subject))) throw new Refused('too_fast')
 }

@@ -1,5 +1,6 @@
 import type { Readable } from 'node:stream'
 import type { Endpoint, Input, Output } from '@telemed/contract/endpoint'
+import { GUEST_ID, type Guest } from './access/guests'
 import type { Services } from './services'
 import type { Session } from './sessions'
 import { type Reader, type Tx, transact } from './transaction'
@@ -25,10 +26,25 @@ export interface SignedIn {
   session: Session
 }
 
-type Who<E extends Endpoint> = E['callers'] extends 'anyone' ? { me: null } : SignedIn
+export interface AsGuest {
+  me: string
+  guest: Guest
+}
+
+/** Who was admitted to the endpoint: at most one of the two. */
+export interface Admitted {
+  session: Session | null
+  guest: Guest | null
+}
+
+type Who<E extends Endpoint> = E['callers'] extends 'anyone'
+  ? { me: null }
+  : E['callers'] extends 'guest'
+    ? AsGuest
+    : SignedIn
 type Answer<E extends Endpoint> = Promise<E['output'] extends 'file' ? Download : Output<E>>
 
-export type QueryContext<Caller = SignedIn> = Reader & Caller & { services: Services }
+export type QueryContext<Caller = SignedIn> = Reader & Caller & { origin: string; services: Services }
 export type CommandContext<Caller = SignedIn> = Tx & Caller
 export type StagedContext<Caller = SignedIn> = QueryContext<Caller> & {
   exchange: Exchange
@@ -38,7 +54,7 @@ export type StagedContext<Caller = SignedIn> = QueryContext<Caller> & {
 export interface Route {
   endpoint: Endpoint
   /** The caller has been admitted and the input validated. */
-  handle(services: Services, session: Session | null, input: object, exchange: Exchange): Promise<unknown>
+  handle(services: Services, admitted: Admitted, input: object, exchange: Exchange): Promise<unknown>
 }
 
 /** For slow work that must stay outside a transaction, such as hashing a password or writing a file. */
@@ -48,11 +64,19 @@ export function staged<E extends Endpoint>(
 ): Route {
   return {
     endpoint,
-    handle(services, session, input, exchange) {
-      const who = (session ? { me: session.accountId, session } : { me: null }) as Who<E>
+    handle(services, { session, guest }, input, exchange) {
+      const who = { me: session?.accountId ?? (guest && GUEST_ID), session, guest } as Who<E>
       const transaction = <Value>(work: (tx: CommandContext<Who<E>>) => Promise<Value>) =>
         transact(services, who, work)
-      const ctx = { ...who, db: services.db, now: services.clock.now(), services, exchange, transaction }
+      const ctx = {
+        ...who,
+        db: services.db,
+        now: services.clock.now(),
+        origin: services.origin(),
+        services,
+        exchange,
+        transaction,
+      }
       return handler(ctx as StagedContext<Who<E>>, input)
     },
   }

@@ -21,7 +21,7 @@ export interface Session {
   expiresAt: Instant
 }
 
-const ADMITTED: Record<Exclude<Callers, 'anyone'>, Session['standing'][]> = {
+const ADMITTED: Record<Exclude<Callers, 'anyone' | 'guest'>, Session['standing'][]> = {
   signedIn: ['pending', 'verified', 'suspended', 'operator'],
   professional: ['pending', 'verified'],
   verified: ['verified'],

@@ -8,8 +8,9 @@ export interface Sweep {
   run(services: Services): Promise<unknown>
 }
 
-/** Acts own this sweep. It is named here so that networks, a layer below them, can nudge it. */
+/** Sweeps that a lower layer nudges: networks one of acts, and acts one of calls. */
 export const UNANSWERABLE_SWEEP = 'unanswerable'
+export const ROOMS_SWEEP = 'rooms'
 
 export interface Sweeper {
   start(): void

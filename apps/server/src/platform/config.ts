@@ -12,6 +12,8 @@ export interface Config {
   smtpUrl: string | null
   mailFrom: string
   documentKey: string | null
+  /** The coturn that relays calls between networks. */
+  turn: { urls: string[]; secret: string } | null
   /** How many reverse proxies stand in front, and so how much of X-Forwarded-For to believe. */
   proxies: number
   logLevel: string
@@ -52,6 +54,7 @@ export function readConfig(flags: Flags, environment: Environment): Config {
     smtpUrl: url(env, 'SMTP_URL', ['smtp:', 'smtps:']),
     mailFrom: env.MAIL_FROM || `Telemed <no-reply@${publicUrl ? new URL(publicUrl).hostname : 'localhost'}>`,
     documentKey: env.TELEMED_DOCUMENT_KEY || null,
+    turn: relay(env),
     proxies: wholeNumber('TELEMED_PROXIES', env.TELEMED_PROXIES || '0', 9),
     logLevel: env.TELEMED_LOG || 'info',
   }
@@ -95,6 +98,18 @@ function url(env: Environment, name: string, protocols: string[]): string | null
   throw new StartupError(
     `${name} is not a valid URL: check its host and port, and percent-encode any password.`,
   )
+}
+
+function relay({ TURN_URLS, TURN_SECRET }: Environment): Config['turn'] {
+  if (!TURN_URLS && !TURN_SECRET) return null
+  const urls = TURN_URLS?.split(/[\s,]+/).filter(Boolean) ?? []
+  if (urls.length === 0 || urls.some((one) => !/^turns?:[^/]+$/.test(one))) {
+    throw new StartupError('TURN_URLS must list addresses such as turn:turn.example.org:3478?transport=udp.')
+  }
+  if (!TURN_SECRET || TURN_SECRET.length < 16) {
+    throw new StartupError("TURN_SECRET must be coturn's static-auth-secret, of at least 16 characters.")
+  }
+  return { urls, secret: TURN_SECRET }
 }
 
 function wholeNumber(name: string, value: string, max: number): number {

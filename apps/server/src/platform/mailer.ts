@@ -12,6 +12,8 @@ export interface Mail {
   to: string
   subject: string
   text: string
+  /** An iCalendar file to attach. */
+  calendar?: string
 }
 
 export type Mailer = (mail: Mail) => Promise<void>
@@ -37,10 +39,13 @@ export function smtpOptions(url: string): object {
 }
 
 function smtpMailer(url: string, from: string): Mailer {
-  return async (mail) => {
+  return async ({ calendar, ...mail }) => {
+    const attachments = calendar
+      ? [{ filename: 'appointment.ics', content: calendar, contentType: 'text/calendar; method=PUBLISH' }]
+      : []
     const { createTransport } = await import('nodemailer')
     try {
-      await createTransport(smtpOptions(url)).sendMail({ ...mail, from })
+      await createTransport(smtpOptions(url)).sendMail({ ...mail, from, attachments })
     } catch (error) {
       const { code, responseCode = 0 } = error as { code?: string; responseCode?: number }
       // A refused sign-in or STARTTLS is no verdict on the mail, which can go once the settings are mended.
@@ -56,7 +61,7 @@ export function mailFolder(dataDir: string): string {
 
 /** Writes plain UTF-8 with no transfer encoding, so that a link can be copied from any editor. */
 function folderMailer({ dataDir, mailFrom }: Config, clock: Clock, log: Log): Mailer {
-  return async ({ to, subject, text }) => {
+  return async ({ to, subject, text, calendar }) => {
     const now = clock.now()
     const file = join(mailFolder(dataDir), `${now.replace(/[:.]/g, '-')}-${randomUUID().slice(0, 8)}.eml`)
     const headers = [
@@ -66,6 +71,7 @@ function folderMailer({ dataDir, mailFrom }: Config, clock: Clock, log: Log): Ma
       `Date: ${new Date(now).toUTCString()}`,
       'Content-Type: text/plain; charset=utf-8',
     ]
+    if (calendar) await writeDurably(file.replace(/eml$/, 'ics'), calendar)
     await writeDurably(file, `${headers.join('\n')}\n\n${text}\n`)
     log.info({ file }, 'Mail written to a file, since SMTP_URL is not set')
   }

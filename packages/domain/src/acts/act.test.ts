@@ -5,10 +5,10 @@ import { acceptExpertise } from './accept-expertise'
 import { statusAt } from './act'
 import { answerExpertise } from './answer-expertise'
 import { attachDocuments } from './attach-documents'
-import { cancelExpertise } from './cancel-expertise'
+import { cancelAct } from './cancel-act'
 import { completeExpertise } from './complete-expertise'
 import { declineExpertise } from './decline-expertise'
-import { expireExpertise } from './expire-expertise'
+import { expireAct } from './expire-act'
 import { requestExpertise } from './request-expertise'
 
 /** The evening before Europe's clocks go forward. */
@@ -24,8 +24,8 @@ const STEPS = {
   answer: (act, actor, now) => answerExpertise(act, actor, 'Yes', now),
   answerOtherwise: (act, actor, now) => answerExpertise(act, actor, 'No', now),
   complete: (act, actor, now) => completeExpertise(act, actor, now),
-  cancel: (act, actor, now) => cancelExpertise(act, actor, null, now),
-  sweep: (act, _actor, now) => expireExpertise(act, now),
+  cancel: (act, actor, now) => cancelAct(act, actor, null, now),
+  sweep: (act, _actor, now) => expireAct(act, now),
 }
 
 /** Every move that there is, with the role that makes it. */
@@ -98,7 +98,7 @@ test('when the sweep runs makes no difference to anyone', () => {
     let now = START
     return history.map(({ step, actor, hours }) => {
       now = after(now, hours * HOUR)
-      if (sweeps) act = expireExpertise(act, now).next
+      if (sweeps) act = expireAct(act, now).next
       const decision = STEPS[step](act, actor, now)
       act = decision.next ?? act
       return [decision.code, statusAt(act, now)]

@@ -1,12 +1,18 @@
 import { type Effect, notify } from '../decision'
 import type { NotificationKind } from '../notifications'
-import type { Instant } from '../time'
+import { after, type Instant, MINUTE } from '../time'
+
+export const CONSULTATION_TYPES = ['teleconsultation', 'assisted'] as const
+export const ACT_TYPES = ['expertise', ...CONSULTATION_TYPES] as const
+export type ActType = (typeof ACT_TYPES)[number]
 
 export const ACT_STATUSES = [
   'requested',
   'accepted',
   'declined',
   'answered',
+  'scheduled',
+  'in_progress',
   'completed',
   'cancelled',
   'expired',
@@ -16,15 +22,22 @@ export type ActStatus = (typeof ACT_STATUSES)[number]
 export const URGENCIES = ['routine', 'urgent'] as const
 export type Urgency = (typeof URGENCIES)[number]
 
+export const NURSE_STATUSES = ['invited', 'accepted', 'declined'] as const
+export type NurseStatus = (typeof NURSE_STATUSES)[number]
+
 /** A `candidate` is a member of the network that was asked, who has not accepted. */
-export const ACT_ROLES = ['requester', 'expert', 'candidate'] as const
+export const ACT_ROLES = ['requester', 'expert', 'candidate', 'nurse'] as const
 export type ActRole = (typeof ACT_ROLES)[number]
 
-/** What the rules need of a tele-expertise. The server's row and the app's view both fit it. */
-export interface Expertise {
+/** What the rules need of an act. The server's row and the app's view both fit it. */
+export interface Act {
+  type: ActType
   status: ActStatus
   requesterId: string
   expertId: string | null
+  nurseId: string | null
+  nurseStatus: NurseStatus | null
+  /** The deadline of a request, or the start of a consultation. */
   dueAt: Instant
   report: string | null
   /** Why it was declined or cancelled. */
@@ -37,27 +50,63 @@ export interface Participant {
   role: ActRole
 }
 
+/** The parts of a new act that every type starts without. */
+export const BLANK_ACT = {
+  expertId: null,
+  nurseId: null,
+  nurseStatus: null,
+  report: null,
+  closingReason: null,
+  closedAt: null,
+}
+
 export const AWAITING_ANSWER: ActStatus[] = ['requested', 'accepted']
-export const OPEN_STATUSES: ActStatus[] = [...AWAITING_ANSWER, 'answered']
+export const AWAITING_REPORT: ActStatus[] = ['scheduled', 'in_progress']
+export const OPEN_STATUSES: ActStatus[] = [...AWAITING_ANSWER, 'answered', ...AWAITING_REPORT]
+
+/** How long after its start a consultation that nobody joined expires, and its code stops working. */
+export const GRACE_MS = 60 * MINUTE
+
+/** When the act expires if nothing more happens, or null if it no longer can. */
+export function expiryOf({ status, dueAt }: Pick<Act, 'status' | 'dueAt'>): Instant | null {
+  if (status === 'scheduled') return after(dueAt, GRACE_MS)
+  return AWAITING_ANSWER.includes(status) ? dueAt : null
+}
 
 /** The sweep that records an expiry may run late; the deadline may not. */
-export function statusAt(act: Pick<Expertise, 'status' | 'dueAt'>, now: Instant): ActStatus {
-  return AWAITING_ANSWER.includes(act.status) && now >= act.dueAt ? 'expired' : act.status
+export function statusAt(act: Pick<Act, 'status' | 'dueAt'>, now: Instant): ActStatus {
+  const expiry = expiryOf(act)
+  return expiry !== null && now >= expiry ? 'expired' : act.status
 }
 
 /** Why nothing more can happen to the act, or null while it is open. */
-export function whyClosed(act: Expertise, now: Instant): 'act_expired' | 'act_closed' | null {
+export function whyClosed(
+  act: Pick<Act, 'status' | 'dueAt'>,
+  now: Instant,
+): 'act_expired' | 'act_closed' | null {
   const status = statusAt(act, now)
   if (OPEN_STATUSES.includes(status)) return null
   return status === 'expired' ? 'act_expired' : 'act_closed'
 }
 
 /** Why this person cannot act as the expert, or null. Of a network, the first to accept becomes the expert. */
-export function whyNotExpert(act: Expertise, actor: Participant): 'not_your_role' | 'already_taken' | null {
+export function whyNotExpert(act: Act, actor: Participant): 'not_your_role' | 'already_taken' | null {
   if (actor.role === 'candidate') return act.expertId === null ? null : 'already_taken'
   return actor.role === 'expert' ? null : 'not_your_role'
 }
 
-export function notifyOthers(act: Expertise, actor: Participant, kind: NotificationKind): Effect[] {
-  return [act.requesterId, act.expertId].flatMap((id) => (id && id !== actor.id ? [notify(id, kind)] : []))
+/** A member of the network who has not accepted, or a nurse who declined, can add nothing to the act. */
+export function isBystander(act: Act, { role }: Participant): boolean {
+  return role === 'candidate' || (role === 'nurse' && act.nurseStatus === 'declined')
+}
+
+export function notifyOthers(
+  act: Act,
+  actor: Pick<Participant, 'id'> | null,
+  kind: NotificationKind,
+): Effect[] {
+  const nurseId = act.nurseStatus === 'declined' ? null : act.nurseId
+  return [act.requesterId, act.expertId, nurseId].flatMap((id) =>
+    id && id !== actor?.id ? [notify(id, kind)] : [],
+  )
 }

@@ -1,13 +1,8 @@
 import { allow, audit, type Decision, notify, refuse } from '../decision'
 import type { Instant } from '../time'
-import { type Expertise, type Participant, whyClosed, whyNotExpert } from './act'
+import { type Act, type Participant, whyClosed, whyNotExpert } from './act'
 
-export function answerExpertise(
-  act: Expertise,
-  actor: Participant,
-  report: string,
-  now: Instant,
-): Decision<Expertise> {
+export function answerExpertise(act: Act, actor: Participant, report: string, now: Instant): Decision<Act> {
   const notExpert = whyNotExpert(act, actor)
   if (notExpert) return refuse(notExpert)
   if (act.report !== null) return act.report === report ? allow(act, []) : refuse('already_answered')

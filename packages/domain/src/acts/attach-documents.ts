@@ -1,7 +1,7 @@
 import { allow, audit, type Decision, refuse } from '../decision'
 import { MAX_DOCUMENTS_PER_ACT } from '../documents/file-rules'
 import type { Instant } from '../time'
-import { type Expertise, whyClosed } from './act'
+import { type Act, whyClosed } from './act'
 
 export interface Attachment {
   patientId: string
@@ -9,7 +9,7 @@ export interface Attachment {
   documents: { id: string; patientId: string | null }[]
 }
 
-export function attachDocuments(act: Expertise, attachment: Attachment, now: Instant): Decision<Expertise> {
+export function attachDocuments(act: Act, attachment: Attachment, now: Instant): Decision<Act> {
   const { patientId, attachedIds, documents } = attachment
   const added = documents.filter(({ id }) => !attachedIds.includes(id))
   if (added.length === 0) return allow(act, [])

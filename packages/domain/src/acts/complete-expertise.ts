@@ -1,8 +1,8 @@
 import { allow, audit, type Decision, refuse } from '../decision'
 import type { Instant } from '../time'
-import { type Expertise, type Participant, whyClosed } from './act'
+import { type Act, type Participant, whyClosed } from './act'
 
-export function completeExpertise(act: Expertise, actor: Participant, now: Instant): Decision<Expertise> {
+export function completeExpertise(act: Act, actor: Participant, now: Instant): Decision<Act> {
   if (actor.role !== 'requester') return refuse('not_your_role')
   if (act.status === 'completed') return allow(act, [])
   const closed = whyClosed(act, now)

@@ -1,6 +1,6 @@
 import { allow, audit, type Decision, notify, refuse } from '../decision'
 import type { Instant } from '../time'
-import { type Expertise, type Participant, whyClosed, whyNotExpert } from './act'
+import { type Act, type Participant, whyClosed, whyNotExpert } from './act'
 
 /** The reason recorded when a suspension declines for the expert. The app puts it in the reader's language. */
 export const EXPERT_UNAVAILABLE = 'expert_unavailable'
@@ -10,12 +10,12 @@ export const NOBODY_LEFT = 'nobody_left'
 
 /** `othersLeft` is how many other members of the network may still accept. */
 export function declineExpertise(
-  act: Expertise,
+  act: Act,
   actor: Participant,
   reason: string,
   now: Instant,
   othersLeft = 0,
-): Decision<Expertise> {
+): Decision<Act> {
   const notExpert = whyNotExpert(act, actor)
   if (notExpert) return refuse(notExpert)
   if (act.status === 'declined') return allow(act, [])

@@ -1,9 +1,9 @@
 import type { Refusal } from '../decision'
 import type { Instant } from '../time'
-import { type Expertise, type Participant, statusAt, whyClosed } from './act'
+import { type Act, type Participant, statusAt, whyClosed } from './act'
 
 /** A request that came to nothing stays on Home until its requester has taken note. An open one cannot leave. */
-export function whyNotDismiss(act: Expertise, actor: Participant, now: Instant): Refusal | null {
+export function whyNotDismiss(act: Act, actor: Participant, now: Instant): Refusal | null {
   if (actor.role !== 'requester') return 'not_your_role'
   if (!whyClosed(act, now)) return 'act_open'
   return ['declined', 'expired'].includes(statusAt(act, now)) ? null : 'act_closed'

@@ -1,7 +1,7 @@
 import type { ProfessionalStatus } from '../accounts/professional'
 import { allow, audit, type Decision, notify, refuse } from '../decision'
 import { after, DAY, type Instant } from '../time'
-import type { Expertise, Urgency } from './act'
+import { type Act, BLANK_ACT, type Urgency } from './act'
 
 export const TIME_TO_ANSWER_MS: Record<Urgency, number> = { urgent: DAY, routine: 7 * DAY }
 
@@ -16,7 +16,7 @@ export type ExpertiseRequest = Addressee & {
   urgency: Urgency
 }
 
-export function requestExpertise(request: ExpertiseRequest, now: Instant): Decision<Expertise> {
+export function requestExpertise(request: ExpertiseRequest, now: Instant): Decision<Act> {
   const { requesterId, patient, urgency } = request
   const expert = 'expert' in request ? request.expert : null
   const askedIds = ('expert' in request ? [request.expert.id] : request.memberIds).filter(
@@ -27,14 +27,13 @@ export function requestExpertise(request: ExpertiseRequest, now: Instant): Decis
   if (expert && (expert.status !== 'verified' || !expert.acceptsExpertise))
     return refuse('expert_unavailable')
 
-  const act: Expertise = {
+  const act: Act = {
+    ...BLANK_ACT,
+    type: 'expertise',
     status: 'requested',
     requesterId,
     expertId: expert?.id ?? null,
     dueAt: after(now, TIME_TO_ANSWER_MS[urgency]),
-    report: null,
-    closingReason: null,
-    closedAt: null,
   }
   return allow(act, [audit('created'), ...askedIds.map((id) => notify(id, 'expertise_requested'))])
 }

@@ -126,7 +126,7 @@ function Participants({ act }: { act: ActView }): ReactElement {
             patientTexts.healthInsuranceNumber,
             spacedInsuranceNumber(act.patient?.healthInsuranceNumber ?? ''),
           ],
-          [texts.consent, texts.recorded(format.dateTime(act.consentAt))],
+          [texts.consent, act.consentAt && texts.recorded(format.dateTime(act.consentAt))],
         ]}
       />
     </Section>

@@ -3,7 +3,7 @@ import { displayName } from '@telemed/domain/accounts/professional'
 import { acceptExpertise } from '@telemed/domain/acts/accept-expertise'
 import { type ActStatus, statusAt } from '@telemed/domain/acts/act'
 import { answerExpertise } from '@telemed/domain/acts/answer-expertise'
-import { cancelExpertise } from '@telemed/domain/acts/cancel-expertise'
+import { cancelAct } from '@telemed/domain/acts/cancel-act'
 import { completeExpertise } from '@telemed/domain/acts/complete-expertise'
 import { declineExpertise, EXPERT_UNAVAILABLE, NOBODY_LEFT } from '@telemed/domain/acts/decline-expertise'
 import { whyNotDismiss } from '@telemed/domain/acts/dismiss-act'
@@ -53,7 +53,7 @@ export function NextStep({ act, onAnswer, onLeft }: NextStepProps): ReactElement
   const mayAccept = isProgress(acceptExpertise(act, actor, now))
   const mayEnd = {
     decline: isProgress(declineExpertise(act, actor, '', now)),
-    cancel: isProgress(cancelExpertise(act, actor, null, now)),
+    cancel: isProgress(cancelAct(act, actor, null, now)),
   }
   const closing = completeExpertise(act, actor, now)
   const isTooEarlyToClose = !closing.ok && closing.code === 'not_answered'

@@ -1,4 +1,4 @@
-import { acts, QUESTION_LENGTH } from '@telemed/contract/acts'
+import { expertiseInput, QUESTION_LENGTH } from '@telemed/contract/acts'
 import type { DocumentSummary } from '@telemed/contract/documents'
 import { draftKeys } from '@telemed/contract/drafts'
 import { id as anId, optional } from '@telemed/contract/fields'
@@ -26,7 +26,7 @@ import { RequestDocuments } from './request-documents'
 import { useActTexts } from './texts'
 import { useActStep } from './use-act-step'
 
-const schema = acts.create.input.shape({
+const schema = expertiseInput.shape({
   expertId: optional(anId).when('networkId', ([networkId], field) => (networkId ? field : anId)),
 })
 
@@ -91,7 +91,7 @@ function Fields({
     failure: step.failure,
     onValid: (input) =>
       step.run(
-        () => client.acts.create(input),
+        () => client.expertiseInput),
         () => {
           draft.discard()
           onSent(id)

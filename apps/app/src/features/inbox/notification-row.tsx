@@ -33,6 +33,37 @@ const useKindTexts = defineTexts<Record<NotificationKind, (name: string) => stri
   act_cancelled: [(name) => `${name} cancelled an act`, (name) => `${name} a annulé un acte`],
   addendum_added: [(name) => `${name} added an addendum`, (name) => `${name} a ajouté un addendum`],
   document_added: [(name) => `${name} added a document`, (name) => `${name} a ajouté un document`],
+  nurse_invited: [
+    (name) => `${name} asks you to assist a consultation`,
+    (name) => `${name} vous demande d’assister une consultation`,
+  ],
+  nurse_accepted: [
+    (name) => `${name} will assist your consultation`,
+    (name) => `${name} assistera votre consultation`,
+  ],
+  nurse_declined: [
+    () => 'The nurse cannot come: choose another',
+    () => 'L’infirmier(ère) ne peut pas venir : choisissez quelqu’un d’autre',
+  ],
+  nurse_replaced: [
+    (name) => `${name} asked another nurse instead`,
+    (name) => `${name} a fait appel à quelqu’un d’autre`,
+  ],
+  consultation_rescheduled: [
+    (name) => `${name} moved a consultation: please confirm again`,
+    (name) => `${name} a déplacé une consultation : merci de confirmer à nouveau`,
+  ],
+  consultation_reminder: [() => 'A consultation starts soon', () => 'Une consultation commence bientôt'],
+  consultation_expired: [
+    () => 'A consultation expired: nobody joined',
+    () => 'Une consultation a expiré : personne ne l’a rejointe',
+  ],
+  patient_waiting: [() => 'Patient is waiting', () => 'Le patient attend'],
+  patient_cancelled: [
+    () => 'The patient cancelled a consultation',
+    () => 'Le patient a annulé une consultation',
+  ],
+  report_signed: [(name) => `${name} signed the report`, (name) => `${name} a signé le compte rendu`],
   network_joined: [(name) => `${name} added you to a network`, (name) => `${name} vous a ajouté à un réseau`],
   network_removed: [
     (name) => `${name} removed you from a network`,

@@ -1,4 +1,4 @@
-import { AWAITING_ANSWER, type Participant } from '@telemed/domain/acts/act'
+import { AWAITING_ANSWER, AWAITING_REPORT, type Participant } from '@telemed/domain/acts/act'
 import { type RawBuilder, type Selectable, type SelectQueryBuilder, type SqlBool, sql } from 'kysely'
 import type { Database } from '#platform/database/database'
 import { prepared } from '#platform/database/prepared'
@@ -13,11 +13,20 @@ export type ActRow = Selectable<Tables['acts']>
 /** The viewer's role in the act, or null for someone who takes no part in it. */
 export function roleInAct({ me }: Viewer): RawBuilder<Participant['role']> {
   return sql`case when acts.requester_id = ${me} then 'requester' when acts.expert_id = ${me} then 'expert'
-    when acts.network_id is not null and ${belongsTo({ me }, sql.ref('acts.networkId'))} then 'candidate' end`
+    when acts.nurse_id = ${me} then 'nurse' when acts.network_id is not null and ${belongsTo({ me }, sql.ref('acts.networkId'))} then 'candidate' end`
 }
 
 /** The columns that name an act's professionals. */
-export const PARTICIPANT_COLUMNS = ['acts.requesterId', 'acts.expertId']
+export const PARTICIPANT_COLUMNS = ['acts.requesterId', 'acts.expertId', 'acts.nurseId']
+
+/** One's open consultations: as their requester, and as their nurse. Each condition follows an index. */
+export function consultationsOf({ me }: Viewer): RawBuilder<boolean>[] {
+  const isOpen = isOneOf('acts.status', AWAITING_REPORT)
+  return [
+    sql`(acts.requester_id = ${me} and ${isOpen})`,
+    sql`(acts.nurse_id = ${me} and ${isOpen} and acts.nurse_status <> 'declined')`,
+  ]
+}
 
 /** Sent to a network, and nobody has accepted yet. */
 export function isOnOffer({ now }: Pick<Viewer, 'now'>): RawBuilder<SqlBool> {
@@ -38,12 +47,13 @@ export function awaitsAnswer({ now }: Pick<Viewer, 'now'>): RawBuilder<SqlBool> 
   return sql`(${isOneOf('acts.status', AWAITING_ANSWER)} and acts.due_at > ${now})`
 }
 
-/** Whether the viewer may know the act's patient and read its documents. An expert who never answered loses both. */
+/** Whether the viewer may know the act's patient and read its documents. Who declines, or never replies, loses both. */
 export function seesCase(viewer: {
   me: RawBuilder<unknown> | string
   now: Viewer['now']
 }): RawBuilder<boolean> {
-  return sql`(acts.requester_id = ${viewer.me} or
+  return sql`(acts.requester_id = ${viewer.me} or (acts.nurse_id = ${viewer.me} and
+      (acts.nurse_status = 'accepted' or (acts.nurse_status = 'invited' and acts.status = 'scheduled'))) or
     (acts.expert_id = ${viewer.me} and (acts.report is not null or ${awaitsAnswer(viewer)})))`
 }
 

@@ -8,10 +8,10 @@ import { MAX_FRAME_BYTES, SOCKET_PATH } from '@telemed/contract/socket'
 import { MINUTE } from '@telemed/domain/time'
 import { type FastifyError, type FastifyInstance, fastify } from 'fastify'
 import { VERSION } from '#platform/installation'
+import type { Feature } from '../feature'
 import { serveSocket } from '../realtime/socket'
 import { socketRoutes } from '../realtime/socket-calls'
 import { Refused } from '../refusal'
-import type { Route } from '../route'
 import type { Services } from '../services'
 import { admit } from '../sessions'
 import { checkOrigin, sessionOf } from './caller'
@@ -29,7 +29,7 @@ const SECURITY_HEADERS = {
 export async function createApp(
   services: Services,
   console: Console,
-  routes: Route[],
+  features: Feature[],
 ): Promise<FastifyInstance> {
   const { config, clock, log } = services
   const app = fastify({
@@ -39,7 +39,7 @@ export async function createApp(
     exposeHeadRoutes: false,
     frameworkErrors: (error, request, reply) => answerError(log, error, request, reply),
   })
-  app.decorateRequest('session', null)
+  app.decorateRequest('session', null).decorateRequest('guest', null)
   app.setErrorHandler<FastifyError>((error, request, reply) => answerError(log, error, request, reply))
   await app.register(fastifyCookie, { hook: false })
   await app.register(fastifyWebsocket, {
@@ -52,6 +52,10 @@ export async function createApp(
   })
   parseBodies(app)
 
+  const routes = features.flatMap((feature) => feature.routes)
+  for (const [path, serve] of features.flatMap(({ sockets = {} }) => Object.entries(sockets))) {
+    app.get(path, { websocket: true }, (socket) => serve(services, socket))
+  }
   for (const route of routes) mountRoute(app, services, console, route)
   app.get('/healthz', { exposeHeadRoute: true }, async () => ({ ok: true }))
   app.get('/api/openapi.json', async () => openApiDocument(api, VERSION))

@@ -1,9 +1,10 @@
 import { type Endpoint, HEADERS, hasJsonBody, MAX_JSON_BYTES } from '@telemed/contract/endpoint'
-import { validate } from '@telemed/contract/validate'
+
 import { MAX_DOCUMENT_BYTES } from '@telemed/domain/documents/file-rules'
 import contentDisposition from 'content-disposition'
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify'
-import { invalid, Refused } from '../refusal'
+import { findGuest, type Guest } from '../access/guests'
+import { Refused, valid } from '../refusal'
 import type { Download, Route } from '../route'
 import type { Services } from '../services'
 import { admit, type Session } from '../sessions'
@@ -12,6 +13,7 @@ import { bearerToken, exchangeOf, sessionOf } from './caller'
 declare module 'fastify' {
   interface FastifyRequest {
     session: Session | null
+    guest: Guest | null
   }
 }
 
@@ -33,15 +35,18 @@ export function mountRoute(app: FastifyInstance, services: Services, console: Co
       // A file is judged by its content, whatever type it claims.
       if (endpoint.upload) request.headers['content-type'] = 'application/octet-stream'
       if (callers === 'anyone') return
+      if (callers === 'guest') {
+        request.guest = await findGuest(services.db, bearerToken(request) ?? '')
+        if (!request.guest) throw new Refused('signed_out', 'Enter with an invitation code first.')
+        return
+      }
       const isConsole = callers === 'operator' && bearerToken(request) === console.token
       request.session = isConsole ? console.session : admit(await sessionOf(services, request), callers)
     },
     async handler(request, reply) {
-      const input = validate(endpoint.input, rawInput(endpoint, request))
-      if (!input.ok) throw invalid(input.fields)
-
+      const input = valid(endpoint.input, rawInput(endpoint, request))
       const exchange = exchangeOf(services.config, request, reply)
-      const answer = await route.handle(services, request.session, input.value, exchange)
+      const answer = await route.handle(services, request, input, exchange)
       return endpoint.output === 'file' ? sendFile(reply, answer as Download) : answer
     },
   })

@@ -1,7 +1,7 @@
 import { api, namedEndpoints } from '@telemed/contract/api'
 import type { CallFrame, ServerFrame } from '@telemed/contract/socket'
-import { validate } from '@telemed/contract/validate'
-import { invalid, Refused } from '../refusal'
+
+import { Refused, valid } from '../refusal'
 import type { Exchange, Route } from '../route'
 import type { Services } from '../services'
 import { admit, type Session } from '../sessions'
@@ -33,16 +33,15 @@ export async function answerCall(
     const route = routes.get(frame.call)
     if (!route) throw new Refused('invalid', 'There is no such call.')
     const { callers, input: schema } = route.endpoint
-    if (callers !== 'anyone') admit(session, callers)
+    if (callers !== 'anyone' && callers !== 'guest') admit(session, callers)
     if (typeof frame.input !== 'object' || frame.input === null)
       throw new Refused('invalid', 'The input must be an object.')
-    const input = validate(schema, frame.input)
-    if (!input.ok) throw invalid(input.fields)
+    const input = valid(schema, frame.input)
 
     return {
       type: 'result',
       id: frame.id,
-      value: await route.handle(services, session, input.value, NO_EXCHANGE),
+      value: await route.handle(services, { session, guest: null }, input, NO_EXCHANGE),
     }
   } catch (err) {
     if (!(err instanceof Refused)) services.log.error({ err, call: frame.call }, 'A call failed')

@@ -1,23 +1,25 @@
-import type { Expertise } from '@telemed/domain/acts/act'
+import type { Act } from '@telemed/domain/acts/act'
 import type { Decision, Effect } from '@telemed/domain/decision'
 import type { ActRow } from '#core/access/acts'
 import { activeMemberIds } from '#core/access/networks'
 import { applyEffects } from '#core/effects'
 import { allowed } from '#core/refusal'
+import { ROOMS_SWEEP } from '#core/sweeps'
 import { hint, type Tx } from '#core/transaction'
 import { signReport } from './signature'
 
 /** Saves what a rule decided about a locked act, with its audit rows and notifications. */
-export async function applyDecision(tx: Tx, act: ActRow, decision: Decision<Expertise>): Promise<void> {
+export async function applyDecision(tx: Tx, act: ActRow, decision: Decision<Act>): Promise<void> {
   const { next, effects } = allowed(decision)
   if (next !== act) {
-    const { status, expertId, report, closingReason, closedAt } = next
+    const { status, expertId, nurseId, nurseStatus, dueAt, report, closingReason, closedAt } = next
     const signature = report === act.report ? act.signature : await signReport(tx, act.patientId)
     await tx.db
       .updateTable('acts')
-      .set({ status, expertId, report, signature, closingReason, closedAt })
+      .set({ status, expertId, nurseId, nurseStatus, dueAt, report, signature, closingReason, closedAt })
       .where('id', '=', act.id)
       .execute()
+    if (nurseId !== act.nurseId) hint(tx, [nurseId], { kind: 'act', id: act.id })
   }
   await announceAct(tx, act, effects)
 }
@@ -27,5 +29,6 @@ export async function announceAct(tx: Tx, act: ActRow, effects: Effect[]): Promi
   await applyEffects(tx, { actId: act.id, patientId: act.patientId }, effects)
   // The members of a network follow a request until one of them has taken it.
   const members = act.networkId && !act.expertId ? await activeMemberIds(tx.db, act.networkId) : []
-  hint(tx, [act.requesterId, act.expertId, ...members], { kind: 'act', id: act.id })
+  hint(tx, [act.requesterId, act.expertId, act.nurseId, ...members], { kind: 'act', id: act.id })
+  if (act.type !== 'expertise') tx.nudge(ROOMS_SWEEP)
 }

@@ -1,31 +1,36 @@
 import { acts } from '@telemed/contract/acts'
-import { notifyOthers } from '@telemed/domain/acts/act'
+import { isBystander, notifyOthers } from '@telemed/domain/acts/act'
 import { attachDocuments } from '@telemed/domain/acts/attach-documents'
+import type { Effect } from '@telemed/domain/decision'
 import { type ActRow, lockAct } from '#core/access/acts'
 import { lockOwnDocuments } from '#core/access/documents'
 import { allowed, Refused } from '#core/refusal'
 import { type CommandContext, command } from '#core/route'
+import type { Tx } from '#core/transaction'
 import { isAmong } from '#platform/database/sql'
 import { announceAct } from './apply-decision'
 import { presentAct } from './present-act'
 
 export const attach = command(acts.attach, async (tx, { actId, documentIds }) => {
-  // The act's lock makes the count of its documents exact.
   const { act, actor } = await lockAct(tx, actId)
-  if (actor.role === 'candidate') throw new Refused('not_your_role')
-  const attached = await tx.db
-    .selectFrom('actDocuments')
-    .select('documentId')
-    .where('actId', '=', actId)
-    .execute()
-  const attachedIds = attached.map(({ documentId }) => documentId)
-  if (await shareToAct(tx, act, attachedIds, documentIds)) {
+  if (isBystander(act, actor)) throw new Refused('not_your_role')
+  if (await shareToAct(tx, act, await attachedDocumentIds(tx, actId), documentIds)) {
     await announceAct(tx, act, notifyOthers(act, actor, 'document_added'))
   }
   return presentAct(tx, actId)
 })
 
-/** Says whether any document was new to the act. */
+/** Read under the act's lock, which makes the count exact. */
+export async function attachedDocumentIds(tx: Tx, actId: string): Promise<string[]> {
+  const attached = await tx.db
+    .selectFrom('actDocuments')
+    .select('documentId')
+    .where('actId', '=', actId)
+    .execute()
+  return attached.map(({ documentId }) => documentId)
+}
+
+/** Shares documents of the caller's own. Says whether any was new to the act. */
 export async function shareToAct(
   tx: CommandContext,
   act: ActRow,
@@ -36,8 +41,16 @@ export async function shareToAct(
   const { effects } = allowed(
     attachDocuments(act, { patientId: act.patientId, attachedIds, documents }, tx.now),
   )
-  if (effects.length === 0) return false
+  if (effects.length > 0) await linkDocuments(tx, act, documentIds, effects)
+  return effects.length > 0
+}
 
+export async function linkDocuments(
+  tx: Tx,
+  act: ActRow,
+  documentIds: string[],
+  effects: Effect[],
+): Promise<void> {
   await tx.db
     .insertInto('actDocuments')
     .values(documentIds.map((documentId) => ({ actId: act.id, documentId })))
@@ -51,5 +64,4 @@ export async function shareToAct(
     .where('patientId', 'is', null)
     .execute()
   await announceAct(tx, act, effects)
-  return true
 }

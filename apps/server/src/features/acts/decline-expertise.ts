@@ -5,11 +5,14 @@ import { type CommandContext, command } from '#core/route'
 import { UNANSWERABLE_SWEEP } from '#core/sweeps'
 import type { Tx } from '#core/transaction'
 import { applyDecision } from './apply-decision'
+import { declineAsNurse } from './consultations/nurse'
 import { presentAct } from './present-act'
 
 export const decline = command(acts.decline, async (tx, { actId, reason }) => {
   const { act, actor, declined } = await lockRequest(tx, actId)
-  if (!declined) {
+  if (actor.role === 'nurse') {
+    await declineAsNurse(tx, { act, actor }, reason)
+  } else if (!declined) {
     const othersLeft = actor.role === 'candidate' ? await stepAside(tx, actId, reason) : 0
     await applyDecision(tx, act, declineExpertise(act, actor, reason, tx.now, othersLeft))
   }

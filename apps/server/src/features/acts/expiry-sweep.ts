@@ -1,6 +1,7 @@
-import { AWAITING_ANSWER } from '@telemed/domain/acts/act'
-import { expireExpertise } from '@telemed/domain/acts/expire-expertise'
-import { SECOND } from '@telemed/domain/time'
+import { AWAITING_ANSWER, GRACE_MS } from '@telemed/domain/acts/act'
+import { expireAct } from '@telemed/domain/acts/expire-act'
+import { after, SECOND } from '@telemed/domain/time'
+import { sql } from 'kysely'
 import type { Sweep } from '#core/sweeps'
 import { type Tx, transact } from '#core/transaction'
 import { isOneOf } from '#platform/database/sql'
@@ -20,13 +21,15 @@ async function expireSome(tx: Tx): Promise<number> {
   const overdue = await tx.db
     .selectFrom('acts')
     .selectAll()
-    .where(isOneOf('status', AWAITING_ANSWER))
-    .where('dueAt', '<=', tx.now)
+    .where(
+      sql<boolean>`((${isOneOf('status', AWAITING_ANSWER)} and due_at <= ${tx.now}) or
+        (status = 'scheduled' and due_at <= ${after(tx.now, -GRACE_MS)}))`,
+    )
     .orderBy('dueAt')
     .limit(BATCH)
     .forNoKeyUpdate()
     .skipLocked()
     .execute()
-  for (const act of overdue) await applyDecision(tx, act, expireExpertise(act, tx.now))
+  for (const act of overdue) await applyDecision(tx, act, expireAct(act, tx.now))
   return overdue.length
 }

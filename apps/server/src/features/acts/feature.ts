@@ -5,6 +5,12 @@ import { answer } from './answer-expertise'
 import { attach } from './attach-documents'
 import { cancel } from './cancel-act'
 import { complete } from './complete-act'
+import { reissueInvitation } from './consultations/invitation'
+import { addMeasurements } from './consultations/measurements'
+import { replaceNurse } from './consultations/nurse'
+import { findOverlaps } from './consultations/overlaps'
+import { reminderSweep } from './consultations/reminder-sweep'
+import { reschedule } from './consultations/schedule'
 import { create } from './create-act'
 import { decline } from './decline-expertise'
 import { dismiss } from './dismiss-act'
@@ -14,6 +20,23 @@ import { listActs } from './list-acts'
 import { unanswerableSweep } from './unanswerable-sweep'
 
 export const actsFeature: Feature = {
-  routes: [create, listActs, getAct, accept, decline, answer, complete, cancel, dismiss, attach, addendum],
-  sweeps: [expirySweep, unanswerableSweep],
+  routes: [
+    create,
+    listActs,
+    getAct,
+    accept,
+    decline,
+    answer,
+    complete,
+    cancel,
+    dismiss,
+    attach,
+    addendum,
+    findOverlaps,
+    reschedule,
+    reissueInvitation,
+    replaceNurse,
+    addMeasurements,
+  ],
+  sweeps: [expirySweep, unanswerableSweep, reminderSweep],
 }

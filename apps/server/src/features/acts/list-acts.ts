@@ -11,6 +11,7 @@ export const listActs = query(acts.list, async (ctx, { patientId, after }) => {
     : [
         (all: Acts) => all.where('requesterId', '=', ctx.me),
         (all: Acts) => all.where('expertId', '=', ctx.me),
+        (all: Acts) => all.where('nurseId', '=', ctx.me),
       ]
 
   const ordering = { column: 'createdAt', direction: 'desc', ...positionOf(after, 'newest') } as const

@@ -5,19 +5,22 @@ import { statusAt, whyClosed, whyNotExpert } from '@telemed/domain/acts/act'
 import { sql } from 'kysely'
 import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres'
 import { hasDeclined, roleInAct, seesCase, visibleActs } from '#core/access/acts'
+import { GUEST_ID } from '#core/access/guests'
 import type { Viewer, ViewerContext } from '#core/access/viewer'
 import { person } from '#core/people'
 import { Refused } from '#core/refusal'
 import { selectSummaries } from '#features/documents/present'
 import { prepared } from '#platform/database/prepared'
 import { instant } from '#platform/database/sql'
-import { networkColumns } from './present-summary'
+import { NO_DETAILS, presentDetails } from './consultations/present-details'
+import { consultationColumns, networkColumns } from './present-summary'
 
 const selectAct = prepared((db, viewer: Viewer & { actId: string }) =>
   visibleActs(db, viewer)
     .select(['id', 'type', 'status', 'urgency', 'question', 'requesterId', 'expertId', 'report', 'signature'])
     .select(['createdAt', 'consentAt', 'dueAt', 'closedAt', 'closingReason', 'dismissed', 'patientId'])
     .select(['networkId', ...networkColumns(viewer)])
+    .select(['durationMin', 'nurseId', 'nurseStatus', ...consultationColumns(viewer)])
     .select((eb) => [
       jsonArrayFrom(
         eb
@@ -67,6 +70,8 @@ const selectAct = prepared((db, viewer: Viewer & { actId: string }) =>
     .where('acts.id', '=', viewer.actId),
 )
 
+type Presenter = ViewerContext & { origin: string }
+
 export interface LoadedAct {
   view: ActView
   /** Known to the audit trail even when the reader may not know it. */
@@ -74,18 +79,20 @@ export interface LoadedAct {
 }
 
 /** The whole act as this reader may see it, in one query. */
-export async function loadAct(ctx: ViewerContext, actId: string): Promise<LoadedAct> {
+export async function loadAct(ctx: Presenter, actId: string): Promise<LoadedAct> {
   const { db, me, now } = ctx
   const [act] = await selectAct(db, { me, now, actId })
   if (!act) throw new Refused(await whyUnseen(ctx, actId))
   const people = [act.requester, act.expert]
   const view: ActView = {
     ...act,
+    ...(act.type !== 'expertise' && act.patient ? await presentDetails(ctx, act) : NO_DETAILS),
     status: statusAt(act, now),
     patientId: act.patient?.id ?? null,
     dismissed: act.role === 'requester' && act.dismissed,
     audit: (act.role === 'candidate' ? [] : act.audit).map((event) => ({
       ...event,
+      actorId: event.actorId === GUEST_ID ? 'guest' : event.actorId,
       actor: event.actor ?? people.find((one) => one?.id === event.actorId) ?? null,
     })),
   }
@@ -106,6 +113,6 @@ async function whyUnseen(ctx: ViewerContext, actId: string): Promise<ErrorCode> 
   )
 }
 
-export async function presentAct(ctx: ViewerContext, actId: string): Promise<ActView> {
+export async function presentAct(ctx: Presenter, actId: string): Promise<ActView> {
   return (await loadAct(ctx, actId)).view
 }

@@ -46,6 +46,7 @@ export function selectSummaryPage(
   return visibleActs(db, viewer)
     .select(['id', 'type', 'status', 'urgency', 'networkId'])
     .select(networkColumns(viewer))
+    .select(['durationMin', 'nurseStatus', ...consultationColumns(viewer)])
     .select([
       // PostgreSQL writes forty instants in far less time than the driver parses them.
       instant('acts.dueAt').as('dueAt'),
@@ -70,6 +71,25 @@ export function networkColumns(
       select json_build_object('sex', sex, 'age', extract(year from age(${viewer.now}::timestamptz at time zone 'UTC', birth_date)),
         'documentCount', (select count(*) from act_documents where act_id = acts.id))
       from patients where patients.id = acts.patient_id) end`.as('outline'),
+  ]
+}
+
+export function consultationColumns(
+  viewer: Viewer,
+): [
+  AliasedRawBuilder<Instant | null, 'scheduledAt'>,
+  AliasedRawBuilder<ActSummary['nurse'], 'nurse'>,
+  AliasedRawBuilder<boolean, 'guestWaiting'>,
+] {
+  return [
+    sql<Instant | null>`case when acts.type <> 'expertise' then ${instant('acts.dueAt')} end`.as(
+      'scheduledAt',
+    ),
+    person<ActSummary['nurse']>('acts.nurseId').as('nurse'),
+    sql<boolean>`(acts.type <> 'expertise' and ${seesCase(viewer)} and coalesce(
+      (select waiting_until > ${viewer.now} from invitations where act_id = acts.id), false)) is true`.as(
+      'guestWaiting',
+    ),
   ]
 }
 

@@ -38,11 +38,11 @@ async function withColleague(tx: CommandContext, colleagueId: string | null | un
 async function aboutAct(tx: CommandContext, actId: string): Promise<Subject> {
   const act = found(
     await visibleActs(tx.db, tx)
-      .select('expertId')
+      .select(['expertId', 'nurseId'])
       .where('id', '=', actId)
       .where(seesCase(tx))
       .executeTakeFirst(),
   )
-  if (!act.expertId) throw new Refused('nobody_to_write_to')
+  if (!act.expertId && !act.nurseId) throw new Refused('nobody_to_write_to')
   return { kind: 'act', actId }
 }

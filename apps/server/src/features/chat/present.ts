@@ -49,7 +49,9 @@ export function selectNaming(db: Database, viewer: Viewer): Conversations<Conver
     ),
     fromAct<ConversationNaming['patient']>(patientIf(sql`true`, 'acts.patientId')).as('patient'),
     sql<ConversationNaming['other']>`coalesce(${otherOf('conversations.firstId', 'conversations.secondId')},
-      ${fromAct(otherOf('acts.requesterId', 'acts.expertId'))})`.as('other'),
+      ${fromAct(otherOf('acts.requesterId', 'acts.expertId'))}, ${fromAct(otherOf('acts.requesterId', 'acts.nurseId'))})`.as(
+      'other',
+    ),
   ])
 }
 

@@ -52,6 +52,8 @@ function isContactOf(me: string): RawBuilder<boolean> {
       where mine.professional_id = ${me}
     union select expert_id from acts where requester_id = ${me}
     union select requester_id from acts where expert_id = ${me}
+    union select nurse_id from acts where requester_id = ${me}
+    union select requester_id from acts where nurse_id = ${me}
     union select second_id from conversations where first_id = ${me} and last_seq > 0
     union select first_id from conversations where second_id = ${me} and last_seq > 0))`
 }

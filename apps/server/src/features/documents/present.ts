@@ -17,6 +17,7 @@ export function selectSummaries(documents: Documents<object>): Documents<Documen
     'documents.mimeType',
     'documents.sizeBytes',
     'documents.ownerId',
+    'documents.fromPatient',
     instant('documents.uploadedAt').as('uploadedAt'),
     person('documents.ownerId').as('owner'),
   ])

@@ -1,7 +1,8 @@
 import { home } from '@telemed/contract/acts'
 import { AWAITING_ANSWER } from '@telemed/domain/acts/act'
-import { sql } from 'kysely'
-import { awaitsAnswer, hasDeclined, isOnOffer } from '#core/access/acts'
+import { after, DAY, type Instant } from '@telemed/domain/time'
+import { type RawBuilder, sql } from 'kysely'
+import { awaitsAnswer, consultationsOf, hasDeclined, isOnOffer } from '#core/access/acts'
 import type { Viewer } from '#core/access/viewer'
 import { type Position, pageOf, positionOf } from '#core/paging'
 import { query } from '#core/route'
@@ -9,8 +10,17 @@ import { type Acts, presentSummary, selectSummaryPage } from '#features/acts/pre
 import { prepared } from '#platform/database/prepared'
 import { isOneOf } from '#platform/database/sql'
 
-function byDueTime(branchesFor: (viewer: Viewer) => ((acts: Acts) => Acts)[]) {
-  return prepared((db, values: Viewer & Position) => {
+/** `until` is the end of the viewer's day. */
+type Outlook = Viewer & { until: Instant }
+
+/** Today's, those whose report is due, and those that wait for this person to reply or to find a nurse. */
+function needsAttention({ me, until }: Outlook): RawBuilder<boolean> {
+  return sql`(due_at < ${until} or status = 'in_progress' or
+    nurse_status is not distinct from case when nurse_id = ${me} then 'invited' else 'declined' end)`
+}
+
+function byDueTime(branchesFor: (viewer: Outlook) => ((acts: Acts) => Acts)[]) {
+  return prepared((db, values: Outlook & Position) => {
     const ordering = {
       column: 'dueAt',
       direction: 'asc',
@@ -39,6 +49,9 @@ const GROUPS = {
         .where(isOnOffer(viewer))
         .where('requesterId', '!=', viewer.me)
         .where((eb) => eb.not(hasDeclined(viewer.me))),
+    ...consultationsOf(viewer).map(
+      (mine) => (acts: Acts) => acts.where(mine).where(needsAttention(viewer)).where(notDismissed),
+    ),
     // Expired, though the sweep has not recorded it yet.
     (acts) =>
       acts
@@ -49,12 +62,15 @@ const GROUPS = {
   ]),
   waiting: byDueTime((viewer) => [
     (acts) => acts.where('requesterId', '=', viewer.me).where(awaitsAnswer(viewer)),
+    ...consultationsOf(viewer).map(
+      (mine) => (acts: Acts) => acts.where(mine).where((eb) => eb.not(needsAttention(viewer))),
+    ),
   ]),
 }
 
-export const getHome = query(home.get, async ({ db, me, now }, { group = 'todo', after }) =>
+export const getHome = query(home.get, async ({ db, me, now }, { group = 'todo', until, after: cursor }) =>
   pageOf(
-    await GROUPS[group](db, { me, now, ...positionOf(after, 'soonest') }),
+    await GROUPS[group](db, { me, now, until: until ?? after(now, DAY), ...positionOf(cursor, 'soonest') }),
     (act) => act.dueAt,
     (act) => presentSummary(act, now),
   ),

@@ -6,6 +6,7 @@ import { VERSION } from '#platform/installation'
 const getInstance = query(instance.get, async ({ services }) => ({
   demo: services.config.demo,
   version: VERSION,
+  hasRelay: services.config.turn !== null,
 }))
 
 export const instanceFeature: Feature = { routes: [getInstance] }

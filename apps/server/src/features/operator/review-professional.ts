@@ -11,6 +11,7 @@ import { command, type Route } from '#core/route'
 import type { Tx } from '#core/transaction'
 import { mailAccount } from '#features/accounts/mails'
 import { lockProfessional, type ProfessionalRow, saveProfessional } from '#features/accounts/professionals'
+import { withdrawAllFor } from '#features/acts/consultations/nurse'
 import { declineAllFor } from '#features/acts/decline-expertise'
 import { loadRegistrant } from './present'
 
@@ -37,6 +38,7 @@ export const verify = review(operator.verify, async (tx, professional) => {
 export const suspend = review(operator.suspend, async (tx, professional) => {
   await saveProfessional(tx, professional, suspendProfessional(professional))
   await declineAllFor(tx, professional.id)
+  await withdrawAllFor(tx, professional.id)
   tx.publish({ revoke: professional.id })
 })
 

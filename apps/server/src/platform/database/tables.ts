@@ -1,8 +1,9 @@
 import type { Identity, Profession, ProfessionalStatus } from '@telemed/domain/accounts/professional'
-import type { ActStatus, Urgency } from '@telemed/domain/acts/act'
+import type { ActStatus, ActType, NurseStatus, Urgency } from '@telemed/domain/acts/act'
 import type { AuditAction } from '@telemed/domain/audit'
 import type { CalendarDate } from '@telemed/domain/calendar-date'
 import type { ConversationKind } from '@telemed/domain/chat/message'
+import type { Measure } from '@telemed/domain/consultations/measurements'
 import type { MimeType } from '@telemed/domain/documents/file-rules'
 import type { Language } from '@telemed/domain/language'
 import type { NotificationKind } from '@telemed/domain/notifications'
@@ -101,15 +102,18 @@ export interface Tables {
   }
   acts: {
     id: string
-    type: 'expertise'
+    type: ActType
     status: ActStatus
     patientId: string
     requesterId: string
     expertId: string | null
     networkId: string | null
     question: string
-    urgency: Urgency
-    consentAt: Instant
+    urgency: Urgency | null
+    durationMin: number | null
+    nurseId: string | null
+    nurseStatus: NurseStatus | null
+    consentAt: Instant | null
     dueAt: Instant
     report: string | null
     signature: Signature | null
@@ -138,6 +142,7 @@ export interface Tables {
     sizeBytes: number
     sha256: string
     storagePath: string
+    fromPatient: Generated<boolean>
     uploadedAt: Instant
   }
   actDocuments: { actId: string; documentId: string; seq: GeneratedAlways<number> }
@@ -184,6 +189,47 @@ export interface Tables {
     searchKey: string
     writtenAt: Instant
     sentAt: Instant
+  }
+  invitations: {
+    actId: string
+    code: string
+    /** How many codes came before this one. */
+    issue: number
+    patientEmail: string | null
+    patientPhone: string | null
+    timeZone: string
+    language: Language
+    remindAt: Instant | null
+    deviceHash: string | null
+    guestName: string | null
+    /** Null until the guest is admitted. They read the call's messages after this one. */
+    admittedAfterSeq: number | null
+    waitingUntil: Instant | null
+  }
+  callMessages: {
+    actId: string
+    seq: number
+    id: string
+    authorId: string | null
+    authorName: string
+    body: string
+    documentId: string | null
+    sentAt: Instant
+  }
+  measurements: Record<Measure, number | null> & {
+    id: string
+    seq: GeneratedAlways<number>
+    actId: string
+    authorId: string
+    takenAt: Instant
+  }
+  incidents: {
+    actId: string
+    id: string
+    reporterId: string
+    startedAt: Instant
+    seconds: number
+    recovered: boolean
   }
   horizons: { conversationId: string; memberId: string; deliveredSeq: number; readSeq: number }
 }

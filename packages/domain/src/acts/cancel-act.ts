@@ -1,13 +1,8 @@
 import { allow, audit, type Decision, refuse } from '../decision'
 import type { Instant } from '../time'
-import { type Expertise, notifyOthers, type Participant, whyClosed } from './act'
+import { type Act, notifyOthers, type Participant, whyClosed } from './act'
 
-export function cancelExpertise(
-  act: Expertise,
-  actor: Participant,
-  reason: string | null,
-  now: Instant,
-): Decision<Expertise> {
+export function cancelAct(act: Act, actor: Participant, reason: string | null, now: Instant): Decision<Act> {
   if (actor.role !== 'requester') return refuse('not_your_role')
   if (act.status === 'cancelled') return allow(act, [])
   const closed = whyClosed(act, now)

@@ -1,0 +1,58 @@
+import type { ActView } from '@telemed/contract/acts'
+import type { Act } from '@telemed/domain/acts/act'
+import type { Decision } from '@telemed/domain/decision'
+import { type ActRow, visibleActs } from '#core/access/acts'
+import { allowed, checkIsRetry, Refused } from '#core/refusal'
+import type { CommandContext } from '#core/route'
+import { prepared } from '#platform/database/prepared'
+import { announceAct } from './apply-decision'
+import { shareToAct } from './attach-documents'
+import { presentAct } from './present-act'
+
+type Details = Pick<
+  ActRow,
+  'id' | 'patientId' | 'networkId' | 'question' | 'urgency' | 'durationMin' | 'consentAt'
+>
+
+const insertRow = prepared((db, act: Act & Details & { createdAt: string }) => {
+  const { id, type, status, patientId, question, urgency, dueAt, durationMin, consentAt, createdAt } = act
+  const { requesterId, expertId, networkId, nurseId, nurseStatus } = act
+  const parties = { patientId, requesterId, expertId, networkId, nurseId, nurseStatus }
+  return db
+    .insertInto('acts')
+    .values({ id, type, status, ...parties, question, urgency, dueAt, durationMin, consentAt, createdAt })
+    .onConflict((conflict) => conflict.doNothing())
+    .returningAll()
+})
+
+export interface NewAct {
+  decision: Decision<Act>
+  details: Details
+  documentIds: string[]
+  /** What an earlier act with this id must also hold for the call to be its retry. */
+  asked: Partial<ActRow>
+  onInserted?(act: ActRow): Promise<void>
+}
+
+export async function insertAct(
+  tx: CommandContext,
+  { decision, details, documentIds, asked, onInserted }: NewAct,
+): Promise<ActView> {
+  const act = decision.ok && (await insertRow(tx.db, { ...details, ...decision.next, createdAt: tx.now }))[0]
+  if (act) {
+    await announceAct(tx, act, decision.effects)
+    await shareToAct(tx, act, [], documentIds)
+    await onInserted?.(act)
+    return presentAct(tx, act.id)
+  }
+
+  // A retry succeeds even if the rules would refuse the act by now.
+  const { consentAt, ...same } = details
+  const earlier = await visibleActs(tx.db, tx).selectAll().where('id', '=', details.id).executeTakeFirst()
+  if (!earlier) allowed(decision)
+  checkIsRetry(earlier, { ...same, ...asked, requesterId: tx.me })
+  const view = await presentAct(tx, details.id)
+  if (documentIds.some((wanted) => !view.documents.some((one) => one.id === wanted)))
+    throw new Refused('id_conflict')
+  return view
+}

@@ -1,0 +1,47 @@
+import type { ActView, expertiseInput } from '@telemed/contract/acts'
+import { type Addressee, requestExpertise } from '@telemed/domain/acts/request-expertise'
+import type { InferType } from 'yup'
+import { activeMemberIds } from '#core/access/networks'
+import { lockPatient, ownPatients } from '#core/access/patients'
+import { found, invalid } from '#core/refusal'
+import type { CommandContext } from '#core/route'
+import { prepared } from '#platform/database/prepared'
+import { insertAct } from './insert-act'
+
+type Request = InferType<typeof expertiseInput>
+
+/** Held until the commit, so that archiving or a suspension either comes first or sees this request. */
+const lockParties = prepared((db, values: { me: string; patientId: string; expertId: string }) =>
+  ownPatients(db, values)
+    .innerJoin('professionals as expert', (join) => join.on('expert.id', '=', values.expertId))
+    .select(['archived', 'expert.id', 'expert.status', 'expert.acceptsExpertise'])
+    .where('patients.id', '=', values.patientId)
+    .where('expert.status', '!=', 'pending')
+    .forShare(),
+)
+
+async function lockAddressee(
+  tx: CommandContext,
+  { patientId, expertId, networkId }: Request,
+): Promise<Addressee & { patient: { archived: boolean } }> {
+  if (expertId && networkId) throw invalid({ networkId: { code: 'one_only' } })
+  if (expertId) {
+    const { archived, ...expert } = found((await lockParties(tx.db, { me: tx.me, patientId, expertId }))[0])
+    return { patient: { archived }, expert }
+  }
+  if (!networkId) throw invalid({ expertId: { code: 'required' } })
+
+  const patient = await lockPatient(tx, patientId)
+  const memberIds = await activeMemberIds(tx.db, networkId)
+  return found(memberIds.includes(tx.me) ? { patient, memberIds } : undefined)
+}
+
+export async function request(tx: CommandContext, input: Request): Promise<ActView> {
+  const { id, type, patientId, expertId, networkId = null, question, urgency, documentIds = [] } = input
+  return insertAct(tx, {
+    decision: requestExpertise({ ...(await lockAddressee(tx, input)), requesterId: tx.me, urgency }, tx.now),
+    details: { id, patientId, networkId, question, urgency, durationMin: null, consentAt: tx.now },
+    asked: { type, ...(expertId && { expertId }) },
+    documentIds,
+  })
+}

@@ -1,0 +1,77 @@
+import { SECOND } from '@telemed/domain/time'
+import type { LinkQuality } from './call-service'
+
+/** A browser takes five to seven seconds to notice a dead link by itself. */
+const SILENCE_MS = 2 * SECOND
+const POOR_FOR_MS = 1.5 * SECOND
+const FIRST_PAUSE_MS = 10 * SECOND
+const LONGEST_PAUSE_MS = 60 * SECOND
+
+export interface LinkSample {
+  /** Of every kind, heartbeats included, so that it rises even when the other side sends no media. */
+  bytesReceived: number
+  roundTripSeconds: number
+  /** The share of what we send that they do not get. */
+  lossFraction: number
+  /** In bits a second, where the platform estimates it. */
+  outgoingBitrate: number | null
+}
+
+export function sampleOf(report: RTCStatsReport): LinkSample {
+  const sample: LinkSample = { bytesReceived: 0, roundTripSeconds: 0, lossFraction: 0, outgoingBitrate: null }
+  report.forEach((stats) => {
+    if (stats.type === 'candidate-pair') sample.bytesReceived += stats.bytesReceived ?? 0
+    if (stats.type === 'remote-inbound-rtp' && stats.kind === 'audio') sample.lossFraction = stats.fractionLost ?? 0
+    const pair = stats.type === 'transport' && report.get(stats.selectedCandidatePairId)
+    if (!pair) return
+    sample.roundTripSeconds = pair.currentRoundTripTime ?? 0
+    sample.outgoingBitrate = pair.availableOutgoingBitrate ?? null
+  })
+  return sample
+}
+
+/** A low estimate alone proves nothing: it is also low after a pause, when little is being sent. */
+function isStrained({ roundTripSeconds, lossFraction, outgoingBitrate }: LinkSample): boolean {
+  const isNarrow = outgoingBitrate !== null && outgoingBitrate < 150_000
+  return roundTripSeconds > (isNarrow ? 0.35 : 1) || lossFraction > (isNarrow ? 0.05 : 0.2)
+}
+
+export interface LinkWatch {
+  note(sample: LinkSample, nowMs: number): void
+  quality(nowMs: number): LinkQuality
+  /** Video is paused early on a poor link, which is what saves the sound, and tried again less and less often. */
+  shouldPauseVideo(nowMs: number): boolean
+}
+
+export function createLinkWatch(): LinkWatch {
+  let bytes = 0
+  let heardAt: number | null = null
+  let strainedSince: number | null = null
+  let pausedUntil = 0
+  let pauseMs = FIRST_PAUSE_MS
+  /** The figures from just after a cut describe the cut. */
+  let trustedFrom = 0
+
+  const isSilent = (nowMs: number): boolean => heardAt !== null && nowMs - heardAt > SILENCE_MS
+
+  return {
+    note(sample, nowMs) {
+      if (isSilent(nowMs)) trustedFrom = nowMs + 3 * SILENCE_MS
+      // The sum falls when an old route is forgotten, which is no sign of life.
+      if (sample.bytesReceived > bytes) heardAt = nowMs
+      bytes = sample.bytesReceived
+
+      strainedSince = nowMs >= trustedFrom && isStrained(sample) ? (strainedSince ?? nowMs) : null
+      if (strainedSince !== null && nowMs - strainedSince >= POOR_FOR_MS && nowMs >= pausedUntil) {
+        pauseMs = pausedUntil > 0 && nowMs - pausedUntil < LONGEST_PAUSE_MS ? Math.min(2 * pauseMs, LONGEST_PAUSE_MS) : FIRST_PAUSE_MS
+        pausedUntil = nowMs + pauseMs
+      }
+    },
+    quality(nowMs) {
+      if (heardAt === null) return 'connecting'
+      if (isSilent(nowMs)) return 'lost'
+      return nowMs < pausedUntil ? 'poor' : 'good'
+    },
+    shouldPauseVideo: (nowMs) => nowMs < pausedUntil,
+  }
+}

@@ -1,0 +1,8 @@
+/** What the engine needs of WebRTC. A browser and react-native-webrtc each fill it in. */
+export interface Rtc {
+  createConnection(configuration: RTCConfiguration): RTCPeerConnection
+  createStream(tracks: MediaStreamTrack[]): MediaStream
+  getUserMedia(constraints: MediaStreamConstraints): Promise<MediaStream>
+  /** Ends a local track, and gives its device back. */
+  release(track: MediaStreamTrack): void
+}
