@@ -1,19 +1,16 @@
 import { type Chat, createChat } from '@telemed/client/chat/chat'
-import { api } from '@telemed/contract/api'
 import { useEffect } from 'react'
 import { warnBeforeClosing } from '@/platform/closing'
 import { newId } from '@/platform/device'
 import { onOtherTabWrite } from '@/platform/other-tabs'
 import { isAppVisible } from '@/platform/visibility'
+import { refreshChatLists } from './chat-lists'
 import { holdsUnsentMessages, OUTGOING, queueStorageIn, threadCacheIn } from './chat-storage'
 import { client } from './client'
 import { serverNow } from './clock'
 import { callServer, onFrame } from './live'
-import { keyOf, refresh } from './query-client'
 import { type SignedIn, sessionState, useSignedIn } from './session'
 import type { Vault } from './vault'
-
-const LIST_PAUSE_MS = 300
 
 interface Engine {
   chat: Chat
@@ -36,7 +33,7 @@ function engineOf({ session, vault }: SignedIn): Engine {
     threadCache,
     now: serverNow,
     newId,
-    onListChange: refreshLists,
+    onListChange: refreshChatLists,
   })
 
   function run(): () => void {
@@ -66,22 +63,6 @@ export function useChat(): Chat {
 export function useRunningChat(): void {
   const { run } = engineOf(useSignedIn())
   useEffect(run, [run])
-}
-
-let isListStale = false
-let isRefreshing = false
-
-/** One read at a time, with a pause: in a busy channel, reads that cancel each other would never finish. */
-async function refreshLists(): Promise<void> {
-  isListStale = true
-  if (isRefreshing) return
-  isRefreshing = true
-  while (isListStale) {
-    isListStale = false
-    await Promise.all([api.chat.list, api.chat.unread].map((one) => refresh({ queryKey: keyOf(one) })))
-    await new Promise((resolve) => setTimeout(resolve, LIST_PAUSE_MS))
-  }
-  isRefreshing = false
 }
 
 // On a shared browser, what is unsent dies with the tab.

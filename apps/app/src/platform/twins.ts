@@ -9,10 +9,12 @@ export type Twins = [
   Twin<typeof import('./export-file'), typeof import('./export-file.web')>,
   Twin<typeof import('./links'), typeof import('./links.web')>,
   Twin<typeof import('./other-tabs'), typeof import('./other-tabs.web')>,
+  Twin<typeof import('./message-box'), typeof import('./message-box.web')>,
   Twin<typeof import('./network'), typeof import('./network.web')>,
   Twin<typeof import('./pdf-view'), typeof import('./pdf-view.web')>,
   Twin<typeof import('./picker'), typeof import('./picker.web')>,
   Twin<typeof import('./remote-image'), typeof import('./remote-image.web')>,
   Twin<typeof import('./storage'), typeof import('./storage.web')>,
+  Twin<typeof import('./timeline'), typeof import('./timeline.web')>,
   Twin<typeof import('./wheel'), typeof import('./wheel.web')>,
 ]

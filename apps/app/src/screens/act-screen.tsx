@@ -7,6 +7,7 @@ import { ActBadge } from '@/features/acts/act-badge'
 import { ActDetail } from '@/features/acts/act-detail'
 import { UnsentOpinion, useOutline } from '@/features/acts/network-request'
 import { useActTexts } from '@/features/acts/texts'
+import { ActMessagesButton } from '@/features/chat/act-messages-button'
 import { patientName, usePatientLine } from '@/features/patients/naming'
 import { IconButton } from '@/ui/button'
 import { Page } from '@/ui/page'
@@ -37,6 +38,12 @@ export function ActScreen({ route }: ScreenProps<'Act'>): ReactElement {
         act && (
           <>
             <ActBadge act={act} showsDeadline />
+            {patient && act.expert && (
+              <ActMessagesButton
+                actId={actId}
+                onOpen={(conversationId) => go.to('Conversation', { conversationId })}
+              />
+            )}
             {act.role === 'requester' && patient && (
               <IconButton
                 icon={FolderOpen}

@@ -7,6 +7,7 @@ import { useNow } from '@/data/clock'
 import { type Pages, usePages } from '@/data/read'
 import { ActRow } from '@/features/acts/act-row'
 import { useActTexts } from '@/features/acts/texts'
+import { UnreadChats, useUnreadCount } from '@/features/chat/unread-chats'
 import { Button, IconButton } from '@/ui/button'
 import { useFormat } from '@/ui/format'
 import { defineTexts } from '@/ui/language'
@@ -31,6 +32,8 @@ export function HomeScreen(): ReactElement {
   const isPhone = useWidth() === 'phone'
   const todo = usePages(client.home.get, { group: 'todo' })
   const waiting = usePages(client.home.get, { group: 'waiting' })
+  const unreadCount = useUnreadCount()
+  const isOpen = useIsOpen()
   const unloaded = [todo, waiting].find(({ value }) => !value)
 
   return (
@@ -48,11 +51,15 @@ export function HomeScreen(): ReactElement {
       }
     >
       {unloaded && <Loaded reading={{ ...unloaded, retry: () => [todo.retry(), waiting.retry()] }} />}
-      {todo.value?.length === 0 && waiting.value?.length === 0 && (
+      {todo.value?.length === 0 && waiting.value?.length === 0 && unreadCount === 0 && (
         <Empty icon={CircleCheckBig} title={texts.empty} />
       )}
       <Worklist title={texts.todo} pages={todo} />
       <Worklist title={texts.waiting} pages={waiting} />
+      <UnreadChats
+        isSelected={isOpen}
+        onPick={(conversationId) => go.to('Conversation', { conversationId })}
+      />
       <Button look="quiet" label={actTexts.allActs} onPress={() => go.to('Acts')} />
     </Page>
   )

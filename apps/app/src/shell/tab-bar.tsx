@@ -2,10 +2,14 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs'
 import { displayName } from '@telemed/domain/accounts/professional'
 import Plus from 'lucide-react-native/icons/plus'
 import type { ReactElement } from 'react'
+import { View } from 'react-native'
 import { useMe } from '@/data/session'
 import { useActTexts } from '@/features/acts/texts'
+import { useChatTexts } from '@/features/chat/texts'
+import { useUnreadCount } from '@/features/chat/unread-chats'
 import { useProfileTexts } from '@/features/profile/texts'
 import { go } from '@/screens/routes'
+import { Count } from '@/ui/badge'
 import { Button, IconButton } from '@/ui/button'
 import { Icon } from '@/ui/icon'
 import { Inline, Stack } from '@/ui/stack'
@@ -84,10 +88,14 @@ function TabItem({
   const { primarySoft } = useColors()
   const width = useWidth()
   const isLine = width === 'sidebar'
+  const { unreadCount } = useChatTexts()
+  const unread = useUnreadCount() ?? 0
+  const count = tab === 'messages' ? unread : 0
   return (
     <Touchable
       ringInside
       aria-current={isCurrent && 'page'}
+      aria-label={count > 0 ? `${label}, ${unreadCount(count)}` : label}
       onPress={onPress}
       activeStyle={isCurrent ? {} : undefined}
       style={[
@@ -104,6 +112,11 @@ function TabItem({
       <Text size={isLine ? 'body' : 'caption'} strong={isCurrent} color={isCurrent ? 'primary' : 'text'}>
         {label}
       </Text>
+      <View
+        style={isLine ? { marginLeft: 'auto' } : { position: 'absolute', top: 2, left: '50%', marginLeft: 5 }}
+      >
+        <Count value={count} />
+      </View>
     </Touchable>
   )
 }

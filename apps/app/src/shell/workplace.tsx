@@ -4,6 +4,7 @@ import { saveDrafts } from '@/data/drafts'
 import { useLive } from '@/data/live'
 import { useSignedIn } from '@/data/session'
 import { useKeepAlive } from '@/data/use-keep-alive'
+import { prefetchConversation } from '@/screens/conversation-screen'
 import { ProfileScreen, ProfileSetupScreen } from '@/screens/profile-screen'
 import { ConfirmHost } from '@/ui/dialog'
 import { OfflineBanner } from './offline-banner'
@@ -22,6 +23,7 @@ export function Workplace(props: WorkplaceProps): ReactElement {
   useRunningChat()
   useLive()
   useKeepAlive()
+  useEffect(prefetchConversation, [])
   useEffect(() => void saveDrafts(vault), [vault])
   return (
     <>

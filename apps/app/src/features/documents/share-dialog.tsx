@@ -19,6 +19,7 @@ import { FailureNotice } from '@/ui/notice'
 import { Section } from '@/ui/section'
 import { Empty, PagedList } from '@/ui/states'
 import { Text } from '@/ui/text'
+import { ChatChoices } from '../chat/share-choices'
 import { patientName } from '../patients/naming'
 
 const useTexts = defineTexts({
@@ -52,6 +53,7 @@ export function ShareDialog({
     <Dialog title={texts.title(document.name)} onClose={onClose}>
       <Text color="muted">{texts.final}</Text>
       <ActChoices document={document} />
+      <ChatChoices document={document} />
     </Dialog>
   )
 }

@@ -1,0 +1,124 @@
+import type { ConversationNaming } from '@telemed/contract/chat'
+import { MAX_MESSAGE_LENGTH } from '@telemed/domain/chat/message'
+import Paperclip from 'lucide-react-native/icons/paperclip'
+import SendHorizontal from 'lucide-react-native/icons/send-horizontal'
+import { type ReactElement, useLayoutEffect, useRef, useState } from 'react'
+import { ScrollView, type TextInput, View } from 'react-native'
+import { useChat } from '@/data/chat'
+import { useMessageDraft, useMessageDrafts } from '@/data/chat-drafts'
+import { fitToText, isSendKey } from '@/platform/message-box'
+import { type LocalFile, pickFiles, SOURCES } from '@/platform/picker'
+import { ChatColumn } from '@/ui/bubble'
+import { IconButton } from '@/ui/button'
+import { Dialog } from '@/ui/dialog'
+import { DropArea } from '@/ui/drop-area'
+import { Input } from '@/ui/field'
+import { List } from '@/ui/list'
+import { Notice } from '@/ui/notice'
+import { Inline, Stack } from '@/ui/stack'
+import { Text } from '@/ui/text'
+import { TOUCH_TARGET, useColors } from '@/ui/tokens'
+import { FileChooser } from '../../documents/file-chooser'
+import { useThreadTexts } from './texts'
+import { useAttachments } from './use-attachments'
+
+const TALLEST = 168
+
+interface ComposerProps {
+  conversation: ConversationNaming
+  onSent(): void
+}
+
+export function Composer({ conversation, onSent }: ComposerProps): ReactElement {
+  const texts = useThreadTexts()
+  const { divider } = useColors()
+  const chat = useChat()
+  const drafts = useMessageDrafts()
+  const { body } = useMessageDraft(conversation.id)
+  const attachments = useAttachments(conversation)
+  const input = useRef<TextInput>(null)
+  const [isChoosing, setChoosing] = useState(false)
+  const [refusal, setRefusal] = useState<'stillUploading' | 'noRoom' | null>(null)
+  if (refusal === 'stillUploading' && !attachments.isUnsettled) setRefusal(null)
+
+  const { length } = body.trim()
+  const isTooLong = length > MAX_MESSAGE_LENGTH
+  const problem = isTooLong ? texts.tooLong(length, MAX_MESSAGE_LENGTH) : refusal && texts[refusal]
+  useLayoutEffect(() => void (input.current && fitToText(input.current)))
+
+  /** Each document is a message, and the first carries the text. The draft gives up only what is stored. */
+  function queueDraft(): boolean {
+    for (let draft = drafts.get()[conversation.id]; draft; draft = drafts.get()[conversation.id]) {
+      const [document, ...documents] = draft.documents
+      const text = draft.body.trim()
+      if ((text || document) && !chat.send(conversation.id, text, document)) return false
+      drafts.change(conversation.id, () => ({ body: '', documents }))
+    }
+    return true
+  }
+
+  function send(): void {
+    input.current?.focus()
+    if (isTooLong) return
+    setRefusal(attachments.isUnsettled ? 'stillUploading' : queueDraft() ? null : 'noRoom')
+    onSent()
+  }
+
+  function add(files: LocalFile[] | 'denied'): void {
+    setChoosing(false)
+    if (files !== 'denied') void attachments.add(files)
+  }
+
+  return (
+    <View style={{ borderTopWidth: 1, borderColor: divider, paddingVertical: 8 }}>
+      <ChatColumn>
+        <Stack gap={8}>
+          {attachments.isHovering && (
+            <DropArea isActive>
+              <Text size="small">{texts.drop}</Text>
+            </DropArea>
+          )}
+          {attachments.rows.length > 0 && (
+            <ScrollView keyboardShouldPersistTaps="handled" style={{ maxHeight: TALLEST }}>
+              <List>{attachments.rows}</List>
+            </ScrollView>
+          )}
+          {problem ? <Notice tone="danger" text={problem} /> : null}
+          <Inline align="flex-end">
+            <View style={{ marginLeft: -8, marginRight: -4 }}>
+              <IconButton
+                icon={Paperclip}
+                label={texts.attach}
+                onPress={() => (SOURCES.length > 1 ? setChoosing(true) : pickFiles('files').then(add))}
+              />
+            </View>
+            <Stack fill>
+              <Input
+                ref={input}
+                multiline
+                autoComplete="off"
+                label={texts.message}
+                placeholder={texts.message}
+                value={body}
+                isWrong={isTooLong}
+                onChange={(typed) => drafts.change(conversation.id, () => ({ body: typed }))}
+                onKeyPress={(event) => {
+                  if (!isSendKey(event)) return
+                  event.preventDefault()
+                  send()
+                }}
+                style={{ minHeight: TOUCH_TARGET, maxHeight: TALLEST }}
+              />
+            </Stack>
+            <IconButton filled icon={SendHorizontal} label={texts.send} onPress={send} />
+          </Inline>
+        </Stack>
+      </ChatColumn>
+      {isChoosing && (
+        <Dialog title={texts.attach} onClose={() => setChoosing(false)}>
+          <FileChooser onFiles={add} />
+        </Dialog>
+      )}
+    </View>
+  )
+}
