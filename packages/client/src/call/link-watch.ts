@@ -21,7 +21,8 @@ export function sampleOf(report: RTCStatsReport): LinkSample {
   const sample: LinkSample = { bytesReceived: 0, roundTripSeconds: 0, lossFraction: 0, outgoingBitrate: null }
   report.forEach((stats) => {
     if (stats.type === 'candidate-pair') sample.bytesReceived += stats.bytesReceived ?? 0
-    if (stats.type === 'remote-inbound-rtp' && stats.kind === 'audio') sample.lossFraction = stats.fractionLost ?? 0
+    if (stats.type === 'remote-inbound-rtp' && stats.kind === 'audio')
+      sample.lossFraction = stats.fractionLost ?? 0
     const pair = stats.type === 'transport' && report.get(stats.selectedCandidatePairId)
     if (!pair) return
     sample.roundTripSeconds = pair.currentRoundTripTime ?? 0
@@ -33,7 +34,8 @@ export function sampleOf(report: RTCStatsReport): LinkSample {
 /** A low estimate alone proves nothing: it is also low after a pause, when little is being sent. */
 function isStrained({ roundTripSeconds, lossFraction, outgoingBitrate }: LinkSample): boolean {
   const isNarrow = outgoingBitrate !== null && outgoingBitrate < 150_000
-  return roundTripSeconds > (isNarrow ? 0.35 : 1) || lossFraction > (isNarrow ? 0.05 : 0.2)
+  const [slowest, lossiest] = isNarrow ? [0.35, 0.05] : [1, 0.2]
+  return roundTripSeconds > slowest || lossFraction > lossiest
 }
 
 export interface LinkWatch {
@@ -63,7 +65,10 @@ export function createLinkWatch(): LinkWatch {
 
       strainedSince = nowMs >= trustedFrom && isStrained(sample) ? (strainedSince ?? nowMs) : null
       if (strainedSince !== null && nowMs - strainedSince >= POOR_FOR_MS && nowMs >= pausedUntil) {
-        pauseMs = pausedUntil > 0 && nowMs - pausedUntil < LONGEST_PAUSE_MS ? Math.min(2 * pauseMs, LONGEST_PAUSE_MS) : FIRST_PAUSE_MS
+        pauseMs =
+          pausedUntil > 0 && nowMs - pausedUntil < LONGEST_PAUSE_MS
+            ? Math.min(2 * pauseMs, LONGEST_PAUSE_MS)
+            : FIRST_PAUSE_MS
         pausedUntil = nowMs + pauseMs
       }
     },

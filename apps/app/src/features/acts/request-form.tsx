@@ -91,7 +91,7 @@ function Fields({
     failure: step.failure,
     onValid: (input) =>
       step.run(
-        () => client.expertiseInput),
+        () => client.acts.create(input),
         () => {
           draft.discard()
           onSent(id)
