@@ -58,6 +58,15 @@ create table messages (
 create unique index messages_by_id on messages (id, conversation_id);
 create index messages_by_document on messages (document_id) where document_id is not null;
 
+-- A document's name may be a patient's, so it leaves the second line of a search key with the document.
+create function forget_document_name() returns trigger language plpgsql as $$
+begin
+  update messages set search_key = split_part(search_key, chr(10), 1) where document_id = old.id;
+  return null;
+end $$;
+create trigger forget_document_name after update of state on documents
+  for each row when (old.state = 'stored' and new.state = 'discarded') execute function forget_document_name();
+
 create table horizons (
   conversation_id uuid not null references conversations,
   member_id uuid not null references professionals,

@@ -10,11 +10,9 @@ export function tokenBucket(clock: Clock, { burst, perSecond }: Rate): () => boo
   let tokens = burst
   let filledAt = Date.parse(clock.now())
   return () => {
-    if (tokens < 1) {
-      const now = Date.parse(clock.now())
-      tokens = Math.min(burst, tokens + (Math.max(0, now - filledAt) / 1000) * perSecond)
-      filledAt = now
-    }
+    const now = Date.parse(clock.now())
+    tokens = Math.min(burst, tokens + (Math.max(0, now - filledAt) / 1000) * perSecond)
+    filledAt = now
     if (tokens < 1) return false
     tokens--
     return true

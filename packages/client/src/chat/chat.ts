@@ -1,6 +1,6 @@
 import { MESSAGES_A_PAGE, type MessageView } from '@telemed/contract/chat'
 import type { DocumentSummary } from '@telemed/contract/documents'
-import type { ServerFrame } from '@telemed/contract/socket'
+import type { Hint, ServerFrame } from '@telemed/contract/socket'
 import type { Instant } from '@telemed/domain/time'
 import type { Client } from '../client'
 import type { SocketCall } from '../socket'
@@ -46,7 +46,8 @@ export function createChat(options: ChatOptions): Chat {
   const { me, client, call, threadCache, onListChange } = options
   const threads = new Map<string, Thread>()
   const watched: string[] = []
-  const receipts = createReceipts(call)
+  let closed = false
+  const receipts = createReceipts(client, call)
   const queue = createSendQueue(options.queueStorage, call, receive)
 
   function thread(conversationId: string): Thread {
@@ -55,6 +56,8 @@ export function createChat(options: ChatOptions): Chat {
 
     const made = createThread(client, conversationId, threadCache.read(conversationId))
     made.subscribe(() => {
+      // A late answer must not refill a cache that signing out has wiped.
+      if (closed) return
       const { conversation, messages, isAtLatest } = made.get()
       if (conversation === null) threadCache.write(conversationId, undefined)
       else if (conversation && isAtLatest)
@@ -72,33 +75,34 @@ export function createChat(options: ChatOptions): Chat {
     onListChange()
   }
 
-  /** What came while we were away is now within reach, which is what "delivered" says. */
-  async function acknowledgeWaiting(): Promise<void> {
-    const unread = await client.chat.unread()
-    for (const { id, lastSeq, deliveredSeq } of unread.ok ? unread.value.items : []) {
-      if (deliveredSeq < lastSeq) receipts.note(id, { deliveredSeq: lastSeq })
-    }
+  function onHint({ kind, id = '' }: Hint): void {
+    if (kind === 'act') {
+      // Who is in the conversation of an act follows from the act's state.
+      for (const one of threads.values()) if (one.get().conversation?.actId === id) void one.sync()
+    } else if (kind === 'conversation' || kind === 'messages') {
+      void threads.get(id)?.sync()
+      if (kind === 'messages') void receipts.noteWaiting()
+    } else return
+    onListChange()
   }
 
   function onFrame(frame: ServerFrame): void {
     if (frame.type === 'ready') {
       queue.drain()
       void receipts.flush()
-      void acknowledgeWaiting()
-      for (const conversationId of new Set(watched)) void thread(conversationId).sync()
+      void receipts.noteWaiting()
+      for (const conversationId of watched) void thread(conversationId).sync()
+    } else if (frame.type === 'pong') {
+      // What failed while the socket stayed up has no reconnection to wait for.
+      void receipts.flush()
+      for (const one of watched.map(thread)) if (one.get().failure) void one.sync()
     } else if (frame.type === 'messageAdded') {
       receive(frame.message)
     } else if (frame.type === 'horizon') {
       threads.get(frame.conversationId)?.receiveHorizon(frame.memberId, frame.horizon)
       if (frame.memberId === me) onListChange()
-    } else if (
-      frame.type === 'hint' &&
-      (frame.kind === 'conversation' || frame.kind === 'messages') &&
-      frame.id
-    ) {
-      void threads.get(frame.id)?.sync()
-      if (frame.kind === 'messages') void acknowledgeWaiting()
-      onListChange()
+    } else if (frame.type === 'hint') {
+      onHint(frame)
     }
   }
 
@@ -106,7 +110,10 @@ export function createChat(options: ChatOptions): Chat {
     queue,
     thread,
     onFrame,
-    close: queue.close,
+    close() {
+      closed = true
+      queue.close()
+    },
     send: (conversationId, body, document) =>
       queue.add({
         id: options.newId(),

@@ -1,11 +1,13 @@
 import { chat, type MessageView } from '@telemed/contract/chat'
 import type { DocumentSummary } from '@telemed/contract/documents'
+import { validate } from '@telemed/contract/validate'
 import { type Instant, SECOND } from '@telemed/domain/time'
 import { type FailureCode, isPassing } from '../result'
 import type { SocketCall } from '../socket'
 import { createStore, type ReadonlyStore } from '../store'
 
 const RETRY_AFTER_MS = 2 * SECOND
+const INVALID = { ok: false, code: 'invalid' } as const
 
 /** A message that the server does not have yet. */
 export interface Outgoing {
@@ -63,7 +65,15 @@ export function createSendQueue(
       const next = stored().find(({ failure }) => !failure)
       if (!next) return
       const { id, conversationId, body, document, writtenAt } = next
-      const result = await call(chat.send, { id, conversationId, body, documentId: document?.id, writtenAt })
+      const input = validate(chat.send.input, {
+        id,
+        conversationId,
+        body,
+        documentId: document?.id,
+        writtenAt,
+      })
+      // An oversize frame gets no refusal: it ends the link, and would do so again at each return.
+      const result = input.ok ? await call(chat.send, input.value) : INVALID
       if (closed) return
 
       if (result.ok) {
@@ -81,7 +91,8 @@ export function createSendQueue(
 
   function drain(): void {
     reload()
-    draining = draining.then(() => storage.exclusively(sendAll))
+    const run = (): Promise<void> => storage.exclusively(sendAll)
+    draining = draining.then(run, run)
   }
 
   function append(message: Omit<Outgoing, 'position' | 'failure'>): boolean {

@@ -1,7 +1,7 @@
 import { type ConversationView, MESSAGES_A_PAGE, type MessageView } from '@telemed/contract/chat'
 import { type Horizon, raise } from '@telemed/domain/chat/message'
 import type { Client } from '../client'
-import { type Failure, must, RequestFailed } from '../result'
+import { type Failure, must, RequestFailed, type Result } from '../result'
 import { createStore, type ReadonlyStore } from '../store'
 
 /** Further behind than this, the latest page replaces what is held, and the rest is read by paging back. */
@@ -19,6 +19,9 @@ export interface ThreadState extends ThreadContent {
   isAtLatest: boolean
   failure: Failure | null
 }
+
+/** Ends a read whose answer came after the thread was forgotten. */
+class Forgotten extends Error {}
 
 /** One conversation as this device knows it. */
 export interface Thread extends ReadonlyStore<ThreadState> {
@@ -45,6 +48,8 @@ export function createThread(client: Client, conversationId: string, cached?: Th
   const horizons = new Map<string, Horizon>()
   let lastSeq = 0
   let turn = Promise.resolve()
+  let waitingSync: Promise<void> | null = null
+  let timesForgotten = 0
 
   const heldUpTo = (): number => state.get().messages.at(-1)?.seq ?? 0
 
@@ -57,25 +62,39 @@ export function createThread(client: Client, conversationId: string, cached?: Th
   }
 
   function forget(): void {
+    timesForgotten++
     horizons.clear()
     change({ conversation: null, messages: [], isAtLatest: true, failure: null })
   }
 
   /** Reads take turns, so each starts from what the last one left. */
   function inTurn(read: () => Promise<void>): Promise<void> {
-    turn = turn.then(read).then(
-      () => void (state.get().failure && change({ failure: null })),
-      (error) => {
+    async function take(): Promise<void> {
+      try {
+        // A failure may have left anything out, so only a whole reading clears it.
+        if (state.get().failure && read !== refresh) await refresh()
+        await read()
+        if (state.get().failure) change({ failure: null })
+      } catch (error) {
+        if (error instanceof Forgotten) return
         if (!(error instanceof RequestFailed)) throw error
         if (error.failure.code === 'not_found') forget()
         else change({ failure: error.failure })
-      },
-    )
+      }
+    }
+    turn = turn.then(take, take)
     return turn
   }
 
+  async function answerTo<Value>(call: Promise<Result<Value>>): Promise<Value> {
+    const before = timesForgotten
+    const value = await must(call)
+    if (timesForgotten > before) throw new Forgotten()
+    return value
+  }
+
   async function page(range: { after?: number; before?: number }): Promise<MessageView[]> {
-    const { items } = await must(
+    const { items } = await answerTo(
       client.chat.messages({
         conversationId,
         after: range.after?.toString(),
@@ -99,18 +118,26 @@ export function createThread(client: Client, conversationId: string, cached?: Th
     }
   }
 
+  async function refresh(): Promise<void> {
+    waitingSync = null
+    const conversation = await answerTo(client.chat.get({ conversationId }))
+    // The first reading arrives whole, so that the screen knows at once where to open.
+    const isFirst = heldUpTo() === 0 && conversation.lastSeq > 0
+    change({ conversation, ...(isFirst && { messages: await page({}) }) })
+    await catchUp()
+  }
+
+  /** One that has not begun will see all that a second would. */
+  function sync(): Promise<void> {
+    waitingSync ??= inTurn(refresh)
+    return waitingSync
+  }
+
   return {
     get: state.get,
     subscribe: state.subscribe,
     forget,
-    sync: () =>
-      inTurn(async () => {
-        const conversation = await must(client.chat.get({ conversationId }))
-        // The first reading arrives whole, so that the screen knows at once where to open.
-        const isFirst = heldUpTo() === 0 && conversation.lastSeq > 0
-        change({ conversation, ...(isFirst && { messages: await page({}) }) })
-        await catchUp()
-      }),
+    sync,
     loadOlder: () =>
       inTurn(async () => {
         const before = state.get().messages[0]?.seq ?? 1
@@ -126,6 +153,8 @@ export function createThread(client: Client, conversationId: string, cached?: Th
     showAround: (seq) =>
       inTurn(async () => {
         if (state.get().messages.some((message) => message.seq === seq)) return
+        // Only the conversation can say whether this page is its last.
+        if (lastSeq < seq) await refresh()
         const messages = await page({ after: Math.max(0, seq - MESSAGES_A_PAGE / 2) })
         change({ messages, isAtLatest: (messages.at(-1)?.seq ?? 0) >= lastSeq })
       }),
@@ -140,7 +169,7 @@ export function createThread(client: Client, conversationId: string, cached?: Th
       if (conversation && isAtLatest) append([message])
       if (heldUpTo() < lastSeq) {
         change({})
-        void inTurn(catchUp)
+        void (state.get().failure ? sync() : inTurn(catchUp))
       }
     },
     receiveHorizon(memberId, horizon) {

@@ -7,7 +7,7 @@ import { prepared } from '#platform/database/prepared'
 import { isAmong } from '#platform/database/sql'
 import { loadMembers } from './members'
 import { selectMessages } from './present'
-import { shareToConversation } from './share-document'
+import { holdDocuments, shareToConversation } from './share-document'
 
 export type Posting = Pick<
   MessageView,
@@ -73,6 +73,10 @@ export async function storeMessages(tx: Tx, postings: Posting[]): Promise<(Messa
   const earlier = await selectEarlier(tx.db, { ids: postings.map(({ id }) => id) })
   const stored = new Map(earlier.map((message) => [message.conversationId + message.id, message]))
   const rows: object[] = []
+  await holdDocuments(
+    tx,
+    postings.flatMap(({ documentId }) => documentId ?? []),
+  )
 
   async function place(posting: Posting): Promise<MessageView | Refused> {
     const { id, conversationId, authorId, body, documentId } = posting
@@ -92,7 +96,8 @@ export async function storeMessages(tx: Tx, postings: Posting[]): Promise<(Messa
     const seq = ++conversation.lastSeq
     const message = { ...posting, seq, author, document, sentAt: tx.now }
     stored.set(conversationId + id, message)
-    rows.push({ ...posting, seq, searchKey: ` ${fold(`${body} ${document?.name ?? ''}`)}` })
+    // The name has a line of its own, which the database drops when the document is deleted.
+    rows.push({ ...posting, seq, searchKey: ` ${fold(body)}${document ? `\n ${fold(document.name)}` : ''}` })
     tx.publish({
       to: [...members.keys()],
       frame: { type: 'messageAdded', message },

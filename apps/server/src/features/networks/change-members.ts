@@ -1,6 +1,7 @@
 import { chat } from '@telemed/contract/chat'
 import { networks } from '@telemed/contract/networks'
 import { handOver, inviteMember, removeMember } from '@telemed/domain/networks/network'
+import { visibleNetworks } from '#core/access/networks'
 import { checkVerified } from '#core/people'
 import { Refused } from '#core/refusal'
 import { type CommandContext, command } from '#core/route'
@@ -34,7 +35,11 @@ export const addParticipant = command(chat.addParticipant, async (tx, { conversa
 })
 
 export const remove = command(networks.removeMember, async (tx, { networkId, professionalId }) => {
-  await change(tx, networkId, professionalId, removeMember)
+  // Someone who has left sees no such network, and leaving can be repeated like any step.
+  const hasLeft =
+    professionalId === tx.me &&
+    !(await visibleNetworks(tx.db, tx).select('id').where('id', '=', networkId).executeTakeFirst())
+  if (!hasLeft) await change(tx, networkId, professionalId, removeMember)
   return {}
 })
 

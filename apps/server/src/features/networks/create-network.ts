@@ -4,7 +4,7 @@ import { fold } from '@telemed/domain/fold'
 import { inviteMember } from '@telemed/domain/networks/network'
 import { recordAudit } from '#core/audit'
 import { checkVerified } from '#core/people'
-import { checkIsRetry } from '#core/refusal'
+import { checkIsRetry, Refused } from '#core/refusal'
 import { command } from '#core/route'
 import { announceNetwork, applyChange, lockNetwork } from './apply-change'
 import { presentNetwork, selectNetworks } from './present'
@@ -20,7 +20,10 @@ export const createNetwork = command(
       .returning('id')
       .executeTakeFirst()
     if (!created) {
-      checkIsRetry(await selectNetworks(tx).where('id', '=', id).executeTakeFirst(), named)
+      const earlier = await selectNetworks(tx).where('id', '=', id).executeTakeFirst()
+      checkIsRetry(earlier, named)
+      if (memberIds.some((memberId) => !earlier.memberIds.includes(memberId)))
+        throw new Refused('id_conflict')
       return presentNetwork(tx, id)
     }
 
