@@ -126,8 +126,14 @@ test('a page shows that it is loading, that it failed, and that there is nothing
   const { actId } = await clinic.expertise({ from: gp, to: ana })
   const page = await visit(ana)
   const mend = await cutOff(page, '/api/acts/*')
+  let release: () => void
+  const held = new Promise<void>((resolve) => {
+    release = resolve
+  })
+  await page.context().route('**/api/acts/*', (route) => held.then(() => route.fallback()))
   await button(page, /^BERNARD Louis/).click()
-  await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible()
+  await expect(page.getByRole('main').getByRole('progressbar', { name: 'Loading' })).toBeVisible()
+  release()
   await expect(text(page, 'Could not load this')).toBeVisible()
   mend()
   await button(page, 'Retry').click()

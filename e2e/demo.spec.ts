@@ -12,6 +12,7 @@ test('the demo’s banner moves the clock and shows the mail', async ({ page }) 
     await signIn(page, 'gp@demo.test', DEMO_PASSWORD)
     const urgent = button(page, /Asked of.*Urgent/)
     await expect(urgent.first()).toBeVisible()
+    await expect(page.getByRole('progressbar')).toHaveCount(0)
     const expired = await button(page, /Expired$/).count()
     const due = await urgent.count()
 

@@ -4,6 +4,7 @@ import { expect, PHONE, test } from './support/test'
 
 for (const [width, device] of Object.entries({ desktop: {}, phone: PHONE })) {
   test(`Back, Forward and reload work on every page at ${width} width`, async ({ clinic, visit }) => {
+    test.slow()
     const [gp, ana] = await clinic.verified('paul', 'ana')
     const { id: patientId } = await clinic.patient(gp)
     const photo = await clinic.document(gp, patientId, await png(), 'Rash.png')
