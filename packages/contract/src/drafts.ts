@@ -9,6 +9,8 @@ const path = '/api/drafts/:key'
 export const draftKeys = {
   request: (patientId: string): string => `request.${patientId}`,
   report: (actId: string): string => `report.${actId}`,
+  booking: (patientId: string): string => `booking.${patientId}`,
+  measurements: (actId: string): string => `measurements.${actId}`,
 }
 
 export const drafts = {

@@ -1,7 +1,7 @@
 import { type Failure, isPassing } from '@telemed/client/result'
 import { SECOND } from '@telemed/domain/time'
-import { useCallback, useEffect, useRef, useState } from 'react'
-import { createStore, useStore } from '@/platform/store'
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react'
+import { createStore, type Store, useStore } from '@/platform/store'
 import { client } from './client'
 import type { Reading } from './read'
 import { useSignedIn } from './session'
@@ -54,47 +54,77 @@ export interface Draft<Value> {
   discard(): void
 }
 
+/** One text for all who show a draft, such as an act's page and the call above it. Undefined until it is read. */
+interface OpenDraft {
+  stored: Store<string | null | undefined>
+  readers: number
+}
+
+const openDrafts = new WeakMap<Vault, Map<string, OpenDraft>>()
+
+function openDraft(vault: Vault, key: string): OpenDraft {
+  const drafts = openDrafts.get(vault) ?? new Map<string, OpenDraft>()
+  const draft = drafts.get(key) ?? { stored: createStore<string | null | undefined>(undefined), readers: 0 }
+  openDrafts.set(vault, drafts.set(key, draft))
+  return draft
+}
+
 /**
  * Something being written. Each change is put on the device at once and on the server a moment later,
  * so it survives a reload, a time-out and a change of device. Give the component `key={key}`.
  */
 export function useDraft<Value extends object>(key: string, blank: () => Value): Reading<Draft<Value>> {
   const { vault } = useSignedIn()
-  const [content, setContent] = useState<Value>()
+  const open = openDraft(vault, key)
+  const stored = useStore(open.stored)
   const [failure, setFailure] = useState<Failure | null>(null)
-  const latest = useRef({ blank, content })
   const name = PREFIX + key
-
-  const show = useCallback((stored: string | null): void => {
-    latest.current.content = { ...latest.current.blank(), ...JSON.parse(stored ?? '{}') }
-    setContent(latest.current.content)
-  }, [])
 
   const load = useCallback(async (): Promise<void> => {
     setFailure(null)
+    if (open.stored.get() !== undefined) return
     const unsaved = vault.read<Unsaved>('kept', name)
-    if (unsaved) return show(unsaved.content)
+    if (unsaved) return open.stored.set(unsaved.content)
     const result = await client.drafts.get({ key })
+    if (open.readers === 0 || open.stored.get() !== undefined) return
     // Starting blank would overwrite a draft that could not be read.
-    if (result.ok) show(result.value.content)
+    if (result.ok) open.stored.set(result.value.content)
     else setFailure(result)
-  }, [vault, key, name, show])
-  useEffect(() => void load(), [load])
+  }, [vault, key, name, open])
 
-  function keep(stored: string | null): void {
-    show(stored)
-    vault.write('kept', name, { content: stored } satisfies Unsaved)
+  useEffect(() => {
+    open.readers++
+    void load()
+    return () => {
+      // The next opening asks the server again, since the draft may go on from another device.
+      if (--open.readers === 0) open.stored.set(undefined)
+    }
+  }, [open, load])
+
+  // A blank holds a new id, so is made only when the text changes.
+  const content = useMemo<Value | undefined>(
+    () => (stored === undefined ? undefined : { ...blank(), ...JSON.parse(stored ?? '{}') }),
+    [stored],
+  )
+  // What finishes after its page has closed, such as an upload, still adds to the last text.
+  const last = useRef(content)
+  last.current = content ?? last.current
+
+  function keep(text: string | null): void {
+    last.current = { ...blank(), ...JSON.parse(text ?? '{}') }
+    if (open.readers > 0) open.stored.set(text)
+    vault.write('kept', name, { content: text } satisfies Unsaved)
     if (status.get() === 'saved') status.set('saving')
-    timer ??= setTimeout(() => saveDrafts(vault), stored === null ? 0 : SAVE_AFTER_MS)
+    timer ??= setTimeout(() => saveDrafts(vault), text === null ? 0 : SAVE_AFTER_MS)
   }
 
   const draft: Omit<Draft<Value>, 'content'> = {
     status: useStore(status),
     change(changes) {
-      const current = latest.current.content ?? blank()
+      const current: Value = { ...(last.current ?? blank()), ...JSON.parse(open.stored.get() ?? '{}') }
       keep(JSON.stringify({ ...current, ...(typeof changes === 'function' ? changes(current) : changes) }))
     },
     discard: () => keep(null),
   }
-  return { value: content && { ...draft, content }, failure, retry: load }
+  return { value: content && { ...draft, content }, failure: content ? null : failure, retry: load }
 }

@@ -1,0 +1,93 @@
+import type { ActView, MeasurementView } from '@telemed/contract/acts'
+import { draftKeys } from '@telemed/contract/drafts'
+import { displayName } from '@telemed/domain/accounts/professional'
+import { isBystander, whyClosed } from '@telemed/domain/acts/act'
+import { unusualMeasures } from '@telemed/domain/consultations/measurements'
+import HeartPulse from 'lucide-react-native/icons/heart-pulse'
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
+import { type ReactElement, useState } from 'react'
+import { useNow } from '@/data/clock'
+import { useDraft } from '@/data/drafts'
+import { useMe } from '@/data/session'
+import { Badge } from '@/ui/badge'
+import { Button } from '@/ui/button'
+import { dotted, useFormat } from '@/ui/format'
+import { Panel, Section } from '@/ui/section'
+import { Inline, Stack } from '@/ui/stack'
+import { Loaded } from '@/ui/states'
+import { Text } from '@/ui/text'
+import { blankReadings, MeasurementForm } from './measurement-form'
+import {
+  measuresOf,
+  READINGS,
+  useMeasurementTexts,
+  useReadingNames,
+  useReadingText,
+} from './measurement-texts'
+
+/** What was measured, the latest first, and the form for more while the act is open. */
+export function Measurements({ act }: { act: ActView }): ReactElement | null {
+  const texts = useMeasurementTexts()
+  const actor = { id: useMe().id, role: act.role }
+  const mayRecord = !whyClosed(act, useNow()) && !isBystander(act, actor)
+  if (!mayRecord && act.measurements.length === 0) return null
+  return (
+    <Section title={texts.title}>
+      {mayRecord && <Entry key={act.id} act={act} />}
+      {[...act.measurements].reverse().map((taken) => (
+        <Taken key={taken.id} taken={taken} />
+      ))}
+    </Section>
+  )
+}
+
+function Entry({ act }: { act: ActView }): ReactElement {
+  const texts = useMeasurementTexts()
+  const reading = useDraft(draftKeys.measurements(act.id), blankReadings)
+  const [isAsked, setAsked] = useState(false)
+  const typed = reading.value?.content
+  const isBegun =
+    !!typed && READINGS.some((name) => name in typed) && !act.measurements.some(({ id }) => id === typed.id)
+  if (!isAsked && !isBegun)
+    return (
+      <Inline>
+        <Button icon={HeartPulse} label={texts.record} onPress={() => setAsked(true)} />
+      </Inline>
+    )
+  return (
+    <Loaded reading={reading}>
+      {(draft) => <MeasurementForm actId={act.id} draft={draft} onClose={() => setAsked(false)} />}
+    </Loaded>
+  )
+}
+
+function Taken({ taken }: { taken: MeasurementView }): ReactElement {
+  const texts = useMeasurementTexts()
+  const names = useReadingNames()
+  const write = useReadingText()
+  const format = useFormat()
+  const now = useNow()
+  const unusual = unusualMeasures(taken)
+  return (
+    <Panel>
+      <Inline wrap gap={12} align="flex-start" style={{ columnGap: 24 }}>
+        {READINGS.filter((reading) => taken[reading] !== null).map((reading) => (
+          <Stack key={reading} gap={0} align="flex-start">
+            <Text size="small" color="muted">
+              {names[reading]}
+            </Text>
+            <Text size="subheading" selectable style={{ fontVariant: ['tabular-nums'] }}>
+              {write(reading, taken)}
+            </Text>
+            {measuresOf(reading).some((measure) => unusual.includes(measure)) && (
+              <Badge tone="warning" icon={TriangleAlert} label={texts.unusual} />
+            )}
+          </Stack>
+        ))}
+      </Inline>
+      <Text size="small" color="muted">
+        {dotted(format.moment(taken.takenAt, now), displayName(taken.author))}
+      </Text>
+    </Panel>
+  )
+}
