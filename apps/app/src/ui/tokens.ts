@@ -1,3 +1,4 @@
+import { createContext, useContext } from 'react'
 import { useColorScheme } from 'react-native'
 
 const LIGHT = {
@@ -55,8 +56,12 @@ const DARK: Colors = {
 /** A colour with a meaning. It always comes with an icon and a word. */
 export type Tone = 'primary' | 'danger' | 'warning' | 'success' | 'info' | 'muted'
 
+/** `<ForcedTheme value="dark">` holds what is inside it to one theme, whatever the device prefers. */
+export const ForcedTheme = createContext<'light' | 'dark' | null>(null)
+
 export function useColors(): Colors {
-  return useColorScheme() === 'dark' ? DARK : LIGHT
+  const preferred = useColorScheme()
+  return (useContext(ForcedTheme) ?? preferred) === 'dark' ? DARK : LIGHT
 }
 
 export type Space = 0 | 4 | 8 | 12 | 16 | 24 | 32 | 48

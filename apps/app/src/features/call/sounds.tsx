@@ -1,0 +1,38 @@
+import type { Participant } from '@telemed/client/call/call-service'
+import Volume2 from 'lucide-react-native/icons/volume-2'
+import { type ReactElement, useState } from 'react'
+import { Sound } from '@/platform/media-view'
+import { Button } from '@/ui/button'
+import { useStageTexts } from './stage-texts'
+
+/** Plays everyone's voice, and asks for a tap if the browser wants one first. */
+export function Sounds({ participants }: { participants: Participant[] }): ReactElement {
+  const t = useStageTexts()
+  const [blocked, setBlocked] = useState<Record<string, (() => void) | null>>({})
+  const waiting = Object.values(blocked).filter((unblock) => unblock !== null)
+  return (
+    <>
+      {participants.map(
+        ({ id, role, sound }) =>
+          sound && (
+            <Sound
+              key={id}
+              stream={sound}
+              party={role}
+              onBlocked={(unblock) => setBlocked((before) => ({ ...before, [id]: unblock }))}
+            />
+          ),
+      )}
+      {waiting.length > 0 && (
+        <Button
+          look="filled"
+          icon={Volume2}
+          label={t.enableSound}
+          onPress={() => {
+            for (const unblock of waiting) unblock()
+          }}
+        />
+      )}
+    </>
+  )
+}

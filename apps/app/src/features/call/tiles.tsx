@@ -1,0 +1,103 @@
+import type { Participant } from '@telemed/client/call/call-service'
+import type { LocalMediaState } from '@telemed/client/call/local-media'
+import MicOff from 'lucide-react-native/icons/mic-off'
+import Signal from 'lucide-react-native/icons/signal'
+import SignalLow from 'lucide-react-native/icons/signal-low'
+import VideoOff from 'lucide-react-native/icons/video-off'
+import WifiOff from 'lucide-react-native/icons/wifi-off'
+import type { ReactElement, ReactNode } from 'react'
+import { StyleSheet, View, type ViewStyle } from 'react-native'
+import { Picture } from '@/platform/media-view'
+import { Badge } from '@/ui/badge'
+import { Icon } from '@/ui/icon'
+import { Inline, Stack } from '@/ui/stack'
+import { Text } from '@/ui/text'
+import { RADIUS, useColors } from '@/ui/tokens'
+import { useStageTexts } from './stage-texts'
+
+interface PartyTileProps {
+  participant: Participant
+  name: string
+  isLarge: boolean
+}
+
+export function PartyTile({ participant, name, isLarge }: PartyTileProps): ReactElement {
+  const t = useStageTexts()
+  const backgroundColor = useColors().sunken
+  const { role, picture, link, camera, microphone, isVideoPaused } = participant
+  // A picture that has stopped is covered, so that nobody examines a frozen one.
+  const cover =
+    (link === 'connecting' && t.connecting) ||
+    (link === 'lost' && t.lost) ||
+    (!camera && t.cameraOff) ||
+    (isVideoPaused && t.videoPaused)
+  return (
+    <View role="group" aria-label={name} style={[styles.tile, { flex: 1, backgroundColor }]}>
+      {picture && <Picture stream={picture} party={role} />}
+      {cover && (
+        <Stack gap={8} padding={16} style={[styles.cover, { backgroundColor }]}>
+          {link !== 'connecting' && <Icon glyph={link === 'lost' ? WifiOff : VideoOff} size={32} />}
+          <Text centered color="muted" size={isLarge ? 'heading' : 'body'}>
+            {cover}
+          </Text>
+        </Stack>
+      )}
+      <Inline wrap gap={4} style={styles.signs}>
+        <Plate>
+          <Text strong size={isLarge ? 'subheading' : 'small'} numberOfLines={1}>
+            {name}
+          </Text>
+          {link === 'good' && (
+            <View role="img" aria-label={t.good}>
+              <Icon glyph={Signal} color="success" size={16} />
+            </View>
+          )}
+        </Plate>
+        {link === 'poor' && <Badge tone="warning" icon={SignalLow} label={t.poor} />}
+        {!microphone && link !== 'connecting' && <Badge tone="danger" icon={MicOff} label={t.muted} />}
+      </Inline>
+    </View>
+  )
+}
+
+export function OwnTile({ media, style }: { media: LocalMediaState; style: ViewStyle }): ReactElement {
+  const t = useStageTexts()
+  const { canvas, divider } = useColors()
+  return (
+    <View
+      role="group"
+      aria-label={t.you}
+      style={[styles.tile, { backgroundColor: canvas, borderWidth: 1, borderColor: divider }, style]}
+    >
+      {media.preview ? (
+        <Picture stream={media.preview} mirrored={media.facing === 'user'} party="self" />
+      ) : (
+        <View style={styles.cover}>
+          <Icon glyph={VideoOff} />
+        </View>
+      )}
+      <View style={{ position: 'absolute', left: 4, bottom: 4 }}>
+        <Plate>
+          <Text size="caption">{t.you}</Text>
+          {!media.microphone.isOn && (
+            <View role="img" aria-label={t.muted}>
+              <Icon glyph={MicOff} color="danger" size={14} />
+            </View>
+          )}
+        </Plate>
+      </View>
+    </View>
+  )
+}
+
+/** An opaque ground for words that lie on a picture. */
+function Plate({ children }: { children: ReactNode }): ReactElement {
+  return <Inline style={[styles.plate, { backgroundColor: useColors().canvas }]}>{children}</Inline>
+}
+
+const styles = StyleSheet.create({
+  tile: { borderRadius: RADIUS.card, overflow: 'hidden' },
+  cover: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
+  signs: { position: 'absolute', top: 8, left: 8, right: 8 },
+  plate: { maxWidth: '100%', borderRadius: RADIUS.control, paddingHorizontal: 8, paddingVertical: 2 },
+})
