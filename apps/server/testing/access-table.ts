@@ -7,16 +7,26 @@ import { randomUUID } from 'node:crypto'
 import { must } from '@telemed/client/result'
 import { transact } from '#core/transaction'
 import { issueLink } from '#features/accounts/links'
+import { callRows } from './access-table-calls'
 import { type Clinic, type Member, PASSWORD, QUESTION, registration } from './clinic'
+import { consultation, guestDevice } from './consultations'
 import { png } from './files'
 
 /**
  * A request with a photo, a network whose channel shows it too, and one caller of each kind.
+ * `nurse` and `guest` take part in `visit`, a consultation about another patient.
  * `decliner` has lost both: they were asked the same and declined, and were removed from the network.
  */
 export async function buildScene(clinic: Clinic) {
   const [requester, expert, decliner, outsider] = await clinic.verified('gp', 'ana', 'ben', 'eve')
+  const [nurse] = await clinic.verified('ines')
+  const guest = guestDevice(clinic)
+  const visit = await consultation(clinic, { from: requester, nurse })
+  await must(nurse.acts.accept(visit))
+  await must(guest.enter(visit.code))
   const callers = {
+    guest: guest as unknown as Member,
+    nurse,
     stranger: clinic.stranger as Member,
     pending: await clinic.professional('paul', { status: 'pending' }),
     suspended: await clinic.professional('sam', { status: 'suspended' }),
@@ -47,6 +57,7 @@ export async function buildScene(clinic: Clinic) {
     clinic,
     callers,
     ...callers,
+    visit,
     networkId,
     conversationId,
     patient,
@@ -58,7 +69,7 @@ export async function buildScene(clinic: Clinic) {
   }
 }
 
-type Scene = Awaited<ReturnType<typeof buildScene>>
+export type Scene = Awaited<ReturnType<typeof buildScene>>
 export type CallerName = keyof Scene['callers']
 type Answers = Record<CallerName, string>
 
@@ -67,18 +78,20 @@ export const PARTICIPANTS: CallerName[] = ['requester', 'expert']
 
 const verifiedGet = (answer: string) => ({
   outsider: answer,
+  nurse: answer,
   decliner: answer,
   expert: answer,
   requester: answer,
 })
 const ANYONE: Answers = {
   stranger: 'ok',
+  guest: 'ok',
   pending: 'ok',
   suspended: 'ok',
   operator: 'ok',
   ...verifiedGet('ok'),
 }
-const SIGNED_IN = { ...ANYONE, stranger: 'signed_out' }
+const SIGNED_IN = { ...ANYONE, stranger: 'signed_out', guest: 'signed_out' }
 const PROFESSIONALS = { ...SIGNED_IN, suspended: 'suspended', operator: 'not_allowed' }
 const VERIFIED = { ...PROFESSIONALS, pending: 'not_verified' }
 const OPERATOR = { ...PROFESSIONALS, ...verifiedGet('not_allowed'), pending: 'not_allowed', operator: 'ok' }
@@ -237,6 +250,8 @@ export const ACCESS: Record<string, Row> = {
   'chat.get': [BOTH_SIDES, channel],
   'chat.messages': [BOTH_SIDES, channel],
   'chat.search': [VERIFIED, () => ({ q: 'zorglub' })],
+
+  ...callRows({ ANYONE, VERIFIED, OWNER }),
 
   'cache.check': [VERIFIED, ({ actId, patientId, networkId }) => ({ ids: [actId, patientId, networkId] })],
   'home.get': [VERIFIED],

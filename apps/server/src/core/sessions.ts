@@ -10,7 +10,7 @@ import { isAmong } from '#platform/database/sql'
 import { newToken, sha256 } from '#platform/secrets'
 import { Refused } from './refusal'
 import { perServer, type Services } from './services'
-import type { Tx } from './transaction'
+import type { Reader, Tx } from './transaction'
 
 export interface Session {
   id: string
@@ -59,6 +59,21 @@ const lookUp = perServer(({ db, clock }) =>
 /** Read from the database on every request, so a sign-out or a suspension holds at once. */
 export function findSession(services: Services, token: string): Promise<Session | null> {
   return lookUp(services)(sha256(token))
+}
+
+/** Those of these sessions that have not ended, and whose account is not suspended. */
+export function liveSessions(
+  { db, now }: Reader,
+  ids: string[],
+): Promise<Pick<Session, 'id' | 'expiresAt'>[]> {
+  return db
+    .selectFrom('sessions')
+    .leftJoin('professionals', 'professionals.id', 'sessions.accountId')
+    .select(['sessions.id', 'expiresAt'])
+    .where(isAmong('sessions.id', ids))
+    .where('expiresAt', '>', now)
+    .where('professionals.status', 'is distinct from', 'suspended')
+    .execute()
 }
 
 export async function startSession(

@@ -213,7 +213,7 @@ test('a demo that was killed while it was being made starts whole', { timeout: 1
   const server = await open(dataDir)
   onTestFinished(() => server.close().then(remove))
   const { db } = server.services
-  expect(await db.selectFrom('acts').select('id').execute()).toHaveLength(CASES.length + 1)
+  expect(await db.selectFrom('acts').select('id').execute()).toHaveLength(CASES.length + 5)
   const created = await db.selectFrom('auditEvents').select('id').where('action', '=', 'created').execute()
-  expect(created).toHaveLength(CASES.length + 1)
+  expect(created).toHaveLength(CASES.length + 5)
 })

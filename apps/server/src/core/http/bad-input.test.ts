@@ -71,7 +71,9 @@ for (const [name, endpoint] of endpoints) {
   test(`${name} refuses bad input and names the cause`, async ({ clinic }) => {
     const { send } = await validCall(clinic, name, endpoint)
 
-    for (const [field, { type, optional }] of fields) {
+    for (const [field, { type, optional, nullable, meta }] of fields) {
+      const isValid = (text) =>
+        (text === 'null' && nullable) || (text === '1.5' && meta?.minimum === undefined)
       const inPath = pathFields(endpoint).includes(field)
       const inBody = hasJsonBody(endpoint) && !inPath
       const namesField = (answer, label) => {
@@ -84,7 +86,9 @@ for (const [name, endpoint] of endpoints) {
         expect(answer.message.length).toBeLessThan(2000)
       }
 
-      for (const text of inBody ? [...BAD_EVERYWHERE, ...BAD_JSON[type]] : BAD_IN_ADDRESS) {
+      for (const text of inBody
+        ? [...BAD_EVERYWHERE, ...BAD_JSON[type].filter((bad) => !isValid(bad))]
+        : BAD_IN_ADDRESS) {
         namesField(await send({ [field]: MARK }, replacing(text)), text.slice(0, 40))
       }
       if (!optional && !inPath) namesField(await send({ [field]: undefined }), 'left out')
@@ -120,7 +124,7 @@ test('unknown keys never reach a handler', async ({ clinic }) => {
     endpoint: { ...endpoint, callers: 'anyone', output: null },
     handle: async (_services, _session, input) => void received.set(name, Object.keys(input)) ?? {},
   }))
-  const app = await createApp(clinic.server.services, { token: 'unused' }, routes)
+  const app = await createApp(clinic.server.services, { token: 'unused' }, [{ routes }])
   const client = createClient({ baseUrl: await app.listen({ host: '127.0.0.1', port: 0 }) })
   const unknown = JSON.parse('{"status":"verified","ownerId":"me","constructor":"x","__proto__":"x"}')
 

@@ -1,10 +1,10 @@
 import type { WebSocket } from '@fastify/websocket'
 import { CLOSE_CODES } from '@telemed/contract/socket'
 import { SECOND } from '@telemed/domain/time'
-import { isAmong } from '#platform/database/sql'
+
 import { Refused } from '../refusal'
 import type { Services } from '../services'
-import type { Session } from '../sessions'
+import { liveSessions, type Session } from '../sessions'
 import type { Sweep } from '../sweeps'
 import { openLink } from './link'
 import { answerCall, type SocketRoutes } from './socket-calls'
@@ -37,19 +37,10 @@ export const socketSweep: Sweep = {
     const connections = hub.connections()
     if (connections.length === 0) return
 
-    const rows = await db
-      .selectFrom('sessions')
-      .leftJoin('professionals', 'professionals.id', 'sessions.accountId')
-      .select('sessions.id')
-      .where(
-        isAmong(
-          'sessions.id',
-          connections.map(({ session }) => session.id),
-        ),
-      )
-      .where('expiresAt', '>', clock.now())
-      .where('professionals.status', 'is distinct from', 'suspended')
-      .execute()
+    const rows = await liveSessions(
+      { db, now: clock.now() },
+      connections.map(({ session }) => session.id),
+    )
     const live = new Set(rows.map(({ id }) => id))
     for (const { session, close } of connections) if (!live.has(session.id)) close(CLOSE_CODES.revoked)
   },

@@ -9,6 +9,7 @@ import { GUEST_ID } from '#core/access/guests'
 import { openLink, type RawFrame } from '#core/realtime/link'
 import { Refused } from '#core/refusal'
 import type { Services } from '#core/services'
+import { liveSessions } from '#core/sessions'
 import { ROOMS_SWEEP } from '#core/sweeps'
 import { transact } from '#core/transaction'
 import { announceAct, applyDecision } from '#features/acts/apply-decision'
@@ -94,6 +95,8 @@ async function recordJoin(
   try {
     await transact(services, { me: session?.accountId ?? GUEST_ID }, async (tx) => {
       if (session) {
+        // The ticket may be older than a sign-out or a suspension.
+        if ((await liveSessions(tx, [session.id])).length === 0) throw new Refused('signed_out')
         const { act, actor } = await lockAct(tx, actId)
         return applyDecision(tx, act, joinCall(act, actor, tx.now))
       }

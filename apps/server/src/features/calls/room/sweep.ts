@@ -11,6 +11,7 @@ import { after, type Instant, MINUTE } from '@telemed/domain/time'
 import { sql } from 'kysely'
 import type { ActRow } from '#core/access/acts'
 import type { Services } from '#core/services'
+import { liveSessions } from '#core/sessions'
 import { ROOMS_SWEEP, type Sweep } from '#core/sweeps'
 import { hint, transact } from '#core/transaction'
 import type { InvitationRow } from '#features/acts/consultations/invitation'
@@ -34,14 +35,14 @@ export const roomsSweep: Sweep = {
     const seats = new Map(actIds.map((actId) => [actId, seatsOf(services, actId)]))
     const everySeat = [...seats.values()].flat()
     for (const seat of everySeat) beat(seat)
-    const [facts, liveSessions] = await Promise.all([
+    const [facts, standing] = await Promise.all([
       readFacts(services, actIds),
       prolongSessions(services, everySeat),
     ])
 
     for (const act of facts) {
       for (const seat of seats.get(act.id) ?? []) {
-        const ending = whyEnded(seat, act, liveSessions, services.clock.now())
+        const ending = whyEnded(seat, act, standing, services.clock.now())
         if (ending) vacate(services, act.id, seat, ending)
         else if (!seat.holder.session) seat.admitted = act.admittedAfterSeq !== null
       }
@@ -77,13 +78,7 @@ function readFacts({ db }: Services, actIds: string[]): Promise<Facts[]> {
 async function prolongSessions({ db, clock }: Services, seats: Seat[]): Promise<Set<string>> {
   const now = clock.now()
   const ids = seats.flatMap(({ holder }) => holder.session?.id ?? [])
-  const live = await db
-    .selectFrom('sessions')
-    .innerJoin('professionals', 'professionals.id', 'sessions.accountId')
-    .select(['sessions.id', 'expiresAt'])
-    .where(isAmong('sessions.id', ids))
-    .where('status', '=', 'verified')
-    .execute()
+  const live = await liveSessions({ db, now }, ids)
 
   const expiresAt = after(now, SHARED_IDLE_MS)
   const ending = live.filter((session) => session.expiresAt < after(expiresAt, -MINUTE)).map(({ id }) => id)
@@ -95,13 +90,13 @@ async function prolongSessions({ db, clock }: Services, seats: Seat[]): Promise<
 function whyEnded(
   { holder, heardAt }: Seat,
   act: Facts,
-  liveSessions: Set<string>,
+  standing: Set<string>,
   now: Instant,
 ): RoomEnding | null {
   const closed = act.status === 'cancelled' ? 'act_cancelled' : whyClosed(act, now)
   if (closed) return closed
   if (Date.now() - heardAt > SEAT_KEPT_MS) return 'lost'
-  if (holder.session) return liveSessions.has(holder.key) ? null : 'signed_out'
+  if (holder.session) return standing.has(holder.key) ? null : 'signed_out'
   return holder.key === act.deviceHash ? null : 'code_replaced'
 }
 
