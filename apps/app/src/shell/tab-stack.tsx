@@ -1,4 +1,4 @@
-import { useNavigationState, useRoute } from '@react-navigation/native'
+import { useNavigationState, usePreventRemoveContext, useRoute } from '@react-navigation/native'
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import { type ComponentType, createContext, type ReactElement, type ReactNode, useContext } from 'react'
 import { View } from 'react-native'
@@ -65,11 +65,12 @@ function StackedPage({ children }: { children: ReactNode }): ReactNode {
   const { opens } = TABS[useContext(TabContext)]
   const isPhone = useWidth() === 'phone'
   const position = useNavigationState(({ routes }) => routes.findIndex((route) => route.key === key))
-  const isMounted = useNavigationState(({ index }) => position === 0 || index - position < MOUNTED_PAGES)
+  const isNearTop = useNavigationState(({ index }) => position === 0 || index - position < MOUNTED_PAGES)
+  const holdsUnsaved = usePreventRemoveContext().preventedRoutes[key]?.preventRemove
   const followsList = useNavigationState(
     ({ routes }) => position === 1 || (name === opens && routes[position - 1]?.name === opens),
   )
 
   const hasBack = position > 0 && (isPhone || !followsList)
-  return <BackContext value={hasBack ? go.back : null}>{isMounted && children}</BackContext>
+  return <BackContext value={hasBack ? go.back : null}>{(isNearTop || holdsUnsaved) && children}</BackContext>
 }

@@ -5,6 +5,7 @@ import { client } from '@/data/client'
 import { saveDrafts } from '@/data/drafts'
 import { signOut, useSignedIn } from '@/data/session'
 import { useWrite } from '@/data/write'
+import { uploads } from '@/features/documents/uploads'
 import { Button } from '@/ui/button'
 import { Choice } from '@/ui/choice'
 import { confirm } from '@/ui/dialog'
@@ -39,7 +40,8 @@ export function AccountSettings(): ReactElement {
       confirmLabel: texts.signOut,
       isDestructive: true,
     }
-    if (vault.names('kept').length === 0 || (await confirm(question))) await signOut()
+    const hasUnsent = vault.names('kept').length > 0 || uploads.get().length > 0
+    if (!hasUnsent || (await confirm(question))) await signOut()
   }
 
   return (

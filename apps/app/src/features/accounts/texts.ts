@@ -22,8 +22,8 @@ export const useAccountTexts = defineTexts({
   ],
   signInUnavailable: ['Sign-in unavailable, retry', 'Connexion indisponible, réessayez'],
   sessionEnded: [
-    'You were signed out. What you were writing is kept for your next sign-in.',
-    'Votre session a pris fin. Vos brouillons vous attendent à votre prochaine connexion.',
+    'You were signed out. Your drafts and unsent messages are kept for your next sign-in.',
+    'Votre session a pris fin. Vos brouillons et messages non envoyés vous attendent à votre prochaine connexion.',
   ],
   forgotPassword: ['Forgot password', 'Mot de passe oublié'],
   forgotIntro: [

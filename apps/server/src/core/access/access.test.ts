@@ -36,7 +36,8 @@ for (const [name, endpoint] of endpoints) {
       answers[kind] = outcome(result)
 
       if (result.value instanceof Response) await result.value.arrayBuffer()
-      if (PARTICIPANTS.includes(kind) && result.code !== 'not_found') continue
+      const takesPart = PARTICIPANTS.includes(kind) || (kind === 'nurse' && input.actId === scene.visit.actId)
+      if (takesPart && result.code !== 'not_found') continue
       for (const secret of scene.secrets) expect(JSON.stringify(result), kind).not.toContain(secret)
       if (!result.ok) expect(await call(withUnknownIds(input)), kind).toEqual(result)
     }

@@ -110,7 +110,7 @@ for (const [name, [cause, expected]] of Object.entries(EVENTS)) {
     const [member, suspendedMember] = await clinic.verified('mia', 'sue')
     for (const { id } of [member, suspendedMember])
       await must(requester.networks.invite({ networkId, professionalId: id }))
-    const { stranger, suspended, ...others } = scene.callers
+    const { stranger, guest, suspended, ...others } = scene.callers
     const sockets = new Map()
     for (const [kind, caller] of Object.entries({ ...others, member, suspendedMember }))
       sockets.set(kind, await rawSocket(clinic, caller))

@@ -1,11 +1,12 @@
+import { randomUUID } from 'node:crypto'
 import { existsSync } from 'node:fs'
-import { readFile } from 'node:fs/promises'
-import { join } from 'node:path'
+import { link, readFile, rm } from 'node:fs/promises'
+import { dirname, join } from 'node:path'
 import { generateIdentity, identityToRecipient } from 'age-encryption'
 import type { Config } from '../config'
 import type { Database } from '../database/database'
 import { readSetting, settleSetting } from '../database/settings'
-import { writeDurably } from '../disk'
+import { syncToDisk, writeDurably } from '../disk'
 import { StartupError } from '../startup-error'
 
 export interface DocumentKey {
@@ -20,7 +21,7 @@ export async function loadDocumentKey(config: Config, db: Database): Promise<Doc
     if (await readSetting(db, 'documentRecipient')) {
       throw new StartupError(`The document key is missing. Restore ${file}, or set TELEMED_DOCUMENT_KEY.`)
     }
-    await writeDurably(file, `${await generateIdentity()}\n`)
+    await createOnce(file, `${await generateIdentity()}\n`)
   }
 
   const identity = config.documentKey ?? (await readFile(file, 'utf8')).trim()
@@ -33,6 +34,17 @@ export async function loadDocumentKey(config: Config, db: Database): Promise<Doc
     )
   }
   return { identity, recipient }
+}
+
+/** Two first starts on one folder must end with the same key. Unlike a rename, a link never replaces a file. */
+async function createOnce(file: string, content: string): Promise<void> {
+  const candidate = `${file}.${randomUUID()}`
+  await writeDurably(candidate, content)
+  await link(candidate, file).catch((error: NodeJS.ErrnoException) => {
+    if (error.code !== 'EEXIST') throw error
+  })
+  await rm(candidate)
+  await syncToDisk(dirname(file))
 }
 
 async function recipientOf(identity: string, source: string): Promise<string> {
