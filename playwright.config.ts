@@ -18,5 +18,7 @@ export default defineConfig({
     locale: 'en-GB',
     timezoneId: 'Europe/Paris',
     screenshot: 'only-on-failure',
+    // A worker would answer for the scripts that a test wants to break. The offline tests allow it.
+    serviceWorkers: 'block',
   },
 })

@@ -1,10 +1,12 @@
 import { execFile } from 'node:child_process'
+import { createHash } from 'node:crypto'
 import { cp, mkdir, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises'
 import { createRequire } from 'node:module'
-import { basename, dirname, join } from 'node:path'
+import { basename, dirname, join, relative, sep } from 'node:path'
 import { fileURLToPath } from 'node:url'
 import { promisify } from 'node:util'
 import { brotliCompress, gzip } from 'node:zlib'
+import { build } from 'esbuild'
 
 const app = fileURLToPath(new URL('../apps/app', import.meta.url))
 const target = fileURLToPath(new URL('../apps/server/dist/web', import.meta.url))
@@ -17,11 +19,34 @@ export async function exportWeb(): Promise<void> {
     cwd: app,
     env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
   })
+  await writeServiceWorker(draft)
   await copyPdfjs(draft)
   await compressScripts(draft)
   await rm(target, { recursive: true, force: true })
   await mkdir(dirname(target), { recursive: true })
   await rename(draft, target)
+}
+
+/**
+ * Lists the files that the app needs offline, which pdf.js is not: documents are not stored. Their hash
+ * makes the worker of each build differ, which is how a browser learns of an update.
+ */
+async function writeServiceWorker(folder: string): Promise<void> {
+  const paths = (await readdir(folder, { recursive: true, withFileTypes: true }))
+    .filter((entry) => entry.isFile() && entry.name !== 'metadata.json')
+    .map((entry) => join(entry.parentPath, entry.name))
+    .sort()
+  const hash = createHash('sha256')
+  for (const path of paths) hash.update(await readFile(path))
+  await build({
+    entryPoints: [join(app, 'src/platform/service-worker.ts')],
+    outdir: folder,
+    format: 'iife',
+    define: {
+      BUILD_ID: JSON.stringify(`telemed-${hash.digest('hex').slice(0, 16)}`),
+      BUILD_FILES: JSON.stringify(paths.map((path) => `/${relative(folder, path).replaceAll(sep, '/')}`)),
+    },
+  })
 }
 
 /** The viewer loads pdf.js as it is published. Its sandbox, which would run a document's scripts, stays out. */

@@ -48,6 +48,10 @@ export function threadCacheIn(vault: Vault): ThreadCache & { flush(): void } {
   }
 }
 
+export function storedThreadIds(vault: Vault): string[] {
+  return vault.names('cache').flatMap((name) => (name.startsWith(THREAD) ? name.slice(THREAD.length) : []))
+}
+
 export function holdsUnsentMessages(vault: Vault): boolean {
   return vault.names('kept').some((name) => name.startsWith(OUTGOING) || name.startsWith(TYPED))
 }

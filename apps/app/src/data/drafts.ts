@@ -3,6 +3,7 @@ import { SECOND } from '@telemed/domain/time'
 import { useCallback, useEffect, useMemo, useRef, useState } from 'react'
 import { createStore, type Store, useStore } from '@/platform/store'
 import { client } from './client'
+import { isOffline } from './offline'
 import type { Reading } from './read'
 import { useSignedIn } from './session'
 import type { Vault } from './vault'
@@ -100,6 +101,7 @@ export function useDraft<Value extends object>(key: string, blank: () => Value):
       if (--open.readers === 0) open.stored.set(undefined)
     }
   }, [open, load])
+  useEffect(() => isOffline.subscribe(() => isOffline.get() || load()), [load])
 
   // A blank holds a new id, so is made only when the text changes.
   const content = useMemo<Value | undefined>(

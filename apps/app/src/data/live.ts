@@ -12,6 +12,7 @@ import { onWake, SERVER_URL } from '@/platform/device'
 import { createStore, type Store } from '@/platform/store'
 import { credentials } from './client'
 import { followHint } from './hints'
+import { isOffline, probeServer } from './offline'
 import { refresh } from './query-client'
 import { checkSession, useSignedIn } from './session'
 
@@ -51,12 +52,19 @@ export function useLive(): void {
         // A browser is not told why a socket was refused, and anything may have changed while it was down.
         if (state !== 'connecting') void checkSession()
         if (state === 'open') void refresh()
+        if (state === 'open' && isOffline.get()) void probeServer()
       },
     })
     current = socket
     const stopWaking = onWake(socket.wake)
+    const stopWatching = isOffline.subscribe(() => {
+      if (isOffline.get()) return
+      socket.wake()
+      void refresh()
+    })
     return () => {
       stopWaking()
+      stopWatching()
       socket.close()
       current = null
       socketState.set('connecting')

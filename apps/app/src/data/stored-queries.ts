@@ -1,4 +1,4 @@
-import type { InfiniteData, Query, QueryKey } from '@tanstack/react-query'
+import { hashKey, type InfiniteData, type Query, type QueryKey } from '@tanstack/react-query'
 import { BUILD } from '@/platform/network'
 import { mayBeStored } from './cacheable'
 import { queryClient } from './query-client'
@@ -45,7 +45,7 @@ export function storeQueries(): void {
 
 let isRestoring = false
 
-/** Takes in what is stored and newer than what this tab knows. */
+/** Takes in what is stored and newer than what this tab knows, except under a list that is being read. */
 export function restoreQueries(): void {
   const stored = (vault?.names('cache') ?? [])
     .filter((name) => name.startsWith(PREFIX))
@@ -55,12 +55,17 @@ export function restoreQueries(): void {
   isRestoring = true
   for (const { name, entry } of stored) {
     if (entry?.build !== BUILD) remove(name)
-    else if (entry.at > (queryClient.getQueryState(entry.key)?.dataUpdatedAt ?? 0)) {
+    else if (isNews(entry)) {
       queryClient.setQueryData(entry.key, entry.data, { updatedAt: entry.at })
       count(name, entry)
     }
   }
   isRestoring = false
+}
+
+function isNews({ key, at }: Entry): boolean {
+  const known = queryClient.getQueryCache().get(hashKey(key))
+  return !known || (!known.isActive() && at > known.state.dataUpdatedAt)
 }
 
 function store({ queryHash, queryKey, state }: Query): void {

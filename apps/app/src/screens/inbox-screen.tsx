@@ -19,10 +19,11 @@ export function InboxScreen(): ReactElement {
   const pages = usePages(client.notifications.list, {})
   const hasUnread = !!useRead(client.notifications.unread, {}).value?.count
 
-  function open({ id, actId }: NotificationView): void {
+  function open({ id, kind, actId, networkId }: NotificationView): void {
     void write.run(() => client.notifications.markRead({ notificationId: id }))
     if (actId) go.to('Act', { actId })
-    else go.to('Profile')
+    else if (!networkId) go.to('Profile')
+    else if (kind !== 'network_removed') go.to('Network', { networkId })
   }
 
   return (

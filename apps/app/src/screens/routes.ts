@@ -13,6 +13,8 @@ export type Routes = {
   Document: { documentId: string }
   /** `at` is the number of the message to open at. */
   Conversation: { conversationId: string; at?: string }
+  Network: { networkId: string }
+  NewNetwork: undefined
   Inbox: undefined
   Profile: undefined
 }

@@ -6,6 +6,7 @@ import { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-cont
 import { watchConnection } from '@/data/offline'
 import { queryClient } from '@/data/query-client'
 import { SignedInContext, sessionState, startSession } from '@/data/session'
+import { storeQueries } from '@/data/stored-queries'
 import { DemoBanner } from '@/features/demo/demo-banner'
 import { openedLink } from '@/platform/links'
 import { useStore } from '@/platform/store'
@@ -34,6 +35,7 @@ sessionState.subscribe(() => {
   lastAccountId = state.session.accountId
 })
 watchConnection()
+storeQueries()
 startSession()
 
 export function App(): ReactElement {

@@ -2,6 +2,7 @@ import type { LinkingOptions } from '@react-navigation/native'
 import Folder from 'lucide-react-native/icons/folder'
 import House from 'lucide-react-native/icons/house'
 import MessageSquare from 'lucide-react-native/icons/message-square'
+import Network from 'lucide-react-native/icons/network'
 import type { ComponentType } from 'react'
 import { ActScreen } from '@/screens/act-screen'
 import { ActsScreen } from '@/screens/acts-screen'
@@ -18,8 +19,14 @@ import { ProfileScreen } from '@/screens/profile-screen'
 import type { Routes, ScreenProps } from '@/screens/routes'
 import type { Glyph } from '@/ui/icon'
 import { defineTexts } from '@/ui/language'
+import { lazyScreen } from './lazy-screen'
 
-export type TabName = 'home' | 'patients' | 'messages'
+const networkScreens = () => import('@/screens/network-screens')
+const NetworksScreen = lazyScreen(async () => (await networkScreens()).NetworksScreen)
+const NetworkScreen = lazyScreen(async () => (await networkScreens()).NetworkScreen)
+const NewNetworkScreen = lazyScreen(async () => (await networkScreens()).NewNetworkScreen)
+
+export type TabName = 'home' | 'patients' | 'messages' | 'networks'
 
 interface Tab {
   icon: Glyph
@@ -33,6 +40,7 @@ export const TABS: Record<TabName, Tab> = {
   home: { icon: House, path: '', list: HomeScreen, opens: 'Act' },
   patients: { icon: Folder, path: 'patients', list: PatientsScreen, opens: 'Patient' },
   messages: { icon: MessageSquare, path: 'messages', list: MessagesScreen, opens: 'Conversation' },
+  networks: { icon: Network, path: 'networks', list: NetworksScreen, opens: 'Network' },
 }
 
 export const useTabTexts = defineTexts<Record<TabName, { label: string; invitation: string }>>({
@@ -47,6 +55,10 @@ export const useTabTexts = defineTexts<Record<TabName, { label: string; invitati
   messages: [
     { label: 'Messages', invitation: 'Choose a conversation to open it here.' },
     { label: 'Messages', invitation: 'Choisissez une conversation pour l’ouvrir ici.' },
+  ],
+  networks: [
+    { label: 'Networks', invitation: 'Choose a network to open it here.' },
+    { label: 'Réseaux', invitation: 'Choisissez un réseau pour l’ouvrir ici.' },
   ],
 })
 
@@ -65,6 +77,8 @@ export const PAGES: {
   NewPatient: { tab: 'patients', path: 'patients/new', screen: NewPatientScreen },
   EditPatient: { tab: 'patients', path: 'patients/:patientId/edit', screen: EditPatientScreen },
   Conversation: { tab: 'messages', path: 'conversations/:conversationId', screen: ConversationScreen },
+  Network: { tab: 'networks', path: 'networks/:networkId', screen: NetworkScreen },
+  NewNetwork: { tab: 'networks', path: 'networks/new', screen: NewNetworkScreen },
 }
 
 export const LIST_ROUTE = 'List'

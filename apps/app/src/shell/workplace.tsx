@@ -4,10 +4,12 @@ import { saveDrafts } from '@/data/drafts'
 import { useLive } from '@/data/live'
 import { useSignedIn } from '@/data/session'
 import { useKeepAlive } from '@/data/use-keep-alive'
+import { keepAppFiles } from '@/platform/network'
 import { prefetchConversation } from '@/screens/conversation-screen'
 import { ProfileScreen, ProfileSetupScreen } from '@/screens/profile-screen'
 import { ConfirmHost } from '@/ui/dialog'
 import { OfflineBanner } from './offline-banner'
+import { OfflineStore } from './offline-store'
 import { Tabs } from './tabs'
 
 const OperatorScreen = lazy(() => import('@/screens/operator-screen'))
@@ -24,6 +26,7 @@ export function Workplace(props: WorkplaceProps): ReactElement {
   useLive()
   useKeepAlive()
   useEffect(prefetchConversation, [])
+  useEffect(keepAppFiles, [])
   useEffect(() => void saveDrafts(vault), [vault])
   return (
     <>
@@ -38,5 +41,11 @@ function ByStanding(props: WorkplaceProps): ReactElement {
   const { professional } = useSignedIn().session
   if (!professional) return <OperatorScreen />
   if (!professional.profileSetUp && professional.status !== 'suspended') return <ProfileSetupScreen />
-  return professional.status === 'verified' ? <Tabs {...props} /> : <ProfileScreen />
+  if (professional.status !== 'verified') return <ProfileScreen />
+  return (
+    <>
+      <Tabs {...props} />
+      <OfflineStore />
+    </>
+  )
 }

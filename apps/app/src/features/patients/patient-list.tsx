@@ -1,13 +1,13 @@
 import FolderOpen from 'lucide-react-native/icons/folder-open'
 import SearchX from 'lucide-react-native/icons/search-x'
 import type { ReactElement } from 'react'
-import { client } from '@/data/client'
-import { usePages } from '@/data/read'
 import { Button } from '@/ui/button'
 import { Row } from '@/ui/list'
 import { Empty, PagedList } from '@/ui/states'
+import { Text } from '@/ui/text'
 import { patientName, usePatientLine } from './naming'
 import { usePatientTexts } from './texts'
+import { usePatientSearch } from './use-patient-search'
 
 interface PatientListProps {
   q: string
@@ -26,9 +26,9 @@ export function PatientList({
 }: PatientListProps): ReactElement {
   const texts = usePatientTexts()
   const patientLine = usePatientLine()
-  const pages = usePages(client.patients.search, { q: q.trim(), archived })
+  const pages = usePatientSearch(q.trim(), archived)
 
-  const add = !archived && <Button label={texts.addPatient} onPress={onAdd} />
+  const add = !archived && !pages.isLocal && <Button label={texts.addPatient} onPress={onAdd} />
   const empty = q.trim() ? (
     <Empty icon={SearchX} title={texts.noMatch}>
       {add}
@@ -42,16 +42,23 @@ export function PatientList({
     </Empty>
   )
   return (
-    <PagedList pages={pages} empty={empty}>
-      {(patient) => (
-        <Row
-          key={patient.id}
-          title={patientName(patient)}
-          subtitle={patientLine(patient)}
-          isSelected={isSelected?.(patient.id)}
-          onPress={() => onPick(patient.id)}
-        />
+    <>
+      {pages.isLocal && (
+        <Text size="small" color="muted">
+          {texts.searchedOffline}
+        </Text>
       )}
-    </PagedList>
+      <PagedList pages={pages} empty={empty}>
+        {(patient) => (
+          <Row
+            key={patient.id}
+            title={patientName(patient)}
+            subtitle={patientLine(patient)}
+            isSelected={isSelected?.(patient.id)}
+            onPress={() => onPick(patient.id)}
+          />
+        )}
+      </PagedList>
+    </>
   )
 }

@@ -11,6 +11,10 @@ export const usePatientTexts = defineTexts({
     'A file is yours alone. Colleagues see only what an act shares.',
     'Un dossier n’appartient qu’à vous. Vos confrères ne voient que ce qu’un acte partage.',
   ],
+  searchedOffline: [
+    'Only the files held on this device are searched.',
+    'La recherche porte sur les seuls dossiers présents sur cet appareil.',
+  ],
   noMatch: ['No patient matches', 'Aucun patient ne correspond'],
   noArchived: ['No archived files', 'Aucun dossier archivé'],
   showArchived: ['Show archived files', 'Voir les dossiers archivés'],

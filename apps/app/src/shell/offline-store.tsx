@@ -1,0 +1,14 @@
+import { client } from '@/data/client'
+import { usePages } from '@/data/read'
+import { useRevocation } from '@/data/revocation'
+
+/** Keeps each tab's list at hand for when the network goes, whether or not the tab was opened. */
+export function OfflineStore(): null {
+  useRevocation()
+  usePages(client.home.get, { group: 'todo' })
+  usePages(client.home.get, { group: 'waiting' })
+  usePages(client.patients.search, { q: '', archived: false })
+  usePages(client.chat.list, {})
+  usePages(client.networks.list, {})
+  return null
+}
