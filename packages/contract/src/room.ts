@@ -37,7 +37,6 @@ export type Signal =
   | { kind: 'offer' | 'answer'; link: string; turn: number; sdp: string }
   | { kind: 'candidate'; link: string; candidate: object }
   | { kind: 'restart' }
-  | { kind: 'sending'; microphone: boolean; camera: boolean; isVideoPaused: boolean }
 
 /** `replaced`: the same person joined from the same device again. `lost`: their place was given up. */
 export type RoomEnding = ErrorCode | 'replaced' | 'lost'

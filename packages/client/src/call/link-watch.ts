@@ -2,7 +2,9 @@ import { SECOND } from '@telemed/domain/time'
 import type { LinkQuality } from './call-service'
 
 /** A browser takes five to seven seconds to notice a dead link by itself. */
-const SILENCE_MS = 2 * SECOND
+export const SILENCE_MS = 2 * SECOND
+/** Silence is what samples show, and never the lack of them: a busy or sleeping device takes none. */
+const SILENT_SAMPLES = 4
 const POOR_FOR_MS = 1.5 * SECOND
 const FIRST_PAUSE_MS = 10 * SECOND
 const LONGEST_PAUSE_MS = 60 * SECOND
@@ -40,31 +42,44 @@ function isStrained({ roundTripSeconds, lossFraction, outgoingBitrate }: LinkSam
 
 export interface LinkWatch {
   note(sample: LinkSample, nowMs: number): void
-  quality(nowMs: number): LinkQuality
+  /** As of the last sample. */
+  quality(): LinkQuality
   /** Video is paused early on a poor link, which is what saves the sound, and tried again less and less often. */
-  shouldPauseVideo(nowMs: number): boolean
+  shouldPauseVideo(): boolean
 }
 
 export function createLinkWatch(): LinkWatch {
   let bytes = 0
   let heardAt: number | null = null
+  let silentSamples = 0
+  let notedAt = 0
   let strainedSince: number | null = null
   let pausedUntil = 0
   let pauseMs = FIRST_PAUSE_MS
   /** The figures from just after a cut describe the cut. */
   let trustedFrom = 0
 
-  const isSilent = (nowMs: number): boolean => heardAt !== null && nowMs - heardAt > SILENCE_MS
+  const isSilent = (): boolean =>
+    heardAt !== null && silentSamples >= SILENT_SAMPLES && notedAt - heardAt >= SILENCE_MS
 
   return {
     note(sample, nowMs) {
-      if (isSilent(nowMs)) trustedFrom = nowMs + 3 * SILENCE_MS
+      if (isSilent()) trustedFrom = nowMs + 3 * SILENCE_MS
+      notedAt = nowMs
       // The sum falls when an old route is forgotten, which is no sign of life.
-      if (sample.bytesReceived > bytes) heardAt = nowMs
+      silentSamples = sample.bytesReceived > bytes ? 0 : silentSamples + 1
+      if (silentSamples === 0) heardAt = nowMs
       bytes = sample.bytesReceived
 
-      strainedSince = nowMs >= trustedFrom && isStrained(sample) ? (strainedSince ?? nowMs) : null
-      if (strainedSince !== null && nowMs - strainedSince >= POOR_FOR_MS && nowMs >= pausedUntil) {
+      const isTelling = silentSamples === 0 && nowMs >= trustedFrom
+      if (!isStrained(sample) || nowMs < trustedFrom) strainedSince = null
+      else if (isTelling) strainedSince ??= nowMs
+      if (
+        isTelling &&
+        strainedSince !== null &&
+        nowMs - strainedSince >= POOR_FOR_MS &&
+        nowMs >= pausedUntil
+      ) {
         pauseMs =
           pausedUntil > 0 && nowMs - pausedUntil < LONGEST_PAUSE_MS
             ? Math.min(2 * pauseMs, LONGEST_PAUSE_MS)
@@ -72,11 +87,11 @@ export function createLinkWatch(): LinkWatch {
         pausedUntil = nowMs + pauseMs
       }
     },
-    quality(nowMs) {
+    quality() {
       if (heardAt === null) return 'connecting'
-      if (isSilent(nowMs)) return 'lost'
-      return nowMs < pausedUntil ? 'poor' : 'good'
+      if (isSilent()) return 'lost'
+      return notedAt < pausedUntil ? 'poor' : 'good'
     },
-    shouldPauseVideo: (nowMs) => nowMs < pausedUntil,
+    shouldPauseVideo: () => notedAt < pausedUntil,
   }
 }

@@ -67,8 +67,9 @@ export function createLocalMedia(rtc: Rtc): LocalMedia {
     isOpen && state.get()[device].isOn && !state.get()[device].track
 
   async function acquire(devices: Device[]): Promise<void> {
+    const { facing } = state.get()
     const video = {
-      facingMode: state.get().facing,
+      facingMode: facing,
       width: { ideal: 1280 },
       height: { ideal: 720 },
       frameRate: { ideal: 24 },
@@ -87,11 +88,13 @@ export function createLocalMedia(rtc: Rtc): LocalMedia {
       return
     }
 
+    // The person may have changed their mind while the device was opening.
+    const isCameraWanted = (): boolean => state.get().camera.isOn && state.get().facing === facing
     for (const device of devices) {
       const track = tracks.find(({ kind }) => kind === KINDS[device])
       // A phone leaves out what was denied, without an error.
       if (!track) change(device, { problem: 'denied' })
-      else if (!isOpen || (device === 'camera' && !state.get().camera.isOn)) rtc.release(track)
+      else if (!isOpen || (device === 'camera' && !isCameraWanted())) rtc.release(track)
       else {
         track.onended = () =>
           state.get()[device].track === track && change(device, { track: null, problem: 'absent' })

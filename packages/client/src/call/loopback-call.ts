@@ -14,7 +14,7 @@ export function createLoopbackCall(media: LocalMedia): CallService {
     return {
       ...party,
       link: 'good',
-      microphone: microphone.isOn,
+      microphone: microphone.isOn && microphone.track !== null,
       camera: preview !== null,
       isVideoPaused: false,
       sound: null,
@@ -27,6 +27,7 @@ export function createLoopbackCall(media: LocalMedia): CallService {
     subscribe: state.subscribe,
     on,
     join() {
+      if (state.get().phase !== 'idle') return
       const show = (): void =>
         state.set({ ...IDLE, phase: 'connected', isAdmitted: true, participants: [mirror()] })
       stopFollowing = media.subscribe(show)
@@ -34,6 +35,7 @@ export function createLoopbackCall(media: LocalMedia): CallService {
       emit('participantConnected', mirror())
     },
     leave() {
+      if (state.get().phase === 'ended') return
       stopFollowing()
       state.set({ ...IDLE, phase: 'ended', endedBecause: 'left' })
       media.close()

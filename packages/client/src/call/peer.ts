@@ -1,16 +1,18 @@
 import type { Signal } from '@telemed/contract/room'
 import { SECOND } from '@telemed/domain/time'
-import type { LinkQuality } from './call-service'
+import type { LinkQuality, Participant } from './call-service'
 import { createLinkWatch, sampleOf } from './link-watch'
 import type { Rtc } from './rtc'
 
 const RESTART_EVERY_MS = 4 * SECOND
 /** A first connection through a relay can take longer than a restart. */
 const FIRST_TRY_MS = 8 * SECOND
+/** Heartbeats that pile up during a cut would only tell of the past. */
+const MOST_QUEUED_BYTES = 256
 const KINDS = ['audio', 'video'] as const
 
 type Kind = (typeof KINDS)[number]
-type Sending = Omit<Extract<Signal, { kind: 'sending' }>, 'kind'>
+type Sending = Pick<Participant, 'microphone' | 'camera' | 'isVideoPaused'>
 
 export interface PeerOptions {
   rtc: Rtc
@@ -18,6 +20,8 @@ export interface PeerOptions {
   isOfferer: boolean
   newId(): string
   configuration(): RTCConfiguration
+  /** Whether a signal could reach them now. */
+  canSignal(): boolean
   signal(signal: Signal): void
   onChange(): void
 }
@@ -48,13 +52,23 @@ interface Link {
   heartbeat: RTCDataChannel
 }
 
-export function createPeer({ rtc, isOfferer, newId, configuration, signal, onChange }: PeerOptions): Peer {
+function readSending(heartbeat: string): Sending | null {
+  try {
+    const { microphone, camera, isVideoPaused } = JSON.parse(heartbeat)
+    return { microphone: microphone === true, camera: camera === true, isVideoPaused: isVideoPaused === true }
+  } catch {
+    return null
+  }
+}
+
+export function createPeer(options: PeerOptions): Peer {
+  const { rtc, isOfferer, newId, configuration, canSignal, signal, onChange } = options
   const streams: Record<Kind, MediaStream | null> = { audio: null, video: null }
   const watch = createLinkWatch()
   let link: Link | null = null
   let offered: Record<Kind, MediaStreamTrack | null> = { audio: null, video: null }
   let theirs: Sending = { microphone: false, camera: false, isVideoPaused: false }
-  let announced = ''
+  let isSampling = false
   let turn = 0
   let retryAt = Date.now() + FIRST_TRY_MS
   let closed = false
@@ -70,7 +84,7 @@ export function createPeer({ rtc, isOfferer, newId, configuration, signal, onCha
       )
   }
 
-  const isHoldingVideo = (): boolean => offered.video !== null && watch.shouldPauseVideo(Date.now())
+  const isHoldingVideo = (): boolean => offered.video !== null && watch.shouldPauseVideo()
 
   function open(id: string): Link {
     link?.connection.close()
@@ -88,6 +102,10 @@ export function createPeer({ rtc, isOfferer, newId, configuration, signal, onCha
       onChange()
     }
     heartbeat.onopen = () => void tick()
+    heartbeat.onmessage = ({ data }) => {
+      theirs = readSending(data) ?? theirs
+      onChange()
+    }
     link = { id, connection, heartbeat }
     return link
   }
@@ -99,17 +117,18 @@ export function createPeer({ rtc, isOfferer, newId, configuration, signal, onCha
     for (const { sender, receiver } of link?.connection.getTransceivers() ?? []) {
       sender.replaceTrack(tracks[receiver.track.kind as Kind]).catch(() => {})
     }
-    announce()
+    beat()
   }
 
-  function announce(): void {
+  /** Each heartbeat says what we are sending, so that it needs no server and a lost one is soon made good. */
+  function beat(): void {
+    if (link?.heartbeat.readyState !== 'open' || link.heartbeat.bufferedAmount > MOST_QUEUED_BYTES) return
     const sending: Sending = {
       microphone: offered.audio?.enabled ?? false,
       camera: offered.video !== null,
       isVideoPaused: isHoldingVideo(),
     }
-    if (JSON.stringify(sending) !== announced) signal({ kind: 'sending', ...sending })
-    announced = JSON.stringify(sending)
+    link.heartbeat.send(JSON.stringify(sending))
   }
 
   async function offer(): Promise<void> {
@@ -119,8 +138,9 @@ export function createPeer({ rtc, isOfferer, newId, configuration, signal, onCha
     else for (const kind of KINDS) connection.addTransceiver(kind, { direction: 'sendrecv' })
     applyTracks()
     const description = await connection.createOffer({ iceRestart: isRestart })
-    await connection.setLocalDescription(description)
+    // Sent first, so that no candidate can overtake it.
     signal({ kind: 'offer', link: id, turn: ++turn, sdp: description.sdp ?? '' })
+    await connection.setLocalDescription(description)
   }
 
   async function answer({ link: id, turn: theirTurn, sdp }: Extract<Signal, { sdp: string }>): Promise<void> {
@@ -130,8 +150,8 @@ export function createPeer({ rtc, isOfferer, newId, configuration, signal, onCha
     for (const transceiver of connection.getTransceivers()) transceiver.direction = 'sendrecv'
     applyTracks()
     const description = await connection.createAnswer()
-    await connection.setLocalDescription(description)
     signal({ kind: 'answer', link: id, turn: theirTurn, sdp: description.sdp ?? '' })
+    await connection.setLocalDescription(description)
   }
 
   function restart(): void {
@@ -140,17 +160,22 @@ export function createPeer({ rtc, isOfferer, newId, configuration, signal, onCha
     else signal({ kind: 'restart' })
   }
 
-  const isUp = (): boolean => ['good', 'poor'].includes(watch.quality(Date.now()))
+  const isUp = (): boolean => ['good', 'poor'].includes(watch.quality())
 
   async function tick(): Promise<void> {
-    const wasHolding = JSON.parse(announced || '{}').isVideoPaused
-    if (link?.heartbeat.readyState === 'open' && link.heartbeat.bufferedAmount < 16) link.heartbeat.send('.')
+    beat()
+    // Requests that queue up on a busy device would be answered alike, which would look like silence.
+    if (isSampling) return
+    isSampling = true
     const report = await link?.connection.getStats().catch(() => null)
+    isSampling = false
     if (closed) return
+    const wasHolding = isHoldingVideo()
     if (report) watch.note(sampleOf(report), Date.now())
 
     if (isHoldingVideo() !== wasHolding) applyTracks()
-    if (!isUp() && Date.now() >= retryAt) restart()
+    // An offer that cannot arrive would give up the old route, which may yet come back.
+    if (!isUp() && canSignal() && Date.now() >= retryAt) restart()
     onChange()
   }
 
@@ -160,25 +185,18 @@ export function createPeer({ rtc, isOfferer, newId, configuration, signal, onCha
     isHoldingVideo,
     view: () => ({
       ...theirs,
-      link: watch.quality(Date.now()),
+      link: watch.quality(),
       sound: streams.audio,
       picture: streams.video,
     }),
     send(tracks) {
       const isSame = KINDS.every((kind) => tracks[kind] === offered[kind])
       offered = tracks
-      if (isSame) announce()
+      if (isSame) beat()
       else applyTracks()
     },
     receive(incoming) {
-      if (incoming.kind === 'sending') {
-        theirs = {
-          microphone: incoming.microphone === true,
-          camera: incoming.camera === true,
-          isVideoPaused: incoming.isVideoPaused === true,
-        }
-        onChange()
-      } else if (incoming.kind === 'restart') {
+      if (incoming.kind === 'restart') {
         // Both sides notice a cut at about the same time, and one restart serves both.
         if (isOfferer && Date.now() >= retryAt - RESTART_EVERY_MS / 2) restart()
       } else if (incoming.kind === 'candidate') {
@@ -194,8 +212,6 @@ export function createPeer({ rtc, isOfferer, newId, configuration, signal, onCha
       }
     },
     onLineBack() {
-      announced = ''
-      announce()
       if (!isUp()) restart()
     },
     close() {

@@ -6,11 +6,13 @@ import {
   type RoomEnding,
   type RoomServerFrame,
 } from '@telemed/contract/room'
-import { SECOND } from '@telemed/domain/time'
+import { MINUTE, SECOND } from '@telemed/domain/time'
 import { isPassing } from '../result'
 import type { TicketSource } from './call-service'
 
 const RETRY_MS = SECOND
+/** Relay credentials run out, and a long call may need the relay late. */
+const RENEW_EVERY_MS = 30 * MINUTE
 
 export interface RoomLineOptions {
   baseUrl: string
@@ -94,12 +96,18 @@ export function openRoomLine(options: RoomLineOptions): RoomLine {
     )
   }
 
+  const renewal = setInterval(async () => {
+    const ticket = await options.newTicket()
+    if (ticket.ok) options.onTicket(ticket.value)
+  }, RENEW_EVERY_MS)
+
   connect(options.token)
   return {
     send,
     isUp: () => isUp,
     check: () => void (Date.now() - heardAt > ROOM_SILENCE_LIMIT_MS && reconnectLater()),
     close() {
+      clearInterval(renewal)
       send({ type: 'leave' })
       drop()
     },

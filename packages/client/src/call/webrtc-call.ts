@@ -17,6 +17,7 @@ import {
   type Participant,
   type TicketSource,
 } from './call-service'
+import { SILENCE_MS } from './link-watch'
 import type { LocalMedia } from './local-media'
 import { createPeer, type Peer } from './peer'
 import { openRoomLine, type RoomLine, type RoomLineOptions } from './room-line'
@@ -40,6 +41,7 @@ interface Other {
   /** Since when the room has not listed them. After a restart of the server, parties come back one by one. */
   unlistedSince: number | null
   wasConnected: boolean
+  /** When they were last heard, once the link counts as lost. */
   downSince: number | null
 }
 
@@ -57,10 +59,14 @@ export function createWebRtcCall(options: WebRtcCallOptions): CallService {
   let room: Room | null = null
   let wasLineUp = false
   let troubleSince: number | null = null
+  let isWaitingForOthers = false
   let stop = (): void => {}
 
   const isAdmitted = (): boolean => room?.parties.find(({ id }) => id === partyId)?.admitted ?? false
   const mayExchange = ({ party }: Other): boolean => isAdmitted() && party.admitted
+
+  const isReachable = ({ party, unlistedSince }: Other): boolean =>
+    line?.isUp() === true && !party.away && unlistedSince === null
 
   function sendTracks(): void {
     const { microphone, camera } = media.get()
@@ -77,10 +83,12 @@ export function createWebRtcCall(options: WebRtcCallOptions): CallService {
       newId,
       isOfferer: partyId < party.id,
       configuration: () => ({ iceServers, bundlePolicy: 'max-bundle' }),
+      canSignal: () => isReachable(other),
       signal: (signal) => line?.send({ type: 'signal', to: party.id, signal }),
       onChange: assess,
     })
-    return { party, peer, unlistedSince: null, wasConnected: false, downSince: null }
+    const other: Other = { party, peer, unlistedSince: null, wasConnected: false, downSince: null }
+    return other
   }
 
   function onRoom(next: Room): void {
@@ -111,7 +119,7 @@ export function createWebRtcCall(options: WebRtcCallOptions): CallService {
     others.delete(id)
     other.peer.close()
     // Someone who hangs up goes quiet just before we hear of it, which is no drop.
-    if (other.downSince !== null && Date.now() - other.downSince > 2 * SECOND)
+    if (other.downSince !== null && Date.now() - other.downSince > 2 * SILENCE_MS)
       emit('dropped', { msAgo: Date.now() - other.downSince, recovered: false })
   }
 
@@ -124,11 +132,11 @@ export function createWebRtcCall(options: WebRtcCallOptions): CallService {
     }
     if (!mayExchange(other)) return participant
 
-    if (isUp(view) && !other.wasConnected) emit('participantConnected', participant)
-    if (isUp(view) && other.downSince !== null)
-      emit('dropped', { msAgo: Date.now() - other.downSince, recovered: true })
+    const { wasConnected, downSince } = other
     other.wasConnected ||= isUp(view)
-    other.downSince = view.link === 'lost' ? (other.downSince ?? Date.now()) : null
+    other.downSince = view.link === 'lost' ? (downSince ?? Date.now() - SILENCE_MS) : null
+    if (isUp(view) && !wasConnected) emit('participantConnected', participant)
+    if (isUp(view) && downSince !== null) emit('dropped', { msAgo: Date.now() - downSince, recovered: true })
     return participant
   }
 
@@ -137,18 +145,20 @@ export function createWebRtcCall(options: WebRtcCallOptions): CallService {
     const { phase: before } = state.get()
     if (!line || before === 'ended') return
     const participants = [...others.values()].map(follow)
+    // A listener may have hung up.
+    if (state.get().phase === 'ended') return
     const talking = participants.filter(({ admitted }) => admitted && isAdmitted())
     wasLineUp &&= line.isUp()
 
     const isInTrouble = !talking.some(isUp) && (talking.length > 0 || !line.isUp())
-    troubleSince = isInTrouble ? (troubleSince ?? Date.now()) : null
-    const isOverdue = troubleSince !== null && Date.now() - troubleSince > RECONNECT_LIMIT_MS
     // If the server hears us and not them, the fault is on their side: we stay, and they can come back.
     const isTheirFault =
-      line.isUp() &&
-      [...others.values()].every(
-        (other) => !mayExchange(other) || other.party.away || other.unlistedSince !== null,
-      )
+      line.isUp() && [...others.values()].every((other) => !mayExchange(other) || !isReachable(other))
+    // Whoever then comes gets the whole time to connect.
+    if (!isInTrouble || (isWaitingForOthers && !isTheirFault)) troubleSince = null
+    if (isInTrouble) troubleSince ??= Date.now()
+    const isOverdue = troubleSince !== null && Date.now() - troubleSince > RECONNECT_LIMIT_MS
+    isWaitingForOthers = isOverdue && isTheirFault
     if (isOverdue && !isTheirFault) return end(room ? 'lost' : 'unreachable')
 
     const isReconnecting =

@@ -60,9 +60,7 @@ export function whyNoSeat(
 export function takeSeat(
   services: Services,
   actId: string,
-  partyId: string,
-  holder: Holder,
-  line: Line,
+  { id: partyId, holder, admitted, line }: Pick<Seat, 'id' | 'holder' | 'admitted'> & { line: Line },
 ): Seat {
   const room = liveRooms(services).get(actId) ?? { seats: new Map(), gone: new Set() }
   liveRooms(services).set(actId, room)
@@ -71,7 +69,8 @@ export function takeSeat(
     else if (seat.holder.key === holder.key) vacate(services, actId, seat, 'replaced')
   }
 
-  const admitted = room.seats.get(partyId)?.admitted ?? holder.session !== null
+  // Whoever was put out while this party's socket was down must not go on hearing them.
+  if (room.seats.has(partyId)) for (const id of room.gone) line.send({ type: 'left', partyId: id })
   const seat: Seat = { id: partyId, holder, line, heardAt: Date.now(), admitted, told: '' }
   room.seats.set(partyId, seat)
   services.nudge(ROOMS_SWEEP)

@@ -41,15 +41,16 @@ export function serveRoomSocket(services: Services, socket: WebSocket): void {
     const holder = redeemTicket(services, actId, token)
     if (!holder) return turnAway('link_expired')
 
-    const refusal =
+    const entry =
       whyNoSeat(services, actId, partyId, holder) ?? (await recordJoin(services, actId, partyId, holder))
+    if (typeof entry === 'string') return turnAway(entry)
     // Someone else may have taken the last place meanwhile.
-    const because = refusal ?? whyNoSeat(services, actId, partyId, holder)
+    const because = whyNoSeat(services, actId, partyId, holder)
     if (because) return turnAway(because)
     if (socket.readyState !== socket.OPEN) return
 
     clearTimeout(unjoined)
-    const seat = takeSeat(services, actId, partyId, holder, line)
+    const seat = takeSeat(services, actId, { id: partyId, holder, line, admitted: entry.admitted })
     joined = { actId, seat }
     const { session } = holder
     const close = (code: number): void =>
@@ -90,20 +91,23 @@ async function recordJoin(
   actId: string,
   partyId: string,
   { session, key }: Holder,
-): Promise<RoomEnding | null> {
-  if (seatsOf(services, actId).some(({ id }) => id === partyId)) return null
+): Promise<RoomEnding | Pick<Seat, 'admitted'>> {
+  const kept = seatsOf(services, actId).find(({ id }) => id === partyId)
+  if (kept) return kept
   try {
-    await transact(services, { me: session?.accountId ?? GUEST_ID }, async (tx) => {
+    return await transact(services, { me: session?.accountId ?? GUEST_ID }, async (tx) => {
       if (session) {
         // The ticket may be older than a sign-out or a suspension.
         if ((await liveSessions(tx, [session.id])).length === 0) throw new Refused('signed_out')
         const { act, actor } = await lockAct(tx, actId)
-        return applyDecision(tx, act, joinCall(act, actor, tx.now))
+        await applyDecision(tx, act, joinCall(act, actor, tx.now))
+        return { admitted: true }
       }
       const { act, invitation } = await lockOwnVisit({ ...tx, guest: { actId, deviceHash: key } })
-      if (invitation.admittedAfterSeq !== null) await announceAct(tx, act, [audit('joined')])
+      const admitted = invitation.admittedAfterSeq !== null
+      if (admitted) await announceAct(tx, act, [audit('joined')])
+      return { admitted }
     })
-    return null
   } catch (err) {
     if (err instanceof Refused) return err.body.code
     services.log.error({ err }, 'Could not record that someone joined a call')
