@@ -17,6 +17,10 @@
           background: #0d1618;
         }
       }
+      [data-theme="dark"] {
+        --focus: #62cbc6;
+        color-scheme: dark;
+      }
       html,
       body,
       #root {

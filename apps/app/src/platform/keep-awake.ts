@@ -7,13 +7,13 @@ import { isAppVisible } from './visibility'
 const ignore = (): void => {}
 
 /** Keeps the screen on. A browser lets go whenever the tab is hidden, so it is asked again at each return. */
-export function useKeepAwake(): void {
+export function useKeepAwake(isWanted = true): void {
   const tag = useId()
   const isVisible = useStore(isAppVisible)
   useEffect(() => {
-    if (!isVisible) return undefined
+    if (!isWanted || !isVisible) return undefined
     const held = activateKeepAwakeAsync(tag)
     held.catch(ignore)
     return () => void held.then(() => deactivateKeepAwake(tag)).catch(ignore)
-  }, [tag, isVisible])
+  }, [tag, isWanted, isVisible])
 }

@@ -6,6 +6,7 @@ export type Twins = [
   Twin<typeof import('./media-view'), typeof import('./media-view.web')>,
   Twin<typeof import('./page-exit'), typeof import('./page-exit.web')>,
   Twin<typeof import('./permissions'), typeof import('./permissions.web')>,
+  Twin<typeof import('./back'), typeof import('./back.web')>,
   Twin<typeof import('./closing'), typeof import('./closing.web')>,
   Twin<typeof import('./device'), typeof import('./device.web')>,
   Twin<typeof import('./drop'), typeof import('./drop.web')>,

@@ -8,6 +8,7 @@ import { keepAppFiles } from '@/platform/network'
 import { prefetchConversation } from '@/screens/conversation-screen'
 import { ProfileScreen, ProfileSetupScreen } from '@/screens/profile-screen'
 import { ConfirmHost } from '@/ui/dialog'
+import { CallHost } from './call-host'
 import { OfflineBanner } from './offline-banner'
 import { OfflineStore } from './offline-store'
 import { Tabs } from './tabs'
@@ -43,9 +44,9 @@ function ByStanding(props: WorkplaceProps): ReactElement {
   if (!professional.profileSetUp && professional.status !== 'suspended') return <ProfileSetupScreen />
   if (professional.status !== 'verified') return <ProfileScreen />
   return (
-    <>
+    <CallHost>
       <Tabs {...props} />
       <OfflineStore />
-    </>
+    </CallHost>
   )
 }

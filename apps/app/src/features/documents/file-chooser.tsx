@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native'
 import Camera from 'lucide-react-native/icons/camera'
 import Images from 'lucide-react-native/icons/images'
 import Paperclip from 'lucide-react-native/icons/paperclip'
@@ -7,6 +6,7 @@ import { CAN_DROP, receiveFiles } from '@/platform/drop'
 import { type LocalFile, pickFiles, SOURCES, type Source } from '@/platform/picker'
 import { Button } from '@/ui/button'
 import { DropArea } from '@/ui/drop-area'
+import { useIsInFront } from '@/ui/in-front'
 import { defineTexts } from '@/ui/language'
 import { Notice } from '@/ui/notice'
 import { Inline, Stack } from '@/ui/stack'
@@ -38,7 +38,7 @@ export function FileChooser({ onFiles }: { onFiles(files: LocalFile[]): void }):
   const [problem, setProblem] = useState<'denied' | 'broken' | null>(null)
 
   // Screens behind the one in front stay mounted, and may be about another patient.
-  const isInFront = useIsFocused()
+  const isInFront = useIsInFront()
   const onDropped = useEffectEvent(onFiles)
   useEffect(
     () =>

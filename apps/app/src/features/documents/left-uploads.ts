@@ -1,7 +1,7 @@
-import { useIsFocused } from '@react-navigation/native'
 import { useEffect } from 'react'
 import { confirm, type Question } from '@/ui/dialog'
 import { useFailureTexts } from '@/ui/failure-texts'
+import { useIsInFront } from '@/ui/in-front'
 import { defineTexts } from '@/ui/language'
 import { useCommonTexts } from '@/ui/texts'
 import { cancelUpload, retryUpload, type Upload, uploads } from './uploads'
@@ -26,7 +26,7 @@ export function useAskWhenLeft(holder: string): void {
   const texts = useTexts()
   const common = useCommonTexts()
   const failures = useFailureTexts()
-  const isInFront = useIsFocused()
+  const isInFront = useIsInFront()
 
   useEffect(() => {
     holders.set(holder, isInFront ? 'inFront' : 'behind')

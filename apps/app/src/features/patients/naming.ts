@@ -26,12 +26,18 @@ export function patientName({ firstName, lastName }: Pick<PatientSummary, 'first
   return `${lastName.toUpperCase()} ${firstName}`
 }
 
+export function useAge(): (patient: Pick<PatientSummary, 'birthDate'>) => string {
+  const texts = useTexts()
+  const today = localDate(useNow())
+  return ({ birthDate }) => texts.age(yearsBetween(birthDate, today))
+}
+
 /** "Male · 74 · born 12 March 1952" */
 export function usePatientLine(): (patient: Pick<PatientSummary, 'sex' | 'birthDate'>) => string {
   const texts = useTexts()
   const sexes = useSexTexts()
   const format = useFormat()
-  const today = localDate(useNow())
+  const age = useAge()
   return ({ sex, birthDate }) =>
-    dotted(sexes[sex], texts.age(yearsBetween(birthDate, today)), texts.born(format.date(birthDate), sex))
+    dotted(sexes[sex], age({ birthDate }), texts.born(format.date(birthDate), sex))
 }

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native'
 import type { ConversationNaming } from '@telemed/contract/chat'
 import X from 'lucide-react-native/icons/x'
 import { type ReactElement, useEffect, useEffectEvent, useState } from 'react'
@@ -8,6 +7,7 @@ import { receiveFiles } from '@/platform/drop'
 import type { LocalFile } from '@/platform/picker'
 import { useStore } from '@/platform/store'
 import { IconButton } from '@/ui/button'
+import { useIsInFront } from '@/ui/in-front'
 import { useCommonTexts } from '@/ui/texts'
 import { checkFile, type RefusedFile } from '../../documents/check-file'
 import { DocumentRow } from '../../documents/document-row'
@@ -58,7 +58,7 @@ export function useAttachments({ id: conversationId, patient }: ConversationNami
     void client.documents.remove({ documentId })
   }
 
-  const isInFront = useIsFocused()
+  const isInFront = useIsInFront()
   const onDropped = useEffectEvent(add)
   useEffect(
     () =>

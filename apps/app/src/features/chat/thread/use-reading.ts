@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native'
 import type { Thread } from '@telemed/client/chat/thread'
 import type { MessageView } from '@telemed/contract/chat'
 import { useEffect, useRef, useState } from 'react'
@@ -7,6 +6,7 @@ import { useMe } from '@/data/session'
 import { useStore } from '@/platform/store'
 import type { Sight, Target } from '@/platform/timeline-sight'
 import { isAppVisible } from '@/platform/visibility'
+import { useIsInFront } from '@/ui/in-front'
 
 export interface Reading {
   target: Target
@@ -47,7 +47,7 @@ export function useReading(conversationId: string, foundSeq: number | null): Rea
   const chat = useChat()
   const thread = chat.thread(conversationId)
   const { id: me } = useMe()
-  const isInFront = useIsFocused()
+  const isInFront = useIsInFront()
   const isInView = useStore(isAppVisible) && isInFront
   const [target, setTarget] = useState<Target>({ key: null })
   const [firstUnreadSeq, setFirstUnreadSeq] = useState<number | null>(null)

@@ -1,0 +1,109 @@
+import type { CallState } from '@telemed/client/call/call-service'
+import type { LocalMedia } from '@telemed/client/call/local-media'
+import type { ActSummary } from '@telemed/contract/acts'
+import { SECOND } from '@telemed/domain/time'
+import Maximize2 from 'lucide-react-native/icons/maximize-2'
+import Mic from 'lucide-react-native/icons/mic'
+import MicOff from 'lucide-react-native/icons/mic-off'
+import Minimize2 from 'lucide-react-native/icons/minimize-2'
+import PhoneOff from 'lucide-react-native/icons/phone-off'
+import { type ReactElement, useEffect, useState } from 'react'
+import { patientName, useAge } from '@/features/patients/naming'
+import { useStore } from '@/platform/store'
+import { Button, IconButton } from '@/ui/button'
+import { dotted } from '@/ui/format'
+import { Icon } from '@/ui/icon'
+import { Inline, Stack } from '@/ui/stack'
+import { Text } from '@/ui/text'
+import { TOUCH_TARGET } from '@/ui/tokens'
+import { Touchable } from '@/ui/touchable'
+import { setMinimised } from './current-call'
+import { useStageTexts } from './stage-texts'
+import { useCallTexts } from './texts'
+
+interface HeaderProps {
+  act: ActSummary
+  call: CallState
+  startedAt: number | null
+  onLeave(): void
+}
+
+/** "06:12", while the call is on. */
+function useElapsed({ call, startedAt }: HeaderProps): string | null {
+  const [now, setNow] = useState(Date.now)
+  useEffect(() => {
+    const timer = setInterval(() => setNow(Date.now()), SECOND)
+    return () => clearInterval(timer)
+  }, [])
+  if (startedAt === null || call.phase === 'ended') return null
+  const seconds = Math.max(0, Math.floor((now - startedAt) / SECOND))
+  return [Math.floor(seconds / 60), seconds % 60].map((part) => String(part).padStart(2, '0')).join(':')
+}
+
+export function Header(props: HeaderProps): ReactElement {
+  const { act, call, onLeave } = props
+  const t = useCallTexts()
+  const age = useAge()
+  const elapsed = useElapsed(props)
+  return (
+    <Inline gap={4} style={{ paddingVertical: 8, paddingLeft: 4, paddingRight: 12 }}>
+      <IconButton icon={Minimize2} label={t.minimise} onPress={() => setMinimised(true)} />
+      <Stack fill gap={0}>
+        <Text strong level={1} numberOfLines={2}>
+          {act.patient ? patientName(act.patient) : t.inCall}
+        </Text>
+        <Text size="small" color="muted" style={{ fontVariant: ['tabular-nums'] }}>
+          {dotted(act.patient && age(act.patient), elapsed && t.ofPlanned(elapsed, act.durationMin ?? 0))}
+        </Text>
+      </Stack>
+      {call.phase !== 'ended' && <Button look="danger" icon={PhoneOff} label={t.leave} onPress={onLeave} />}
+    </Inline>
+  )
+}
+
+/** The minimised call. It stays above every page, so a live microphone is never out of sight. */
+export function Bar(props: HeaderProps & { media: LocalMedia }): ReactElement {
+  const { act, call, media, onLeave } = props
+  const t = useCallTexts()
+  const stage = useStageTexts()
+  const elapsed = useElapsed(props)
+  const { isOn } = useStore(media).microphone
+  const news =
+    (call.phase === 'ended' && t.ended) ||
+    (call.phase === 'reconnecting' && stage.reconnecting) ||
+    (call.participants.some(({ admitted }) => !admitted) && t.patientWaiting)
+  return (
+    <Inline gap={4} style={{ paddingRight: 8, paddingVertical: 4 }}>
+      <Touchable
+        ringInside
+        aria-label={t.expand}
+        onPress={() => setMinimised(false)}
+        style={{ flex: 1, minHeight: TOUCH_TARGET, justifyContent: 'center', paddingLeft: 16 }}
+      >
+        <Inline gap={12}>
+          <Icon glyph={Maximize2} color="text" />
+          <Stack fill gap={0}>
+            <Text size="small" strong numberOfLines={1}>
+              {act.patient && patientName(act.patient)}
+            </Text>
+            <Text
+              size="caption"
+              strong={!!news}
+              color={news ? 'warning' : 'primary'}
+              style={{ fontVariant: ['tabular-nums'] }}
+            >
+              {news || dotted(t.inCall, elapsed)}
+            </Text>
+          </Stack>
+        </Inline>
+      </Touchable>
+      <IconButton
+        icon={isOn ? Mic : MicOff}
+        label={isOn ? t.mute : t.unmute}
+        filled={!isOn}
+        onPress={() => media.setOn('microphone', !isOn)}
+      />
+      <Button look="danger" icon={PhoneOff} label={t.leave} onPress={onLeave} />
+    </Inline>
+  )
+}

@@ -1,0 +1,145 @@
+import type { CallMessageView } from '@telemed/contract/call-views'
+import { MAX_MESSAGE_LENGTH } from '@telemed/domain/chat/message'
+import FileText from 'lucide-react-native/icons/file-text'
+import SendHorizontal from 'lucide-react-native/icons/send-horizontal'
+import { type ReactElement, useLayoutEffect, useRef, useState } from 'react'
+import { type TextInput, View } from 'react-native'
+import { client } from '@/data/client'
+import type { Reading } from '@/data/read'
+import { useMe } from '@/data/session'
+import { useThreadTexts } from '@/features/chat/thread/texts'
+import { newId } from '@/platform/device'
+import { fitToText, isSendKey } from '@/platform/message-box'
+import { Timeline } from '@/platform/timeline'
+import type { Target } from '@/platform/timeline-sight'
+import { Bubble } from '@/ui/bubble'
+import { Button, IconButton } from '@/ui/button'
+import { Input } from '@/ui/field'
+import { dotted, useFormat } from '@/ui/format'
+import { FailureNotice, Notice } from '@/ui/notice'
+import { Inline, Stack } from '@/ui/stack'
+import { Loaded } from '@/ui/states'
+import { Text } from '@/ui/text'
+import { TOUCH_TARGET } from '@/ui/tokens'
+import { useCallTexts } from '../texts'
+import { useOutbox } from './use-outbox'
+
+interface CallChatProps {
+  actId: string
+  messages: Reading<{ items: CallMessageView[] }>
+  onRead(documentId: string): void
+}
+
+export function CallChat({ actId, messages, onRead }: CallChatProps): ReactElement {
+  const t = useCallTexts()
+  const [target, setTarget] = useState<Target>({ key: null })
+  const outbox = useOutbox((message) => client.calls.send({ actId, ...message }))
+  const items = messages.value?.items ?? []
+  const unsent = outbox.messages.filter(({ id }) => !items.some((item) => item.id === id))
+
+  return (
+    <Stack fill gap={8} padding={12} style={{ paddingTop: 0 }}>
+      <Timeline
+        label={t.messages}
+        target={target}
+        follows
+        onSight={() => {}}
+        header={
+          <Stack gap={8} padding={8}>
+            <Text size="small" color="muted" centered>
+              {t.everyoneReads}
+            </Text>
+            <Loaded reading={messages} />
+          </Stack>
+        }
+        rows={[
+          ...items.map((message) => <Message key={message.id} message={message} onRead={onRead} />),
+          ...unsent.map(({ id, body, state }) => (
+            <Bubble key={id} isOwn continues={false} look={state === 'failed' ? 'failed' : undefined}>
+              <Text selectable>{body}</Text>
+              <Text size="caption" color="muted">
+                {state === 'failed' ? t.notSent : t.sending}
+              </Text>
+            </Bubble>
+          )),
+        ]}
+        footer={null}
+      />
+      <FailureNotice failure={outbox.failure} retry={outbox.retry} title={t.notSent} />
+      <MessageBox
+        onSend={(body) => {
+          outbox.add({ id: newId(), body })
+          setTarget({ key: null })
+        }}
+      />
+    </Stack>
+  )
+}
+
+function Message({
+  message,
+  onRead,
+}: { message: CallMessageView } & Pick<CallChatProps, 'onRead'>): ReactElement {
+  const t = useCallTexts()
+  const format = useFormat()
+  const { authorId, authorName, body, document, sentAt } = message
+  const isOwn = authorId === useMe().id
+  return (
+    <Bubble isOwn={isOwn} continues={false}>
+      {!isOwn && (
+        <Text size="caption" strong color="primary">
+          {dotted(authorName, authorId === null && t.patient)}
+        </Text>
+      )}
+      {document && (
+        <Button look="quiet" icon={FileText} label={document.name} onPress={() => onRead(document.id)} />
+      )}
+      {body ? <Text selectable>{body}</Text> : null}
+      <Text size="caption" color="muted">
+        {format.time(sentAt)}
+      </Text>
+    </Bubble>
+  )
+}
+
+function MessageBox({ onSend }: { onSend(body: string): void }): ReactElement {
+  const texts = useThreadTexts()
+  const input = useRef<TextInput>(null)
+  const [typed, setTyped] = useState('')
+  const body = typed.trim()
+  const isTooLong = body.length > MAX_MESSAGE_LENGTH
+  useLayoutEffect(() => void (input.current && fitToText(input.current)))
+
+  function send(): void {
+    input.current?.focus()
+    if (!body || isTooLong) return
+    onSend(body)
+    setTyped('')
+  }
+  return (
+    <>
+      {isTooLong && <Notice tone="danger" text={texts.tooLong(body.length, MAX_MESSAGE_LENGTH)} />}
+      <Inline align="flex-end">
+        <View style={{ flex: 1 }}>
+          <Input
+            ref={input}
+            multiline
+            autoComplete="off"
+            label={texts.message}
+            placeholder={texts.message}
+            value={typed}
+            isWrong={isTooLong}
+            onChange={setTyped}
+            onKeyPress={(event) => {
+              if (!isSendKey(event)) return
+              event.preventDefault()
+              send()
+            }}
+            style={{ minHeight: TOUCH_TARGET, maxHeight: 120 }}
+          />
+        </View>
+        <IconButton filled icon={SendHorizontal} label={texts.send} onPress={send} />
+      </Inline>
+    </>
+  )
+}

@@ -1,0 +1,94 @@
+import type { ActView } from '@telemed/contract/acts'
+import ArrowLeft from 'lucide-react-native/icons/arrow-left'
+import X from 'lucide-react-native/icons/x'
+import type { ReactElement, ReactNode } from 'react'
+import { ScrollView, View, type ViewStyle } from 'react-native'
+import type { Reading } from '@/data/read'
+import { Measurements } from '@/features/consultations/measurements'
+import { ReportDraft } from '@/features/consultations/report-draft'
+import { LazyViewer } from '@/features/documents/lazy-viewer'
+import { IconButton } from '@/ui/button'
+import { useFailureTexts } from '@/ui/failure-texts'
+import { Layer } from '@/ui/layer'
+import { Inline } from '@/ui/stack'
+import { Loaded } from '@/ui/states'
+import { TabStrip } from '@/ui/tab-strip'
+import { Text } from '@/ui/text'
+import { useCommonTexts } from '@/ui/texts'
+import { RADIUS, useColors } from '@/ui/tokens'
+import { useWidth } from '@/ui/width'
+import { useCallTexts } from '../texts'
+import { CallChat } from './chat'
+import { CallDocuments } from './documents'
+import type { Pane, PanelState } from './use-panel'
+
+interface PanelProps {
+  panel: PanelState
+  actId: string
+  reading: Reading<ActView>
+}
+
+/** A drawer under the picture on a phone, a column beside it elsewhere. Closing it loses nothing that was typed. */
+export function Panel({ panel, actId, reading }: PanelProps): ReactElement {
+  const t = useCallTexts()
+  const common = useCommonTexts()
+  const failures = useFailureTexts()
+  const { surface, divider } = useColors()
+  const { pane, panes, document } = panel
+  const isPhone = useWidth() === 'phone'
+  const size: ViewStyle = isPhone ? { flex: document ? 3 : 2 } : document ? { flex: 1.5 } : { width: 380 }
+  const rule = { borderBottomWidth: 1, borderColor: divider }
+
+  const about = (content: (act: ActView) => ReactNode): ReactElement => (
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={{ padding: 16, gap: 16 }}>
+      <Loaded reading={reading}>{content}</Loaded>
+    </ScrollView>
+  )
+  const contents: Record<Pane, ReactElement> = {
+    chat: <CallChat actId={actId} messages={panel.messages} onRead={panel.read} />,
+    documents: about((act) => <CallDocuments act={act} onRead={panel.read} />),
+    measurements: about((act) => <Measurements act={act} />),
+    report: about((act) =>
+      act.closedAt ? <Text color="muted">{failures.act_closed}</Text> : <ReportDraft act={act} />,
+    ),
+  }
+
+  return (
+    <View
+      role="complementary"
+      style={[
+        size,
+        {
+          display: pane ? 'flex' : 'none',
+          backgroundColor: surface,
+          borderRadius: RADIUS.card,
+          overflow: 'hidden',
+        },
+      ]}
+    >
+      <Inline gap={0} style={rule}>
+        {document ? (
+          <>
+            <IconButton icon={ArrowLeft} label={common.back} onPress={panel.back} />
+            <Text strong level={2} numberOfLines={1} style={{ flex: 1 }}>
+              {document.name}
+            </Text>
+          </>
+        ) : (
+          <TabStrip<Pane>
+            tabs={panes.map((name) => ({ name, label: t[name], count: panel.unseen[name] }))}
+            chosen={pane}
+            onChoose={panel.show}
+          />
+        )}
+        <IconButton icon={X} label={t.closePanel} onPress={() => panel.show(null)} />
+      </Inline>
+      {panes.map((name) => (
+        <Layer key={name} isShown={name === pane && !document}>
+          {contents[name]}
+        </Layer>
+      ))}
+      {document && <LazyViewer document={document} />}
+    </View>
+  )
+}

@@ -1,0 +1,74 @@
+import type { CallState, Participant } from '@telemed/client/call/call-service'
+import DoorOpen from 'lucide-react-native/icons/door-open'
+import type { ReactElement } from 'react'
+import { client } from '@/data/client'
+import { useWrite } from '@/data/write'
+import { Button } from '@/ui/button'
+import { FailureNotice } from '@/ui/notice'
+import { Inline, Stack } from '@/ui/stack'
+import { Text } from '@/ui/text'
+import { RADIUS, useColors } from '@/ui/tokens'
+import { useStageTexts } from './stage-texts'
+import { useCallTexts } from './texts'
+
+interface WaitingGuestProps {
+  actId: string
+  guest: Participant
+  fileName: string
+}
+
+/** Whoever holds the code types a name, so it is shown beside the file's for the professional to judge. */
+export function WaitingGuest({ actId, guest, fileName }: WaitingGuestProps): ReactElement {
+  const t = useCallTexts()
+  const stage = useStageTexts()
+  const write = useWrite()
+  return (
+    <Stack
+      gap={8}
+      padding={12}
+      style={{ backgroundColor: useColors().successSoft, borderRadius: RADIUS.card }}
+    >
+      <Inline gap={12}>
+        <Stack fill gap={0} role="alert">
+          <Text strong color="success">
+            {t.isWaiting(guest.name)}
+          </Text>
+          <Text size="small">{t.inFile(fileName)}</Text>
+          {guest.away && (
+            <Text size="small" color="warning">
+              {stage.lost}
+            </Text>
+          )}
+        </Stack>
+        <Button
+          look="filled"
+          icon={DoorOpen}
+          label={t.admit}
+          isBusy={write.isBusy}
+          onPress={() => write.run(() => client.calls.admit({ actId, partyId: guest.id }))}
+        />
+      </Inline>
+      <FailureNotice {...write} title={t.admitFailed} />
+    </Stack>
+  )
+}
+
+/** What the stage says while it has nobody to show. */
+export function Alone({ call, hadCompany }: { call: CallState; hadCompany: boolean }): ReactElement {
+  const t = useCallTexts()
+  const stage = useStageTexts()
+  if (call.phase === 'idle' || call.phase === 'joining') return <Text color="muted">{stage.connecting}</Text>
+  const hasGuest = call.participants.length > 0
+  return (
+    <>
+      {!hasGuest && (
+        <Text strong centered>
+          {hadCompany ? t.aloneAgain : t.alone}
+        </Text>
+      )}
+      <Text size="small" color="muted" centered>
+        {hasGuest ? t.notAdmitted : t.aloneHelp}
+      </Text>
+    </>
+  )
+}

@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react'
+import { ScrollView } from 'react-native'
+import { Count } from './badge'
+import { Text } from './text'
+import { TOUCH_TARGET, useColors } from './tokens'
+import { Touchable } from './touchable'
+
+interface TabStripProps<Name> {
+  tabs: { name: Name; label: string; count: number }[]
+  chosen: Name | null
+  onChoose(name: Name): void
+}
+
+export function TabStrip<Name extends string>({ tabs, chosen, onChoose }: TabStripProps<Name>): ReactElement {
+  const { primary } = useColors()
+  return (
+    <ScrollView
+      horizontal
+      role="tablist"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{ flexGrow: 1 }}
+    >
+      {tabs.map(({ name, label, count }) => (
+        <Touchable
+          key={name}
+          ringInside
+          role="tab"
+          aria-selected={name === chosen}
+          onPress={() => onChoose(name)}
+          style={{
+            flexGrow: 1,
+            flexDirection: 'row',
+            alignItems: 'center',
+            justifyContent: 'center',
+            gap: 4,
+            minHeight: TOUCH_TARGET,
+            paddingHorizontal: 8,
+            borderBottomWidth: 2,
+            borderColor: name === chosen ? primary : 'transparent',
+          }}
+        >
+          <Text size="small" strong color={name === chosen ? 'primary' : 'muted'}>
+            {label}
+          </Text>
+          <Count value={count} />
+        </Touchable>
+      ))}
+    </ScrollView>
+  )
+}
