@@ -8,6 +8,11 @@ const SILENT_SAMPLES = 4
 const POOR_FOR_MS = 1.5 * SECOND
 const FIRST_PAUSE_MS = 10 * SECOND
 const LONGEST_PAUSE_MS = 60 * SECOND
+/** The other side reports on our sound every five seconds or so, and on our picture every second. */
+const FEEDBACK_LASTS_MS = 8 * SECOND
+
+type Stats = RTCStats &
+  Partial<RTCIceCandidatePairStats & RTCTransportStats & { roundTripTime: number; fractionLost: number }>
 
 export interface LinkSample {
   /** Of every kind, heartbeats included, so that it rises even when the other side sends no media. */
@@ -20,17 +25,20 @@ export interface LinkSample {
 }
 
 export function sampleOf(report: RTCStatsReport): LinkSample {
-  const sample: LinkSample = { bytesReceived: 0, roundTripSeconds: 0, lossFraction: 0, outgoingBitrate: null }
-  report.forEach((stats) => {
-    if (stats.type === 'candidate-pair') sample.bytesReceived += stats.bytesReceived ?? 0
-    if (stats.type === 'remote-inbound-rtp' && stats.kind === 'audio')
-      sample.lossFraction = stats.fractionLost ?? 0
-    const pair = stats.type === 'transport' && report.get(stats.selectedCandidatePairId)
-    if (!pair) return
-    sample.roundTripSeconds = pair.currentRoundTripTime ?? 0
-    sample.outgoingBitrate = pair.availableOutgoingBitrate ?? null
-  })
-  return sample
+  const all = [...(report as unknown as Map<string, Stats>).values()]
+  const ofType = (wanted: RTCStatsType): Stats[] => all.filter(({ type }) => type === wanted)
+  const [transport] = ofType('transport')
+  const pair = all.find(({ id }) => id === transport?.selectedCandidatePairId)
+  // The route's own round trip is measured too seldom, and hardly at all once the link is choked.
+  const [feedback] = ofType('remote-inbound-rtp')
+    .filter(({ timestamp }) => timestamp > (transport?.timestamp ?? 0) - FEEDBACK_LASTS_MS)
+    .sort((one, other) => other.timestamp - one.timestamp)
+  return {
+    bytesReceived: ofType('candidate-pair').reduce((sum, { bytesReceived = 0 }) => sum + bytesReceived, 0),
+    roundTripSeconds: feedback?.roundTripTime ?? pair?.currentRoundTripTime ?? 0,
+    lossFraction: feedback?.fractionLost ?? 0,
+    outgoingBitrate: pair?.availableOutgoingBitrate ?? null,
+  }
 }
 
 /** A low estimate alone proves nothing: it is also low after a pause, when little is being sent. */
