@@ -69,7 +69,8 @@ export async function createApp(
         if (request.session.standing === 'suspended') throw new Refused('suspended')
       },
     },
-    (socket, { session }) => serveSocket(services, calls, socket, admit(session, 'signedIn')),
+    (socket, { session, raw }) =>
+      serveSocket(services, calls, socket, raw.socket, admit(session, 'signedIn')),
   )
   await serveWebApp(app)
   return app

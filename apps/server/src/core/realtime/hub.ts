@@ -27,7 +27,8 @@ export interface Hub {
   flush(): Promise<void>
 }
 
-/** A NOTIFY carries under 8,000 bytes. */
+/** A NOTIFY carries under 8,000 bytes. Ids and kinds are ASCII, so a character is a byte. */
+const BYTES_A_MESSAGE = 7900
 const IDS_A_MESSAGE = 150
 
 export async function createHub(bus: Bus | null, log: Log): Promise<Hub> {
@@ -52,7 +53,7 @@ export async function createHub(bus: Bus | null, log: Log): Promise<Hub> {
   }
 
   const relay = batched<Publication[], void>(async (batch) => {
-    const messages = batch.flat().map((publication) => JSON.stringify({ from: self, publication }))
+    const messages = pack(self, batch.flat())
     if (messages.length > 0)
       await bus?.send(messages).catch((err) => log.warn({ err }, 'Could not relay changes'))
     return []
@@ -60,8 +61,8 @@ export async function createHub(bus: Bus | null, log: Log): Promise<Hub> {
 
   await bus?.listen(
     (message) => {
-      const { from, publication } = JSON.parse(message)
-      if (from !== self) deliver(publication)
+      const [sender, ...lines] = message.split('\n')
+      if (sender !== self) for (const line of lines) deliver(JSON.parse(line))
     },
     () => {
       for (const { close } of connections()) close(CLOSE_CODES.resync)
@@ -84,6 +85,18 @@ export async function createHub(bus: Bus | null, log: Log): Promise<Hub> {
     },
     flush: () => relay([]),
   }
+}
+
+/** A message is its sender, then one publication a line. */
+function pack(sender: string, publications: Publication[]): string[] {
+  const messages: string[] = []
+  for (const publication of publications) {
+    const line = `\n${JSON.stringify(publication)}`
+    const last = messages.at(-1)
+    if (last && last.length + line.length <= BYTES_A_MESSAGE) messages[messages.length - 1] += line
+    else messages.push(sender + line)
+  }
+  return messages
 }
 
 function inSmallParts(publication: Publication): Publication[] {

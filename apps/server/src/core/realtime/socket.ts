@@ -1,3 +1,4 @@
+import type { Writable } from 'node:stream'
 import type { WebSocket } from '@fastify/websocket'
 import { CLOSE_CODES } from '@telemed/contract/socket'
 import { SECOND } from '@telemed/domain/time'
@@ -6,16 +7,17 @@ import { Refused } from '../refusal'
 import type { Services } from '../services'
 import { liveSessions, type Session } from '../sessions'
 import type { Sweep } from '../sweeps'
-import { openLink } from './link'
+import { openLink, type RawFrame } from './link'
 import { answerCall, type SocketRoutes } from './socket-calls'
 
 export function serveSocket(
   services: Services,
   routes: SocketRoutes,
   socket: WebSocket,
+  wire: Writable,
   session: Session,
 ): void {
-  const link = openLink(socket, services.clock, async (frame) => {
+  async function answer(frame: RawFrame): Promise<void> {
     const { type, id, call, input } = frame
     if (type !== 'call' || typeof id !== 'number' || typeof call !== 'string') {
       return link.refuse(
@@ -24,7 +26,8 @@ export function serveSocket(
       )
     }
     link.send(JSON.stringify(await answerCall(services, routes, session, { type, id, call, input })))
-  })
+  }
+  const link = openLink(socket, services.clock, answer, wire)
   socket.on('close', services.hub.add({ session, send: link.send, close: (code) => socket.close(code) }))
   link.send('{"type":"ready"}')
 }

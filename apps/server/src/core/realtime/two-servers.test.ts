@@ -1,5 +1,7 @@
+import { randomUUID } from 'node:crypto'
 import { must } from '@telemed/client/result'
 import { CLOSE_CODES } from '@telemed/contract/socket'
+import { MAX_NETWORK_MEMBERS } from '@telemed/domain/networks/network'
 import { sql } from 'kysely'
 import { onTestFinished } from 'vitest'
 import { history, openChannel, openDevice, say, upTo } from '#testing/chat'
@@ -49,7 +51,7 @@ onPostgres('sends to the same channels through both servers leave no gap and no 
   const sockets = [await rawSocket(clinic, gp), await rawSocket(other, gp)]
 
   for (const round of upTo(20)) {
-    const id = crypto.randomUUID()
+    const id = randomUUID()
     const sends = sockets.flatMap(({ say }, side) =>
       (side ? ids : ids.toReversed()).flatMap((to) => [say(to, `Both ${round}`, { id }), say(to, 'One')]),
     )
@@ -81,4 +83,21 @@ onPostgres('a server that may have missed something makes its clients catch up',
     where datname = current_database() and query = 'listen telemed'`.execute(clinic.db)
 
   expect(await closed).toBe(CLOSE_CODES.resync)
+})
+
+onPostgres('a burst to the largest network is relayed whole, and to no socket twice', async ({ clinic }) => {
+  const other = await secondServer(clinic)
+  const [ana] = await clinic.verified('ana')
+  const sockets = [await rawSocket(clinic, ana), await rawSocket(other, ana)]
+  const to = [...upTo(MAX_NETWORK_MEMBERS - 1).map(() => randomUUID()), ana.id]
+  const hints = upTo(100).map(() => ({ type: 'hint', kind: 'messages', id: randomUUID() }))
+
+  for (const frame of hints) clinic.server.services.hub.publish({ to, frame })
+  await clinic.server.services.hub.flush()
+
+  for (const { heard } of sockets.toReversed()) {
+    const frames = []
+    await expect.poll(async () => frames.push(...(await heard()))).toBeGreaterThanOrEqual(hints.length)
+    expect(frames).toEqual(hints)
+  }
 })

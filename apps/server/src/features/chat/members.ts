@@ -5,7 +5,7 @@ import { memberships } from '#core/access/conversations'
 import { person } from '#core/people'
 import type { Reader } from '#core/transaction'
 import { prepared } from '#platform/database/prepared'
-import { isAmong } from '#platform/database/sql'
+import { isAmong, isAmongIds } from '#platform/database/sql'
 
 /** The members of a conversation by id. Only those who were asked for are named. */
 export type Members = Map<string, PersonView | null>
@@ -20,7 +20,7 @@ const selectMembers = prepared(
           'person',
         ),
       )
-      .where(isAmong('conversationId', values.conversationIds))
+      .where(isAmongIds('conversationId', values.conversationIds))
       .where(sql`(select status from professionals where id = member_id)`, '=', 'verified'),
 )
 

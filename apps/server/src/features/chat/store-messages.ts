@@ -4,7 +4,7 @@ import { sql } from 'kysely'
 import { holds, Refused } from '#core/refusal'
 import type { Tx } from '#core/transaction'
 import { prepared } from '#platform/database/prepared'
-import { isAmong } from '#platform/database/sql'
+import { isAmongIds } from '#platform/database/sql'
 import { loadMembers } from './members'
 import { selectMessages } from './present'
 import { holdDocuments, shareToConversation } from './share-document'
@@ -19,13 +19,13 @@ const lockConversations = prepared((db, { ids }: { ids: string[] }) =>
   db
     .selectFrom('conversations')
     .select(['id', 'lastSeq', 'actId'])
-    .where(isAmong('id', ids))
+    .where(isAmongIds('id', ids))
     .orderBy('id')
     .forNoKeyUpdate(),
 )
 
 const selectEarlier = prepared((db, { ids }: { ids: string[] }) =>
-  selectMessages(db).where(isAmong('messages.id', ids)),
+  selectMessages(db).where(isAmongIds('messages.id', ids)),
 )
 
 const insertMessages = prepared((db, { rows, now }: { rows: string; now: string }) =>

@@ -25,7 +25,15 @@ export function selectNetworks(ctx: ViewerContext): SelectQueryBuilder<Tables, '
 export async function presentNetwork(ctx: ViewerContext, networkId: string): Promise<NetworkView> {
   const members = ctx.db
     .selectFrom('networkMembers')
-    .innerJoin('professionals', 'professionals.id', 'networkMembers.professionalId')
+    // "offset 0" makes the planner look each member up, instead of reading every professional.
+    .crossJoinLateral((eb) =>
+      eb
+        .selectFrom('professionals')
+        .selectAll()
+        .whereRef('professionals.id', '=', 'networkMembers.professionalId')
+        .offset(sql.lit(0))
+        .as('professionals'),
+    )
     .select(['id', 'firstName', 'lastName', 'profession', 'professionals.professionalId', 'competences'])
     .select(sql<boolean>`status = 'suspended'`.as('suspended'))
     .where('networkId', '=', networkId)

@@ -16,6 +16,14 @@ export function isAmong(column: string, values: string[]): RawBuilder<SqlBool> {
   return sql`${sql.ref(column)} = any(${values})`
 }
 
+/**
+ * `isAmong` for a hot statement whose list is mostly short. PostgreSQL plans a statement afresh at each run
+ * while knowing the list's length makes the plan look cheaper, so the subquery hides it.
+ */
+export function isAmongIds(column: string, ids: string[]): RawBuilder<SqlBool> {
+  return sql`${sql.ref(column)} = any((select ${ids}::uuid[])::uuid[])`
+}
+
 /** The SQL side of `matchesKey`. Folded words hold letters and digits only, so they need no escaping. */
 export function keyPatterns(words: string[]): string[] {
   return words.map((word) => `% ${word}%`)
