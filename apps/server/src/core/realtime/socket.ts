@@ -2,7 +2,6 @@ import type { Writable } from 'node:stream'
 import type { WebSocket } from '@fastify/websocket'
 import { CLOSE_CODES } from '@telemed/contract/socket'
 import { SECOND } from '@telemed/domain/time'
-
 import { Refused } from '../refusal'
 import type { Services } from '../services'
 import { liveSessions, type Session } from '../sessions'
