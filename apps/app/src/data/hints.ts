@@ -3,12 +3,14 @@ import type { Hint } from '@telemed/contract/socket'
 import { keyOf, refresh } from './query-client'
 import { checkSession } from './session'
 
-const { acts, documents, home, networks, notifications, operator, patients } = api
+const { acts, calls, documents, home, networks, notifications, operator, patients } = api
 
 /** What each kind of change may have touched. A key without an input stands for every reading of that endpoint. */
 const AFFECTED: Record<Hint['kind'], (id: string | undefined) => unknown[][]> = {
   act: (actId) => [
     keyOf(acts.get, { actId }),
+    keyOf(calls.messages, { actId }),
+    keyOf(acts.overlaps),
     ...[home.get, acts.list, documents.get, documents.list, notifications.list].map((one) => keyOf(one)),
   ],
   patient: (patientId) => [

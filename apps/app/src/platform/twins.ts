@@ -14,6 +14,8 @@ export type Twins = [
   Twin<typeof import('./links'), typeof import('./links.web')>,
   Twin<typeof import('./other-tabs'), typeof import('./other-tabs.web')>,
   Twin<typeof import('./message-box'), typeof import('./message-box.web')>,
+  Twin<typeof import('./moment-input'), typeof import('./moment-input.web')>,
+  Twin<typeof import('./pass-on'), typeof import('./pass-on.web')>,
   Twin<typeof import('./network'), typeof import('./network.web')>,
   Twin<typeof import('./pdf-view'), typeof import('./pdf-view.web')>,
   Twin<typeof import('./picker'), typeof import('./picker.web')>,

@@ -8,11 +8,14 @@ import { ActDetail } from '@/features/acts/act-detail'
 import { UnsentOpinion, useOutline } from '@/features/acts/network-request'
 import { useActTexts } from '@/features/acts/texts'
 import { ActMessagesButton } from '@/features/chat/act-messages-button'
+import { LazyConsultationDetail } from '@/features/consultations/lazy-pages'
 import { patientName, usePatientLine } from '@/features/patients/naming'
 import { IconButton } from '@/ui/button'
 import { Page } from '@/ui/page'
 import { Loaded } from '@/ui/states'
 import { go, type ScreenProps } from './routes'
+
+const openDocument = (documentId: string): void => go.to('Document', { documentId })
 
 export function ActScreen({ route }: ScreenProps<'Act'>): ReactElement {
   const { actId } = route.params
@@ -38,7 +41,7 @@ export function ActScreen({ route }: ScreenProps<'Act'>): ReactElement {
         act && (
           <>
             <ActBadge act={act} showsDeadline />
-            {patient && act.expert && (
+            {patient && (act.expert || (act.nurse && act.nurseStatus !== 'declined')) && (
               <ActMessagesButton
                 actId={actId}
                 onOpen={(conversationId) => go.to('Conversation', { conversationId })}
@@ -56,14 +59,13 @@ export function ActScreen({ route }: ScreenProps<'Act'>): ReactElement {
       }
     >
       <Loaded reading={reading}>
-        {(loaded) => (
-          <ActDetail
-            key={actId}
-            act={loaded}
-            onOpenDocument={(documentId) => go.to('Document', { documentId })}
-            onLeft={go.back}
-          />
-        )}
+        {(loaded) =>
+          loaded.type === 'expertise' ? (
+            <ActDetail key={actId} act={loaded} onOpenDocument={openDocument} onLeft={go.back} />
+          ) : (
+            <LazyConsultationDetail key={actId} act={loaded} onOpenDocument={openDocument} />
+          )
+        }
       </Loaded>
       {act === null && <UnsentOpinion key={actId} actId={actId} />}
     </Page>

@@ -2,12 +2,13 @@ import type { ActSummary } from '@telemed/contract/acts'
 import CircleCheckBig from 'lucide-react-native/icons/circle-check-big'
 import Plus from 'lucide-react-native/icons/plus'
 import type { ReactElement } from 'react'
-import { client } from '@/data/client'
 import { useNow } from '@/data/clock'
-import { type Pages, usePages } from '@/data/read'
+import type { Pages } from '@/data/read'
 import { ActRow } from '@/features/acts/act-row'
 import { useActTexts } from '@/features/acts/texts'
+import { useHome } from '@/features/acts/use-home'
 import { UnreadChats, useUnreadCount } from '@/features/chat/unread-chats'
+import { NextCall, nextCall } from '@/features/consultations/next-call'
 import { Button, IconButton } from '@/ui/button'
 import { useFormat } from '@/ui/format'
 import { defineTexts } from '@/ui/language'
@@ -22,7 +23,7 @@ const useTexts = defineTexts({
   today: ['Today', 'Aujourd’hui'],
   empty: ['Nothing waiting. Start an act with +', 'Rien en attente. Démarrez un acte avec +'],
   todo: ['Needs you, soonest first', 'À traiter, par échéance'],
-  waiting: ['Waiting for an answer', 'En attente d’une réponse'],
+  waiting: ['Upcoming, or waiting for an answer', 'À venir, ou en attente d’une réponse'],
 })
 
 export function HomeScreen(): ReactElement {
@@ -30,17 +31,19 @@ export function HomeScreen(): ReactElement {
   const actTexts = useActTexts()
   const format = useFormat()
   const isPhone = useWidth() === 'phone'
-  const todo = usePages(client.home.get, { group: 'todo' })
-  const waiting = usePages(client.home.get, { group: 'waiting' })
+  const todo = useHome('todo')
+  const waiting = useHome('waiting')
   const unreadCount = useUnreadCount()
   const isOpen = useIsOpen()
   const unloaded = [todo, waiting].find(({ value }) => !value)
+  const now = useNow()
+  const call = nextCall(todo.value ?? [], now)
 
   return (
     <Page
       kind="list"
       title={texts.today}
-      subtitle={format.day(useNow())}
+      subtitle={format.day(now)}
       actions={
         <>
           <HeaderActions />
@@ -54,7 +57,15 @@ export function HomeScreen(): ReactElement {
       {todo.value?.length === 0 && waiting.value?.length === 0 && unreadCount === 0 && (
         <Empty icon={CircleCheckBig} title={texts.empty} />
       )}
-      <Worklist title={texts.todo} pages={todo} />
+      {call && (
+        <NextCall
+          key={call.id}
+          act={call}
+          isSelected={isOpen(call.id)}
+          onPress={() => go.to('Act', { actId: call.id })}
+        />
+      )}
+      <Worklist title={texts.todo} pages={{ ...todo, value: todo.value?.filter((act) => act !== call) }} />
       <Worklist title={texts.waiting} pages={waiting} />
       <UnreadChats
         isSelected={isOpen}

@@ -1,9 +1,12 @@
+import { ACT_TYPES, type ActType } from '@telemed/domain/acts/act'
+import type { Booking } from '@telemed/domain/consultations/schedule'
 import UserPlus from 'lucide-react-native/icons/user-plus'
 import { type ReactElement, useState } from 'react'
 import { useIsOffline } from '@/data/offline'
 import { NoActOffline } from '@/features/acts/offline-notice'
 import { RequestForm } from '@/features/acts/request-form'
 import { useActTexts } from '@/features/acts/texts'
+import { LazyBookingForm } from '@/features/consultations/lazy-pages'
 import { PatientList } from '@/features/patients/patient-list'
 import { usePatientTexts } from '@/features/patients/texts'
 import { Button } from '@/ui/button'
@@ -13,12 +16,12 @@ import { Page } from '@/ui/page'
 import { Section } from '@/ui/section'
 import { Inline } from '@/ui/stack'
 import { PatientPage } from './patient-page'
-import { go, type ScreenProps } from './routes'
+import { FORM_OF, go, type ScreenProps } from './routes'
 
 export function NewActScreen(): ReactElement {
   const texts = useActTexts()
   const patientTexts = usePatientTexts()
-  const [type, setType] = useState<'expertise'>('expertise')
+  const [type, setType] = useState<ActType>('expertise')
   const [q, setQ] = useState('')
   const addPatient = (): void => go.instead('NewPatient', { next: type })
   if (useIsOffline()) {
@@ -34,7 +37,7 @@ export function NewActScreen(): ReactElement {
         label={texts.type}
         value={type}
         onChange={setType}
-        options={[{ value: 'expertise', label: texts.expertise, hint: texts.expertiseHint }]}
+        options={ACT_TYPES.map((value) => ({ value, label: texts[value], hint: texts[`${value}Hint`] }))}
       />
       <Section title={patientTexts.patient}>
         <SearchField label={patientTexts.search} value={q} onChange={setQ} />
@@ -43,7 +46,7 @@ export function NewActScreen(): ReactElement {
         </Inline>
         <PatientList
           q={q}
-          onPick={(patientId) => go.instead('NewExpertise', { patientId })}
+          onPick={(patientId) => go.instead(FORM_OF[type], { patientId })}
           onAdd={addPatient}
         />
       </Section>
@@ -60,6 +63,29 @@ export function NewExpertiseScreen({ route }: ScreenProps<'NewExpertise'>): Reac
           patientId={id}
           onSent={(actId) => go.instead('Act', { actId })}
           onOpenDocument={(documentId) => go.to('Document', { documentId })}
+        />
+      )}
+    </PatientPage>
+  )
+}
+
+export function NewTeleconsultationScreen({ route }: ScreenProps<'NewTeleconsultation'>): ReactElement {
+  return <BookingPage type="teleconsultation" patientId={route.params.patientId} />
+}
+
+export function NewAssistedScreen({ route }: ScreenProps<'NewAssisted'>): ReactElement {
+  return <BookingPage type="assisted" patientId={route.params.patientId} />
+}
+
+function BookingPage({ type, patientId }: { type: Booking['type']; patientId: string }): ReactElement {
+  return (
+    <PatientPage patientId={patientId} purpose={useActTexts()[type]}>
+      {(patient) => (
+        <LazyBookingForm
+          key={patient.id}
+          type={type}
+          patient={patient}
+          onScheduled={(actId) => go.instead('Act', { actId })}
         />
       )}
     </PatientPage>

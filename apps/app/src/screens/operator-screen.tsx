@@ -7,6 +7,7 @@ import { usePages } from '@/data/read'
 import { useSignedIn } from '@/data/session'
 import { AccountSettings } from '@/features/accounts/account-settings'
 import { useAccountTexts } from '@/features/accounts/texts'
+import { RelayNotice } from '@/features/consultations/relay-notice'
 import { RegistrantCard } from '@/features/operator/registrant-card'
 import { useOperatorTexts } from '@/features/operator/texts'
 import { Button } from '@/ui/button'
@@ -43,6 +44,7 @@ export default function OperatorScreen(): ReactElement {
         <Button icon={CircleUser} label={accountTexts.account} onPress={() => setShowsAccount(true)} />
       }
     >
+      <RelayNotice />
       <Stack gap={12}>
         <SearchField label={texts.search} value={q} onChange={setQ} maxLength={254} />
         {!q.trim() && (

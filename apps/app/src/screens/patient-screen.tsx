@@ -1,5 +1,8 @@
+import { CONSULTATION_TYPES } from '@telemed/domain/acts/act'
 import Pencil from 'lucide-react-native/icons/pencil'
 import Plus from 'lucide-react-native/icons/plus'
+import Users from 'lucide-react-native/icons/users'
+import Video from 'lucide-react-native/icons/video'
 import type { ReactElement } from 'react'
 import { client } from '@/data/client'
 import { useIsOffline } from '@/data/offline'
@@ -19,7 +22,7 @@ import { Inline } from '@/ui/stack'
 import { PagedList } from '@/ui/states'
 import { Text } from '@/ui/text'
 import { PatientPage } from './patient-page'
-import { go, type ScreenProps } from './routes'
+import { FORM_OF, go, type ScreenProps } from './routes'
 
 export function PatientScreen({ route }: ScreenProps<'Patient'>): ReactElement {
   const { patientId } = route.params
@@ -43,6 +46,15 @@ export function PatientScreen({ route }: ScreenProps<'Patient'>): ReactElement {
               disabled={patient.archived || isOffline}
               onPress={() => go.to('NewExpertise', { patientId })}
             />
+            {CONSULTATION_TYPES.map((type) => (
+              <Button
+                key={type}
+                icon={type === 'assisted' ? Users : Video}
+                label={actTexts[type]}
+                disabled={patient.archived || isOffline}
+                onPress={() => go.to(FORM_OF[type], { patientId })}
+              />
+            ))}
             <Button icon={Pencil} label={texts.edit} onPress={() => go.to('EditPatient', { patientId })} />
           </Inline>
           <Section title={texts.identity}>

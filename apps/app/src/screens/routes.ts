@@ -1,4 +1,5 @@
 import { createNavigationContainerRef, StackActions } from '@react-navigation/native'
+import type { ActType } from '@telemed/domain/acts/act'
 import { createStore, useStore } from '@/platform/store'
 
 /** The pages that open on top of a tab. Their parameters are ids alone, since they go into the address. */
@@ -7,8 +8,10 @@ export type Routes = {
   Acts: undefined
   NewAct: undefined
   NewExpertise: { patientId: string }
+  NewTeleconsultation: { patientId: string }
+  NewAssisted: { patientId: string }
   Patient: { patientId: string }
-  NewPatient: { next: 'expertise' } | undefined
+  NewPatient: { next: ActType } | undefined
   EditPatient: { patientId: string }
   Document: { documentId: string }
   /** `at` is the number of the message to open at. */
@@ -18,6 +21,13 @@ export type Routes = {
   Inbox: undefined
   Profile: undefined
 }
+
+/** Where each type of act is started, once its patient is known. */
+export const FORM_OF = {
+  expertise: 'NewExpertise',
+  teleconsultation: 'NewTeleconsultation',
+  assisted: 'NewAssisted',
+} as const satisfies Record<ActType, keyof Routes>
 
 export type EntranceRoutes = { SignIn: undefined; Register: undefined; ForgotPassword: undefined }
 

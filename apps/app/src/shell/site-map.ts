@@ -11,7 +11,12 @@ import { DocumentScreen } from '@/screens/document-screen'
 import { HomeScreen } from '@/screens/home-screen'
 import { InboxScreen } from '@/screens/inbox-screen'
 import { MessagesScreen } from '@/screens/messages-screen'
-import { NewActScreen, NewExpertiseScreen } from '@/screens/new-act-screens'
+import {
+  NewActScreen,
+  NewAssistedScreen,
+  NewExpertiseScreen,
+  NewTeleconsultationScreen,
+} from '@/screens/new-act-screens'
 import { EditPatientScreen, NewPatientScreen } from '@/screens/patient-form-screens'
 import { PatientScreen } from '@/screens/patient-screen'
 import { PatientsScreen } from '@/screens/patients-screen'
@@ -70,6 +75,12 @@ export const PAGES: {
   Acts: { tab: 'home', path: 'acts', screen: ActsScreen },
   NewAct: { tab: 'home', path: 'new-act', screen: NewActScreen },
   NewExpertise: { tab: 'home', path: 'new-act/expertise/:patientId', screen: NewExpertiseScreen },
+  NewTeleconsultation: {
+    tab: 'home',
+    path: 'new-act/teleconsultation/:patientId',
+    screen: NewTeleconsultationScreen,
+  },
+  NewAssisted: { tab: 'home', path: 'new-act/assisted/:patientId', screen: NewAssistedScreen },
   Document: { tab: 'home', path: 'documents/:documentId', screen: DocumentScreen },
   Inbox: { tab: 'home', path: 'notifications', screen: InboxScreen },
   Profile: { tab: 'home', path: 'profile', screen: ProfileScreen },

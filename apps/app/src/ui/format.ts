@@ -6,10 +6,12 @@ import { useLanguage } from './language'
 export interface Format {
   /** A calendar date, the same in every time zone. */
   date(date: CalendarDate): string
-  /** These four are in the viewer's time zone. */
+  /** These five are in the viewer's time zone. */
   time(instant: Instant): string
   dateTime(instant: Instant): string
   day(instant: Instant): string
+  /** The weekday, the date and the time. */
+  appointment(instant: Instant): string
   /** The time for today, and the day and time for any other. */
   moment(instant: Instant, now: Instant): string
   duration(ms: number): string
@@ -38,6 +40,7 @@ function createFormat(locale: string, units: { day: string; kB: string; MB: stri
     dateTime,
     date: formatter({ day: 'numeric', month: 'long', year: 'numeric', timeZone: 'UTC' }),
     day: formatter({ weekday: 'long', day: 'numeric', month: 'long' }),
+    appointment: formatter({ weekday: 'long', day: 'numeric', month: 'long', year: 'numeric', ...clock }),
     moment(instant, now) {
       if (localDate(instant) === localDate(now)) return time(instant)
       return instant.slice(0, 4) === now.slice(0, 4) ? dayAndTime(instant) : dateTime(instant)

@@ -12,6 +12,7 @@ import type { ReactElement } from 'react'
 import { useNow } from '@/data/clock'
 import { Badge, type BadgeProps } from '@/ui/badge'
 import { dotted, useFormat } from '@/ui/format'
+import { ConsultationBadge } from './consultation-badge'
 import { useActTexts, useStatusTexts } from './texts'
 
 const OUTCOMES: Partial<Record<ActStatus, Omit<BadgeProps, 'label'>>> = {
@@ -23,13 +24,7 @@ const OUTCOMES: Partial<Record<ActStatus, Omit<BadgeProps, 'label'>>> = {
 }
 
 /** How the act turned out or, while it waits for an answer, how long is left. */
-export function ActBadge({
-  act,
-  showsDeadline,
-}: {
-  act: Pick<ActSummary, 'status' | 'dueAt' | 'urgency'>
-  showsDeadline?: boolean
-}): ReactElement {
+export function ActBadge({ act, showsDeadline }: { act: ActSummary; showsDeadline?: boolean }): ReactElement {
   const texts = useActTexts()
   const statuses = useStatusTexts()
   const format = useFormat()
@@ -37,6 +32,7 @@ export function ActBadge({
   const status = statusAt(act, now)
   const outcome = OUTCOMES[status]
   if (outcome) return <Badge {...outcome} label={statuses[status]} />
+  if (act.type !== 'expertise') return <ConsultationBadge act={act} />
 
   const left = format.duration(msBetween(now, act.dueAt))
   const deadline = texts.due(format.moment(act.dueAt, now))

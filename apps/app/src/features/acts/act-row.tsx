@@ -1,6 +1,8 @@
 import type { ActSummary } from '@telemed/contract/acts'
 import { displayName } from '@telemed/domain/accounts/professional'
 import Stethoscope from 'lucide-react-native/icons/stethoscope'
+import Users from 'lucide-react-native/icons/users'
+import Video from 'lucide-react-native/icons/video'
 import type { ReactElement } from 'react'
 import { useNow } from '@/data/clock'
 import { patientName } from '@/features/patients/naming'
@@ -9,6 +11,8 @@ import { Row, type RowProps } from '@/ui/list'
 import { ActBadge } from './act-badge'
 import { useOutline } from './network-request'
 import { useActTexts } from './texts'
+
+const ICONS = { expertise: Stethoscope, teleconsultation: Video, assisted: Users }
 
 interface ActRowProps extends Pick<RowProps, 'isSelected' | 'onPress'> {
   act: ActSummary
@@ -25,18 +29,23 @@ export function ActRow({ act, context, ...row }: ActRowProps): ReactElement {
   const asked = act.expert ? displayName(act.expert) : act.networkName
   const other =
     act.role === 'requester' ? asked && texts.askedOf(asked) : texts.opinionFor(displayName(act.requester))
+  const name = act.patient && context !== 'file' ? patientName(act.patient) : null
+  const request = dotted(
+    other,
+    outline && dotted(act.networkName, outline.documents),
+    context !== 'worklist' && format.moment(act.createdAt, now),
+  )
+  const consultation = dotted(
+    format.moment(act.dueAt, now),
+    name && texts[act.type === 'assisted' ? 'assistedInShort' : act.type],
+    act.role === 'nurse' && displayName(act.requester),
+  )
   return (
     <Row
       {...row}
-      icon={Stethoscope}
-      title={
-        act.patient && context !== 'file' ? patientName(act.patient) : (outline?.patient ?? texts[act.type])
-      }
-      subtitle={dotted(
-        other,
-        outline && dotted(act.networkName, outline.documents),
-        context !== 'worklist' && format.moment(act.createdAt, now),
-      )}
+      icon={ICONS[act.type]}
+      title={name ?? outline?.patient ?? texts[act.type]}
+      subtitle={act.type === 'expertise' ? request : consultation}
       trailing={<ActBadge act={act} />}
     />
   )

@@ -14,12 +14,12 @@ export function AuditTrail({ act: { audit, documents } }: { act: ActView }): Rea
   return (
     <Disclosure title={texts.auditTrail} summary={texts.events(audit.length)}>
       <List>
-        {audit.map(({ id, action, actor, documentId, at }) => (
+        {audit.map(({ id, action, actor, actorId, documentId, at }) => (
           <Row
             key={id}
             title={actions[action]}
             subtitle={dotted(
-              actor ? displayName(actor) : texts.automatic,
+              actor ? displayName(actor) : texts[actorId === 'guest' ? 'thePatient' : 'automatic'],
               documents.find((document) => document.id === documentId)?.name,
             )}
             trailing={

@@ -19,7 +19,7 @@ export interface Writing {
   /** Of the addendum that this may become. */
   id: string
   body: string
-  /** Typed while the act still waited for its answer. */
+  /** Typed while the act still waited for its answer or its report. */
   isOpinion: boolean
 }
 
@@ -78,7 +78,7 @@ export function Composer({ act, kind, draft, autoFocus, onClose }: ComposerProps
 
   return (
     <Stack gap={12}>
-      {!isAnswer && hasText && act.role === 'expert' && act.report === null && (
+      {!isAnswer && hasText && (act.role === 'expert' || draft.content.isOpinion) && act.report === null && (
         <Notice tone="info" text={texts.cutShort} />
       )}
       <TextField

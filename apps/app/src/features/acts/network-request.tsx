@@ -11,6 +11,7 @@ import { Facts, Section } from '@/ui/section'
 import { Inline } from '@/ui/stack'
 import { Text } from '@/ui/text'
 import { blankWriting } from './composer'
+import { useReasonInWords } from './step-texts'
 import { useActTexts } from './texts'
 
 const useTexts = defineTexts({
@@ -38,12 +39,14 @@ export function useOutline(): (outline: Outline) => { patient: string; documents
   })
 }
 
-export function Declines({ declines }: Pick<ActView, 'declines'>): ReactElement | null {
+export function Declines({ act }: { act: ActView }): ReactElement | null {
+  const { declines } = act
+  const inWords = useReasonInWords(act)
   const texts = useTexts()
   if (declines.length === 0) return null
   return (
     <Section title={texts.declinedBy}>
-      <Facts facts={declines.map(({ member, reason }) => [displayName(member), reason])} />
+      <Facts facts={declines.map(({ member, reason }) => [displayName(member), inWords(reason)])} />
     </Section>
   )
 }

@@ -5,7 +5,7 @@ import { type ActStatus, statusAt } from '@telemed/domain/acts/act'
 import { answerExpertise } from '@telemed/domain/acts/answer-expertise'
 import { cancelAct } from '@telemed/domain/acts/cancel-act'
 import { completeExpertise } from '@telemed/domain/acts/complete-expertise'
-import { declineExpertise, EXPERT_UNAVAILABLE, NOBODY_LEFT } from '@telemed/domain/acts/decline-expertise'
+import { declineExpertise } from '@telemed/domain/acts/decline-expertise'
 import { whyNotDismiss } from '@telemed/domain/acts/dismiss-act'
 import { isProgress } from '@telemed/domain/decision'
 import { type ReactElement, useState } from 'react'
@@ -18,7 +18,7 @@ import { Panel } from '@/ui/section'
 import { Inline, Stack } from '@/ui/stack'
 import { Text } from '@/ui/text'
 import { type Ending, ReasonDialog } from './reason-dialog'
-import { useHeadlineTexts, useStepTexts } from './step-texts'
+import { useHeadlineTexts, useReasonInWords, useStepTexts } from './step-texts'
 import { useStatusTexts } from './texts'
 import { useActStep } from './use-act-step'
 
@@ -43,10 +43,7 @@ export function NextStep({ act, onAnswer, onLeft }: NextStepProps): ReactElement
   const actId = act.id
   const status = statusAt(act, now)
   const other = act.role === 'requester' ? act.expert : act.requester
-  const worded = new Map([
-    [EXPERT_UNAVAILABLE, texts.expertUnavailable],
-    [NOBODY_LEFT, texts.nobodyLeft],
-  ])
+  const inWords = useReasonInWords(act)
   // The reason of the last member to decline is listed with the others'.
   const isListed = !act.expert && status === 'declined' && act.declines.at(-1)?.reason === act.closingReason
 
@@ -100,7 +97,7 @@ export function NextStep({ act, onAnswer, onLeft }: NextStepProps): ReactElement
         </Text>
         {COURSE.includes(status) && <Course status={status} />}
         {act.closingReason && !isListed ? (
-          <Text selectable>{texts.reasonIs(worded.get(act.closingReason) ?? act.closingReason)}</Text>
+          <Text selectable>{texts.reasonIs(inWords(act.closingReason))}</Text>
         ) : null}
       </Stack>
       <FailureNotice {...step} />
@@ -111,7 +108,17 @@ export function NextStep({ act, onAnswer, onLeft }: NextStepProps): ReactElement
         </Text>
       )}
       {ending && mayEnd[ending] && (
-        <ReasonDialog act={act} ending={ending} onClose={() => setEnding(null)} onLeft={onLeft} />
+        <ReasonDialog
+          act={act}
+          ending={ending}
+          wording={{
+            title: texts[`${ending}Title`],
+            text: act.role === 'candidate' ? texts.stepAsideText : texts[`${ending}Text`],
+            confirm: texts[`${ending}Confirm`],
+          }}
+          onClose={() => setEnding(null)}
+          onLeft={onLeft}
+        />
       )}
     </Panel>
   )

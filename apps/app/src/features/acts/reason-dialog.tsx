@@ -15,36 +15,41 @@ export type Ending = 'decline' | 'cancel'
 export function ReasonDialog({
   act,
   ending,
+  wording,
+  shortcut,
   onClose,
   onLeft,
 }: {
   act: ActView
   ending: Ending
+  wording: { title: string; text: string; confirm: string }
+  /** A reason that takes one tap. */
+  shortcut?: { label: string; reason: string } | undefined
   onClose(): void
   onLeft(): void
 }): ReactElement {
   const texts = useStepTexts()
   const step = useActStep()
+  const end = (reason: string): Promise<void> =>
+    step.run(
+      () => client.acts[ending]({ actId: act.id, reason }),
+      (after) => (after ? onClose() : onLeft()),
+    )
   const form = useForm({
     schema: acts[ending].input,
     initial: { actId: act.id, reason: '' },
     failure: step.failure,
-    onValid: ({ actId, reason }) =>
-      step.run(
-        () => client.acts[ending]({ actId, reason: reason ?? '' }),
-        (after) => (after ? onClose() : onLeft()),
-      ),
+    onValid: ({ reason }) => end(reason ?? ''),
   })
   return (
     <Dialog
-      title={texts[`${ending}Title`]}
+      title={wording.title}
       closeLabel={texts.keep}
       onClose={onClose}
-      action={
-        <Button look="danger" label={texts[`${ending}Confirm`]} onPress={form.submit} isBusy={step.isBusy} />
-      }
+      action={<Button look="danger" label={wording.confirm} onPress={form.submit} isBusy={step.isBusy} />}
     >
-      <Text>{act.role === 'candidate' ? texts.stepAsideText : texts[`${ending}Text`]}</Text>
+      <Text>{wording.text}</Text>
+      {shortcut && <Button label={shortcut.label} onPress={() => end(shortcut.reason)} />}
       <TextField
         {...form.field('reason')}
         label={texts.reason}
@@ -52,7 +57,10 @@ export function ReasonDialog({
         multiline
         style={{ minHeight: 96 }}
       />
-      <FailureNotice failure={form.failure} retry={form.submit} />
+      <FailureNotice
+        failure={form.failure}
+        retry={shortcut && !form.values.reason ? step.retry : form.submit}
+      />
     </Dialog>
   )
 }

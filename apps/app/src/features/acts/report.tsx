@@ -12,15 +12,15 @@ import { Inline, Stack } from '@/ui/stack'
 import { Text } from '@/ui/text'
 import { useReportTexts } from './texts'
 
-/** The signed opinion as a letter, then its addenda. */
-export function Report({ act: { report, signature, addenda } }: { act: ActView }): ReactElement {
+/** The signed opinion or report as a letter, then its addenda. */
+export function Report({ act: { type, report, signature, addenda } }: { act: ActView }): ReactElement {
   const texts = useReportTexts()
   const format = useFormat()
   return (
     <>
       {report !== null && signature && (
         <Letter
-          title={texts.opinion}
+          title={type === 'expertise' ? texts.opinion : texts.report}
           about={texts.about(
             dotted(patientName(signature.patient), format.date(signature.patient.birthDate)),
           )}

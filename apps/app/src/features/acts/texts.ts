@@ -51,6 +51,11 @@ export const useActTexts = defineTexts({
   teleconsultation: ['Teleconsultation', 'Téléconsultation'],
   assisted: ['Assisted teleconsultation', 'Téléconsultation assistée'],
   expertiseHint: ['Ask a colleague’s opinion', 'Demander l’avis d’un confrère'],
+  teleconsultationHint: ['See a patient by video', 'Voir un patient en vidéo'],
+  assistedHint: ['With a nurse beside the patient', 'Avec un(e) infirmier(ère) à ses côtés'],
+  assistedInShort: ['Assisted', 'Assistée'],
+  nurse: ['Nurse', 'Infirmier(ère)'],
+  thePatient: ['Patient', 'Patient'],
   identityWithdrawn: [
     'The patient’s identity and documents are no longer shared with you.',
     'L’identité du patient et ses documents ne sont plus partagés avec vous.',
@@ -114,6 +119,7 @@ export const useActTexts = defineTexts({
 
 export const useReportTexts = defineTexts({
   opinion: ['Opinion', 'Avis'],
+  report: ['Report', 'Compte rendu'],
   yourOpinion: ['Your opinion', 'Votre avis'],
   about: [(patient: string) => `About ${patient}`, (patient: string) => `Concernant ${patient}`],
   signed: [(moment: string) => `Signed ${moment}`, (moment: string) => `Signé le ${moment}`],

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react'
 import { useDraft } from '@/data/drafts'
 import { blankWriting } from '@/features/acts/composer'
 import { DraftStatus } from '@/features/acts/draft-status'
+import { useReportTexts } from '@/features/acts/texts'
 import { TextField, type TextFieldProps } from '@/ui/field'
 import { defineTexts } from '@/ui/language'
 import { Stack } from '@/ui/stack'
@@ -11,7 +12,6 @@ import { Loaded } from '@/ui/states'
 import { Text } from '@/ui/text'
 
 const useTexts = defineTexts({
-  report: ['Report', 'Compte rendu'],
   isPrivate: [
     'Saved as you type. Only you can read it until it is signed.',
     'Enregistré à la saisie. Personne d’autre ne le lit avant sa signature.',
@@ -24,13 +24,14 @@ export function ReportDraft({
   ...field
 }: { act: ActView } & Pick<TextFieldProps, 'problem' | 'ref'>): ReactElement {
   const texts = useTexts()
+  const { report } = useReportTexts()
   return (
     <Loaded reading={useDraft(draftKeys.report(act.id), blankWriting)}>
       {(draft) => (
         <Stack gap={4}>
           <TextField
             {...field}
-            label={texts.report}
+            label={report}
             value={draft.content.body}
             onChange={(body) => draft.change({ body, isOpinion: true })}
             multiline

@@ -1,11 +1,11 @@
 import type { DocumentView } from '@telemed/contract/documents'
-import { displayName } from '@telemed/domain/accounts/professional'
 import type { ReactElement } from 'react'
 import { Dialog } from '@/ui/dialog'
 import { useFormat } from '@/ui/format'
 import { defineTexts } from '@/ui/language'
 import { Facts } from '@/ui/section'
 import { patientName } from '../patients/naming'
+import { useSender } from './sender'
 
 const useTexts = defineTexts({
   patient: ['Patient', 'Patient'],
@@ -37,7 +37,7 @@ export function DetailsDialog({
           [texts.patient, document.patient && patientName(document.patient)],
           [texts.type, document.mimeType.split('/')[1]?.toUpperCase()],
           [texts.size, format.size(document.sizeBytes)],
-          [texts.owner, displayName(document.owner)],
+          [texts.owner, useSender(document)],
           [texts.date, format.dateTime(document.uploadedAt)],
           [texts.sharing, document.shared ? texts.inActs(document.actIds.length) : texts.private],
         ]}

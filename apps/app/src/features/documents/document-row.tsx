@@ -1,5 +1,4 @@
 import type { DocumentSummary } from '@telemed/contract/documents'
-import { displayName } from '@telemed/domain/accounts/professional'
 import FileText from 'lucide-react-native/icons/file-text'
 import Picture from 'lucide-react-native/icons/image'
 import { type ReactElement, type ReactNode, useState } from 'react'
@@ -9,6 +8,7 @@ import { dotted, useFormat } from '@/ui/format'
 import { Icon } from '@/ui/icon'
 import { Row } from '@/ui/list'
 import { Tile } from '@/ui/tile'
+import { useSender } from './sender'
 
 interface DocumentRowProps {
   document: DocumentSummary
@@ -21,7 +21,7 @@ export function DocumentRow({ document, onPress, action }: DocumentRowProps): Re
     <Row
       leading={<Thumbnail key={document.id} document={document} />}
       title={document.name}
-      subtitle={dotted(useFormat().size(document.sizeBytes), displayName(document.owner))}
+      subtitle={dotted(useFormat().size(document.sizeBytes), useSender(document))}
       onPress={onPress}
       action={action}
     />

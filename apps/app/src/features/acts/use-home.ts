@@ -1,0 +1,25 @@
+import type { ActSummary } from '@telemed/contract/acts'
+import { useEffect, useRef } from 'react'
+import { client } from '@/data/client'
+import { serverNow, useNow } from '@/data/clock'
+import { type Pages, usePages } from '@/data/read'
+import { endOfDay } from '@/features/consultations/wall-time'
+
+/** The day's end stays out of the cache's key, so that yesterday's list still opens without a network. */
+const readHome = Object.assign(
+  (input: Parameters<typeof client.home.get>[0]) =>
+    client.home.get({ ...input, until: endOfDay(serverNow()) }),
+  client.home.get,
+)
+
+/** One of Home's two lists, for the viewer's day. It is read again at midnight. */
+export function useHome(group: 'todo' | 'waiting'): Pages<ActSummary> {
+  const pages = usePages(readHome, { group })
+  const until = endOfDay(useNow())
+  const readUntil = useRef(until)
+  useEffect(() => {
+    if (readUntil.current !== until) pages.retry()
+    readUntil.current = until
+  })
+  return pages
+}

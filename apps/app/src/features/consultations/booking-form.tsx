@@ -1,0 +1,179 @@
+import { consultationInput } from '@telemed/contract/acts'
+import type { ColleagueView } from '@telemed/contract/directory'
+import { draftKeys } from '@telemed/contract/drafts'
+import { id as anId, optional } from '@telemed/contract/fields'
+import type { PatientView } from '@telemed/contract/patients'
+import type { Booking } from '@telemed/domain/consultations/schedule'
+import type { ReactElement } from 'react'
+import { client } from '@/data/client'
+import { serverNow } from '@/data/clock'
+import { type Draft, useDraft } from '@/data/drafts'
+import { useIsOffline } from '@/data/offline'
+import { NoActOffline } from '@/features/acts/offline-notice'
+import { useActTexts } from '@/features/acts/texts'
+import { useActStep } from '@/features/acts/use-act-step'
+import { ColleaguePicker } from '@/features/directory/colleague-picker'
+import { ColleagueRow } from '@/features/directory/colleague-row'
+import { newId } from '@/platform/device'
+import { Button } from '@/ui/button'
+import { confirm } from '@/ui/dialog'
+import { Problem, TextField } from '@/ui/field'
+import { useForm } from '@/ui/form'
+import { localDate } from '@/ui/format'
+import { useLanguage } from '@/ui/language'
+import { List } from '@/ui/list'
+import { FailureNotice } from '@/ui/notice'
+import { Section } from '@/ui/section'
+import { Inline, Stack } from '@/ui/stack'
+import { Loaded } from '@/ui/states'
+import { useCommonTexts } from '@/ui/texts'
+import { useBookingTexts } from './booking-texts'
+import { ContactFields } from './contact-fields'
+import { bookableInstant, SlotFields } from './slot-fields'
+import { deviceTimeZone, instantOf, type WallTime } from './wall-time'
+
+const schema = consultationInput.shape({
+  scheduledAt: bookableInstant,
+  nurseId: optional(anId).when('type', ([type], field) => (type === 'assisted' ? anId : field)),
+})
+
+interface TypedBooking {
+  /** Made with the draft, so that sending it again after a reload cannot make a second act. */
+  id: string
+  wall: WallTime
+  durationMin: number
+  nurse: ColleagueView | null
+  reason: string
+  patientEmail: string
+  /** The file's number, until another is typed. */
+  patientPhone?: string
+}
+
+const blankBooking = (): TypedBooking => ({
+  id: newId(),
+  wall: { date: localDate(serverNow()), time: '', isSecond: false },
+  durationMin: 15,
+  nurse: null,
+  reason: '',
+  patientEmail: '',
+})
+
+export interface BookingFormProps {
+  type: Booking['type']
+  patient: PatientView
+  onScheduled(actId: string): void
+}
+
+export function BookingForm(props: BookingFormProps): ReactElement {
+  const reading = useDraft(draftKeys.booking(props.patient.id), blankBooking)
+  if (useIsOffline() && !reading.value) return <NoActOffline />
+  return (
+    <Loaded reading={reading}>{(draft) => <Fields key={draft.content.id} draft={draft} {...props} />}</Loaded>
+  )
+}
+
+function Fields({
+  draft,
+  type,
+  patient,
+  onScheduled,
+}: BookingFormProps & { draft: Draft<TypedBooking> }): ReactElement {
+  const texts = useBookingTexts()
+  const actTexts = useActTexts()
+  const common = useCommonTexts()
+  const language = useLanguage()
+  const isOffline = useIsOffline()
+  const step = useActStep()
+  const {
+    id,
+    wall,
+    durationMin,
+    nurse,
+    reason,
+    patientEmail,
+    patientPhone = patient.phone ?? '',
+  } = draft.content
+  const isAssisted = type === 'assisted'
+
+  const form = useForm({
+    schema,
+    initial: {
+      scheduledAt: instantOf(wall) ?? '',
+      durationMin,
+      nurseId: isAssisted ? nurse?.id : undefined,
+      reason,
+      patientEmail,
+      patientPhone,
+    },
+    prepare: (typed) => ({ ...typed, id, type, patientId: patient.id, timeZone: deviceTimeZone(), language }),
+    onChange: draft.change,
+    failure: step.failure,
+    onValid: (input) =>
+      step.run(
+        () => client.acts.create(input),
+        () => {
+          draft.discard()
+          onScheduled(id)
+        },
+      ),
+  })
+  const nurseField = form.field('nurseId')
+
+  function chooseNurse(chosen: ColleagueView | null): void {
+    nurseField.onChange(chosen?.id)
+    draft.change({ nurse: chosen })
+  }
+
+  async function discard(): Promise<void> {
+    const { discardTitle: title, discardText: text, discardDraft: confirmLabel } = actTexts
+    if (await confirm({ title, text, confirmLabel, isDestructive: true })) draft.discard()
+  }
+
+  return (
+    <Stack gap={24}>
+      <SlotFields
+        actId={id}
+        wall={wall}
+        onWallChange={(next) => draft.change({ wall: next })}
+        scheduledAt={form.field('scheduledAt')}
+        duration={form.field('durationMin')}
+      />
+      {isAssisted && (
+        <Section title={texts.nurse}>
+          {nurse ? (
+            <List>
+              <ColleagueRow
+                colleague={nurse}
+                action={<Button look="quiet" label={common.change} onPress={() => chooseNurse(null)} />}
+              />
+            </List>
+          ) : (
+            <ColleaguePicker ref={nurseField.ref} professionFirst="nurse" onPick={chooseNurse} />
+          )}
+          <Problem problem={nurseField.problem} />
+        </Section>
+      )}
+      <TextField
+        {...form.field('reason')}
+        label={texts.reason}
+        hint={texts.reasonHint}
+        isOptional
+        multiline
+        style={{ minHeight: 72 }}
+      />
+      <ContactFields email={form.field('patientEmail')} phone={form.field('patientPhone')} />
+      <NoActOffline />
+      <FailureNotice failure={form.failure} retry={form.submit} />
+      <Inline wrap gap={12}>
+        <Button
+          look="filled"
+          label={texts.schedule}
+          onPress={form.submit}
+          isBusy={step.isBusy}
+          disabled={isOffline}
+        />
+        {wall.time !== '' && <Button look="quiet" label={actTexts.discardDraft} onPress={discard} />}
+      </Inline>
+    </Stack>
+  )
+}

@@ -1,0 +1,53 @@
+import type { ActView } from '@telemed/contract/acts'
+import { whyClosed } from '@telemed/domain/acts/act'
+import type { ReactElement } from 'react'
+import { useNow } from '@/data/clock'
+import { ActDocuments } from '@/features/acts/act-documents'
+import { AuditTrail } from '@/features/acts/audit-trail'
+import { Declines } from '@/features/acts/network-request'
+import { Participants } from '@/features/acts/participants'
+import { useActTexts } from '@/features/acts/texts'
+import { useWritings } from '@/features/acts/use-writings'
+import { Notice } from '@/ui/notice'
+import { Section } from '@/ui/section'
+import { Text } from '@/ui/text'
+import { useBookingTexts } from './booking-texts'
+import { Incidents, WrittenInCall } from './call-record'
+import { Closing } from './closing'
+import { Invitation } from './invitation'
+import { Measurements } from './measurements'
+import { NextStep } from './next-step'
+
+export interface ConsultationDetailProps {
+  act: ActView
+  onOpenDocument(documentId: string): void
+}
+
+export function ConsultationDetail({ act, onOpenDocument }: ConsultationDetailProps): ReactElement {
+  const texts = useBookingTexts()
+  const actTexts = useActTexts()
+  const { writings } = useWritings(act)
+  const isOpen = !whyClosed(act, useNow())
+  const wasJoined = act.audit.some(({ action }) => action === 'joined')
+  return (
+    <>
+      <NextStep act={act} />
+      {!act.patient && <Notice tone="muted" text={actTexts.identityWithdrawn} />}
+      {act.question ? (
+        <Section title={texts.reason}>
+          <Text selectable>{act.question}</Text>
+        </Section>
+      ) : null}
+      <Declines act={act} />
+      <Invitation act={act} />
+      {isOpen && act.role === 'requester' && <Closing act={act} />}
+      {writings}
+      <Measurements act={act} />
+      <ActDocuments act={act} onOpen={onOpenDocument} />
+      <Incidents incidents={act.incidents} />
+      <Participants act={act} />
+      {wasJoined && act.patient && <WrittenInCall actId={act.id} />}
+      <AuditTrail act={act} />
+    </>
+  )
+}
