@@ -42,8 +42,8 @@ export function useAttachments({ id: conversationId, patient }: ConversationNami
       startUpload(file, {
         holder,
         patientId: patient?.id ?? null,
-        onStored({ id, name, mimeType, sizeBytes, uploadedAt, ownerId, owner }) {
-          const summary = { id, name, mimeType, sizeBytes, uploadedAt, ownerId, owner }
+        onStored({ id, name, mimeType, sizeBytes, uploadedAt, ownerId, owner, fromPatient }) {
+          const summary = { id, name, mimeType, sizeBytes, uploadedAt, ownerId, owner, fromPatient }
           drafts.change(conversationId, (draft) => ({ documents: [...draft.documents, summary] }))
           return undefined
         },
