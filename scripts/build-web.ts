@@ -5,7 +5,14 @@ import { contentHash } from './content-hash'
 import { exportWeb } from './export-web'
 import { ROOT } from './root'
 
-const INPUTS = ['apps/app', 'packages', 'package-lock.json', 'tsconfig.base.json', 'scripts/export-web.ts']
+const INPUTS = [
+  'apps/app',
+  'packages',
+  'package-lock.json',
+  'tsconfig.base.json',
+  'scripts/export-web.ts',
+  'scripts/bundle-guest.ts',
+]
 const NOT_INPUTS = /\/(node_modules|\.expo|\.DS_Store)$|^apps\/app\/(dist|android|ios)$|\.test\.tsx?$/
 
 const PAGE = join(ROOT, 'apps/server/dist/web/index.html')

@@ -7,6 +7,7 @@ import { fileURLToPath } from 'node:url'
 import { promisify } from 'node:util'
 import { brotliCompress, gzip } from 'node:zlib'
 import { build } from 'esbuild'
+import { bundleGuest } from './bundle-guest'
 
 const app = fileURLToPath(new URL('../apps/app', import.meta.url))
 const target = fileURLToPath(new URL('../apps/server/dist/web', import.meta.url))
@@ -21,6 +22,7 @@ export async function exportWeb(): Promise<void> {
   })
   await writeServiceWorker(draft)
   await copyPdfjs(draft)
+  await bundleGuest(draft)
   await compressScripts(draft)
   await rm(target, { recursive: true, force: true })
   await mkdir(dirname(target), { recursive: true })

@@ -1,84 +1,16 @@
 import { api, type EndpointGroups } from '@telemed/contract/api'
 import { demo } from '@telemed/contract/demo'
-import { type Endpoint, HEADERS, type Input, type Output } from '@telemed/contract/endpoint'
-import { type Instant, SECOND } from '@telemed/domain/time'
-import { type Credentials, type HttpRequest, toHttpRequest, toResult } from './request'
-import { type Failure, type Result, UNREACHABLE } from './result'
+import { type ClientOptions, createGroupClient, type GroupClient } from './group-client'
 
-const JSON_TIMEOUT_MS = 20 * SECOND
-
-export interface ClientOptions {
-  baseUrl: string
-  credentials?: () => Credentials
-  /** Hears the server's clock, on every answer. */
-  onTime?: (now: Instant) => void
-  onFailure?: (failure: Failure) => void
-}
-
-type Answer<E extends Endpoint> = Promise<Result<E['output'] extends 'file' ? Response : Output<E>>>
-
-export type Call<E extends Endpoint> = (E extends { upload: true }
-  ? (input: Input<E>, file: BodyInit) => Answer<E>
-  : object extends Input<E>
-    ? (input?: Input<E>) => Answer<E>
-    : (input: Input<E>) => Answer<E>) & {
-  endpoint: E
-  /** The request that the call would send, for a transport of the platform's own. */
-  request: (input: Input<E>) => HttpRequest
-}
-
-type Calls<Groups extends EndpointGroups> = {
-  [Group in keyof Groups]: { [Name in keyof Groups[Group]]: Call<Groups[Group][Name]> }
-}
+export type { Call, ClientOptions } from './group-client'
 
 const GROUPS = { ...api, demo }
-export type Client = Calls<typeof GROUPS>
+export type Client = { [Group in keyof typeof GROUPS]: GroupClient<(typeof GROUPS)[Group]> }
 
 /** One function an endpoint, such as `client.acts.accept({ actId })`. A call never throws. */
 export function createClient(options: ClientOptions): Client {
-  const calls = Object.entries(GROUPS as EndpointGroups).map(([group, endpoints]) => [
-    group,
-    Object.fromEntries(
-      Object.entries(endpoints).map(([name, endpoint]) => [name, createCall(options, endpoint)]),
-    ),
-  ])
-  return Object.fromEntries(calls)
-}
-
-function createCall(options: ClientOptions, endpoint: Endpoint): unknown {
-  const request = (input: Record<string, unknown>): HttpRequest =>
-    toHttpRequest(options.baseUrl, options.credentials?.() ?? {}, endpoint, input)
-
-  const call = async (input: Record<string, unknown> = {}, file?: BodyInit): Promise<Result<unknown>> => {
-    const result = await send(options, endpoint, request(input), file)
-    if (!result.ok) options.onFailure?.(result)
-    return result
-  }
-  return Object.assign(call, { endpoint, request })
-}
-
-async function send(
-  { onTime }: ClientOptions,
-  endpoint: Endpoint,
-  { url, ...init }: HttpRequest,
-  file?: BodyInit,
-): Promise<Result<unknown>> {
-  const abort = new AbortController()
-  // A file takes as long as the link needs.
-  const timer = endpoint.upload ? undefined : setTimeout(() => abort.abort(), JSON_TIMEOUT_MS)
-  try {
-    const response = await fetch(url, {
-      ...init,
-      ...(file !== undefined && { body: file }),
-      signal: abort.signal,
-    })
-    const now = response.headers.get(HEADERS.time)
-    if (now) onTime?.(now)
-    if (response.ok && endpoint.output === 'file') return { ok: true, value: response }
-    return toResult(response.status, await response.text())
-  } catch {
-    return UNREACHABLE
-  } finally {
-    clearTimeout(timer)
-  }
+  const groups = Object.entries(GROUPS as EndpointGroups)
+  return Object.fromEntries(
+    groups.map(([name, group]) => [name, createGroupClient(options, group)]),
+  ) as unknown as Client
 }

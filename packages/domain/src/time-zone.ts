@@ -6,15 +6,23 @@ export function isTimeZone(name: string): boolean {
   }
 }
 
-/** "Wednesday 6 January 2027 at 14:30 (Central European Standard Time)": an invitation names its zone. */
-export function zonedMoment(instant: string, timeZone: string, language: 'en' | 'fr'): string {
-  const locale = language === 'fr' ? 'fr-FR' : 'en-GB'
-  const date = new Date(instant)
-  const moment = new Intl.DateTimeFormat(locale, { dateStyle: 'full', timeStyle: 'short', timeZone }).format(
-    date,
-  )
-  const zone = new Intl.DateTimeFormat(locale, { timeZoneName: 'long', timeZone })
-    .formatToParts(date)
-    .find(({ type }) => type === 'timeZoneName')
-  return `${moment} (${zone?.value ?? timeZone})`
+/** Without a zone, the device's own. */
+type Zoned = (instant: string, timeZone: string | undefined, language: 'en' | 'fr') => string
+
+function zoned(parts: Intl.DateTimeFormatOptions): Zoned {
+  return (instant, timeZone, language) => {
+    const locale = language === 'fr' ? 'fr-FR' : 'en-GB'
+    const date = new Date(instant)
+    const moment = new Intl.DateTimeFormat(locale, { ...parts, timeZone }).format(date)
+    const zone = new Intl.DateTimeFormat(locale, { timeZoneName: 'long', timeZone })
+      .formatToParts(date)
+      .find(({ type }) => type === 'timeZoneName')
+    return `${moment} (${zone?.value ?? timeZone})`
+  }
 }
+
+/** "Wednesday 6 January 2027 at 14:30 (Central European Standard Time)": an invitation names its zone. */
+export const zonedMoment: Zoned = zoned({ dateStyle: 'full', timeStyle: 'short' })
+
+/** "14:30 (Central European Standard Time)". */
+export const zonedTime: Zoned = zoned({ timeStyle: 'short' })

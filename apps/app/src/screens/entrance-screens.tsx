@@ -3,6 +3,7 @@ import { ForgotPasswordForm } from '@/features/accounts/forgot-password-form'
 import { RegisterForm } from '@/features/accounts/register-form'
 import { SignInForm } from '@/features/accounts/sign-in-form'
 import { useAccountTexts } from '@/features/accounts/texts'
+import { openGuestPage } from '@/platform/guest-door'
 import { Button } from '@/ui/button'
 import { Entrance } from '@/ui/entrance'
 import { Inline } from '@/ui/stack'
@@ -17,6 +18,7 @@ export function SignInScreen(): ReactElement {
         <Button look="quiet" label={texts.forgotPassword} onPress={() => go.to('ForgotPassword')} />
         <Button look="quiet" label={texts.register} onPress={() => go.to('Register')} />
       </Inline>
+      <Button label={texts.patientWithCode} onPress={openGuestPage} />
     </Entrance>
   )
 }

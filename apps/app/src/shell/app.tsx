@@ -17,6 +17,8 @@ import { EntranceNavigator } from './entrance-navigator'
 import { Workplace } from './workplace'
 
 const LinkScreen = lazy(() => import('@/screens/link-screen'))
+/** On the web the guest's page is an entry of its own, and the bundler drops this import. */
+const GuestApp = process.env.EXPO_OS === 'web' ? null : lazy(() => import('./guest-app'))
 
 /** Where to go after signing in: the link that was opened, or the page that a time-out closed. */
 let destination = openedLink.get()
@@ -71,8 +73,10 @@ function Frame(): ReactElement {
 
 function Stage(): ReactElement {
   const state = useStore(sessionState)
-  const [, purpose, token] = useStore(openedLink).match(/^\/(reset|confirm|setup)#token=([\w-]+)/) ?? []
+  const link = useStore(openedLink)
+  const [, purpose, token] = link.match(/^\/(reset|confirm|setup)#token=([\w-]+)/) ?? []
 
+  if (GuestApp && link.startsWith('/join')) return <GuestApp />
   if (token) return <LinkScreen key={token} purpose={purpose as MailedLink['purpose']} token={token} />
   if (state.phase === 'checking') return <Spinner />
   if (state.phase === 'signedOut') return <EntranceNavigator startAt={destination} />

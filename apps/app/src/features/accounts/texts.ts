@@ -38,6 +38,7 @@ export const useAccountTexts = defineTexts({
     (email: string) =>
       `Si un compte existe pour ${email}, un lien vient de partir. Il est valable 30 minutes.`,
   ],
+  patientWithCode: ['I am a patient with a code', 'Je suis patient et j’ai un code'],
   backToSignIn: ['Back to sign in', 'Retour à la connexion'],
   register: ['Create an account', 'Créer un compte'],
   registerIntro: [

@@ -6,6 +6,8 @@ import { Refused } from '../refusal'
 
 /** Files whose names carry their hash. */
 const IMMUTABLE = /[/\\](_expo|assets)[/\\]/
+/** Patients also type it, from a printed sheet. */
+const GUEST_PAGE = /^\/join\/?(\?|$)/i
 
 export async function serveWebApp(app: FastifyInstance): Promise<void> {
   const root = builtFile('web')
@@ -29,6 +31,6 @@ export async function serveWebApp(app: FastifyInstance): Promise<void> {
   app.setNotFoundHandler((request, reply) => {
     const isPage = ['GET', 'HEAD'].includes(request.method) && !/^\/(api|_expo|assets)\//.test(request.url)
     if (!isBuilt || !isPage) throw new Refused('not_found')
-    return reply.sendFile('index.html')
+    return reply.sendFile(GUEST_PAGE.test(request.url) ? 'guest.html' : 'index.html')
   })
 }

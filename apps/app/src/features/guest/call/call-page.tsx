@@ -1,0 +1,102 @@
+import { type ReactElement, useState } from 'react'
+import { ScrollView, useWindowDimensions, View } from 'react-native'
+import { useStore } from '@/platform/store'
+import { LargeButton } from '@/ui/large/button'
+import { LargeNote, LargeText } from '@/ui/large/text'
+import { Stack } from '@/ui/stack'
+import { useDeviceTroubles } from '../../call/device-texts'
+import { CallStage } from '../../call/stage'
+import { DeviceTroubles } from '../devices'
+import type { StepProps } from '../journey'
+import { useGuestTexts } from '../texts'
+import { Controls } from './controls'
+import { DocumentPanel, type SharedDocument } from './document-panel'
+import { MessagesPanel, useMessages } from './messages-panel'
+import { SharePanel, useUploads } from './share-panel'
+import { useCallTexts } from './texts'
+
+type Panel = 'messages' | 'share' | 'devices' | SharedDocument
+
+/** The stage stays in place, smaller, above whatever is opened: the voices go on, and nobody wonders if the call did. */
+export function CallPage({ journey, visit }: StepProps): ReactElement {
+  const texts = useCallTexts()
+  const guest = useGuestTexts()
+  const { stay, client } = journey
+  const call = useStore(stay)
+  const media = useStore(stay.media)
+  const { height } = useWindowDimensions()
+  const [trouble] = useDeviceTroubles(media)
+  const [chosen, setPanel] = useState<Panel | null>(null)
+  const panel = chosen === 'devices' && !trouble ? null : chosen
+  const messages = useMessages(journey, panel === 'messages')
+  const uploads = useUploads(journey)
+
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={panel ? { flex: 1 } : { flexGrow: 1 }}
+    >
+      <Stack
+        role="main"
+        gap={8}
+        padding={8}
+        style={{ flex: 1, width: '100%', maxWidth: 960, alignSelf: 'center' }}
+      >
+        <LargeText strong level={1} style={(panel || height < 640) && UNSEEN}>
+          {texts.title(visit.appointment.professionalName)}
+        </LargeText>
+        {/* With the keyboard open there is room for the message alone. */}
+        <View
+          style={
+            panel
+              ? { height: height < 480 ? 0 : height / 5, overflow: 'hidden' }
+              : { flex: 1, minHeight: 200 }
+          }
+        >
+          <CallStage isLarge call={call} media={media}>
+            {!panel && <LargeText centered>{call.isAdmitted ? texts.alone : guest.returning}</LargeText>}
+          </CallStage>
+        </View>
+
+        {!panel && !media.microphone.isOn && <LargeNote isPlain tone="warning" text={texts.muted} />}
+        {!panel && trouble && (
+          <LargeButton
+            look="warning"
+            label={texts.whatToDo(trouble.title)}
+            onPress={() => setPanel('devices')}
+          />
+        )}
+        {!panel && messages.unread && (
+          <LargeButton
+            look="filled"
+            label={texts.unread(messages.unread.authorName)}
+            onPress={() => setPanel('messages')}
+          />
+        )}
+        {!panel && uploads.hasFailed && (
+          <LargeButton
+            look="warning"
+            label={texts.whatToDo(texts.uploadFailed)}
+            onPress={() => setPanel('share')}
+          />
+        )}
+        {!panel && <Controls journey={journey} onOpen={setPanel} />}
+
+        {panel === 'messages' && <MessagesPanel messages={messages} onOpen={setPanel} />}
+        {panel === 'share' && <SharePanel uploads={uploads} />}
+        {panel === 'devices' && (
+          <ScrollView style={{ flex: 1 }} contentContainerStyle={{ padding: 8 }}>
+            <DeviceTroubles media={stay.media} />
+          </ScrollView>
+        )}
+        {typeof panel === 'string' && <LargeButton label={texts.backToCall} onPress={() => setPanel(null)} />}
+        {panel && typeof panel === 'object' && (
+          <DocumentPanel client={client} document={panel} onClose={() => setPanel('messages')} />
+        )}
+      </Stack>
+    </ScrollView>
+  )
+}
+
+/** Still there for screen readers. */
+const UNSEEN = { position: 'absolute', width: 1, height: 1, overflow: 'hidden' } as const

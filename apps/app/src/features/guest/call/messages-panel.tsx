@@ -1,0 +1,133 @@
+import { isPassing } from '@telemed/client/result'
+import type { CallMessageView } from '@telemed/contract/call-views'
+import { MAX_MESSAGE_LENGTH } from '@telemed/domain/chat/message'
+import { SECOND } from '@telemed/domain/time'
+import { type ReactElement, useEffect, useRef, useState } from 'react'
+import { ScrollView } from 'react-native'
+import { newId } from '@/platform/device'
+import { useStore } from '@/platform/store'
+import { LargeButton } from '@/ui/large/button'
+import { LargeField } from '@/ui/large/field'
+import { LargeNote, LargeText } from '@/ui/large/text'
+import { Inline, Stack } from '@/ui/stack'
+import { RADIUS, useColors } from '@/ui/tokens'
+import type { Journey } from '../journey'
+import { useBusy } from '../use-busy'
+import type { SharedDocument } from './document-panel'
+import { useCallTexts } from './texts'
+
+const RETRY_MS = 2 * SECOND
+
+interface Messages {
+  items: CallMessageView[]
+  unread: CallMessageView | undefined
+  draft: string
+  type(draft: string): void
+  send(): void
+  isSending: boolean
+  hasFailed: boolean
+}
+
+/** Held by the call's page, so that what was typed is still there after a look at the call. */
+export function useMessages({ client, stay }: Journey, isShown: boolean): Messages {
+  const { lastMessageSeq } = useStore(stay)
+  const [items, setItems] = useState<CallMessageView[]>([])
+  const [readSeq, setReadSeq] = useState(0)
+  // The id changes with the text, so a retry never sends twice.
+  const [draft, setDraft] = useState(() => ({ id: newId(), body: '', hasFailed: false }))
+  const type = (body: string): void => setDraft({ id: newId(), body, hasFailed: false })
+
+  useEffect(() => {
+    let isCurrent = true
+    async function load(): Promise<void> {
+      const result = await client.messages()
+      if (!isCurrent) return
+      if (result.ok) setItems(result.value.items)
+      else if (isPassing(result)) setTimeout(() => isCurrent && load(), RETRY_MS)
+    }
+    if (lastMessageSeq > 0) void load()
+    return () => {
+      isCurrent = false
+    }
+  }, [client, lastMessageSeq])
+
+  const [isSending, send] = useBusy(async () => {
+    const { id, body } = draft
+    if (body.trim() === '') return
+    const { ok } = await client.send({ id, body })
+    const next = ok ? { id: newId(), body: '', hasFailed: false } : { id, body, hasFailed: true }
+    setDraft((now) => (now.id === id ? next : now))
+  })
+
+  const unread = items.filter(({ authorId, seq }) => authorId !== null && seq > readSeq).at(-1)
+  if (isShown && unread) setReadSeq(unread.seq)
+  return { items, unread, draft: draft.body, type, send, isSending, hasFailed: draft.hasFailed }
+}
+
+interface MessagesPanelProps {
+  messages: Messages
+  onOpen(document: SharedDocument): void
+}
+
+export function MessagesPanel({ messages, onOpen }: MessagesPanelProps): ReactElement {
+  const texts = useCallTexts()
+  const { sunken, primarySoft } = useColors()
+  const list = useRef<ScrollView>(null)
+  const showLatest = (): void => list.current?.scrollToEnd({ animated: false })
+  return (
+    <>
+      <ScrollView
+        ref={list}
+        role="log"
+        aria-label={texts.messages}
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
+        onContentSizeChange={showLatest}
+        onLayout={showLatest}
+        style={{ flex: 1 }}
+        contentContainerStyle={{ gap: 8 }}
+      >
+        {messages.items.length === 0 && <LargeText color="muted">{texts.noMessages}</LargeText>}
+        {messages.items.map(({ id, authorId, authorName, body, document }) => (
+          <Stack
+            key={id}
+            gap={4}
+            padding={12}
+            style={{ borderRadius: RADIUS.card, backgroundColor: authorId ? sunken : primarySoft }}
+          >
+            <LargeText strong>{authorId ? authorName : texts.you}</LargeText>
+            {body ? <LargeText selectable>{body}</LargeText> : null}
+            {document && (
+              <LargeButton
+                look={authorId ? 'filled' : 'outline'}
+                label={texts.open(document.name)}
+                onPress={() => onOpen(document)}
+              />
+            )}
+          </Stack>
+        ))}
+      </ScrollView>
+      {messages.hasFailed && <LargeNote tone="danger" text={texts.notSent} />}
+      <Inline align="flex-end">
+        <Stack fill>
+          <LargeField
+            label={texts.yourMessage}
+            value={messages.draft}
+            onChange={messages.type}
+            onSubmitEditing={messages.send}
+            maxLength={MAX_MESSAGE_LENGTH}
+            autoComplete="off"
+            enterKeyHint="send"
+          />
+        </Stack>
+        <LargeButton
+          look="filled"
+          label={texts.send}
+          isBusy={messages.isSending}
+          onPress={messages.send}
+          style={{ minWidth: 96 }}
+        />
+      </Inline>
+    </>
+  )
+}

@@ -1,0 +1,5 @@
+export function openGuestPage(): void {
+  location.assign('/join')
+}
+
+export const closeGuestPage: (() => void) | null = null

@@ -1,0 +1,49 @@
+import InCallManager from 'react-native-incall-manager'
+import { rtc } from './rtc'
+
+const SAMPLE_MS = 200
+const TEST_SOUND_MS = 3000
+
+/**
+ * Reports the microphone's peaks, from 0 to 1, until the function that it returns is called. A phone's WebRTC
+ * measures only what it sends, so the track is sent to a second connection on this device, which stays silent.
+ */
+export function watchLoudness(track: MediaStreamTrack, onLoudness: (loudness: number) => void): () => void {
+  const near = rtc.createConnection({})
+  const far = rtc.createConnection({})
+  const ignore = (): void => {}
+  near.onicecandidate = ({ candidate }) => candidate && far.addIceCandidate(candidate).catch(ignore)
+  far.onicecandidate = ({ candidate }) => candidate && near.addIceCandidate(candidate).catch(ignore)
+  far.ontrack = (event) => {
+    event.track.enabled = false
+  }
+  near.addTrack(track)
+
+  async function connect(): Promise<void> {
+    const offer = await near.createOffer()
+    await far.setRemoteDescription(offer)
+    await near.setLocalDescription(offer)
+    const answer = await far.createAnswer()
+    await near.setRemoteDescription(answer)
+    await far.setLocalDescription(answer)
+  }
+  async function sample(): Promise<void> {
+    for (const report of (await near.getStats()).values()) {
+      if (report.type === 'media-source') onLoudness(report.audioLevel ?? 0)
+    }
+  }
+  connect().catch(ignore)
+  const timer = setInterval(() => sample().catch(ignore), SAMPLE_MS)
+  return () => {
+    clearInterval(timer)
+    near.close()
+    far.close()
+  }
+}
+
+/** Resolves when the sound is over. It is the phone's own ringtone, which its owner knows. */
+export async function playTestSound(): Promise<void> {
+  InCallManager.startRingtone('_DEFAULT_', [], 'playback', -1)
+  await new Promise((resolve) => setTimeout(resolve, TEST_SOUND_MS))
+  InCallManager.stopRingtone()
+}

@@ -1,0 +1,79 @@
+import { readCode } from '@telemed/domain/consultations/invitation'
+import { type ReactElement, useEffect, useState } from 'react'
+import { CallPage } from '@/features/guest/call/call-page'
+import { CheckPage, PermissionPage } from '@/features/guest/check-page'
+import { CodePage } from '@/features/guest/code-page'
+import { CancelPage, EarlyPage } from '@/features/guest/early-page'
+import { EndingPage } from '@/features/guest/ending-page'
+import { HelpPage } from '@/features/guest/help-page'
+import { createJourney, type StepProps } from '@/features/guest/journey'
+import { LeavePage, WaitingPage } from '@/features/guest/waiting-page'
+import { useKeepAwake } from '@/platform/keep-awake'
+import { openedLink } from '@/platform/links'
+import { useStore } from '@/platform/store'
+import { ForcedTheme } from '@/ui/tokens'
+
+/** Everything that a patient sees, on the web and in the phone app. */
+export default function GuestScreen(): ReactElement {
+  // A messaging app may encode a space, or take in the full stop that follows the link.
+  const link = readCode(useStore(openedLink).split('#')[1]?.replaceAll('%20', '') ?? '')
+  return (
+    <ForcedTheme value="light">
+      <Pages key={link} link={link} />
+    </ForcedTheme>
+  )
+}
+
+function Pages({ link }: { link: string }): ReactElement {
+  const [journey] = useState(() => createJourney(link))
+  useEffect(() => journey.start(), [journey])
+  const { visit, ending } = useStore(journey)
+
+  if (ending) return <EndingPage journey={journey} ending={ending} />
+  if (visit?.step === 'goodbye') return <EndingPage journey={journey} ending="goodbye" />
+  if (visit?.step === 'room') return <Room journey={journey} visit={visit} />
+  return <Step key={visit?.step ?? 'code'} journey={journey} visit={visit} />
+}
+
+/** Admission replaces whichever page is open, so that the call starts by itself. */
+function Room({ journey, visit }: StepProps): ReactElement {
+  useKeepAwake()
+  return visit.wasAdmitted ? (
+    <CallPage journey={journey} visit={visit} />
+  ) : (
+    <Step journey={journey} visit={visit} />
+  )
+}
+
+/** A step's page, or one of the pages that open from it and lead back to it. */
+function Step({
+  journey,
+  visit,
+}: Pick<StepProps, 'journey'> & { visit: StepProps['visit'] | null }): ReactElement {
+  const [aside, setAside] = useState<'help' | 'cancel' | 'leave' | null>(null)
+  const onBack = (): void => setAside(null)
+  const onHelp = (): void => setAside('help')
+  const onCancel = (): void => setAside('cancel')
+
+  if (aside === 'help') {
+    const topic = visit?.step === 'room' ? 'waiting' : 'before'
+    return (
+      <HelpPage
+        topic={topic}
+        onBack={onBack}
+        onCancel={visit?.appointment.mayCancel ? onCancel : undefined}
+      />
+    )
+  }
+  if (!visit) return <CodePage journey={journey} onHelp={onHelp} />
+
+  const props = { journey, visit }
+  if (aside === 'cancel') return <CancelPage {...props} onBack={onBack} />
+  if (aside === 'leave') return <LeavePage {...props} onBack={onBack} />
+  if (visit.step === 'early') return <EarlyPage {...props} onCancel={onCancel} />
+  if (visit.step === 'permission') return <PermissionPage {...props} onHelp={onHelp} />
+  if (visit.step === 'check') return <CheckPage {...props} onHelp={onHelp} />
+  if (visit.step === 'room')
+    return <WaitingPage {...props} onHelp={onHelp} onLeave={() => setAside('leave')} />
+  return <CodePage journey={journey} onHelp={onHelp} />
+}
