@@ -155,7 +155,10 @@ describe('the demo', { timeout: 180_000 }, () => {
     await must(stranger.accounts.requestReset({ email: 'nurse@demo.test' }))
     await expect
       .poll(async () => (await must(stranger.demo.mail())).items)
-      .toMatchObject([{ to: 'nurse@demo.test', text: expect.stringContaining(server.services.origin()) }])
+      .toMatchObject([
+        { to: 'nurse@demo.test', text: expect.stringContaining(server.services.origin()) },
+        { to: 'aicha.benali@demo.test', text: expect.stringContaining(server.guestLink) },
+      ])
   })
 
   test('expires a request when its clock advances, tells open apps, and signs nobody out', async () => {
@@ -189,7 +192,12 @@ describe('the demo', { timeout: 180_000 }, () => {
 
     expect(refusal.message).toContain('holds demo data')
     expect(server.services.clock.now() >= now).toBe(true)
-    expect(await must(gp.acts.list())).toEqual(before)
+    // The consultation of the first start has expired by now, so there is a new one to join.
+    const [offered, ...kept] = (await must(gp.acts.list())).items
+    expect(kept).toEqual(before.items)
+    expect(await gp.calls.ticket({ actId: offered.id })).toMatchObject({ ok: true })
+    const code = server.guestLink.split('#')[1]
+    expect((await must(gp.acts.get({ actId: offered.id }))).inviteCode).toBe(code)
   })
 })
 
