@@ -260,3 +260,22 @@ test('the stored readings stay within their limit, and the oldest go first', asy
   const { localStorage } = await browserStores(page)
   expect(localStorage.match(/\w+(?= of the three)/g).toSorted()).toEqual(['Second', 'Third'])
 })
+
+test('in a full store, the cache gives way to unsent work', async ({ clinic, visit }) => {
+  const paul = await clinic.professional('paul')
+  const page = await visit(paul, `/new-act/expertise/${(await clinic.patient(paul)).id}`)
+  await field(page, 'Question').waitFor()
+  await page.context().setOffline(true)
+  await page.evaluate((key) => {
+    let filler = ''
+    for (let size = 2 ** 23; size >= 1; size /= 2) {
+      try {
+        localStorage.setItem(key, filler + ' '.repeat(size))
+        filler += ' '.repeat(size)
+      } catch {}
+    }
+  }, `vault/${paul.id}/cache/filler`)
+
+  await field(page, 'Question').fill('Unsent words')
+  expect(await storesHolding(page, 'Unsent words')).toEqual(['localStorage'])
+})

@@ -30,9 +30,22 @@ export function openVault(accountId: string, ownDevice: boolean): Vault {
   closeCurrent = () => {
     isOpen = false
   }
+
+  /** Unsent work comes before what can be fetched again, so the largest entries of the cache give way to it. */
+  function makeRoom(fits: () => boolean): boolean {
+    const entries = shelf
+      .keys()
+      .filter((key) => key.startsWith(`${own}cache/`))
+      .map((key) => ({ key, size: shelf.get(key)?.length ?? 0 }))
+    return entries.sort((a, b) => b.size - a.size).some(({ key }) => shelf.set(key, null) && fits())
+  }
+
   return {
     read: (part, name) => JSON.parse(shelf.get(`${own}${part}/${name}`) ?? 'null') ?? undefined,
-    write: (part, name, value) => isOpen && shelf.set(`${own}${part}/${name}`, JSON.stringify(value) ?? null),
+    write(part, name, value) {
+      const put = (): boolean => shelf.set(`${own}${part}/${name}`, JSON.stringify(value) ?? null)
+      return isOpen && (put() || (part === 'kept' && makeRoom(put)))
+    },
     names: (part) =>
       shelf
         .keys()

@@ -27,6 +27,7 @@ export function ActDetail({
   return (
     <>
       <NextStep act={act} onAnswer={startWriting} onLeft={onLeft} />
+      <Declines act={act} />
       {!act.patient && (
         <Notice tone="muted" text={isCandidate ? texts.identityOnAcceptance : texts.identityWithdrawn} />
       )}
@@ -35,7 +36,6 @@ export function ActDetail({
       </Section>
       {writings}
       <ActDocuments act={act} onOpen={onOpenDocument} />
-      <Declines act={act} />
       <Participants act={act} />
       {!isCandidate && <AuditTrail act={act} />}
     </>

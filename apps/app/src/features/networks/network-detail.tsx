@@ -47,10 +47,10 @@ export function NetworkDetail({ network, onOpenConversation, onLeft }: NetworkDe
           onPress={() => onOpenConversation(network.conversationId)}
         />
         {isOwner && <Button icon={UserPlus} label={texts.invite} onPress={() => setDialog('invite')} />}
-        {isOwner && <Button icon={Pencil} label={texts.rename} onPress={() => setDialog('rename')} />}
       </Inline>
       <Members network={network} onOpenConversation={onOpenConversation} />
-      <Inline>
+      <Inline wrap>
+        {isOwner && <Button icon={Pencil} label={texts.rename} onPress={() => setDialog('rename')} />}
         <Button icon={LogOut} label={texts.leave} onPress={() => setDialog('leave')} />
       </Inline>
       {dialog === 'invite' && <InviteDialog {...open} />}
