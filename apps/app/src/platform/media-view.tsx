@@ -1,5 +1,6 @@
-import type { ReactElement } from 'react'
+import { type ReactElement, useEffect } from 'react'
 import { StyleSheet } from 'react-native'
+import InCallManager from 'react-native-incall-manager'
 import { type MediaStream as NativeStream, RTCView } from 'react-native-webrtc'
 
 export interface PictureProps {
@@ -30,7 +31,15 @@ export interface SoundProps {
   onBlocked(unblock: (() => void) | null): void
 }
 
-/** A phone plays every sound track that it receives by itself. */
+let voices = 0
+
+/** A phone plays what it receives by itself, but at the earpiece. This moves it to the loudspeaker, or a headset. */
 export function Sound(_props: SoundProps): ReactElement | null {
+  useEffect(() => {
+    if (voices++ === 0) InCallManager.start({ media: 'video' })
+    return () => {
+      if (--voices === 0) InCallManager.stop()
+    }
+  }, [])
   return null
 }

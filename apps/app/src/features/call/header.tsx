@@ -8,7 +8,7 @@ import MicOff from 'lucide-react-native/icons/mic-off'
 import Minimize2 from 'lucide-react-native/icons/minimize-2'
 import PhoneOff from 'lucide-react-native/icons/phone-off'
 import { type ReactElement, useEffect, useState } from 'react'
-import { patientName, useAge } from '@/features/patients/naming'
+import { patientName, useAge, usePatientLine } from '@/features/patients/naming'
 import { useStore } from '@/platform/store'
 import { Button, IconButton } from '@/ui/button'
 import { dotted } from '@/ui/format'
@@ -44,6 +44,7 @@ export function Header(props: HeaderProps): ReactElement {
   const { act, call, onLeave } = props
   const t = useCallTexts()
   const age = useAge()
+  const patientLine = usePatientLine()
   const elapsed = useElapsed(props)
   return (
     <Inline gap={4} style={{ paddingVertical: 8, paddingLeft: 4, paddingRight: 12 }}>
@@ -53,7 +54,9 @@ export function Header(props: HeaderProps): ReactElement {
           {act.patient ? patientName(act.patient) : t.inCall}
         </Text>
         <Text size="small" color="muted" style={{ fontVariant: ['tabular-nums'] }}>
-          {dotted(act.patient && age(act.patient), elapsed && t.ofPlanned(elapsed, act.durationMin ?? 0))}
+          {elapsed
+            ? dotted(act.patient && age(act.patient), t.ofPlanned(elapsed, act.durationMin ?? 0))
+            : act.patient && patientLine(act.patient)}
         </Text>
       </Stack>
       {call.phase !== 'ended' && <Button look="danger" icon={PhoneOff} label={t.leave} onPress={onLeave} />}
@@ -77,6 +80,7 @@ export function Bar(props: HeaderProps & { media: LocalMedia }): ReactElement {
       <Touchable
         ringInside
         aria-label={t.expand}
+        activeStyle={{}}
         onPress={() => setMinimised(false)}
         style={{ flex: 1, minHeight: TOUCH_TARGET, justifyContent: 'center', paddingLeft: 16 }}
       >

@@ -1,7 +1,7 @@
 import type { CallState, Participant } from '@telemed/client/call/call-service'
 import type { LocalMediaState } from '@telemed/client/call/local-media'
 import { type ReactElement, type ReactNode, useState } from 'react'
-import { ActivityIndicator, View } from 'react-native'
+import { ActivityIndicator, useWindowDimensions, View } from 'react-native'
 import { Inline, Stack } from '@/ui/stack'
 import { Text } from '@/ui/text'
 import { RADIUS, useColors } from '@/ui/tokens'
@@ -27,13 +27,16 @@ export function CallStage(props: CallStageProps): ReactElement {
   const { call, media, nameOf, isLarge = false, isSilent, children } = props
   const t = useStageTexts()
   const colors = useColors()
+  const screen = useWindowDimensions()
   const [{ width, height }, setSize] = useState({ width: 0, height: 0 })
   const present = call.participants.filter(({ admitted }) => admitted && call.isAdmitted)
   const isWide = width > height
   const ownSide = Math.max(72, Math.min(200, Math.max(width, height) / 4.5))
-  const ownSize = isWide
-    ? { width: ownSide, height: ownSide * 0.75 }
-    : { width: ownSide * 0.75, height: ownSide }
+  // A camera is upright when the device is, whatever shape the stage has.
+  const ownSize =
+    screen.width > screen.height
+      ? { width: ownSide, height: ownSide * 0.75 }
+      : { width: ownSide * 0.75, height: ownSide }
   const warning = call.phase === 'reconnecting' ? t.reconnecting : call.isVideoPaused && t.ownVideoPaused
 
   return (
@@ -76,7 +79,7 @@ export function CallStage(props: CallStageProps): ReactElement {
             {children}
           </Stack>
         )}
-        <OwnTile media={media} style={{ position: 'absolute', right: 8, bottom: 8, ...ownSize }} />
+        <OwnTile media={media} size={ownSize} />
       </View>
     </Stack>
   )

@@ -60,26 +60,24 @@ export function PartyTile({ participant, name, isLarge }: PartyTileProps): React
   )
 }
 
-export function OwnTile({ media, style }: { media: LocalMediaState; style: ViewStyle }): ReactElement {
+/** One's own picture in the corner. Without one, only its label stays. */
+export function OwnTile({ media, size }: { media: LocalMediaState; size: ViewStyle }): ReactElement {
   const t = useStageTexts()
   const { canvas, divider } = useColors()
+  const { preview, camera, microphone, facing } = media
+  const frame = [styles.tile, size, { backgroundColor: canvas, borderWidth: 1, borderColor: divider }]
   return (
-    <View
-      role="group"
-      aria-label={t.you}
-      style={[styles.tile, { backgroundColor: canvas, borderWidth: 1, borderColor: divider }, style]}
-    >
-      {media.preview ? (
-        <Picture stream={media.preview} mirrored={media.facing === 'user'} party="self" />
-      ) : (
-        <View style={styles.cover}>
-          <Icon glyph={VideoOff} />
-        </View>
-      )}
-      <View style={{ position: 'absolute', left: 4, bottom: 4 }}>
+    <View role="group" aria-label={t.you} style={[styles.corner, preview && frame]}>
+      {preview && <Picture stream={preview} mirrored={facing === 'user'} party="self" />}
+      <View style={{ margin: 4 }}>
         <Plate>
           <Text size="caption">{t.you}</Text>
-          {!media.microphone.isOn && (
+          {(!camera.isOn || camera.problem) && (
+            <View role="img" aria-label={t.cameraOff}>
+              <Icon glyph={VideoOff} size={14} />
+            </View>
+          )}
+          {(!microphone.isOn || microphone.problem) && (
             <View role="img" aria-label={t.muted}>
               <Icon glyph={MicOff} color="danger" size={14} />
             </View>
@@ -98,6 +96,7 @@ function Plate({ children }: { children: ReactNode }): ReactElement {
 const styles = StyleSheet.create({
   tile: { borderRadius: RADIUS.card, overflow: 'hidden' },
   cover: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
+  corner: { position: 'absolute', right: 8, bottom: 8, alignItems: 'flex-start', justifyContent: 'flex-end' },
   signs: { position: 'absolute', top: 8, left: 8, right: 8 },
   plate: { maxWidth: '100%', borderRadius: RADIUS.control, paddingHorizontal: 8, paddingVertical: 2 },
 })

@@ -92,7 +92,9 @@ function Message({
         </Text>
       )}
       {document && (
-        <Button look="quiet" icon={FileText} label={document.name} onPress={() => onRead(document.id)} />
+        <Inline>
+          <Button look="quiet" icon={FileText} label={document.name} onPress={() => onRead(document.id)} />
+        </Inline>
       )}
       {body ? <Text selectable>{body}</Text> : null}
       <Text size="caption" color="muted">
