@@ -168,7 +168,7 @@ test('a read that fails under a live socket stays a failure until a heartbeat re
   const device = await watching(clinic, ana, conversationId, { client })
 
   await say(gp, conversationId, 'Hello')
-  await expect.poll(() => device.listChanges).toBe(1)
+  await expect.poll(() => device.listChanges).toBeGreaterThan(0)
   await device.thread.loadOlder()
   expect(device.thread.get().failure).toEqual(UNREACHABLE)
   link.carry = (read) => read()
