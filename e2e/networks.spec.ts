@@ -118,7 +118,7 @@ test('a request to a network shows members an outline, until one of them accepts
   await expect(text(page, 'Waiting for Heart failure')).toBeVisible()
 
   for (const member of [first, second]) {
-    await button(member, /^Male · \d+ years.*Opinion for Dr Paul Test · Heart failure · 1 document/).click()
+    await button(member, /^Male · \d+ years.*Opinion for Dr Paul Test · 1 document/).click()
     await expect(text(member, QUESTION)).toBeVisible()
     await expect(text(member, 'identity and documents come with acceptance')).toBeVisible()
     await expect(member.getByText(/BERNARD|Wound\.png/)).toHaveCount(0)

@@ -32,7 +32,7 @@ export function ActRow({ act, context, ...row }: ActRowProps): ReactElement {
   const name = act.patient && context !== 'file' ? patientName(act.patient) : null
   const request = dotted(
     other,
-    outline && dotted(act.networkName, outline.documents),
+    outline?.documents,
     context !== 'worklist' && format.moment(act.createdAt, now),
   )
   const consultation = dotted(
