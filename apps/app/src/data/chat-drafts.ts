@@ -14,6 +14,10 @@ export interface MessageDraft {
 
 export const NO_DRAFT: MessageDraft = { body: '', documents: [] }
 
+export function isBlank({ body, documents }: MessageDraft): boolean {
+  return body.trim() === '' && documents.length === 0
+}
+
 type ByConversation = Record<string, MessageDraft>
 
 export interface MessageDrafts extends Omit<Store<ByConversation>, 'set'> {
@@ -43,7 +47,7 @@ function draftsIn(vault: Vault): MessageDrafts {
       const { [conversationId]: before = NO_DRAFT, ...others } = drafts.get()
       const after = { ...before, ...change(before) }
       const isEmpty = after.body === '' && after.documents.length === 0
-      vault.write('kept', TYPED + conversationId, isEmpty ? undefined : after)
+      vault.write('kept', TYPED + conversationId, isBlank(after) ? undefined : after)
       drafts.set(isEmpty ? others : { ...others, [conversationId]: after })
     },
   }
@@ -65,6 +69,6 @@ export function useMessageDraft(conversationId: string): MessageDraft {
 export function useDraftedIds(): string[] {
   const { subscribe, get } = useMessageDrafts()
   // As one string, which a keystroke leaves the same.
-  const ids = useSyncExternalStore(subscribe, () => Object.keys(get()).sort().join())
+  const ids = useSyncExternalStore(subscribe, () => Object.entries(get()).flatMap(([id, draft]) => (isBlank(draft) ? [] : id)).sort().join())
   return ids ? ids.split(',') : []
 }

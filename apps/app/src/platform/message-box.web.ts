@@ -1,6 +1,6 @@
 import type { TextInput, TextInputKeyPressEvent } from 'react-native'
 
-const HAS_KEYBOARD = !matchMedia('(pointer: coarse)').matches
+export const HAS_KEYBOARD: boolean = !matchMedia('(pointer: coarse)').matches
 /** Safari ends a composition before the Enter that confirms it, which then only has this code to tell it by. */
 const INPUT_METHOD_CODE = 229
 

@@ -5,8 +5,8 @@ import SendHorizontal from 'lucide-react-native/icons/send-horizontal'
 import { type ReactElement, useLayoutEffect, useRef, useState } from 'react'
 import { ScrollView, type TextInput, View } from 'react-native'
 import { useChat } from '@/data/chat'
-import { useMessageDraft, useMessageDrafts } from '@/data/chat-drafts'
-import { fitToText, isSendKey } from '@/platform/message-box'
+import { isBlank, useMessageDraft, useMessageDrafts } from '@/data/chat-drafts'
+import { fitToText, HAS_KEYBOARD, isSendKey } from '@/platform/message-box'
 import { type LocalFile, pickFiles, SOURCES } from '@/platform/picker'
 import { ChatColumn } from '@/ui/bubble'
 import { IconButton } from '@/ui/button'
@@ -34,7 +34,8 @@ export function Composer({ conversation, onSent }: ComposerProps): ReactElement 
   const { divider } = useColors()
   const chat = useChat()
   const drafts = useMessageDrafts()
-  const { body } = useMessageDraft(conversation.id)
+  const draft = useMessageDraft(conversation.id)
+  const { body } = draft
   const attachments = useAttachments(conversation)
   const input = useRef<TextInput>(null)
   const [isChoosing, setChoosing] = useState(false)
@@ -42,15 +43,16 @@ export function Composer({ conversation, onSent }: ComposerProps): ReactElement 
   if (refusal === 'stillUploading' && !attachments.isUnsettled) setRefusal(null)
 
   const { length } = body.trim()
+  const isEmpty = isBlank(draft) && !attachments.isUnsettled
   const isTooLong = length > MAX_MESSAGE_LENGTH
   const problem = isTooLong ? texts.tooLong(length, MAX_MESSAGE_LENGTH) : refusal && texts[refusal]
   useLayoutEffect(() => void (input.current && fitToText(input.current)))
 
   /** Each document is a message, and the first carries the text. The draft gives up only what is stored. */
   function queueDraft(): boolean {
-    for (let draft = drafts.get()[conversation.id]; draft; draft = drafts.get()[conversation.id]) {
-      const [document, ...documents] = draft.documents
-      const text = draft.body.trim()
+    for (let left = drafts.get()[conversation.id]; left; left = drafts.get()[conversation.id]) {
+      const [document, ...documents] = left.documents
+      const text = left.body.trim()
       if ((text || document) && !chat.send(conversation.id, text, document)) return false
       drafts.change(conversation.id, () => ({ body: '', documents }))
     }
@@ -59,9 +61,10 @@ export function Composer({ conversation, onSent }: ComposerProps): ReactElement 
 
   function send(): void {
     input.current?.focus()
-    if (isTooLong) return
-    setRefusal(attachments.isUnsettled ? 'stillUploading' : queueDraft() ? null : 'noRoom')
-    onSent()
+    if (isEmpty || isTooLong) return
+    const refused = attachments.isUnsettled ? 'stillUploading' : queueDraft() ? null : 'noRoom'
+    setRefusal(refused)
+    if (!refused) onSent()
   }
 
   function add(files: LocalFile[] | 'denied'): void {
@@ -96,6 +99,7 @@ export function Composer({ conversation, onSent }: ComposerProps): ReactElement 
               <Input
                 ref={input}
                 multiline
+ autoFocus={HAS_KEYBOARD}
                 autoComplete="off"
                 label={texts.message}
                 placeholder={texts.message}
@@ -110,7 +114,7 @@ export function Composer({ conversation, onSent }: ComposerProps): ReactElement 
                 style={{ minHeight: TOUCH_TARGET, maxHeight: TALLEST }}
               />
             </Stack>
-            <IconButton filled icon={SendHorizontal} label={texts.send} onPress={send} />
+            <IconButton filled icon={SendHorizontal} label={texts.send} onPress={send} disabled={isEmpty} />
           </Inline>
         </Stack>
       </ChatColumn>

@@ -2,7 +2,7 @@ import type { Outgoing } from '@telemed/client/chat/send-queue'
 import Lock from 'lucide-react-native/icons/lock'
 import type { ReactElement } from 'react'
 import { ScrollView } from 'react-native'
-import { NO_DRAFT, useMessageDraft, useMessageDrafts } from '@/data/chat-drafts'
+import { isBlank, NO_DRAFT, useMessageDraft, useMessageDrafts } from '@/data/chat-drafts'
 import { Bubble, ChatColumn, Rule } from '@/ui/bubble'
 import { Inline } from '@/ui/stack'
 import { Empty } from '@/ui/states'
@@ -31,7 +31,7 @@ export function LostConversation({
     <ScrollView role="status" contentContainerStyle={{ paddingBottom: 24 }}>
       <ChatColumn>
         <Empty icon={Lock} title={texts.lost} text={texts.lostHelp} />
-        {(unsent.length > 0 || draft !== NO_DRAFT) && <Rule label={chatTexts.unsent} />}
+        {(unsent.length > 0 || !isBlank(draft)) && <Rule label={chatTexts.unsent} />}
         {unsent.map((message) => (
           <UnsentBubble
             key={message.id}
@@ -40,7 +40,7 @@ export function LostConversation({
             {...{ message, onOpenDocument }}
           />
         ))}
-        {draft !== NO_DRAFT && (
+        {!isBlank(draft) && (
           <Bubble isOwn continues={false}>
             <Text size="caption" color="muted">
               {chatTexts.draft}

@@ -2,6 +2,7 @@ import type { Thread } from '@telemed/client/chat/thread'
 import type { MessageView } from '@telemed/contract/chat'
 import { useEffect, useRef, useState } from 'react'
 import { useChat } from '@/data/chat'
+import { onFrame } from '@/data/live'
 import { useMe } from '@/data/session'
 import { useStore } from '@/platform/store'
 import type { Sight, Target } from '@/platform/timeline-sight'
@@ -60,17 +61,21 @@ export function useReading(conversationId: string, foundSeq: number | null): Rea
 
   // Whoever leaves it at the end comes back to the first message that they missed.
   if (isPlaced && !isInView && below === null) setPlaced(false)
+  // So does a connection that returns: following the end would skip what came meanwhile, and call it read.
+  useEffect(() => onFrame(({ type }) => type === 'ready' && below === null && setPlaced(false)), [below])
 
   useEffect(() => {
     if (!isInView || isPlaced) return undefined
     let isWanted = true
     const { wantedSeq, seenSeq } = held
+    // Another screen on the same conversation may have turned to an older part.
+    const wasMoved = !thread.get().isAtLatest
     const finding = wantedSeq ? findMessage(thread, wantedSeq) : findFirstUnread(thread, me, seenSeq)
     void finding.then((message) => {
       if (!isWanted) return
       held.wantedSeq = null
       if (message && !wantedSeq) setFirstUnreadSeq(message.seq)
-      if (message) setTarget({ key: message.id })
+      if (message || wasMoved) setTarget({ key: message?.id ?? null })
       setPlaced(true)
     })
     return () => {
