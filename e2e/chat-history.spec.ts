@@ -10,7 +10,8 @@ import {
   log,
   pair,
   say,
-  throughLink, unreadOf,
+  throughLink,
+  unreadOf,
   write,
 } from './support/chat'
 import { button, field, text } from './support/steps'
@@ -102,7 +103,10 @@ test('search finds one’s own messages, and a hit opens among its neighbours', 
   await expect(text(page, 'No message holds these words')).toBeVisible()
 })
 
-test('what came while the link was down starts at its first message, not at its last', async ({ clinic, visit }) => {
+test('what came while the link was down starts at its first message, not at its last', async ({
+  clinic,
+  visit,
+}) => {
   const { paul, ana, id, path } = await pair(clinic)
   const page = await visit(ana, BLANK)
   const link = await throughLink(page, path)
@@ -110,11 +114,39 @@ test('what came while the link was down starts at its first message, not at its 
   await link.cut()
   await fillWithNotes(clinic, id, paul, 80)
   link.isDown = false
+  await page.evaluate(() => window.dispatchEvent(new Event('online')))
 
   await expect(bubble(page, 'Note 1')).toContainText('Unread messages')
   await expect(note(page, 1)).toBeInViewport()
   await expect.poll(() => unreadOf(ana)).toBeLessThan(80)
   expect(await unreadOf(ana)).toBeGreaterThan(60)
+})
+
+test('conversations kept for offline reading stop growing, and the quietest goes first', async ({
+  clinic,
+  visit,
+}) => {
+  const [paul, ...others] = await clinic.verified('paul', 'ana', 'ben', 'cleo', 'dan', 'eve')
+  const ids: string[] = []
+  for (const other of others) {
+    const { id } = await must(paul.chat.createConversation({ professionalId: other.id }))
+    await fillWithNotes(clinic, id, paul, 50)
+    ids.push(id)
+  }
+  await clinic.db
+    .updateTable('messages')
+    .set({ body: 'long '.repeat(800) })
+    .execute()
+  const page = await visit(paul, BLANK)
+  const kept = () =>
+    page.evaluate(() =>
+      Object.keys({ ...sessionStorage, ...localStorage }).flatMap((key) => key.split('/thread/')[1] ?? []),
+    )
+  for (const id of ids) {
+    await page.goto(`/conversations/${id}`)
+    await expect.poll(kept).toContain(id)
+  }
+  expect((await kept()).sort()).toEqual(ids.slice(1).sort())
 })
 
 test('days are set apart', async ({ clinic, visit }) => {

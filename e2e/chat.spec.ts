@@ -91,6 +91,8 @@ test('two tabs agree on what is sent and read, and leaving a network clears the 
   await openTab(second, 'Messages')
   await expect(button(second, /^Heart failure.*You: I will be there/)).toBeVisible()
 
+  await button(first, 'Open the network').click()
+  await expect(first).toHaveURL(new RegExp(`/networks/${networkId}$`))
   await openTab(first, 'Home')
   await say(paul, id, 'Moved to one')
   for (const tab of [first, second]) await expect(messagesTab(tab)).toHaveAccessibleName('Messages, 1 unread')
@@ -178,21 +180,17 @@ test('typed text outlives navigation, a reload, its own length and a full device
   await page.reload()
   await expect(composer(page)).toHaveValue('Half a thought')
 
-  await page.evaluate(() => {
-    let filler = ''
-    for (let size = 2 ** 23; size >= 1; size /= 2) {
-      try {
-        sessionStorage.setItem('filler', filler + 'x'.repeat(size))
-        filler += 'x'.repeat(size)
-      } catch {
-        // The next piece is smaller.
-      }
+  const restore = await page.evaluateHandle(() => {
+    const { setItem } = Storage.prototype
+    Storage.prototype.setItem = () => {
+      throw new DOMException('Full', 'QuotaExceededError')
     }
+    return () => Object.assign(Storage.prototype, { setItem }) && null
   })
   await button(page, 'Send').click()
   await expect(text(page, /no room to store the message/)).toBeVisible()
   await expect(composer(page)).toHaveValue('Half a thought')
-  await page.evaluate(() => sessionStorage.removeItem('filler'))
+  await restore.evaluate((run) => run())
   await button(page, 'Send').click()
   await expect(composer(page)).toHaveValue('')
   await expect.poll(() => stored(ana, id)).toEqual(['Hello', 'Half a thought'])

@@ -69,6 +69,11 @@ export function useMessageDraft(conversationId: string): MessageDraft {
 export function useDraftedIds(): string[] {
   const { subscribe, get } = useMessageDrafts()
   // As one string, which a keystroke leaves the same.
-  const ids = useSyncExternalStore(subscribe, () => Object.entries(get()).flatMap(([id, draft]) => (isBlank(draft) ? [] : id)).sort().join())
+  const ids = useSyncExternalStore(subscribe, () =>
+    Object.entries(get())
+      .flatMap(([id, draft]) => (isBlank(draft) ? [] : id))
+      .sort()
+      .join(),
+  )
   return ids ? ids.split(',') : []
 }

@@ -11,6 +11,8 @@ export const TYPED = 'typed/'
 const THREAD = 'thread/'
 
 const SAVE_THREADS_AFTER_MS = SECOND
+/** A fraction of what any browser allows, so that unsent work always finds room. */
+const MAX_THREAD_CHARACTERS = 1_000_000
 
 export function queueStorageIn(vault: Vault): QueueStorage {
   return {
@@ -27,9 +29,15 @@ export function queueStorageIn(vault: Vault): QueueStorage {
 /** A burst of messages and receipts makes one write. A removal never waits. */
 export function threadCacheIn(vault: Vault): ThreadCache & { flush(): void } {
   const unsaved = new Map<string, ThreadContent>()
+  const saved = new Set<string>()
 
   function flush(): void {
-    for (const [id, content] of unsaved) vault.write('cache', THREAD + id, content)
+    const hasNew = [...unsaved.keys()].some((id) => !saved.has(id))
+    for (const [id, content] of unsaved) {
+      vault.write('cache', THREAD + id, content)
+      saved.add(id)
+    }
+    if (hasNew) dropQuietest(vault, [...unsaved.keys()])
     unsaved.clear()
   }
 
@@ -45,6 +53,21 @@ export function threadCacheIn(vault: Vault): ThreadCache & { flush(): void } {
         vault.write('cache', THREAD + id, undefined)
       }
     },
+  }
+}
+
+/** Keeps the threads that are in use, then those with the latest messages, as far as they fit. */
+function dropQuietest(vault: Vault, idsInUse: string[]): void {
+  const threads = storedThreadIds(vault).map((id) => {
+    const content = vault.read<ThreadContent>('cache', THREAD + id)
+    const size = JSON.stringify(content ?? null).length
+    return { id, size, isInUse: idsInUse.includes(id), lastAt: content?.messages.at(-1)?.sentAt ?? '' }
+  })
+  threads.sort((a, b) => Number(b.isInUse) - Number(a.isInUse) || b.lastAt.localeCompare(a.lastAt))
+  let total = 0
+  for (const { id, size } of threads) {
+    total += size
+    if (total > MAX_THREAD_CHARACTERS) vault.write('cache', THREAD + id, undefined)
   }
 }
 

@@ -42,8 +42,16 @@ export function ConversationPage({ conversationId, at }: Routes['Conversation'])
         .filter(Boolean)
         .join('\n')}
       actions={
-        actId && (
+        actId ? (
           <IconButton icon={KIND_GLYPHS.act} label={texts.openAct} onPress={() => go.to('Act', { actId })} />
+        ) : (
+          networkId && (
+            <IconButton
+              icon={KIND_GLYPHS.network}
+              label={texts.openNetwork}
+              onPress={() => go.to('Network', { networkId })}
+            />
+          )
         )
       }
       pinned={useIsChatDown() && !isBesideMessages && <UnavailableNotice />}

@@ -99,7 +99,7 @@ export function Composer({ conversation, onSent }: ComposerProps): ReactElement 
               <Input
                 ref={input}
                 multiline
- autoFocus={HAS_KEYBOARD}
+                autoFocus={HAS_KEYBOARD}
                 autoComplete="off"
                 label={texts.message}
                 placeholder={texts.message}

@@ -53,16 +53,21 @@ export function useReading(conversationId: string, foundSeq: number | null): Rea
   const [target, setTarget] = useState<Target>({ key: null })
   const [firstUnreadSeq, setFirstUnreadSeq] = useState<number | null>(null)
   // Until the view is where reading resumes, what it happens to show does not count as read.
-  const [isPlaced, setPlaced] = useState(false)
+  const [arrival, setArrival] = useState(1)
+  const [placedArrival, setPlacedArrival] = useState(0)
+  const isPlaced = placedArrival === arrival
   const [below, setBelow] = useState<Reading['below']>(null)
   const held = useRef({ seenSeq: 0, isPaging: false, wantedSeq: foundSeq }).current
 
   useEffect(() => chat.watch(conversationId), [chat, conversationId])
 
   // Whoever leaves it at the end comes back to the first message that they missed.
-  if (isPlaced && !isInView && below === null) setPlaced(false)
+  if (isPlaced && !isInView && below === null) setArrival(arrival + 1)
   // So does a connection that returns: following the end would skip what came meanwhile, and call it read.
-  useEffect(() => onFrame(({ type }) => type === 'ready' && below === null && setPlaced(false)), [below])
+  useEffect(
+    () => onFrame(({ type }) => type === 'ready' && below === null && setArrival((count) => count + 1)),
+    [below],
+  )
 
   useEffect(() => {
     if (!isInView || isPlaced) return undefined
@@ -76,12 +81,12 @@ export function useReading(conversationId: string, foundSeq: number | null): Rea
       held.wantedSeq = null
       if (message && !wantedSeq) setFirstUnreadSeq(message.seq)
       if (message || wasMoved) setTarget({ key: message?.id ?? null })
-      setPlaced(true)
+      setPlacedArrival(arrival)
     })
     return () => {
       isWanted = false
     }
-  }, [isInView, isPlaced, thread, me, held])
+  }, [isInView, isPlaced, arrival, thread, me, held])
 
   async function page(load: () => Promise<void>): Promise<void> {
     if (held.isPaging) return
