@@ -105,6 +105,28 @@ for (const [device, store] of Object.entries(DEVICES)) {
   })
 }
 
+test('a shared tab that was away during a sign-out shows nothing when it returns', async ({
+  clinic,
+  visit,
+}) => {
+  const [paul] = await clinic.verified('paul')
+  const patient = await clinic.patient(paul, PLANTED)
+  const away = await signInOn('shared', visit, paul, `/patients/${patient.id}`)
+  await holding(away, 'Zwiebelkern').toEqual(['sessionStorage'])
+  await away.goto('/icon.svg')
+
+  const other = await away.context().newPage()
+  await other.goto('/profile')
+  await button(other, 'Sign out').click()
+  await expect.poll(() => away.context().cookies()).toEqual([])
+
+  // Without a network, no answer of the server can be what clears it.
+  await away.context().setOffline(true)
+  await away.goto(`/patients/${patient.id}`)
+  await expect(button(away, 'Sign in')).toBeVisible()
+  expect(await storesHolding(away, 'Zwiebelkern')).toEqual([])
+})
+
 test('a time-out keeps unsent work, and nothing else', async ({ clinic, visit }) => {
   const paul = await clinic.professional('paul')
   const patient = await clinic.patient(paul, PLANTED)

@@ -9,7 +9,7 @@ import { createStore, type Store } from '@/platform/store'
 import { client, credentials, sessionDoubts } from './client'
 import { serverNow } from './clock'
 import { queryClient } from './query-client'
-import { openVault, peekVault, type Vault, wipeVault } from './vault'
+import { catchUpWithSignOuts, markSignOut, openVault, peekVault, type Vault, wipeVault } from './vault'
 
 export interface SignedIn {
   session: SessionView
@@ -35,6 +35,7 @@ let settling: Promise<boolean> | null = null
 let nextSettling: ReturnType<typeof setTimeout> | undefined
 
 export function startSession(): void {
+  catchUpWithSignOuts()
   if (deviceShelf.get(SIGN_OUT_OWED)) forget(['cache', 'kept'])
   onSetElsewhere(SIGN_OUT_OWED, () => leave('left'))
   const remembered = peekVault<SessionView>('cache', 'session')
@@ -78,6 +79,7 @@ export async function signIn(input: {
 }
 
 export async function signOut(): Promise<void> {
+  markSignOut()
   deviceShelf.set(SIGN_OUT_OWED, 'true')
   leave('left')
   await settleSignOut()

@@ -1,3 +1,4 @@
+import { newId } from '@/platform/device'
 import { deviceShelf, type Shelf, tabShelf } from '@/platform/storage'
 
 /** `cache` goes whenever a session ends. `kept` is unsent work, which waits out a time-out for the same person. */
@@ -18,6 +19,7 @@ let closeCurrent = (): void => {}
 
 /** Anything left by someone else goes, and this person's own unsent work moves to where it now belongs. */
 export function openVault(accountId: string, ownDevice: boolean): Vault {
+  catchUpWithSignOuts()
   const own = `${PREFIX}${accountId}/`
   const shelf = ownDevice ? deviceShelf : tabShelf
   forEachEntry((from, key) => {
@@ -69,6 +71,23 @@ export function wipeVault(parts: Part[]): void {
   forEachEntry((shelf, key) => {
     if (parts.includes(key.split('/')[2] as Part)) shelf.set(key, null)
   })
+}
+
+/** Changes at each sign-out. A tab keeps the value that it last saw. */
+const SIGN_OUT_MARK = 'lastSignOut'
+const MARK_SEEN = 'lastSignOutSeen'
+
+export function markSignOut(): void {
+  deviceShelf.set(SIGN_OUT_MARK, newId())
+  catchUpWithSignOuts()
+}
+
+/** A tab that was discarded, or on another site, during a sign-out heard nothing of it and still holds its own copy. */
+export function catchUpWithSignOuts(): void {
+  const mark = deviceShelf.get(SIGN_OUT_MARK)
+  if (tabShelf.get(MARK_SEEN) === mark) return
+  forEachEntry((shelf, key) => shelf === tabShelf && shelf.set(key, null))
+  tabShelf.set(MARK_SEEN, mark)
 }
 
 function forEachEntry(visit: (shelf: Shelf, key: string) => void): void {
