@@ -18,7 +18,7 @@ export const useCallTexts = defineTexts({
   chat: ['Chat', 'Messages'],
   documents: ['Documents', 'Documents'],
   measurements: ['Vitals', 'Mesures'],
-  report: ['Report', 'Rapport'],
+  report: ['Report', 'Compte rendu'],
   closePanel: ['Close the panel', 'Fermer le volet'],
   unseen: [(count: number) => `${count} new`, (count: number) => `${count} non lu${count > 1 ? 's' : ''}`],
 
