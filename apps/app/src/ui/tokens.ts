@@ -1,5 +1,6 @@
 import { createContext, useContext } from 'react'
-import { useColorScheme } from 'react-native'
+import { Appearance } from 'react-native'
+import { createStore, useStore } from '@/platform/store'
 
 const LIGHT = {
   canvas: '#F5F7F7',
@@ -59,8 +60,12 @@ export type Tone = 'primary' | 'danger' | 'warning' | 'success' | 'info' | 'mute
 /** `<ForcedTheme value="dark">` holds what is inside it to one theme, whatever the device prefers. */
 export const ForcedTheme = createContext<'light' | 'dark' | null>(null)
 
+/** One subscription for all: the web's own hook misses a change that falls between a render and its effect. */
+const deviceScheme = createStore(Appearance.getColorScheme())
+Appearance.addChangeListener(({ colorScheme }) => deviceScheme.set(colorScheme))
+
 export function useColors(): Colors {
-  const preferred = useColorScheme()
+  const preferred = useStore(deviceScheme)
   return (useContext(ForcedTheme) ?? preferred) === 'dark' ? DARK : LIGHT
 }
 
