@@ -2,6 +2,7 @@ import { accounts } from './001-accounts'
 import { patientsAndActs } from './002-patients-and-acts'
 import { networksAndChat } from './003-networks-and-chat'
 import { consultations } from './004-consultations'
+import { memberOrder } from './005-member-order'
 
 /** Run in the order of their names. A released migration is never edited. */
 export const MIGRATIONS: Record<string, string> = {
@@ -9,4 +10,5 @@ export const MIGRATIONS: Record<string, string> = {
   '002-patients-and-acts': patientsAndActs,
   '003-networks-and-chat': networksAndChat,
   '004-consultations': consultations,
+  '005-member-order': memberOrder,
 }

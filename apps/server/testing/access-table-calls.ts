@@ -48,6 +48,7 @@ export function callRows({ ANYONE, VERIFIED, OWNER }) {
     'acts.reschedule': [DOCTOR, (scene) => ({ ...visit(scene), ...slot(scene) })],
     'acts.reissueInvitation': [DOCTOR, (scene) => ({ ...visit(scene), inviteCode: scene.visit.code })],
     'acts.chooseNurse': [DOCTOR, (scene) => ({ ...visit(scene), nurseId: scene.expert.id })],
+    'acts.recordConsent': [TEAM, visit],
     'acts.addMeasurements': [TEAM, (scene) => ({ ...visit(scene), id: randomUUID(), pulse: 72 })],
 
     'calls.ticket': [TEAM, visit],

@@ -155,6 +155,11 @@ export const acts = {
     },
   ),
   chooseNurse: step('nurse', 'Invite another nurse', { nurseId: id }),
+  recordConsent: step(
+    'consent',
+    'Record that a patient who enters with no code consents to the consultation',
+    {},
+  ),
   addMeasurements: step('measurements', 'Record measurements, in mmHg, /min, °C, %, kg, 0 to 10 and g/L', {
     id,
     ...measures,

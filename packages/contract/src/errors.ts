@@ -41,7 +41,7 @@ export const ERRORS = {
   hand_over_first: [409, 'The owner hands the network to a member before leaving.'],
   network_empty: [409, 'Nobody else is in this network.'],
   network_full: [409, 'A network has at most 500 members.'],
-  nobody_to_write_to: [409, 'No other professional takes part in the act yet.'],
+  nobody_to_write_to: [409, 'No other professional takes part in the act.'],
   not_a_member: [409, 'That person is not a member of the network.'],
   not_a_network: [409, 'People can be added to the channel of a network, and to no other conversation.'],
   id_conflict: [409, 'This id was already used for something else.'],

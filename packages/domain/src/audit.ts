@@ -15,6 +15,7 @@ export const ACT_AUDIT_ACTIONS = [
   'rescheduled',
   'nurse_invited',
   'code_reissued',
+  'consent_recorded',
   'guest_arrived',
   'guest_admitted',
   'joined',

@@ -20,6 +20,7 @@ export const NOTIFICATION_KINDS = [
   'network_joined',
   'network_removed',
   'network_handed_over',
+  'network_inherited',
   'account_verified',
   'identity_approved',
   'identity_rejected',

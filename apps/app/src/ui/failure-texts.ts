@@ -66,10 +66,7 @@ export const useFailureTexts = defineTexts<Record<FailureCode, string>>({
   ],
   network_empty: ['Nobody else is in this network.', 'Ce réseau ne compte aucun autre membre.'],
   network_full: ['A network has at most 500 members.', 'Un réseau compte au plus 500 membres.'],
-  nobody_to_write_to: [
-    'No colleague takes part in this act yet.',
-    'Aucun confrère ne participe encore à cet acte.',
-  ],
+  nobody_to_write_to: ['No colleague takes part in this act.', 'Aucun confrère ne participe à cet acte.'],
   not_a_member: ['This person is not a member of the network.', 'Cette personne n’est pas membre du réseau.'],
   not_a_network: [
     'Nobody can be added to this conversation.',

@@ -95,9 +95,21 @@ export function whyNotExpert(act: Act, actor: Participant): 'not_your_role' | 'a
   return actor.role === 'expert' ? null : 'not_your_role'
 }
 
-/** A member of the network who has not accepted, or a nurse who declined, can add nothing to the act. */
-export function isBystander(act: Act, { role }: Participant): boolean {
-  return role === 'candidate' || (role === 'nurse' && act.nurseStatus === 'declined')
+/** The nurse has accepted, or still may. */
+function hasNurse({ status, nurseStatus }: Act): boolean {
+  return nurseStatus === 'accepted' || (nurseStatus === 'invited' && status === 'scheduled')
+}
+
+/**
+ * A member of the network who has not accepted, or a nurse who declined or never replied. They can add
+ * nothing to the act, and do not follow its course.
+ */
+export function isBystander(act: Act, { role }: Pick<Participant, 'role'>): boolean {
+  return role === 'candidate' || (role === 'nurse' && !hasNurse(act))
+}
+
+export function attendsConsultation(act: Act, actor: Participant): boolean {
+  return act.type !== 'expertise' && !isBystander(act, actor)
 }
 
 export function notifyOthers(
@@ -105,7 +117,7 @@ export function notifyOthers(
   actor: Pick<Participant, 'id'> | null,
   kind: NotificationKind,
 ): Effect[] {
-  const nurseId = act.nurseStatus === 'declined' ? null : act.nurseId
+  const nurseId = hasNurse(act) ? act.nurseId : null
   return [act.requesterId, act.expertId, nurseId].flatMap((id) =>
     id && id !== actor?.id ? [notify(id, kind)] : [],
   )

@@ -12,11 +12,12 @@ import {
 
 /** An addendum follows a report, or carries the opinion that an expiry or a cancellation cut short. */
 export function addAddendum(act: Act, actor: Participant, now: Instant): Decision<Act> {
-  if (isBystander(act, actor)) return refuse('not_your_role')
   const status = statusAt(act, now)
+  const current = { ...act, status }
+  if (isBystander(current, actor)) return refuse('not_your_role')
   if (AWAITING_ANSWER.includes(status)) return refuse('not_answered')
   if (AWAITING_REPORT.includes(status)) return refuse('report_required')
   if (status === 'declined') return refuse('act_closed')
 
-  return allow(act, [audit('addendum_added'), ...notifyOthers(act, actor, 'addendum_added')])
+  return allow(act, [audit('addendum_added'), ...notifyOthers(current, actor, 'addendum_added')])
 }

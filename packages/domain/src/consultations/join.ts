@@ -1,4 +1,4 @@
-import { type Act, type Participant, whyClosed } from '../acts/act'
+import { type Act, attendsConsultation, type Participant, whyClosed } from '../acts/act'
 import { allow, audit, type Decision, type Refusal, refuse } from '../decision'
 import { after, type Instant, MINUTE } from '../time'
 
@@ -22,8 +22,7 @@ export function whyNotJoin(
 }
 
 export function joinCall(act: Act, actor: Participant, now: Instant): Decision<Act> {
-  const refusal =
-    actor.role === 'nurse' && act.nurseStatus === 'declined' ? 'not_your_role' : whyNotJoin(act, now)
+  const refusal = attendsConsultation(act, actor) ? whyNotJoin(act, now) : 'not_your_role'
   if (refusal) return refuse(refusal)
   return allow(act.status === 'scheduled' ? { ...act, status: 'in_progress' } : act, [audit('joined')])
 }

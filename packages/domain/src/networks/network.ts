@@ -40,3 +40,11 @@ export function handOver(network: Network, actorId: string, heirId: string): Dec
     notify(heirId, 'network_handed_over'),
   ])
 }
+
+/** What becomes of a network whose owner is suspended. The heir is its longest-standing verified member. */
+export function inherit(network: Network, heirId: string): Decision<Network> {
+  return allow({ ...network, ownerId: heirId }, [
+    audit('network_handed_over'),
+    notify(heirId, 'network_inherited'),
+  ])
+}

@@ -31,6 +31,7 @@ export const useAuditTexts = defineTexts<Record<ActAuditAction, string>>({
   guest_admitted: ['Patient admitted', 'Admission du patient'],
   joined: ['Joined the call', 'Entrée dans l’appel'],
   left: ['Left', 'Départ'],
+  consent_recorded: ['Consent recorded', 'Recueil du consentement'],
   measurements_added: ['Measurements recorded', 'Saisie de constantes'],
   incident: ['Technical incident', 'Incident technique'],
   addendum_added: ['Addendum added', 'Ajout d’un addendum'],

@@ -73,6 +73,10 @@ const useKindTexts = defineTexts<Record<NotificationKind, (name: string) => stri
     (name) => `${name} handed a network to you`,
     (name) => `${name} vous a confié un réseau`,
   ],
+  network_inherited: [
+    () => 'You now manage a network, since its owner is unavailable',
+    () => 'Vous gérez désormais un réseau, son responsable étant indisponible',
+  ],
   account_verified: [() => 'Your account is verified', () => 'Votre compte est vérifié'],
   identity_approved: [
     () => 'Your change of identity was approved',

@@ -1,4 +1,4 @@
-import { AWAITING_ANSWER, AWAITING_REPORT, type Participant } from '@telemed/domain/acts/act'
+import { AWAITING_ANSWER, AWAITING_REPORT, GRACE_MS, type Participant } from '@telemed/domain/acts/act'
 import { type RawBuilder, type Selectable, type SelectQueryBuilder, type SqlBool, sql } from 'kysely'
 import type { Database } from '#platform/database/database'
 import { prepared } from '#platform/database/prepared'
@@ -47,13 +47,17 @@ export function awaitsAnswer({ now }: Pick<Viewer, 'now'>): RawBuilder<SqlBool> 
   return sql`(${isOneOf('acts.status', AWAITING_ANSWER)} and acts.due_at > ${now})`
 }
 
+function awaitsStart({ now }: Pick<Viewer, 'now'>): RawBuilder<SqlBool> {
+  return sql`(acts.status = 'scheduled' and acts.due_at + ${sql.lit(GRACE_MS)} * interval '1 millisecond' > ${now})`
+}
+
 /** Whether the viewer may know the act's patient and read its documents. Who declines, or never replies, loses both. */
 export function seesCase(viewer: {
   me: RawBuilder<unknown> | string
   now: Viewer['now']
 }): RawBuilder<boolean> {
   return sql`(acts.requester_id = ${viewer.me} or (acts.nurse_id = ${viewer.me} and
-      (acts.nurse_status = 'accepted' or (acts.nurse_status = 'invited' and acts.status = 'scheduled'))) or
+      (acts.nurse_status = 'accepted' or (acts.nurse_status = 'invited' and ${awaitsStart(viewer)}))) or
     (acts.expert_id = ${viewer.me} and (acts.report is not null or ${awaitsAnswer(viewer)})))`
 }
 

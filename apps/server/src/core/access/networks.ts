@@ -18,7 +18,7 @@ export function visibleNetworks(
   return db.selectFrom('networks').where(belongsTo(viewer, sql.ref('networks.id')))
 }
 
-/** The members who can act: a suspended one stays on the list, and is left out here. */
+/** The members who can act, longest-standing first: a suspended one stays on the list, and is left out here. */
 export async function activeMemberIds(db: Database, networkId: string): Promise<string[]> {
   const members = await db
     .selectFrom('networkMembers')
@@ -26,6 +26,7 @@ export async function activeMemberIds(db: Database, networkId: string): Promise<
     .select('professionals.id')
     .where('networkId', '=', networkId)
     .where('status', '=', 'verified')
+    .orderBy('networkMembers.seq')
     .execute()
   return members.map(({ id }) => id)
 }

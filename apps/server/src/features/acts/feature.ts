@@ -1,10 +1,11 @@
 import type { Feature } from '#core/feature'
-import { accept } from './accept-expertise'
+import { accept } from './accept-act'
 import { addendum } from './add-addendum'
 import { answer } from './answer-expertise'
 import { attach } from './attach-documents'
 import { cancel } from './cancel-act'
 import { complete } from './complete-act'
+import { recordConsent } from './consultations/consent'
 import { reissueInvitation } from './consultations/invitation'
 import { addMeasurements } from './consultations/measurements'
 import { replaceNurse } from './consultations/nurse'
@@ -12,7 +13,7 @@ import { findOverlaps } from './consultations/overlaps'
 import { reminderSweep } from './consultations/reminder-sweep'
 import { reschedule } from './consultations/schedule'
 import { create } from './create-act'
-import { decline } from './decline-expertise'
+import { decline } from './decline-act'
 import { dismiss } from './dismiss-act'
 import { expirySweep } from './expiry-sweep'
 import { getAct } from './get-act'
@@ -36,6 +37,7 @@ export const actsFeature: Feature = {
     reschedule,
     reissueInvitation,
     replaceNurse,
+    recordConsent,
     addMeasurements,
   ],
   sweeps: [expirySweep, unanswerableSweep, reminderSweep],

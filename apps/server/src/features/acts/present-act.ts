@@ -1,7 +1,7 @@
 import type { ActView, AuditEventView } from '@telemed/contract/acts'
 import type { ErrorCode } from '@telemed/contract/errors'
 import type { PersonView } from '@telemed/contract/people'
-import { statusAt, whyClosed, whyNotExpert } from '@telemed/domain/acts/act'
+import { isBystander, statusAt, whyClosed, whyNotExpert } from '@telemed/domain/acts/act'
 import { sql } from 'kysely'
 import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres'
 import { hasDeclined, roleInAct, seesCase, visibleActs } from '#core/access/acts'
@@ -78,6 +78,9 @@ export interface LoadedAct {
   patientId: string
 }
 
+/** What is written later is free text, which may name the patient. */
+const NO_COURSE = { audit: [], addenda: [], closingReason: null }
+
 /** The whole act as this reader may see it, in one query. */
 export async function loadAct(ctx: Presenter, actId: string): Promise<LoadedAct> {
   const { db, me, now } = ctx
@@ -90,13 +93,13 @@ export async function loadAct(ctx: Presenter, actId: string): Promise<LoadedAct>
     status: statusAt(act, now),
     patientId: act.patient?.id ?? null,
     dismissed: act.role === 'requester' && act.dismissed,
-    audit: (act.role === 'candidate' ? [] : act.audit).map((event) => ({
+    audit: act.audit.map((event) => ({
       ...event,
       actorId: event.actorId === GUEST_ID ? 'guest' : event.actorId,
       actor: event.actor ?? people.find((one) => one?.id === event.actorId) ?? null,
     })),
   }
-  return { view, patientId: act.patientId }
+  return { view: isBystander(view, act) ? { ...view, ...NO_COURSE } : view, patientId: act.patientId }
 }
 
 /** Of a request that is no longer on offer, the other members of the network keep only why. */

@@ -1,7 +1,7 @@
 import type { CallMessageView } from '@telemed/contract/call-views'
 import { calls } from '@telemed/contract/calls'
 import { displayName } from '@telemed/domain/accounts/professional'
-import { isBystander, whyClosed } from '@telemed/domain/acts/act'
+import { attendsConsultation, whyClosed } from '@telemed/domain/acts/act'
 import { jsonObjectFrom } from 'kysely/helpers/postgres'
 import { type ActRow, lockAct, seesCase, visibleActs } from '#core/access/acts'
 import { checkIsRetry, found, invalid, Refused } from '#core/refusal'
@@ -79,7 +79,7 @@ export const listMessages = query(calls.messages, async (ctx, { actId }) => {
 export const sendMessage = command(calls.send, async (tx, { actId, id, body, documentId = null }) => {
   if (!body && !documentId) throw invalid({ body: { code: 'required' } })
   const { act, actor } = await lockAct(tx, actId)
-  if (act.type === 'expertise' || isBystander(act, actor)) throw new Refused('not_your_role')
+  if (!attendsConsultation(act, actor)) throw new Refused('not_your_role')
   const refusal = whyClosed(act, tx.now) ?? (act.status === 'in_progress' ? null : 'not_started')
   if (refusal) throw new Refused(refusal)
 

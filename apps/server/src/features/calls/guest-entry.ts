@@ -22,6 +22,8 @@ import { lockOwnVisit, lockVisit, type Visit } from './guest-visit'
 
 /** At this rate, finding one of a thousand live codes takes an address some three hundred years. */
 const WRONG_CODES_BY_ADDRESS: RateLimit = { name: 'code', most: 60, perMs: 15 * MINUTE }
+/** Each arrival notifies the professionals. A reload is none. */
+const ARRIVALS_BY_ACT: RateLimit = { name: 'arrival', most: 20, perMs: 5 * MINUTE }
 
 /** The guess is counted before it is tried, so that parallel guesses cannot outrun the count. */
 async function withCode<Value>(
@@ -82,6 +84,7 @@ export const enter = staged(guest.enter, (ctx, { code, device, firstName }) =>
     if (refusal) throw new Refused(refusal)
 
     if (boundTo === 'nobody') {
+      await enforceLimit(tx, ARRIVALS_BY_ACT, act.id)
       await tx.db
         .updateTable('invitations')
         .set({ deviceHash, guestName: firstName })

@@ -2,7 +2,7 @@ import { guest } from '@telemed/contract/guest'
 import { attachDocuments } from '@telemed/domain/acts/attach-documents'
 import { recordAudit } from '#core/audit'
 import { allowed, found } from '#core/refusal'
-import { type AsGuest, command, type Download, type Route, staged } from '#core/route'
+import { type AsGuest, type Download, type Route, staged } from '#core/route'
 import type { Tx } from '#core/transaction'
 import { attachedDocumentIds, linkDocuments } from '#features/acts/attach-documents'
 import { openStored } from '#features/documents/read-document'
@@ -12,23 +12,27 @@ import { lockAdmittedVisit, type Visit } from './guest-visit'
 
 const asAuthor = ({ invitation }: Visit) => ({ authorId: null, authorName: invitation.guestName ?? '' })
 
-export const guestMessages = command(guest.messages, async (tx) => {
-  const { act, afterSeq } = await lockAdmittedVisit(tx)
-  return { items: await readMessages(tx, act.id, afterSeq), next: null }
-})
+export const guestMessages = staged(guest.messages, (ctx) =>
+  ctx.transaction(async (tx) => {
+    const { act, afterSeq } = await lockAdmittedVisit(tx, ctx.services)
+    return { items: await readMessages(tx, act.id, afterSeq), next: null }
+  }),
+)
 
-export const guestSend = command(guest.send, async (tx, { id, body }) => {
-  const visit = await lockAdmittedVisit(tx)
-  await postMessage(tx, visit.act, { id, ...asAuthor(visit), body, documentId: null })
-  return {}
-})
+export const guestSend = staged(guest.send, (ctx, { id, body }) =>
+  ctx.transaction(async (tx) => {
+    const visit = await lockAdmittedVisit(tx, ctx.services)
+    await postMessage(tx, visit.act, { id, ...asAuthor(visit), body, documentId: null })
+    return {}
+  }),
+)
 
 /** The document goes into the patient's file and onto the act, under the requester's care. */
 export const guestUpload = staged(guest.upload, async (ctx, { documentId, name }) => {
-  const { requesterId, patientId } = (await ctx.transaction(lockAdmittedVisit)).act
+  const { requesterId, patientId } = (await ctx.transaction((tx) => lockAdmittedVisit(tx, ctx.services))).act
 
   async function decide(tx: Tx & AsGuest) {
-    const visit = await lockAdmittedVisit(tx)
+    const visit = await lockAdmittedVisit(tx, ctx.services)
     const attachment = {
       patientId,
       attachedIds: await attachedDocumentIds(tx, visit.act.id),
@@ -56,7 +60,7 @@ export const guestUpload = staged(guest.upload, async (ctx, { documentId, name }
 function readShared(endpoint: typeof guest.content, part: 'original' | 'preview'): Route {
   return staged(endpoint, async (ctx, { documentId }): Promise<Download> => {
     const document = await ctx.transaction(async (tx) => {
-      const { act, afterSeq } = await lockAdmittedVisit(tx)
+      const { act, afterSeq } = await lockAdmittedVisit(tx, ctx.services)
       const shared = await tx.db
         .selectFrom('callMessages')
         .innerJoin('documents', 'documents.id', 'callMessages.documentId')

@@ -1,9 +1,12 @@
 import { whyClosed } from '@telemed/domain/acts/act'
+import { whyCodeIsVoid } from '@telemed/domain/consultations/invitation'
 import type { ActRow } from '#core/access/acts'
 import type { Guest } from '#core/access/guests'
 import { Refused } from '#core/refusal'
+import type { Services } from '#core/services'
 import type { Reader } from '#core/transaction'
 import { type InvitationRow, loadInvitation } from '#features/acts/consultations/invitation'
+import { seatsOf } from './room/seats'
 
 export interface Visit {
   act: ActRow
@@ -27,14 +30,20 @@ export async function lockOwnVisit(tx: Reader & { guest: Guest }): Promise<Visit
   return visit
 }
 
-/** Nothing reaches a guest, or comes from one, before admission or after the act has closed. */
+/**
+ * Nothing reaches a guest, or comes from one, before admission or after the act has closed. A report can
+ * be due for days, so past the code's window the call must also still be going on.
+ */
 export async function lockAdmittedVisit(
   tx: Reader & { guest: Guest },
+  services: Services,
 ): Promise<Visit & { afterSeq: number }> {
   const visit = await lockOwnVisit(tx)
   const closed = whyClosed(visit.act, tx.now)
   if (closed) throw new Refused(closed)
   const afterSeq = visit.invitation.admittedAfterSeq
   if (afterSeq === null) throw new Refused('not_admitted')
+  const over = seatsOf(services, visit.act.id).length === 0 && whyCodeIsVoid(visit.act, tx.now)
+  if (over) throw new Refused(over)
   return { ...visit, afterSeq }
 }

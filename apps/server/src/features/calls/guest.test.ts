@@ -140,6 +140,58 @@ test('after the window, an admitted guest may rejoin only while a professional i
   await expect.poll(async () => outcome(await patient.guest.ticket())).toBe('code_expired')
 })
 
+test('after the window, a guest who has left the call can neither read nor send, though the report is still due', async ({
+  clinic,
+}) => {
+  const [gp] = await clinic.verified('gp')
+  const { patient, seat, guestSeat } = await inCall(clinic, gp, await consultation(clinic, { from: gp }))
+  const tries = async () =>
+    [
+      await patient.guest.messages(),
+      await patient.guest.send({ id: randomUUID(), body: 'Hello' }),
+      await patient.guest.upload({ documentId: randomUUID(), name: 'Rash.png' }, await png()),
+    ].map(outcome)
+  await clinic.advance(70 * MINUTE)
+
+  seat.send({ type: 'leave' })
+  await expect.poll(() => guestSeat.parties().length).toBe(1)
+  expect(await tries()).toEqual(Array(3).fill('ok'))
+  guestSeat.send({ type: 'leave' })
+  await expect.poll(() => guestSeat.socket.readyState).toBe(guestSeat.socket.CLOSED)
+
+  expect(await tries()).toEqual(Array(3).fill('code_expired'))
+})
+
+test('a photo sent again while it is still being stored arrives once', async ({ clinic }) => {
+  const [gp] = await clinic.verified('gp')
+  const { patient } = await inCall(clinic, gp, await consultation(clinic, { from: gp }))
+  const photo = await png()
+
+  for (let round = 0; round < 4; round++) {
+    const documentId = randomUUID()
+    const sent = await Promise.all(
+      Array.from({ length: 12 }, () => patient.guest.upload({ documentId, name: 'Rash.png' }, photo)),
+    )
+    expect(sent.map(outcome)).toEqual(Array(12).fill('ok'))
+  }
+  expect((await must(patient.guest.messages())).items).toHaveLength(4)
+})
+
+test('the holder of a code cannot fill the inbox by coming and going', async ({ clinic }) => {
+  const [gp] = await clinic.verified('gp')
+  const { code } = await consultation(clinic, { from: gp })
+  const patient = guestDevice(clinic)
+
+  for (let visit = 0; visit < 20; visit++) {
+    await must(patient.enter(code))
+    await must(patient.guest.leave())
+  }
+
+  expect(outcome(await patient.enter(code))).toBe('too_fast')
+  clinic.clock.advance(5 * MINUTE)
+  expect(outcome(await patient.enter(code))).toBe('ok')
+})
+
 test('guessing is limited, also in parallel, and a guest who is in keeps their call', async ({ clinic }) => {
   const [gp] = await clinic.verified('gp')
   await clinic.advance(15 * MINUTE)

@@ -1,5 +1,5 @@
 import { calls } from '@telemed/contract/calls'
-import { isBystander } from '@telemed/domain/acts/act'
+import { attendsConsultation } from '@telemed/domain/acts/act'
 import { audit } from '@telemed/domain/decision'
 import { earlier } from '@telemed/domain/time'
 import { lockAct } from '#core/access/acts'
@@ -10,7 +10,7 @@ import { announceAct } from '#features/acts/apply-decision'
 /** Also after the act has closed: the report of a drop can only come once the connection is back. */
 export const reportIncident = command(calls.reportIncident, async (tx, { actId, startedAt, ...incident }) => {
   const { act, actor } = await lockAct(tx, actId)
-  if (act.type === 'expertise' || isBystander(act, actor)) throw new Refused('not_your_role')
+  if (!attendsConsultation(act, actor)) throw new Refused('not_your_role')
   if (act.status === 'scheduled' || act.status === 'expired') throw new Refused('not_started')
 
   const added = await tx.db

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto'
 import { must } from '@telemed/client/result'
 import { MAX_UNREAD } from '@telemed/contract/chat'
 import { stateOfSent } from '@telemed/domain/chat/message'
@@ -67,9 +68,10 @@ for (const [ending, [expected, end]] of Object.entries(ENDINGS)) {
     const socket = await rawSocket(clinic, ana)
 
     await end({ clinic, gp, ana, actId })
-    await say(gp, conversationId, 'After')
+    const after = await gp.chat.send({ conversationId, id: randomUUID(), body: 'After' })
 
     const kept = Number(expected === 'ok')
+    expect(outcome(after)).toBe(kept ? 'ok' : 'nobody_to_write_to')
     expect((await socket.heard()).filter(({ message }) => message)).toHaveLength(kept)
     expect((await must(ana.chat.list())).items).toHaveLength(kept)
     expect(outcome(await ana.chat.messages({ conversationId }))).toBe(expected)

@@ -88,6 +88,8 @@ export async function storeMessages(tx: Tx, postings: Posting[]): Promise<(Messa
     const repeated = stored.get(conversationId + id)
     if (repeated)
       return holds(repeated, { authorId, body, documentId }) ? repeated : new Refused('id_conflict')
+    // Its colleague has lost the act, so the message would look sent and reach nobody.
+    if (conversation.actId && members.size === 1) return new Refused('nobody_to_write_to')
     const document = documentId
       ? await shareToConversation({ ...tx, me: authorId }, conversation, documentId)
       : null

@@ -11,7 +11,7 @@ type Upload = Omit<DocumentRow, 'state' | 'uploadedAt'>
 
 export interface Arrival<Caller> extends Pick<Upload, 'id' | 'ownerId' | 'patientId' | 'fromPatient'> {
   name: string | null | undefined
-  /** Throws unless the caller may store it. Runs in the transaction that reserves the row. */
+  /** Throws unless the caller may store it. Opens both transactions, so that both take their locks in one order. */
   check(tx: CommandContext<Caller>): Promise<unknown>
   /** Runs in the transaction that makes the document visible, which it can still refuse. */
   onStored?(tx: CommandContext<Caller>): Promise<unknown>
@@ -49,7 +49,10 @@ export async function storeDocument<Caller>(
   if (state === 'stored') return
 
   await storeFiles(ctx.services.files, upload.storagePath, file, inspection.renditions)
-  await ctx.transaction(async (tx) => (await markStored(tx, upload)) && onStored?.(tx))
+  await ctx.transaction(async (tx) => {
+    await check(tx)
+    if (await markStored(tx, upload)) await onStored?.(tx)
+  })
 }
 
 async function reserve(tx: Tx, upload: Upload): Promise<DocumentRow['state']> {

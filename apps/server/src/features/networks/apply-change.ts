@@ -6,23 +6,27 @@ import { applyEffects } from '#core/effects'
 import { allowed, found } from '#core/refusal'
 import type { CommandContext } from '#core/route'
 import { UNANSWERABLE_SWEEP } from '#core/sweeps'
-import { hint } from '#core/transaction'
+import { hint, type Tx } from '#core/transaction'
 import { selectNetworks } from './present'
 
 /** The lock is the channel's, which sends take too: no message can slip past a removal. */
-export async function lockNetwork(tx: CommandContext, networkId: string): Promise<NetworkSummary> {
+export async function lockChannel(tx: Tx, networkId: string): Promise<void> {
   await tx.db
     .selectFrom('conversations')
     .select('id')
     .where('networkId', '=', networkId)
     .forNoKeyUpdate()
     .execute()
+}
+
+export async function lockNetwork(tx: CommandContext, networkId: string): Promise<NetworkSummary> {
+  await lockChannel(tx, networkId)
   return found(await selectNetworks(tx).where('id', '=', networkId).executeTakeFirst())
 }
 
 /** Saves a decision about one member of a locked network. */
 export async function applyChange(
-  tx: CommandContext,
+  tx: Tx,
   network: NetworkSummary,
   memberId: string,
   decision: Decision<Network>,
@@ -52,11 +56,7 @@ export async function applyChange(
 }
 
 /** Tells these people that the network, and with it the channel, has changed. */
-export function announceNetwork(
-  tx: CommandContext,
-  network: NetworkSummary,
-  alsoId: string | null = null,
-): void {
+export function announceNetwork(tx: Tx, network: NetworkSummary, alsoId: string | null = null): void {
   const audience = [...network.memberIds, alsoId]
   hint(tx, audience, { kind: 'network', id: network.id })
   hint(tx, audience, { kind: 'conversation', id: network.conversationId })

@@ -211,3 +211,38 @@ test('contacts are co-members and those with a shared act or chat', async ({ cli
   await must(ana.networks.removeMember({ networkId, professionalId: ana.id }))
   expect(await contacts()).toEqual(['Ben', 'Cleo', 'Dan'])
 })
+
+test('a suspended owner’s network passes to its longest-standing verified member', async ({ clinic }) => {
+  const [gp, ana, ben, cleo] = await clinic.verified('gp', 'ana', 'ben', 'cleo')
+  const { operator } = await clinic.operator()
+  const { id: networkId } = await clinic.network({ owner: gp, members: [ana] })
+  for (const { id } of [ben, cleo]) await must(gp.networks.invite({ networkId, professionalId: id }))
+
+  for (const { id } of [ana, gp]) await must(operator.suspend({ accountId: id }))
+
+  await expect.poll(async () => (await must(cleo.networks.get({ networkId }))).ownerId).toBe(ben.id)
+  await clinic.server.sweep()
+  expect(await kinds(ben)).toEqual(['network_inherited', 'network_joined'])
+  expect(
+    await clinic.db
+      .selectFrom('auditEvents')
+      .select(['actorId', 'accountId'])
+      .where('networkId', '=', networkId)
+      .where('action', '=', 'network_handed_over')
+      .execute(),
+  ).toEqual([{ actorId: null, accountId: ben.id }])
+  expect(outcome(await ben.networks.removeMember({ networkId, professionalId: gp.id }))).toBe('ok')
+})
+
+test('a network with nobody to inherit it waits for a member to be reinstated', async ({ clinic }) => {
+  const [gp, ana] = await clinic.verified('gp', 'ana')
+  const { operator } = await clinic.operator()
+  const { id: networkId } = await clinic.network({ owner: gp, members: [ana] })
+  for (const { id } of [ana, gp]) await must(operator.suspend({ accountId: id }))
+  await clinic.server.sweep()
+
+  await must(operator.reinstate({ accountId: ana.id }))
+  await clinic.server.sweep()
+
+  expect((await must(ana.networks.get({ networkId }))).ownerId).toBe(ana.id)
+})

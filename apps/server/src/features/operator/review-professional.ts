@@ -12,7 +12,8 @@ import type { Tx } from '#core/transaction'
 import { mailAccount } from '#features/accounts/mails'
 import { lockProfessional, type ProfessionalRow, saveProfessional } from '#features/accounts/professionals'
 import { withdrawAllFor } from '#features/acts/consultations/nurse'
-import { declineAllFor } from '#features/acts/decline-expertise'
+import { declineAllFor } from '#features/acts/decline-act'
+import { successionSweep } from '#features/networks/succession-sweep'
 import { loadRegistrant } from './present'
 
 function review(
@@ -39,6 +40,7 @@ export const suspend = review(operator.suspend, async (tx, professional) => {
   await saveProfessional(tx, professional, suspendProfessional(professional))
   await declineAllFor(tx, professional.id)
   await withdrawAllFor(tx, professional.id)
+  tx.nudge(successionSweep.name)
   tx.publish({ revoke: professional.id })
 })
 

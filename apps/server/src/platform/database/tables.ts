@@ -166,7 +166,7 @@ export interface Tables {
     sortKey: string
     createdAt: Instant
   }
-  networkMembers: { networkId: string; professionalId: string; sinceSeq: number }
+  networkMembers: { networkId: string; professionalId: string; sinceSeq: number; seq: Generated<number> }
   actDeclines: { actId: string; professionalId: string; reason: string; declinedAt: Instant }
   conversations: {
     id: string

@@ -246,3 +246,52 @@ test('measurements reach the doctor live, stay on the act, and refuse the imposs
     expect(outcome(await ines.acts.addMeasurements({ actId, id: randomUUID(), ...values }))).toBe('invalid')
   }
 })
+
+test('a booking sent again with a corrected contact is no retry', async ({ clinic }) => {
+  const [gp] = await clinic.verified('gp')
+  const booking = {
+    id: randomUUID(),
+    type: 'teleconsultation',
+    patientId: (await clinic.patient(gp)).id,
+    scheduledAt: after(clinic.clock.now(), HOUR),
+    durationMin: 15,
+    patientEmail: address(),
+  } as const
+  await must(gp.acts.create(booking))
+
+  expect([
+    outcome(await gp.acts.create(booking)),
+    outcome(await gp.acts.create({ ...booking, patientEmail: address() })),
+    outcome(await gp.acts.create({ ...booking, patientPhone: '0639980001' })),
+  ]).toEqual(['ok', 'id_conflict', 'id_conflict'])
+})
+
+test('a new code goes to the contact on record, or to the one given', async ({ clinic }) => {
+  const [gp] = await clinic.verified('gp')
+  const [first, second] = [address(), address()]
+  const { actId, code } = await consultation(clinic, { from: gp, patientEmail: first })
+
+  const { inviteCode } = await must(gp.acts.reissueInvitation({ actId, inviteCode: code }))
+  await must(gp.acts.reissueInvitation({ actId, inviteCode, patientEmail: second }))
+
+  expect([(await clinic.mailTo(first)).length, (await clinic.mailTo(second)).length]).toEqual([2, 1])
+})
+
+test('the nurse at the bedside records the patient’s consent, once', async ({ clinic }) => {
+  const [gp, ines] = await clinic.verified('gp', 'ines')
+  const { actId } = await consultation(clinic, { from: gp, nurse: ines })
+  expect(outcome(await ines.acts.recordConsent({ actId }))).toBe('nurse_unconfirmed')
+  await must(ines.acts.accept({ actId }))
+
+  const { consentAt } = await must(ines.acts.recordConsent({ actId }))
+  clinic.clock.advance(MINUTE)
+  const act = await must(gp.acts.recordConsent({ actId }))
+
+  expect([consentAt, act.consentAt]).toEqual([expect.any(String), consentAt])
+  expect(act.audit.filter(({ action }) => action === 'consent_recorded')).toMatchObject([
+    { actorId: ines.id },
+  ])
+  const other = await consultation(clinic, { from: gp })
+  await must(gp.acts.cancel({ actId: other.actId }))
+  expect(outcome(await gp.acts.recordConsent({ actId: other.actId }))).toBe('act_closed')
+})

@@ -1,5 +1,5 @@
 import { acts } from '@telemed/contract/acts'
-import { isBystander, whyClosed } from '@telemed/domain/acts/act'
+import { attendsConsultation, whyClosed } from '@telemed/domain/acts/act'
 import { MEASURES, type Measurements } from '@telemed/domain/consultations/measurements'
 import { audit } from '@telemed/domain/decision'
 import { lockAct } from '#core/access/acts'
@@ -17,7 +17,7 @@ function checkValues(values: Measurements): void {
 
 export const addMeasurements = command(acts.addMeasurements, async (tx, { actId, id, ...typed }) => {
   const { act, actor } = await lockAct(tx, actId)
-  if (act.type === 'expertise' || isBystander(act, actor)) throw new Refused('not_your_role')
+  if (!attendsConsultation(act, actor)) throw new Refused('not_your_role')
   const values: Measurements = Object.fromEntries(
     MEASURES.map((measure) => [measure, typed[measure] ?? null]),
   )

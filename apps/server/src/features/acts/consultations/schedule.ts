@@ -4,7 +4,7 @@ import type { InferType } from 'yup'
 import { lockAct } from '#core/access/acts'
 import { lockPatient } from '#core/access/patients'
 import { checkVerified } from '#core/people'
-import { invalid } from '#core/refusal'
+import { checkIsRetry, invalid } from '#core/refusal'
 import { type CommandContext, command } from '#core/route'
 import { applyDecision } from '../apply-decision'
 import { insertAct } from '../insert-act'
@@ -21,7 +21,8 @@ export async function schedule(
   const patient = await lockPatient(tx, patientId)
   if (nurseId) await checkVerified(tx.db, [nurseId])
 
-  return insertAct(tx, {
+  const contact = { patientEmail: input.patientEmail ?? null, patientPhone: input.patientPhone ?? null }
+  const view = await insertAct(tx, {
     decision: scheduleConsultation({ type, requesterId: tx.me, patient, nurseId, scheduledAt }, tx.now),
     details: {
       id,
@@ -40,16 +41,18 @@ export async function schedule(
         .select('language')
         .where('id', '=', tx.me)
         .executeTakeFirstOrThrow()
-      const { patientEmail = null, patientPhone = null, timeZone, language = account.language } = input
+      const { timeZone, language = account.language } = input
       await issueInvitation(tx, act, {
-        patientEmail,
-        patientPhone,
+        ...contact,
         timeZone: timeZone ?? 'Europe/Paris',
         language,
         issue: 0,
       })
     },
   })
+  // Taken for a retry, a corrected address would be lost, and the patient never invited.
+  checkIsRetry(view.invitation ?? undefined, contact)
+  return view
 }
 
 export const reschedule = command(acts.reschedule, async (tx, { actId, scheduledAt, durationMin }) => {
