@@ -12,6 +12,11 @@ export default defineConfig({
   timeout: 120_000,
   expect: { timeout: 15_000 },
   reporter: 'list',
+  projects: [
+    { name: 'browser', testIgnore: '**/e2e/media/**' },
+    // Each of these runs up to three browsers that encode video, and needs the machine to itself.
+    { name: 'media', testDir: 'e2e/media', workers: 1, timeout: 240_000, expect: { timeout: 30_000 } },
+  ],
   use: {
     launchOptions: chromiumOptions(),
     actionTimeout: 20_000,

@@ -78,6 +78,7 @@ export function installProbe({ relayOnly }: { relayOnly: boolean }) {
             route: [local?.candidateType, remote?.candidateType],
             relayProtocol: local?.relayProtocol,
             frames: inbound('video')?.framesDecoded ?? 0,
+            packets: (inbound('audio')?.packetsReceived ?? 0) + (inbound('video')?.packetsReceived ?? 0),
             soundPackets: inbound('audio')?.packetsReceived ?? 0,
             soundEnergy: inbound('audio')?.totalAudioEnergy ?? 0,
           }

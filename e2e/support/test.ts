@@ -1,4 +1,4 @@
-import { type BrowserContextOptions, test as base, type Page } from '@playwright/test'
+import { type Browser, type BrowserContextOptions, test as base, type Page } from '@playwright/test'
 import { type Clinic, type Member, openClinic } from '../../apps/server/testing/clinic'
 
 export { expect } from '@playwright/test'
@@ -6,7 +6,11 @@ export { expect } from '@playwright/test'
 export const PHONE = { viewport: { width: 390, height: 844 }, hasTouch: true }
 
 /** A new browser at `path`, signed in as `member`, or signed out for null. */
-type Visit = (member: Member | null, path?: string, options?: BrowserContextOptions) => Promise<Page>
+type Visit = (
+  member: Member | null,
+  path?: string,
+  options?: BrowserContextOptions & { browser?: Browser },
+) => Promise<Page>
 
 /** Each test has a real server of its own, and fails on any uncaught error in its pages. */
 export const test = base.extend<{ clinic: Clinic; visit: Visit }>({
@@ -16,10 +20,10 @@ export const test = base.extend<{ clinic: Clinic; visit: Visit }>({
     await use(clinic)
     await clinic.close()
   },
-  visit: async ({ browser, clinic }, use) => {
+  visit: async ({ browser: usual, clinic }, use) => {
     const pages: Page[] = []
     const errors: Error[] = []
-    await use(async (member, path = '/', options = {}) => {
+    await use(async (member, path = '/', { browser = usual, ...options } = {}) => {
       const context = await browser.newContext({
         baseURL: clinic.server.services.origin(),
         locale: 'en-GB',

@@ -15,6 +15,7 @@ const LOOPBACK = '127.0.0.1'
 
 export interface Relay {
   urls: Record<'udp' | 'tcp', string>
+  port: number
   secret: string
   stop(): Promise<void>
 }
@@ -22,13 +23,12 @@ export interface Relay {
 export const findCoturn = (): string | undefined => findOnPath('turnserver')
 
 /** A throwaway coturn with the configuration that we ship. It listens on loopback, and relays from there. */
-export async function startCoturn(): Promise<Relay> {
+export async function startCoturn(again?: Pick<Relay, 'port' | 'secret'>): Promise<Relay> {
   const program = findCoturn()
   if (!program) throw new Error('coturn is not installed: no turnserver was found.')
 
   const folder = mkdtempSync(join(tmpdir(), 'telemed-coturn-'))
-  const port = await freePort()
-  const secret = randomUUID()
+  const { port, secret } = again ?? { port: await freePort(), secret: randomUUID() }
   const overrides = [
     `--static-auth-secret=${secret}`,
     `--listening-ip=${LOOPBACK}`,
@@ -56,6 +56,7 @@ export async function startCoturn(): Promise<Relay> {
   const url = `turn:${LOOPBACK}:${port}`
   return {
     urls: { udp: `${url}?transport=udp`, tcp: `${url}?transport=tcp` },
+    port,
     secret,
     async stop() {
       process.off('exit', abandon)

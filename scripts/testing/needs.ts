@@ -1,4 +1,6 @@
+import { existsSync } from 'node:fs'
 import { findChromium } from '../programs/chromium'
+import { findCoturn } from '../programs/coturn'
 import { findOnPath, IS_ROOT } from '../programs/find'
 import { findPostgres } from '../programs/postgres'
 import { succeeds } from './suite'
@@ -18,6 +20,18 @@ export async function needPostgres(): Promise<string | undefined> {
   if (!findPostgres()) await installFromDebian('postgresql')
   if (findPostgres()) return undefined
   return `To enable it: ${HAS_APT ? 'sudo apt-get' : 'brew'} install postgresql`
+}
+
+export async function needCoturn(): Promise<string | undefined> {
+  // Debian's package starts a service that asks for no credentials. The tests start their own.
+  if (!findCoturn()) {
+    await installFromDebian('coturn')
+    if (findCoturn() && existsSync('/run/systemd/system'))
+      await succeeds('systemctl', ['disable', '--now', 'coturn'], { quiet: true })
+  }
+  if (findCoturn()) return undefined
+  const onDebian = 'sudo apt-get install coturn && sudo systemctl disable --now coturn'
+  return `To enable it: ${HAS_APT ? onDebian : 'brew install coturn'}`
 }
 
 export async function needChromium(): Promise<string | undefined> {

@@ -1,6 +1,6 @@
 import type { JSONReport } from '@playwright/test/reporter'
 import type { JsonTestResults } from 'vitest/reporters'
-import { needChromium, needPostgres } from './needs'
+import { needChromium, needCoturn, needPostgres } from './needs'
 import { check, inTemporaryFolder, reported, type Suite, succeeds, type Tally } from './suite'
 
 function vitest(project: string): Promise<Tally> {
@@ -15,10 +15,10 @@ function vitest(project: string): Promise<Tally> {
   )
 }
 
-function playwright(): Promise<Tally> {
+function playwright(project: string): Promise<Tally> {
   return reported<JSONReport>(
     (file) =>
-      succeeds('playwright', ['test', '--forbid-only', '--reporter=list,json'], {
+      succeeds('playwright', ['test', `--project=${project}`, '--forbid-only', '--reporter=list,json'], {
         env: { PLAYWRIGHT_JSON_OUTPUT_FILE: file },
       }),
     ({ stats }) => ({
@@ -68,7 +68,18 @@ export const SUITES: Suite[] = [
   { name: 'unit', about: 'tests that need no database', run: () => vitest('unit') },
   { name: 'embedded', about: 'the server on the embedded database', run: () => vitest('embedded') },
   { name: 'postgres', about: 'the server on PostgreSQL', needs: needPostgres, run: () => vitest('postgres') },
-  { name: 'browser', about: 'the web app in Chromium', needs: needChromium, run: playwright },
+  {
+    name: 'browser',
+    about: 'the web app in Chromium',
+    needs: needChromium,
+    run: () => playwright('browser'),
+  },
+  {
+    name: 'media',
+    about: 'calls between real browsers, which take about four minutes',
+    needs: async () => (await needChromium()) ?? (await needCoturn()),
+    run: () => playwright('media'),
+  },
   {
     name: 'phones',
     about: 'the iOS and Android bundles, which take a minute or two',

@@ -198,8 +198,8 @@ export function createWebRtcCall(options: WebRtcCallOptions): CallService {
     if (state.get().phase === 'ended') return
     stop()
     for (const id of [...others.keys()]) part(id)
-    state.set({ ...IDLE, phase: 'ended', endedBecause: because })
     media.close()
+    state.set({ ...IDLE, phase: 'ended', endedBecause: because })
     emit('disconnected', because)
   }
 
