@@ -28,6 +28,9 @@
         outline: 3px solid #0a6468;
         outline-offset: 2px;
       }
+      input:focus-visible {
+        outline-offset: -3px;
+      }
       h1:focus-visible {
         outline: none;
       }

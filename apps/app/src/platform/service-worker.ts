@@ -59,6 +59,8 @@ self.addEventListener('fetch', (event) => {
   const { request } = event
   const { pathname, origin } = new URL(request.url)
   if (request.method !== 'GET' || origin !== location.origin || /^\/(api\/|healthz)/.test(pathname)) return
+  // The guest has a page of their own, for which the stored one must never stand in.
+  if (/^\/join\/?$/i.test(pathname)) return
   if (request.mode === 'navigate') event.respondWith(page(request))
   else if (pathname.startsWith('/_expo/') || BUILD_FILES.includes(pathname)) event.respondWith(file(request))
 })

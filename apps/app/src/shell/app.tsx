@@ -8,6 +8,8 @@ import { queryClient } from '@/data/query-client'
 import { SignedInContext, sessionState, startSession } from '@/data/session'
 import { storeQueries } from '@/data/stored-queries'
 import { DemoBanner } from '@/features/demo/demo-banner'
+import { recallForm } from '@/features/guest/memory'
+import { openGuestPage } from '@/platform/guest-door'
 import { openedLink } from '@/platform/links'
 import { useStore } from '@/platform/store'
 import type { MailedLink } from '@/screens/link-screen'
@@ -39,6 +41,8 @@ sessionState.subscribe(() => {
 watchConnection()
 storeQueries()
 startSession()
+// A patient whose phone closed the app comes back to their appointment.
+if (GuestApp && recallForm()) openGuestPage()
 
 export function App(): ReactElement {
   return (

@@ -17,9 +17,10 @@ export function PermissionPage({ journey, visit, onHelp }: Props): ReactElement 
   const texts = useGuestTexts()
   const { isEarly } = useStore(journey)
 
-  function check(withCamera: boolean): void {
-    void journey.stay.media.setOn('microphone', true)
-    void journey.stay.media.setOn('camera', withCamera)
+  async function check(withCamera: boolean): Promise<void> {
+    // Both wishes are settled before anything opens, so that one prompt asks for the two.
+    const { media } = journey.stay
+    await Promise.all([media.setOn('microphone', true), media.setOn('camera', withCamera)])
     journey.goTo('check')
   }
 
@@ -56,6 +57,15 @@ export function CheckPage({ journey, onHelp }: Props): ReactElement {
     (lacksMicrophone && texts.withoutMicrophone) ||
     (lacksCamera && texts.soundOnly) ||
     texts.enter
+  const hasTrouble = lacksCamera || lacksMicrophone
+  const onwardButton = (
+    <LargeButton
+      look={lacksMicrophone ? 'outline' : 'filled'}
+      label={onward}
+      isBusy={isEntering}
+      onPress={goOn}
+    />
+  )
 
   return (
     <LargePage position={isEarly ? undefined : texts.step(2)} title={texts.check}>
@@ -63,16 +73,12 @@ export function CheckPage({ journey, onHelp }: Props): ReactElement {
         <LargeNote tone="info" text={texts.chooseAllow} />
       )}
       <DeviceTroubles media={media} />
+      {hasTrouble && onwardButton}
       <OwnPicture media={media} />
       {microphone.track && <MicrophoneMeter track={microphone.track} />}
       <LargeButton icon={Volume2} label={texts.playSound} isBusy={isPlaying} onPress={play} />
       {hasPlayed && <LargeText role="status">{texts.soundHelp}</LargeText>}
-      <LargeButton
-        look={lacksMicrophone ? 'outline' : 'filled'}
-        label={onward}
-        isBusy={isEntering}
-        onPress={goOn}
-      />
+      {!hasTrouble && onwardButton}
       <TurnOnButtons media={media} />
       <LargeButton look="link" label={texts.help} onPress={onHelp} />
     </LargePage>

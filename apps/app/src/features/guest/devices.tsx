@@ -1,6 +1,6 @@
 import type { LocalMedia } from '@telemed/client/call/local-media'
 import { type ReactElement, useEffect, useState } from 'react'
-import { View } from 'react-native'
+import { useWindowDimensions, View } from 'react-native'
 import { Picture } from '@/platform/media-view'
 import { openSettings } from '@/platform/permissions'
 import { watchLoudness } from '@/platform/sound-check'
@@ -19,6 +19,8 @@ const VOICE = 0.04
 export function OwnPicture({ media }: { media: LocalMedia }): ReactElement | null {
   const texts = useGuestTexts()
   const backgroundColor = useColors().sunken
+  // Low enough that a small phone shows that there are buttons below.
+  const height = Math.min(280, Math.max(140, useWindowDimensions().height - 560))
   const { preview, camera, facing } = useStore(media)
   if (!camera.isOn) return <LargeNote tone="info" text={texts.noPicture} />
   if (camera.problem && !preview) return null
@@ -26,7 +28,7 @@ export function OwnPicture({ media }: { media: LocalMedia }): ReactElement | nul
     <View
       role="img"
       aria-label={texts.yourPicture}
-      style={{ height: 220, borderRadius: RADIUS.card, overflow: 'hidden', backgroundColor }}
+      style={{ height, borderRadius: RADIUS.card, overflow: 'hidden', backgroundColor }}
     >
       {preview && <Picture stream={preview} mirrored={facing === 'user'} party="self" />}
     </View>

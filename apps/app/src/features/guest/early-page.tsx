@@ -39,8 +39,9 @@ export function CancelPage({ journey, visit, onBack }: StepProps & { onBack(): v
           text={failure.code === 'already_started' ? texts.alreadyStarted : texts.noAnswer}
         />
       )}
-      <LargeButton label={texts.cancelNo} onPress={onBack} />
       <LargeButton look="danger" label={texts.cancelYes} isBusy={isBusy} onPress={cancel} />
+      {/* Last, like the button that led here, so that a double tap cancels nothing. */}
+      <LargeButton label={texts.cancelNo} onPress={onBack} />
     </LargePage>
   )
 }

@@ -106,17 +106,17 @@ export function createJourney(link: string): Journey {
     const { visit, form, ending: before } = state.get()
     if (before && isFinal(before)) return
     show({ ending })
-    if (!isFinal(ending)) return
-    memory.forgetVisit(visit?.code ?? readCode(form.code))
-    memory.rememberForm(null)
+    if (isFinal(ending)) memory.forgetVisit(visit?.code ?? readCode(form.code))
   }
 
   const stop = (cause: FailureCode | CallEnding): void => end(endingOf(cause, state.get().visit))
 
   function adopt(visit: Visit): void {
     state.set({ ...state.get(), visit: null })
-    void media.setOn('microphone', visit.microphone)
-    void media.setOn('camera', visit.camera)
+    // Switching on what is already on would ask for each device in a prompt of its own.
+    for (const device of ['microphone', 'camera'] as const) {
+      if (media.get()[device].isOn !== visit[device]) void media.setOn(device, visit[device])
+    }
     state.set({ ...state.get(), visit })
   }
 

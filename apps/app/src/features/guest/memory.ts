@@ -1,5 +1,6 @@
 /** What a guest's device keeps, so that a reload, or the link opened again, returns them to where they were. */
 import type { AppointmentView } from '@telemed/contract/guest'
+import { readCode } from '@telemed/domain/consultations/invitation'
 import { DAY } from '@telemed/domain/time'
 import { newId } from '@/platform/device'
 import { deviceShelf, type Shelf, tabShelf } from '@/platform/storage'
@@ -60,6 +61,7 @@ export function rememberForm(form: Form | null): void {
 
 export function forgetVisit(code: string): void {
   deviceShelf.set(VISIT + code, null)
+  if (readCode(recallForm()?.code ?? '') === code) rememberForm(null)
 }
 
 /** For a page that was closed before the end. The margin is wider than a device's clock is likely to be wrong. */

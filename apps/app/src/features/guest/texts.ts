@@ -46,7 +46,7 @@ export const useGuestTexts = defineTexts({
     (minutes: number) =>
       `La salle d’attente ouvre ${minutes} minutes avant. Rouvrez alors votre lien, ou gardez cette page ouverte : elle avancera toute seule.`,
   ],
-  testNow: ['Test my camera and sound', 'Tester ma caméra et le son'],
+  testNow: ['Test my camera and sound', 'Tester l’image et le son'],
   cancel: ['Cancel my appointment', 'Annuler mon rendez-vous'],
   cancelQuestion: ['Cancel your appointment?', 'Annuler votre rendez-vous ?'],
   cancelWarning: [
@@ -99,7 +99,7 @@ export const useGuestTexts = defineTexts({
   speak: ['Say a few words. The bar should move.', 'Dites quelques mots. La barre doit bouger.'],
   heard: ['Your microphone works', 'Votre micro fonctionne'],
   loudness: ['Microphone level', 'Niveau du micro'],
-  playSound: ['Play a test sound', 'Écouter un son d’essai'],
+  playSound: ['Play a test sound', 'Tester le son'],
   soundHelp: [
     'Heard nothing? Turn the volume up, switch off silent mode, and play it again.',
     'Rien entendu ? Montez le volume, quittez le mode silencieux, et réécoutez.',

@@ -9,7 +9,7 @@ import { CallStage } from '../../call/stage'
 import { DeviceTroubles } from '../devices'
 import type { StepProps } from '../journey'
 import { useGuestTexts } from '../texts'
-import { Controls } from './controls'
+import { Controls, TopBar } from './controls'
 import { DocumentPanel, type SharedDocument } from './document-panel'
 import { MessagesPanel, useMessages } from './messages-panel'
 import { SharePanel, useUploads } from './share-panel'
@@ -42,9 +42,7 @@ export function CallPage({ journey, visit }: StepProps): ReactElement {
         padding={8}
         style={{ flex: 1, width: '100%', maxWidth: 960, alignSelf: 'center' }}
       >
-        <LargeText strong level={1} style={(panel || height < 640) && UNSEEN}>
-          {texts.title(visit.appointment.professionalName)}
-        </LargeText>
+        <TopBar journey={journey} visit={visit} isCompact={panel !== null} />
         {/* With the keyboard open there is room for the message alone. */}
         <View
           style={
@@ -97,6 +95,3 @@ export function CallPage({ journey, visit }: StepProps): ReactElement {
     </ScrollView>
   )
 }
-
-/** Still there for screen readers. */
-const UNSEEN = { position: 'absolute', width: 1, height: 1, overflow: 'hidden' } as const
