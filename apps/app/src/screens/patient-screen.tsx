@@ -1,13 +1,10 @@
-import { CONSULTATION_TYPES } from '@telemed/domain/acts/act'
+import { ACT_TYPES } from '@telemed/domain/acts/act'
 import Pencil from 'lucide-react-native/icons/pencil'
-import Plus from 'lucide-react-native/icons/plus'
-import Users from 'lucide-react-native/icons/users'
-import Video from 'lucide-react-native/icons/video'
 import type { ReactElement } from 'react'
 import { client } from '@/data/client'
 import { useIsOffline } from '@/data/offline'
 import { usePages } from '@/data/read'
-import { ActRow } from '@/features/acts/act-row'
+import { ACT_ICONS, ActRow } from '@/features/acts/act-row'
 import { NoActOffline } from '@/features/acts/offline-notice'
 import { useActTexts } from '@/features/acts/texts'
 import { DocumentRow } from '@/features/documents/document-row'
@@ -15,10 +12,10 @@ import { Uploader } from '@/features/documents/uploader'
 import { FileActions } from '@/features/patients/file-actions'
 import { usePatientTexts } from '@/features/patients/texts'
 import { spacedInsuranceNumber } from '@/features/patients/typed-patient'
-import { Button } from '@/ui/button'
+import { Button, IconButton } from '@/ui/button'
 import { Notice } from '@/ui/notice'
 import { Divider, Facts, Section } from '@/ui/section'
-import { Inline } from '@/ui/stack'
+import { Inline, Stack } from '@/ui/stack'
 import { PagedList } from '@/ui/states'
 import { Text } from '@/ui/text'
 import { PatientPage } from './patient-page'
@@ -33,29 +30,28 @@ export function PatientScreen({ route }: ScreenProps<'Patient'>): ReactElement {
   const documents = usePages(client.documents.list, { patientId })
 
   return (
-    <PatientPage patientId={patientId}>
+    <PatientPage
+      patientId={patientId}
+      actions={
+        <IconButton icon={Pencil} label={texts.edit} onPress={() => go.to('EditPatient', { patientId })} />
+      }
+    >
       {(patient) => (
         <>
           {patient.archived && <Notice tone="warning" title={texts.archived} text={texts.archivedHelp} />}
           <NoActOffline />
           <Inline wrap>
-            <Button
-              look="filled"
-              icon={Plus}
-              label={actTexts.askOpinion}
-              disabled={patient.archived || isOffline}
-              onPress={() => go.to('NewExpertise', { patientId })}
-            />
-            {CONSULTATION_TYPES.map((type) => (
-              <Button
-                key={type}
-                icon={type === 'assisted' ? Users : Video}
-                label={actTexts[type]}
-                disabled={patient.archived || isOffline}
-                onPress={() => go.to(FORM_OF[type], { patientId })}
-              />
+            {ACT_TYPES.map((type) => (
+              <Stack key={type} style={{ flexGrow: 1, maxWidth: '100%' }}>
+                <Button
+                  look={type === 'expertise' ? 'filled' : 'outline'}
+                  icon={ACT_ICONS[type]}
+                  label={type === 'expertise' ? actTexts.askOpinion : actTexts[type]}
+                  disabled={patient.archived || isOffline}
+                  onPress={() => go.to(FORM_OF[type], { patientId })}
+                />
+              </Stack>
             ))}
-            <Button icon={Pencil} label={texts.edit} onPress={() => go.to('EditPatient', { patientId })} />
           </Inline>
           <Section title={texts.identity}>
             <Facts

@@ -12,7 +12,7 @@ import { ActBadge } from './act-badge'
 import { useOutline } from './network-request'
 import { useActTexts } from './texts'
 
-const ICONS = { expertise: Stethoscope, teleconsultation: Video, assisted: Users }
+export const ACT_ICONS = { expertise: Stethoscope, teleconsultation: Video, assisted: Users }
 
 interface ActRowProps extends Pick<RowProps, 'isSelected' | 'onPress'> {
   act: ActSummary
@@ -37,13 +37,13 @@ export function ActRow({ act, context, ...row }: ActRowProps): ReactElement {
   )
   const consultation = dotted(
     format.moment(act.dueAt, now),
-    name && texts[act.type === 'assisted' ? 'assistedInShort' : act.type],
+    name && texts[act.type === 'assisted' ? 'assistedInShort' : 'teleconsultationInShort'],
     act.role === 'nurse' && displayName(act.requester),
   )
   return (
     <Row
       {...row}
-      icon={ICONS[act.type]}
+      icon={ACT_ICONS[act.type]}
       title={name ?? outline?.patient ?? texts[act.type]}
       subtitle={act.type === 'expertise' ? request : consultation}
       trailing={<ActBadge act={act} />}

@@ -13,8 +13,8 @@ import { useStatusTexts } from './texts'
 const useTexts = defineTexts({
   waiting: ['Patient is waiting', 'Le patient attend'],
   reportDue: ['Report due', 'Compte rendu à faire'],
-  nursePending: ['Nurse pending', 'Infirmier(ère) à confirmer'],
-  nurseDeclined: ['Nurse declined', 'Infirmier(ère) à remplacer'],
+  nursePending: ['Nurse pending', 'IDE à confirmer'],
+  nurseDeclined: ['Nurse declined', 'IDE à remplacer'],
   toConfirm: ['To confirm', 'À confirmer'],
 })
 

@@ -54,6 +54,7 @@ export const useActTexts = defineTexts({
   expertiseHint: ['Ask a colleague’s opinion', 'Demander l’avis d’un confrère'],
   teleconsultationHint: ['See a patient by video', 'Voir un patient en vidéo'],
   assistedHint: ['With a nurse beside the patient', 'Avec un(e) infirmier(ère) à ses côtés'],
+  teleconsultationInShort: ['Video', 'Vidéo'],
   assistedInShort: ['Assisted', 'Assistée'],
   nurse: ['Nurse', 'Infirmier(ère)'],
   thePatient: ['Patient', 'Patient'],

@@ -22,9 +22,15 @@ import { Text } from '@/ui/text'
 import { ReportDraft } from './report-draft'
 import { useConsultationTexts } from './step-texts'
 
+/** Whether closing comes before joining, as the page's main action. */
+export function isReportNext({ role, status, guestWaiting }: ActView): boolean {
+  return role === 'requester' && status === 'in_progress' && !guestWaiting
+}
+
 /** The report of an open consultation. Signing it is what closes the act. */
 export function Closing({ act }: { act: ActView }): ReactElement {
   const texts = useConsultationTexts()
+  const stepTexts = useStepTexts()
   const reportTexts = useReportTexts()
   const failures = useFailureTexts()
   const step = useActStep()
@@ -52,7 +58,8 @@ export function Closing({ act }: { act: ActView }): ReactElement {
       <FailureNotice failure={step.failure} retry={sign} />
       <Inline wrap gap={12}>
         <Button
-          label={useStepTexts().close}
+          look={isReportNext(act) ? 'filled' : 'outline'}
+          label={stepTexts.close}
           onPress={sign}
           isBusy={step.isBusy}
           disabled={refusal === 'not_started'}

@@ -27,6 +27,8 @@ import {
   useReadingText,
 } from './measurement-texts'
 
+const CELL = { flexGrow: 1, flexBasis: 150 }
+
 export type TypedReadings = { id: string } & Partial<Record<Reading, string>>
 
 export const blankReadings = (): TypedReadings => ({ id: newId() })
@@ -86,12 +88,12 @@ export function MeasurementForm({ actId, draft, onClose }: MeasurementFormProps)
 
   return (
     <Stack gap={12}>
-      <Inline wrap gap={12} align="flex-start">
+      <Inline wrap gap={0} align="flex-start" style={{ columnGap: 12, marginBottom: -12 }}>
         {READINGS.map((reading) => {
           const read = write(reading, values)
           const unit = reading === 'systolic' ? texts.pressureHint : SCALES[reading].unit
           return (
-            <Stack key={reading} style={{ flexGrow: 1, flexBasis: 132, maxWidth: 220 }}>
+            <Stack key={reading} style={[CELL, { paddingBottom: 12 }]}>
               <TextField
                 label={names[reading]}
                 value={draft.content[reading] ?? ''}
@@ -109,6 +111,9 @@ export function MeasurementForm({ actId, draft, onClose }: MeasurementFormProps)
             </Stack>
           )
         })}
+        {/* Empty cells keep the last line's fields as wide as the others. */}
+        <Stack style={CELL} />
+        <Stack style={CELL} />
       </Inline>
       {isSubmitted && isEmpty && <Notice tone="danger" text={texts.noneTyped} />}
       <FailureNotice failure={step.failure} retry={submit} />

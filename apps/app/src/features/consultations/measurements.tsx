@@ -5,7 +5,7 @@ import { isBystander, whyClosed } from '@telemed/domain/acts/act'
 import { unusualMeasures } from '@telemed/domain/consultations/measurements'
 import HeartPulse from 'lucide-react-native/icons/heart-pulse'
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
-import { type ReactElement, useState } from 'react'
+import { type ReactElement, useEffect, useState } from 'react'
 import { useNow } from '@/data/clock'
 import { useDraft } from '@/data/drafts'
 import { useMe } from '@/data/session'
@@ -45,9 +45,17 @@ function Entry({ act }: { act: ActView }): ReactElement {
   const texts = useMeasurementTexts()
   const reading = useDraft(draftKeys.measurements(act.id), blankReadings)
   const [isAsked, setAsked] = useState(false)
-  const typed = reading.value?.content
-  const isBegun =
-    !!typed && READINGS.some((name) => name in typed) && !act.measurements.some(({ id }) => id === typed.id)
+  const draft = reading.value
+  const isBegun = !!draft && READINGS.some((name) => name in draft.content)
+
+  // The entry was saved, and its answer lost on the way back.
+  const isSaved = !!draft && act.measurements.some(({ id }) => id === draft.content.id)
+  useEffect(() => {
+    if (!isSaved) return
+    draft.discard()
+    setAsked(false)
+  })
+
   if (!isAsked && !isBegun)
     return (
       <Inline>
@@ -56,7 +64,7 @@ function Entry({ act }: { act: ActView }): ReactElement {
     )
   return (
     <Loaded reading={reading}>
-      {(draft) => <MeasurementForm actId={act.id} draft={draft} onClose={() => setAsked(false)} />}
+      {(loaded) => <MeasurementForm actId={act.id} draft={loaded} onClose={() => setAsked(false)} />}
     </Loaded>
   )
 }

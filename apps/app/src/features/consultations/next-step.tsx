@@ -4,6 +4,7 @@ import { isBystander, statusAt, whyClosed } from '@telemed/domain/acts/act'
 import { cancelAct } from '@telemed/domain/acts/cancel-act'
 import { whyNotDismiss } from '@telemed/domain/acts/dismiss-act'
 import { NO_SHOW } from '@telemed/domain/consultations/invitation'
+import { whyNotJoin } from '@telemed/domain/consultations/join'
 import { replyAsNurse } from '@telemed/domain/consultations/nurse'
 import { whyNotRearrange } from '@telemed/domain/consultations/schedule'
 import { isProgress } from '@telemed/domain/decision'
@@ -23,6 +24,7 @@ import { FailureNotice } from '@/ui/notice'
 import { Panel } from '@/ui/section'
 import { Inline, Stack } from '@/ui/stack'
 import { Text } from '@/ui/text'
+import { isReportNext } from './closing'
 import { NurseDialog, RescheduleDialog } from './rearrange-dialogs'
 import { useConsultationTexts, useSituationTexts } from './step-texts'
 
@@ -30,6 +32,7 @@ function situationOf(act: ActView, now: Instant): string {
   const status = statusAt(act, now)
   if (act.role === 'nurse' && act.nurseStatus === 'declined') return 'nurse.declined'
   if (status === 'cancelled' || status === 'expired') return status
+  if (act.guestWaiting && !whyNotJoin(act, now)) return 'waiting'
   return `${act.role}.${status === 'scheduled' ? (act.nurseStatus ?? status) : status}`
 }
 
@@ -107,7 +110,7 @@ export function NextStep({ act }: { act: ActView }): ReactElement {
         {act.closingReason ? <Text selectable>{stepTexts.reasonIs(inWords(act.closingReason))}</Text> : null}
       </Stack>
       <FailureNotice {...step} />
-      {mayJoin && <JoinButton act={act} look={needsNurse ? 'outline' : 'filled'} />}
+      {mayJoin && <JoinButton act={act} look={needsNurse || isReportNext(act) ? 'outline' : 'filled'} />}
       {buttons.length > 0 && <Inline wrap>{buttons}</Inline>}
       {dialog === 'reschedule' && mayRearrange && <RescheduleDialog act={act} onClose={close} />}
       {dialog === 'nurse' && mayRearrange && <NurseDialog act={act} onClose={close} />}

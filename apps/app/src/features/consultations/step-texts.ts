@@ -3,7 +3,7 @@ import { defineTexts } from '@/ui/language'
 type Named = (name: string) => string
 
 /** What the panel says. The name is the nurse's for the requester, and the requester's for the nurse. */
-export const useSituationTexts = defineTexts({
+export const useSituationTexts = defineTexts<Record<string, Named>>({
   'requester.scheduled': [() => 'The consultation is scheduled', () => 'La consultation est planifiée'],
   'requester.invited': [
     (name) => `${name} has not confirmed yet`,
@@ -33,12 +33,16 @@ export const useSituationTexts = defineTexts({
   'nurse.declined': [() => 'You declined this consultation', () => 'Vous avez refusé cette consultation'],
   'nurse.in_progress': [() => 'The consultation has started', () => 'La consultation a commencé'],
   'nurse.completed': [(name) => `${name} signed the report`, (name) => `${name} a signé le compte rendu`],
+  waiting: [
+    () => 'The patient is there. Join the call to see them.',
+    () => 'Le patient est là. Rejoignez l’appel pour le voir.',
+  ],
   cancelled: [() => 'This consultation was cancelled', () => 'Cette consultation a été annulée'],
   expired: [
     () => 'No professional joined, so this consultation expired',
     () => 'Aucun professionnel ne s’est connecté : cette consultation a expiré',
   ],
-} as Record<string, [Named, Named]>)
+})
 
 export const useConsultationTexts = defineTexts({
   reschedule: ['Reschedule…', 'Reporter…'],
