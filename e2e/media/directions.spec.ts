@@ -8,6 +8,7 @@ import {
   links,
   openTracks,
   test,
+  watchFor,
 } from '../support/media'
 
 const ROUTES = [
@@ -35,8 +36,10 @@ for (const { name, two, three, camera } of ROUTES) {
       await expect.poll(() => openTracks(doctor)).toEqual(['audio', 'video'])
       await Promise.all([expectIdleLinks(doctor, 1), expectIdleLinks(guest, 1)])
 
+      const falseSigns = await watchFor(guest, /Camera off|Muted/)
       await admit(doctor)
       await expectExchange(doctor, guest)
+      expect(await falseSigns()).toEqual([])
       await expectRoutes([doctor, guest], two)
 
       await must(members.requester.acts.complete({ actId, report: 'Well.' }))

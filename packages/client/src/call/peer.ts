@@ -37,7 +37,8 @@ export interface Peer {
   view(): PeerView
   /** Whether we are holding our own picture back from them. */
   isHoldingVideo(): boolean
-  send(tracks: Record<Kind, MediaStreamTrack | null>): void
+  /** Without `mayExchange` they learn only which devices are on, so that an admission shows no false "Camera off". */
+  send(tracks: Record<Kind, MediaStreamTrack | null>, mayExchange: boolean): void
   receive(signal: Signal): void
   /** Signals may have been lost, on our side or theirs. */
   onLineBack(): void
@@ -68,6 +69,7 @@ export function createPeer(options: PeerOptions): Peer {
   let link: Link | null = null
   let offered: Record<Kind, MediaStreamTrack | null> = { audio: null, video: null }
   let theirs: Sending = { microphone: false, camera: false, isVideoPaused: false }
+  let mayExchange = false
   let isSampling = false
   let turn = 0
   let retryAt = Date.now() + FIRST_TRY_MS
@@ -84,7 +86,7 @@ export function createPeer(options: PeerOptions): Peer {
       )
   }
 
-  const isHoldingVideo = (): boolean => offered.video !== null && watch.shouldPauseVideo()
+  const isHoldingVideo = (): boolean => mayExchange && offered.video !== null && watch.shouldPauseVideo()
 
   function open(id: string): Link {
     link?.connection.close()
@@ -115,7 +117,7 @@ export function createPeer(options: PeerOptions): Peer {
     if (closed) return
     const tracks = { ...offered, video: isHoldingVideo() ? null : offered.video }
     for (const { sender, receiver } of link?.connection.getTransceivers() ?? []) {
-      sender.replaceTrack(tracks[receiver.track.kind as Kind]).catch(() => {})
+      sender.replaceTrack(mayExchange ? tracks[receiver.track.kind as Kind] : null).catch(() => {})
     }
     beat()
   }
@@ -189,9 +191,10 @@ export function createPeer(options: PeerOptions): Peer {
       sound: streams.audio,
       picture: streams.video,
     }),
-    send(tracks) {
-      const isSame = KINDS.every((kind) => tracks[kind] === offered[kind])
+    send(tracks, may) {
+      const isSame = may === mayExchange && KINDS.every((kind) => tracks[kind] === offered[kind])
       offered = tracks
+      mayExchange = may
       if (isSame) beat()
       else applyTracks()
     },

@@ -70,11 +70,8 @@ export function createWebRtcCall(options: WebRtcCallOptions): CallService {
 
   function sendTracks(): void {
     const { microphone, camera } = media.get()
-    for (const other of others.values()) {
-      other.peer.send(
-        mayExchange(other) ? { audio: microphone.track, video: camera.track } : { audio: null, video: null },
-      )
-    }
+    const tracks = { audio: microphone.track, video: camera.track }
+    for (const other of others.values()) other.peer.send(tracks, mayExchange(other))
   }
 
   function meet(party: Party): Other {
