@@ -1,4 +1,5 @@
 import { must } from '@telemed/client/result'
+import { draftKeys } from '@telemed/contract/drafts'
 import { outcome, PASSWORD } from '#testing/clinic'
 import { expect, test } from '#testing/test'
 
@@ -40,4 +41,15 @@ test('past 1,000 drafts a new one is refused, and an old one can still be saved'
     message: expect.stringContaining('drafts'),
   })
   expect(outcome(await gp.drafts.save({ key: 'k1', content: 'b' }))).toBe('ok')
+})
+
+test('deleting a patient file deletes the unsent request and booking about them', async ({ clinic }) => {
+  const [gp] = await clinic.verified('gp')
+  const { id: patientId } = await clinic.patient(gp)
+  const keys = [draftKeys.request(patientId), draftKeys.booking(patientId)]
+  for (const key of keys) await must(gp.drafts.save({ key, content: 'Chest pain' }))
+
+  await must(gp.patients.remove({ patientId }))
+
+  for (const key of keys) expect(await must(gp.drafts.get({ key }))).toEqual({ content: null })
 })

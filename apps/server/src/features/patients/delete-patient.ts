@@ -23,7 +23,7 @@ export const deletePatient = command(patients.remove, async (tx, { patientId }) 
   await tx.db
     .deleteFrom('drafts')
     .where('ownerId', '=', tx.me)
-    .where('key', '=', draftKeys.request(patientId))
+    .where('key', 'in', [draftKeys.request(patientId), draftKeys.booking(patientId)])
     .execute()
   await tx.db.deleteFrom('patients').where('id', '=', patientId).execute()
   await recordAudit(
