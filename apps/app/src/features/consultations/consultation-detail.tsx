@@ -14,6 +14,7 @@ import { Text } from '@/ui/text'
 import { useBookingTexts } from './booking-texts'
 import { Incidents, WrittenInCall } from './call-record'
 import { Closing } from './closing'
+import { Consent } from './consent'
 import { Invitation } from './invitation'
 import { Measurements } from './measurements'
 import { NextStep } from './next-step'
@@ -39,6 +40,7 @@ export function ConsultationDetail({ act, onOpenDocument }: ConsultationDetailPr
         </Section>
       ) : null}
       <Declines act={act} />
+      <Consent act={act} />
       <Invitation act={act} />
       {isOpen && act.role === 'requester' && <Closing act={act} />}
       {writings}
