@@ -301,3 +301,12 @@ test('the sign-in page leads to the guest’s, which is light, follows the langu
   await page.reload()
   await expect(title(page, 'Join your video appointment')).toBeVisible()
 })
+
+test('the app’s service worker leaves the guest’s page to the server', async ({ gp, visit }) => {
+  const page = await visit(gp, '/', { serviceWorkers: 'allow' })
+  await page.waitForFunction(() => navigator.serviceWorker.controller !== null)
+
+  expect((await page.goto('/patients')).fromServiceWorker()).toBe(true)
+  expect((await page.goto('/join')).fromServiceWorker()).toBe(false)
+  await expect(title(page, 'Join your video appointment')).toBeVisible()
+})
