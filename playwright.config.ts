@@ -6,9 +6,13 @@ import { chromiumOptions } from './scripts/programs/chromium'
 export default defineConfig({
   testDir: 'e2e',
   testMatch: '**/*.spec.ts',
-  globalSetup: ['./scripts/testing/embedded-setup.ts', './scripts/build-web.ts'],
+  globalSetup: [
+    './scripts/testing/embedded-setup.ts',
+    './scripts/testing/browser-setup.ts',
+    './scripts/build-web.ts',
+  ],
   // A worker is a browser, a server and a database.
-  workers: Math.min(Math.max(2, Math.floor(availableParallelism() / 2)), 4),
+  workers: Math.min(Math.max(2, availableParallelism() - 1), 4),
   timeout: 120_000,
   expect: { timeout: 15_000 },
   reporter: 'list',

@@ -16,7 +16,7 @@ type Visit = (
 export const test = base.extend<{ clinic: Clinic; visit: Visit }>({
   // biome-ignore lint/correctness/noEmptyPattern: Playwright reads a fixture's dependencies from this pattern
   clinic: async ({}, use) => {
-    const clinic = await openClinic()
+    const clinic = await openClinic(process.env.TELEMED_TEST_POSTGRES ? 'postgres' : 'embedded')
     await use(clinic)
     await clinic.close()
   },

@@ -3,10 +3,18 @@ import Volume2 from 'lucide-react-native/icons/volume-2'
 import { type ReactElement, useState } from 'react'
 import { Sound } from '@/platform/media-view'
 import { Button } from '@/ui/button'
+import { LargeButton } from '@/ui/large/button'
 import { useStageTexts } from './stage-texts'
 
 /** Plays everyone's voice, and asks for a tap if the browser wants one first. */
-export function Sounds({ participants }: { participants: Participant[] }): ReactElement {
+export function Sounds({
+  participants,
+  isLarge,
+}: {
+  participants: Participant[]
+  isLarge?: boolean
+}): ReactElement {
+  const Enable = isLarge ? LargeButton : Button
   const t = useStageTexts()
   const [blocked, setBlocked] = useState<Record<string, (() => void) | null>>({})
   const waiting = Object.values(blocked).filter((unblock) => unblock !== null)
@@ -24,7 +32,7 @@ export function Sounds({ participants }: { participants: Participant[] }): React
           ),
       )}
       {waiting.length > 0 && (
-        <Button
+        <Enable
           look="filled"
           icon={Volume2}
           label={t.enableSound}

@@ -54,7 +54,7 @@ export function CallStage(props: CallStageProps): ReactElement {
           </Text>
         </Inline>
       )}
-      {!isSilent && <Sounds participants={present} />}
+      {!isSilent && <Sounds participants={present} isLarge={isLarge} />}
       <View
         onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
         style={{ flex: 1, gap: 8, flexDirection: isWide ? 'row' : 'column' }}

@@ -44,7 +44,7 @@ export function PartyTile({ participant, name, isLarge }: PartyTileProps): React
       )}
       <Inline wrap gap={4} style={styles.signs}>
         <Plate>
-          <Text strong size={isLarge ? 'subheading' : 'small'} numberOfLines={1}>
+          <Text strong size={isLarge ? 'heading' : 'small'} numberOfLines={1}>
             {name}
           </Text>
           {link === 'good' && (

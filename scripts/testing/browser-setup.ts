@@ -1,0 +1,7 @@
+import { findPostgres } from '../programs/postgres'
+import setUpPostgres from './postgres-setup'
+
+/** Each browser test has a database of its own, which PostgreSQL makes in a tenth of the embedded engine's time. */
+export default async function setUp(): ReturnType<typeof setUpPostgres> {
+  return findPostgres() ? setUpPostgres() : undefined
+}
