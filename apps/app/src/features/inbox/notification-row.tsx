@@ -30,7 +30,10 @@ const useKindTexts = defineTexts<Record<NotificationKind, (name: string) => stri
     () => 'Your request expired without an answer',
     () => 'Votre demande a expiré sans réponse',
   ],
-  act_cancelled: [(name) => `${name} cancelled an act`, (name) => `${name} a annulé un acte`],
+  act_cancelled: [
+    (name) => (name ? `${name} cancelled an act` : 'An act was cancelled'),
+    (name) => (name ? `${name} a annulé un acte` : 'Un acte a été annulé'),
+  ],
   addendum_added: [(name) => `${name} added an addendum`, (name) => `${name} a ajouté un addendum`],
   document_added: [(name) => `${name} added a document`, (name) => `${name} a ajouté un document`],
   nurse_invited: [

@@ -27,7 +27,7 @@ export const useOperatorTexts = defineTexts({
     'Contrôlez d’abord ce numéro dans l’annuaire santé. Une fois vérifiée, cette personne pourra solliciter ses confrères et leur répondre.',
   ],
   suspendText: [
-    'They lose access at once, and the requests that wait for them are declined.',
-    'Cette personne perd aussitôt son accès, et les demandes qui l’attendent sont refusées.',
+    'They lose access at once. The requests that wait for them are declined, and their scheduled consultations cancelled.',
+    'Cette personne perd aussitôt son accès. Les demandes qui l’attendent sont refusées, et ses consultations planifiées annulées.',
   ],
 })

@@ -11,6 +11,7 @@ import { command, type Route } from '#core/route'
 import type { Tx } from '#core/transaction'
 import { mailAccount } from '#features/accounts/mails'
 import { lockProfessional, type ProfessionalRow, saveProfessional } from '#features/accounts/professionals'
+import { cancelScheduledBy } from '#features/acts/cancel-act'
 import { withdrawAllFor } from '#features/acts/consultations/nurse'
 import { declineAllFor } from '#features/acts/decline-act'
 import { successionSweep } from '#features/networks/succession-sweep'
@@ -40,6 +41,7 @@ export const suspend = review(operator.suspend, async (tx, professional) => {
   await saveProfessional(tx, professional, suspendProfessional(professional))
   await declineAllFor(tx, professional.id)
   await withdrawAllFor(tx, professional.id)
+  await cancelScheduledBy(tx, professional.id)
   tx.nudge(successionSweep.name)
   tx.publish({ revoke: professional.id })
 })

@@ -121,6 +121,20 @@ test('a suspended nurse withdraws, and the requester is told', async ({ clinic }
   expect(await inbox(gp)).toContain('nurse_declined')
 })
 
+test('a suspended doctor’s consultations are cancelled, and the patient and the nurse are told', async ({
+  clinic,
+}) => {
+  const [gp, ines] = await clinic.verified('gp', 'ines')
+  const patientEmail = address()
+  const { code } = await consultation(clinic, { from: gp, nurse: ines, patientEmail })
+
+  await must((await clinic.operator()).operator.suspend({ accountId: gp.id }))
+
+  expect(outcome(await clinic.stranger.guest.lookUp({ code }))).toBe('act_cancelled')
+  expect(await inbox(ines)).toContain('act_cancelled')
+  expect((await clinic.mailTo(patientEmail))[0].subject).toBe('Your video appointment is cancelled')
+})
+
 test('rescheduling voids the code and asks the nurse again, once', async ({ clinic }) => {
   const [gp, ines] = await clinic.verified('gp', 'ines')
   const patientEmail = address()
