@@ -19,7 +19,8 @@ test('the demo’s banner moves the clock and shows the mail', async ({ page }) 
     await button(page, 'Demo tools').click()
     await button(page, '+25 h').click()
     await button(dialog(page), 'Close').click()
-    await expect(button(page, /Expired$/)).toHaveCount(expired + due)
+    // The urgent requests, and the consultation that nobody joined.
+    await expect(button(page, /Expired$/)).toHaveCount(expired + due + 1)
 
     await button(page, 'Profile').click()
     await button(page, 'Sign out').click()

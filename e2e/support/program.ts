@@ -27,5 +27,5 @@ export async function withProgram(args: string[], env: object, work: (printed: s
 /** Puts `telemed serve` in the place of the clinic's server, on its data and port. */
 export function withServe(clinic: Clinic, env: object, work: (printed: string) => Promise<void>) {
   const args = ['serve', '--data', clinic.storage.dataDir, '--port', new URL(clinic.url).port]
-  return clinic.restart(() => withProgram(args, env, work))
+  return clinic.restart(() => withProgram(args, { DATABASE_URL: clinic.storage.databaseUrl, ...env }, work))
 }
