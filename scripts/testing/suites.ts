@@ -76,7 +76,7 @@ export const SUITES: Suite[] = [
   },
   {
     name: 'media',
-    about: 'calls between real browsers, which take about four minutes',
+    about: 'calls between real browsers, which take four or five minutes',
     needs: async () => (await needChromium()) ?? (await needCoturn()),
     run: () => playwright('media'),
   },
