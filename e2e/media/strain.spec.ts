@@ -10,7 +10,8 @@ test('neither a restart of the server, a frozen page nor a flip interrupts the c
 }) => {
   const visit = await book()
   const { doctor, guest } = await inCall(visit)
-  const interruption = /Reconnecting…|Connecting…|Connection lost|You are in the right place|“Odette” is waiting/
+  const interruption =
+    /Reconnecting…|Connecting…|Connection lost|You are in the right place|“Odette” is waiting/
   const shown = await Promise.all([doctor, guest].map((party) => watchFor(party, interruption)))
 
   // The guest comes back first, to a room that lists nobody else.
