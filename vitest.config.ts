@@ -21,7 +21,7 @@ export default defineConfig({
     maxWorkers: Math.min(availableParallelism(), 8),
     projects: [
       { test: { name: 'unit', include: UNIT, testTimeout: 60_000 } },
-      server('embedded'),
+      server('embedded', ['**/*.postgres.test.ts']),
       server('postgres', ['**/*.embedded.test.ts']),
     ],
   },

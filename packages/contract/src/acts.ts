@@ -100,6 +100,7 @@ export const acts = {
       type: choice(ACT_TYPES),
       patientId: id,
     }) as unknown as ObjectSchema<NewAct>,
+    variants: [expertiseInput, consultationInput],
     output: actView,
   }),
   list: endpoint({

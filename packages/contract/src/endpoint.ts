@@ -13,6 +13,8 @@ export interface Endpoint {
   summary: string
   callers: Callers
   input: AnyObjectSchema
+  /** The bodies that `input` stands for, when which fields are required depends on one of them. */
+  variants?: readonly AnyObjectSchema[]
   /** The schema of a JSON answer, or `file` for bytes. */
   output: Schema | 'file'
   /** The body is a file, its name is in `X-File-Name`, and the other fields are in the query. */

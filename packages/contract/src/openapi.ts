@@ -36,6 +36,7 @@ export function openApiDocument(groups: EndpointGroups, version: string): Json {
 function operation(name: string, endpoint: Endpoint): Json {
   const inPath = pathFields(endpoint)
   const { fields } = endpoint.input.describe()
+  const bodies = (endpoint.variants ?? [endpoint.input]).map((body) => body.omit(inPath))
   const parameters = Object.entries(fields)
     .filter(([field]) => inPath.includes(field) || !hasJsonBody(endpoint))
     .map(([field, description]) => ({
@@ -54,7 +55,7 @@ function operation(name: string, endpoint: Endpoint): Json {
     security: endpoint.callers === 'anyone' ? [] : [{ bearer: [] }],
     parameters,
     ...(endpoint.upload && { requestBody: { required: true, content: BYTES } }),
-    ...(hasJsonBody(endpoint) && { requestBody: { content: json(endpoint.input.omit(inPath)) } }),
+    ...(hasJsonBody(endpoint) && { requestBody: { content: json(...bodies) } }),
     responses: {
       200: { description: 'Done', content: endpoint.output === 'file' ? BYTES : json(endpoint.output) },
       default: {
@@ -65,8 +66,9 @@ function operation(name: string, endpoint: Endpoint): Json {
   }
 }
 
-function json(schema: Schema): Json {
-  return { 'application/json': { schema: jsonSchema(schema.describe()) } }
+function json(...alternatives: Schema[]): Json {
+  const schemas = alternatives.map((schema) => jsonSchema(schema.describe()))
+  return { 'application/json': { schema: schemas.length > 1 ? { oneOf: schemas } : schemas[0] } }
 }
 
 function jsonSchema(description: SchemaFieldDescription): Json {

@@ -82,7 +82,9 @@ test('OpenAPI describes every endpoint, with its limits', async ({ clinic }) => 
       .map(([name]) => name)
       .sort(),
   )
-  expect(paths['/api/acts'].post.requestBody.content['application/json'].schema).toMatchObject({
+  const [request, consultation] = paths['/api/acts'].post.requestBody.content['application/json'].schema.oneOf
+  expect(consultation.required).toEqual(['id', 'type', 'patientId', 'scheduledAt', 'durationMin'])
+  expect(request).toMatchObject({
     required: expect.arrayContaining(['id', 'question', 'consent']),
     properties: { question: { minLength: 20, maxLength: 4000 }, urgency: { enum: ['routine', 'urgent'] } },
   })

@@ -7,10 +7,8 @@ import { onTestFinished } from 'vitest'
 import { history, openChannel, openDevice, say, upTo } from '#testing/chat'
 import { checkedClient } from '#testing/checked-client'
 import { rawSocket } from '#testing/raw-socket'
-import { engine, expect, test } from '#testing/test'
+import { expect, test } from '#testing/test'
 import { startServer } from '../../server'
-
-const onPostgres = test.runIf(engine === 'postgres')
 
 async function secondServer(clinic) {
   const { config, clock, log } = clinic.server.services
@@ -19,32 +17,29 @@ async function secondServer(clinic) {
   return server
 }
 
-onPostgres(
-  'a message on one server is shown, and its receipt heard, through the other',
-  async ({ clinic }) => {
-    const { url } = await secondServer(clinic)
-    const { gp, ana, conversationId } = await openChannel(clinic)
-    const there = openDevice(clinic, ana, { url, client: checkedClient(() => url, ana.token) })
-    const [here, relayed] = [await rawSocket(clinic, gp), await rawSocket({ url }, gp)]
-    there.chat.watch(conversationId)
-    await expect.poll(() => there.state).toBe('open')
+test('a message on one server is shown, and its receipt heard, through the other', async ({ clinic }) => {
+  const { url } = await secondServer(clinic)
+  const { gp, ana, conversationId } = await openChannel(clinic)
+  const there = openDevice(clinic, ana, { url, client: checkedClient(() => url, ana.token) })
+  const [here, relayed] = [await rawSocket(clinic, gp), await rawSocket({ url }, gp)]
+  there.chat.watch(conversationId)
+  await expect.poll(() => there.state).toBe('open')
 
-    // Too long for a NOTIFY, which carries ids alone.
-    const body = '🩺'.repeat(4000)
-    await say(gp, conversationId, body)
+  // Too long for a NOTIFY, which carries ids alone.
+  const body = '🩺'.repeat(4000)
+  await say(gp, conversationId, body)
 
-    await expect.poll(() => there.bodies(conversationId)).toEqual([body])
-    await expect.poll(here.heard).toContainEqual({
-      type: 'horizon',
-      conversationId,
-      memberId: ana.id,
-      horizon: { deliveredSeq: 1, readSeq: 0 },
-    })
-    expect(await relayed.heard()).toContainEqual({ type: 'hint', kind: 'messages', id: conversationId })
-  },
-)
+  await expect.poll(() => there.bodies(conversationId)).toEqual([body])
+  await expect.poll(here.heard).toContainEqual({
+    type: 'horizon',
+    conversationId,
+    memberId: ana.id,
+    horizon: { deliveredSeq: 1, readSeq: 0 },
+  })
+  expect(await relayed.heard()).toContainEqual({ type: 'hint', kind: 'messages', id: conversationId })
+})
 
-onPostgres('sends to the same channels through both servers leave no gap and no copy', async ({ clinic }) => {
+test('sends to the same channels through both servers leave no gap and no copy', async ({ clinic }) => {
   const other = await secondServer(clinic)
   const { gp, ana, conversationId } = await openChannel(clinic)
   const ids = [conversationId, (await clinic.network({ owner: gp, members: [ana] })).conversationId]
@@ -61,7 +56,7 @@ onPostgres('sends to the same channels through both servers leave no gap and no 
   for (const id of ids) expect((await history(ana, id)).map(({ seq }) => seq)).toEqual(upTo(60))
 })
 
-onPostgres('a removal and a sign-out on one server reach the sockets of the other', async ({ clinic }) => {
+test('a removal and a sign-out on one server reach the sockets of the other', async ({ clinic }) => {
   const other = await secondServer(clinic)
   const { gp, ana, networkId, conversationId } = await openChannel(clinic)
   const { heard, closed } = await rawSocket(other, ana)
@@ -76,7 +71,7 @@ onPostgres('a removal and a sign-out on one server reach the sockets of the othe
   expect(kinds).not.toContain('messages')
 })
 
-onPostgres('a server that may have missed something makes its clients catch up', async ({ clinic }) => {
+test('a server that may have missed something makes its clients catch up', async ({ clinic }) => {
   const { closed } = await rawSocket(clinic, await clinic.professional('gp'))
 
   await sql`select pg_terminate_backend(pid) from pg_stat_activity
@@ -85,7 +80,7 @@ onPostgres('a server that may have missed something makes its clients catch up',
   expect(await closed).toBe(CLOSE_CODES.resync)
 })
 
-onPostgres('a burst to the largest network is relayed whole, and to no socket twice', async ({ clinic }) => {
+test('a burst to the largest network is relayed whole, and to no socket twice', async ({ clinic }) => {
   const other = await secondServer(clinic)
   const [ana] = await clinic.verified('ana')
   const sockets = [await rawSocket(clinic, ana), await rawSocket(other, ana)]
