@@ -1,10 +1,14 @@
-import type { AnyObjectSchema, InferType, Schema } from 'yup'
+import type { AnyObjectSchema, InferType, Schema, SchemaDescription } from 'yup'
 
 /**
  * Who may call an endpoint, before any row is looked at.
  * `signedIn` is any account, `professional` a pending or verified one, `guest` a device that entered with a code.
  */
 export type Callers = 'anyone' | 'guest' | 'signedIn' | 'professional' | 'verified' | 'operator'
+
+export interface Describable {
+  describe(): SchemaDescription
+}
 
 export interface Endpoint {
   method: 'GET' | 'POST' | 'PUT' | 'DELETE'
@@ -14,7 +18,7 @@ export interface Endpoint {
   callers: Callers
   input: AnyObjectSchema
   /** The bodies that `input` stands for, when which fields are required depends on one of them. */
-  variants?: readonly AnyObjectSchema[]
+  variants?: readonly Describable[]
   /** The schema of a JSON answer, or `file` for bytes. */
   output: Schema | 'file'
   /** The body is a file, its name is in `X-File-Name`, and the other fields are in the query. */

@@ -1,12 +1,11 @@
 import type {
-  Schema,
   SchemaDescription,
   SchemaFieldDescription,
   SchemaInnerTypeDescription,
   SchemaObjectDescription,
 } from 'yup'
 import { type EndpointGroups, namedEndpoints } from './api'
-import { type Endpoint, HEADERS, hasJsonBody, pathFields } from './endpoint'
+import { type Describable, type Endpoint, HEADERS, hasJsonBody, pathFields } from './endpoint'
 import { ERRORS } from './errors'
 
 type Json = Record<string, unknown>
@@ -36,7 +35,7 @@ export function openApiDocument(groups: EndpointGroups, version: string): Json {
 function operation(name: string, endpoint: Endpoint): Json {
   const inPath = pathFields(endpoint)
   const { fields } = endpoint.input.describe()
-  const bodies = (endpoint.variants ?? [endpoint.input]).map((body) => body.omit(inPath))
+  const bodies = endpoint.variants ?? [endpoint.input.omit(inPath)]
   const parameters = Object.entries(fields)
     .filter(([field]) => inPath.includes(field) || !hasJsonBody(endpoint))
     .map(([field, description]) => ({
@@ -66,7 +65,7 @@ function operation(name: string, endpoint: Endpoint): Json {
   }
 }
 
-function json(...alternatives: Schema[]): Json {
+function json(...alternatives: Describable[]): Json {
   const schemas = alternatives.map((schema) => jsonSchema(schema.describe()))
   return { 'application/json': { schema: schemas.length > 1 ? { oneOf: schemas } : schemas[0] } }
 }
