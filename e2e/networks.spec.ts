@@ -142,9 +142,12 @@ test('a member who missed the news learns "Already taken" from their tap', async
   const page = await visit(ben)
   await page.routeWebSocket('**/api/socket*', () => {})
   await page.goto(`/acts/${actId}`)
-  await button(page, 'Accept').waitFor()
+  // The other member wins while the tap is on its way, so no refresh of the page can bring the news first.
+  await page.route('**/api/acts/*/accept', async (route) => {
+    await must(ana.acts.accept({ actId }))
+    await route.continue()
+  })
 
-  await must(ana.acts.accept({ actId }))
   await button(page, 'Accept').click()
   await expect(text(page, QUESTION)).toHaveCount(0)
   await expect(text(page, /^Already taken$/)).toBeVisible()
