@@ -6,7 +6,7 @@ import { batched } from '#platform/batched'
 import type { Database } from '#platform/database/database'
 import { prepared } from '#platform/database/prepared'
 import type { Tables } from '#platform/database/tables'
-import { sha256 } from '#platform/secrets'
+import { uuidFrom } from '#platform/secrets'
 import type { QueryContext } from './route'
 import { perServer } from './services'
 import type { Tx } from './transaction'
@@ -70,12 +70,8 @@ export async function recordOpening(
   opening: string | null | undefined,
   entry: AuditEntry,
 ): Promise<AuditRow> {
-  const id = opening ? asUuid(sha256(JSON.stringify([ctx.session.id, opening, entry]))) : randomUUID()
+  const id = opening ? uuidFrom(JSON.stringify([ctx.session.id, opening, entry])) : randomUUID()
   const row = { ...entry, id, at: ctx.now, actorId: ctx.me }
   await insertTogether(ctx.services)(row)
   return row
-}
-
-function asUuid(hex: string): string {
-  return hex.replace(/^(.{8})(.{4}).(.{3}).(.{3})(.{12}).*/, '$1-$2-8$3-8$4-$5')
 }
