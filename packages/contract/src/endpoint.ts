@@ -1,4 +1,5 @@
-import type { AnyObjectSchema, InferType, Schema, SchemaDescription } from 'yup'
+import type { InferType, Schema, SchemaDescription } from 'yup'
+import type { InputSchema } from './validate'
 
 /**
  * Who may call an endpoint, before any row is looked at.
@@ -16,7 +17,7 @@ export interface Endpoint {
   path: string
   summary: string
   callers: Callers
-  input: AnyObjectSchema
+  input: InputSchema
   /** The bodies that `input` stands for, when which fields are required depends on one of them. */
   variants?: readonly Describable[]
   /** The schema of a JSON answer, or `file` for bytes. */

@@ -35,7 +35,7 @@ export function openApiDocument(groups: EndpointGroups, version: string): Json {
 function operation(name: string, endpoint: Endpoint): Json {
   const inPath = pathFields(endpoint)
   const { fields } = endpoint.input.describe()
-  const bodies = endpoint.variants ?? [endpoint.input.omit(inPath)]
+  const bodies = endpoint.variants ?? [endpoint.input.omit(inPath as never[])]
   const parameters = Object.entries(fields)
     .filter(([field]) => inPath.includes(field) || !hasJsonBody(endpoint))
     .map(([field, description]) => ({

@@ -1,4 +1,19 @@
-import { type AnyObjectSchema, type InferType, ValidationError } from 'yup'
+import {
+  type AnyObject,
+  type InferType,
+  type ISchema,
+  type SchemaObjectDescription,
+  type ValidateOptions,
+  ValidationError,
+} from 'yup'
+
+/** A yup object. Whether one fits yup's own `AnyObjectSchema` depends on the order in which files are checked. */
+export interface InputSchema extends ISchema<AnyObject> {
+  fields: object
+  describe(): SchemaObjectDescription
+  omit(names: never[]): { describe(): SchemaObjectDescription }
+  validateSync(value: unknown, options?: ValidateOptions): unknown
+}
 
 export const FIELD_PROBLEMS = {
   required: 'is required',
@@ -33,7 +48,7 @@ export type FieldProblems = Record<string, FieldProblem>
 export type Validated<Value> = { ok: true; value: Value } | { ok: false; fields: FieldProblems }
 
 /** The one check of an input, for forms and for the server. Unknown keys are dropped. */
-export function validate<S extends AnyObjectSchema>(schema: S, input: object): Validated<InferType<S>> {
+export function validate<S extends InputSchema>(schema: S, input: object): Validated<InferType<S>> {
   const known = Object.entries(input).filter(([name]) => Object.hasOwn(schema.fields, name))
   // Inputs are flat. yup would stringify a nested value, which a crafted one turns into a crash.
   const nested = known.find(([, value]) => [value].flat().some((item) => typeof item === 'object' && item))
@@ -41,7 +56,7 @@ export function validate<S extends AnyObjectSchema>(schema: S, input: object): V
 
   try {
     const options = { abortEarly: false, disableStackTrace: true }
-    return { ok: true, value: schema.validateSync(Object.fromEntries(known), options) }
+    return { ok: true, value: schema.validateSync(Object.fromEntries(known), options) as InferType<S> }
   } catch (error) {
     if (!ValidationError.isError(error)) throw error
     const fields: FieldProblems = {}

@@ -1,8 +1,8 @@
 import type { Failure } from '@telemed/client/result'
-import { type FieldProblem, type FieldProblems, validate } from '@telemed/contract/validate'
+import { type FieldProblem, type FieldProblems, type InputSchema, validate } from '@telemed/contract/validate'
 import { useEffect } from 'react'
 import { type FieldErrors, type FieldValues, useForm as useHookForm } from 'react-hook-form'
-import type { AnyObjectSchema, InferType } from 'yup'
+import type { InferType } from 'yup'
 
 export interface FieldBinding<Value> {
   value: Value
@@ -21,7 +21,7 @@ export interface Form<Typed> {
   failure: Failure | null
 }
 
-interface FormOptions<Schema extends AnyObjectSchema, Typed> {
+interface FormOptions<Schema extends InputSchema, Typed> {
   /** From the contract, so that the form and the server apply the same rules. */
   schema: Schema
   /** In the order of the fields on screen. */
@@ -45,7 +45,7 @@ function toErrors(fields: FieldProblems): FieldErrors {
 }
 
 /** Checks on submit, moves the focus to the first wrong field, and from then on checks as one types. */
-export function useForm<Schema extends AnyObjectSchema, Typed extends object>(
+export function useForm<Schema extends InputSchema, Typed extends object>(
   options: FormOptions<Schema, Typed>,
 ): Form<Typed> {
   const { schema, initial, prepare = (typed) => typed, failure } = options

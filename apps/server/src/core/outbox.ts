@@ -1,6 +1,6 @@
 import { after, HOUR, MINUTE, SECOND } from '@telemed/domain/time'
 import { sql } from 'kysely'
-import type { Job } from '#platform/database/tables'
+import type { Job } from '#platform/database/tables/deliveries'
 import { Undeliverable } from '#platform/mailer'
 import type { Services } from './services'
 import type { Sweep } from './sweeps'

@@ -1,7 +1,7 @@
 import { ERRORS, type ErrorBody, type ErrorCode } from '@telemed/contract/errors'
-import { describeProblems, type FieldProblems, validate } from '@telemed/contract/validate'
+import { describeProblems, type FieldProblems, type InputSchema, validate } from '@telemed/contract/validate'
 import type { Decision, Effect } from '@telemed/domain/decision'
-import type { AnyObjectSchema, InferType } from 'yup'
+import type { InferType } from 'yup'
 
 /** Thrown to answer with a 4xx. Inside a command it also rolls the transaction back. */
 export class Refused extends Error {
@@ -17,7 +17,7 @@ export function invalid(fields: FieldProblems): Refused {
   return new Refused('invalid', describeProblems(fields), fields)
 }
 
-export function valid<Schema extends AnyObjectSchema>(schema: Schema, input: object): InferType<Schema> {
+export function valid<Schema extends InputSchema>(schema: Schema, input: object): InferType<Schema> {
   const result = validate(schema, input)
   if (!result.ok) throw invalid(result.fields)
   return result.value

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto'
 import { api, namedEndpoints } from '@telemed/contract/api'
-import { ACCESS, buildScene, PARTICIPANTS } from '#testing/access-table'
+import { buildScene, PARTICIPANTS } from '#testing/access/scene'
+import { ACCESS } from '#testing/access/table'
 import { outcome } from '#testing/clinic'
 import { expect, test } from '#testing/test'
 

@@ -1,6 +1,7 @@
 import { must } from '@telemed/client/result'
 import { api, namedEndpoints } from '@telemed/contract/api'
-import { ACCESS, buildScene, PARTICIPANTS } from '#testing/access-table'
+import { buildScene, PARTICIPANTS } from '#testing/access/scene'
+import { ACCESS } from '#testing/access/table'
 import { say } from '#testing/chat'
 import { outcome } from '#testing/clinic'
 import { rawSocket } from '#testing/raw-socket'

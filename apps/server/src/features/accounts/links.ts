@@ -1,7 +1,7 @@
 import { after, DAY, MINUTE } from '@telemed/domain/time'
 import { Refused } from '#core/refusal'
 import type { Reader, Tx } from '#core/transaction'
-import type { LinkPurpose } from '#platform/database/tables'
+import type { LinkPurpose } from '#platform/database/tables/accounts'
 import { newToken, sha256 } from '#platform/secrets'
 
 const LIFETIMES_MS: Record<LinkPurpose, number> = { confirm: 7 * DAY, reset: 30 * MINUTE, setup: DAY }

@@ -1,6 +1,6 @@
 import type { Identity } from '@telemed/domain/accounts/professional'
 import type { Tx } from '#core/transaction'
-import type { Signature } from '#platform/database/tables'
+import type { Signature } from '#platform/database/tables/acts'
 
 /** A signed text keeps its author's identity as it was, whatever changes later. */
 export function signingIdentity(tx: Tx): Promise<Identity> {

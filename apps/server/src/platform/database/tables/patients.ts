@@ -1,0 +1,51 @@
+import type { AuditAction } from '@telemed/domain/audit'
+import type { CalendarDate } from '@telemed/domain/calendar-date'
+import type { MimeType } from '@telemed/domain/documents/file-rules'
+import type { Sex } from '@telemed/domain/patients/patient'
+import type { Instant } from '@telemed/domain/time'
+import type { Generated, GeneratedAlways } from 'kysely'
+
+export interface PatientTables {
+  patients: {
+    id: string
+    ownerId: string
+    firstName: string
+    lastName: string
+    birthDate: CalendarDate
+    sex: Sex
+    healthInsuranceNumber: string | null
+    phone: string | null
+    archived: Generated<boolean>
+    version: Generated<number>
+    searchKey: string
+    sortKey: string
+    createdAt: Instant
+  }
+  documents: {
+    id: string
+    ownerId: string
+    patientId: string | null
+    /** Only a `stored` document is visible. The other states tell the sweep which files to remove. */
+    state: 'uploading' | 'stored' | 'discarded'
+    name: string
+    mimeType: MimeType
+    sizeBytes: number
+    sha256: string
+    storagePath: string
+    fromPatient: Generated<boolean>
+    uploadedAt: Instant
+  }
+  drafts: { ownerId: string; key: string; content: string; savedAt: Instant }
+  auditEvents: {
+    id: string
+    seq: GeneratedAlways<number>
+    action: AuditAction
+    at: Instant
+    actorId: string | null
+    actId: string | null
+    patientId: string | null
+    documentId: string | null
+    accountId: string | null
+    networkId: string | null
+  }
+}
