@@ -7,6 +7,7 @@ import {
   choice,
   cleaned,
   cursor,
+  email,
   flag,
   id,
   integer,
@@ -37,6 +38,7 @@ export const patientInput = object({
     ),
   ),
   phone: optional(phone),
+  email: optional(email),
 })
 export type PatientInput = InferType<typeof patientInput>
 
@@ -57,6 +59,7 @@ const patientView = view.shape({
   ...identityFields,
   ownerId: view.id,
   phone: view.text.nullable(),
+  email: view.text.nullable(),
   archived: view.flag,
   hasActs: view.flag,
   version: view.count,
@@ -100,7 +103,7 @@ export const patients = {
   update: endpoint({
     method: 'PUT',
     path: '/api/patients/:patientId',
-    summary: 'Edit a patient file; `version` is the one that you read',
+    summary: 'Edit a patient file; `version` is the one that you read. An `email` left out is kept',
     callers: 'verified',
     input: patientInput.shape({ patientId: id, version: integer(1) }),
     output: patientView,

@@ -61,6 +61,7 @@ export function PatientScreen({ route }: ScreenProps<'Patient'>): ReactElement {
                   spacedInsuranceNumber(patient.healthInsuranceNumber ?? texts.notRecorded),
                 ],
                 [texts.phone, patient.phone ?? texts.notRecorded],
+                [texts.email, patient.email ?? texts.notRecorded],
               ]}
             />
           </Section>

@@ -44,8 +44,8 @@ interface TypedBooking {
   durationMin: number
   nurse: ColleagueView | null
   reason: string
-  patientEmail: string
-  /** The file's number, until another is typed. */
+  /** The file's address and number, until others are typed. */
+  patientEmail?: string
   patientPhone?: string
 }
 
@@ -55,7 +55,6 @@ const blankBooking = (): TypedBooking => ({
   durationMin: 15,
   nurse: null,
   reason: '',
-  patientEmail: '',
 })
 
 export interface BookingFormProps {
@@ -90,7 +89,7 @@ function Fields({
     durationMin,
     nurse,
     reason,
-    patientEmail,
+    patientEmail = patient.email ?? '',
     patientPhone = patient.phone ?? '',
   } = draft.content
   const isAssisted = type === 'assisted'

@@ -120,6 +120,14 @@ export function PatientForm({ patient, onSaved }: PatientFormProps): ReactElemen
         autoCapitalize="characters"
       />
       <TextField {...form.field('phone')} {...plain} label={texts.phone} isOptional inputMode="tel" />
+      <TextField
+        {...form.field('email')}
+        {...plain}
+        label={texts.email}
+        isOptional
+        inputMode="email"
+        autoCapitalize="none"
+      />
       {isStale && (
         <Notice tone="warning" text={[texts.changedElsewhere, ...theirs].join('\n')}>
           <Button label={texts.applyMine} onPress={rebase} />

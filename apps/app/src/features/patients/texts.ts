@@ -29,6 +29,8 @@ export const usePatientTexts = defineTexts({
   sex: ['Sex', 'Sexe'],
   healthInsuranceNumber: ['Health insurance number', 'Numéro de sécurité sociale'],
   phone: ['Phone', 'Téléphone'],
+  email: ['E-mail', 'E-mail'],
+  importPatients: ['Import a list', 'Importer une liste'],
   notRecorded: ['Not recorded', 'Non renseigné'],
   wrongKey: [
     'The key of this insurance number does not match. Check it against the card.',

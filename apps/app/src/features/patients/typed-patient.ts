@@ -10,6 +10,7 @@ export interface TypedPatient {
   sex: Sex | undefined
   healthInsuranceNumber: string
   phone: string
+  email: string
 }
 
 /** In the groups of the insurance card. */
@@ -25,6 +26,7 @@ export function toTyped(patient: PatientView | undefined): TypedPatient {
     sex: patient?.sex,
     healthInsuranceNumber: spacedInsuranceNumber(patient?.healthInsuranceNumber ?? ''),
     phone: patient?.phone ?? '',
+    email: patient?.email ?? '',
   }
 }
 

@@ -9,9 +9,17 @@ type Columns = Pick<PatientRow, keyof PatientInput | 'searchKey' | 'sortKey'>
 
 /** What a form says of a patient, with the keys that find and order the file. */
 export function patientColumns(input: PatientInput, now: Instant): Columns {
-  const { firstName, lastName, birthDate, sex, healthInsuranceNumber = null, phone = null } = input
+  const {
+    firstName,
+    lastName,
+    birthDate,
+    sex,
+    healthInsuranceNumber = null,
+    phone = null,
+    email = null,
+  } = input
   if (isInTheFuture(birthDate, now)) throw invalid({ birthDate: { code: 'in_the_future' } })
 
   const keys = { searchKey: patientSearchKey(input), sortKey: patientSortKey(input) }
-  return { firstName, lastName, birthDate, sex, healthInsuranceNumber, phone, ...keys }
+  return { firstName, lastName, birthDate, sex, healthInsuranceNumber, phone, email, ...keys }
 }

@@ -261,3 +261,15 @@ test('a deletion and a request that race have one winner', async ({ clinic }) =>
     ]).toContainEqual(outcomes)
   }
 })
+
+test('an edit that leaves out the e-mail address keeps it, and an empty one erases it', async ({
+  clinic,
+}) => {
+  const [gp] = await clinic.verified('gp')
+  const { email, ...patient } = await clinic.patient(gp, { email: ' Louis@Example.org' })
+  const edit = (changes) => must(gp.patients.update({ ...patient, patientId: patient.id, ...changes }))
+
+  expect(email).toBe('louis@example.org')
+  expect(await edit({ firstName: 'Lou' })).toMatchObject({ firstName: 'Lou', email })
+  expect(await edit({ version: 2, email: '' })).toMatchObject({ email: null })
+})

@@ -13,8 +13,8 @@ export function presentPatientSummary({
 }
 
 export async function presentPatient(db: Database, patient: PatientRow): Promise<PatientView> {
-  const { ownerId, healthInsuranceNumber, phone, archived, version, createdAt } = patient
-  const details = { ownerId, healthInsuranceNumber, phone, archived, version, createdAt }
+  const { ownerId, healthInsuranceNumber, phone, email, archived, version, createdAt } = patient
+  const details = { ownerId, healthInsuranceNumber, phone, email, archived, version, createdAt }
   return { ...presentPatientSummary(patient), ...details, hasActs: await hasActs(db, patient) }
 }
 

@@ -8,7 +8,9 @@ import { recordChange } from './record-change'
 
 export const updatePatient = command(patients.update, async (tx, input) => {
   const patient = await lockPatient(tx, input.patientId)
-  const columns = patientColumns(input, tx.now)
+  // A program written for 0.1.0 knows no e-mail address, and must not erase one.
+  const { email = patient.email } = input
+  const columns = patientColumns({ ...input, email }, tx.now)
   if (holds(patient, columns)) return presentPatient(tx.db, patient)
   if (patient.version !== input.version) throw new Refused('edit_conflict')
 

@@ -15,12 +15,15 @@ export interface PatientTables {
     sex: Sex
     healthInsuranceNumber: string | null
     phone: string | null
+    email: string | null
     archived: Generated<boolean>
     version: Generated<number>
     searchKey: string
     sortKey: string
     createdAt: Instant
   }
+  /** How far an import has got, in rows. It holds nothing of the file. */
+  patientImports: { ownerId: string; id: string; total: number; done: number; startedAt: Instant }
   documents: {
     id: string
     ownerId: string
