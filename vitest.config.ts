@@ -3,11 +3,13 @@ import { configDefaults, defineConfig } from 'vitest/config'
 
 const UNIT = ['{packages,apps/app,scripts,bench}/**/*.test.ts', 'apps/server/**/*.unit.test.ts']
 
+const CLUSTER = ['apps/server/**/*.cluster.test.ts']
+
 const server = (engine: string, exclude: string[] = []) => ({
   test: {
     name: engine,
     include: ['apps/server/**/*.test.ts'],
-    exclude: [...configDefaults.exclude, ...UNIT, ...exclude],
+    exclude: [...configDefaults.exclude, ...UNIT, ...CLUSTER, ...exclude],
     globalSetup: `scripts/testing/${engine}-setup.ts`,
     env: { TELEMED_TEST_ENGINE: engine },
     testTimeout: 120_000,
@@ -23,6 +25,15 @@ export default defineConfig({
       { test: { name: 'unit', include: UNIT, testTimeout: 60_000 } },
       server('embedded', ['**/*.postgres.test.ts']),
       server('postgres', ['**/*.embedded.test.ts']),
+      {
+        test: {
+          ...server('postgres').test,
+          name: 'cluster',
+          include: CLUSTER,
+          exclude: configDefaults.exclude,
+          globalSetup: 'scripts/testing/cluster-setup.ts',
+        },
+      },
     ],
   },
 })

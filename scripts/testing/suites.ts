@@ -1,6 +1,6 @@
 import type { JSONReport } from '@playwright/test/reporter'
 import type { JsonTestResults } from 'vitest/reporters'
-import { needChromium, needCoturn, needPostgres } from './needs'
+import { needChromium, needCoturn, needPostgres, needSeaweedFs } from './needs'
 import { check, inTemporaryFolder, reported, type Suite, succeeds, type Tally } from './suite'
 
 function vitest(project: string): Promise<Tally> {
@@ -68,6 +68,12 @@ export const SUITES: Suite[] = [
   { name: 'unit', about: 'tests that need no database', run: () => vitest('unit') },
   { name: 'embedded', about: 'the server on the embedded database', run: () => vitest('embedded') },
   { name: 'postgres', about: 'the server on PostgreSQL', needs: needPostgres, run: () => vitest('postgres') },
+  {
+    name: 'cluster',
+    about: 'several servers, S3 and backups',
+    needs: async () => (await needPostgres()) ?? (await needSeaweedFs()),
+    run: () => vitest('cluster'),
+  },
   {
     name: 'browser',
     about: 'the web app in Chromium',

@@ -26,10 +26,8 @@ import type { Engine } from '#platform/database/database'
 import { openEmbedded } from '#platform/database/embedded'
 import { migrate } from '#platform/database/migrate'
 import { openPostgres } from '#platform/database/postgres'
-import { loadDocumentKey } from '#platform/files/document-key'
-import { encryptedStore } from '#platform/files/encrypted-store'
-import { openFolderStore } from '#platform/files/file-store'
 import { createInspector } from '#platform/files/inspector'
+import { openDocumentStore } from '#platform/files/open-store'
 import type { Log } from '#platform/log'
 import { createMailer } from '#platform/mailer'
 import { newToken } from '#platform/secrets'
@@ -102,7 +100,7 @@ async function serveFrom(engine: Engine, options: ServerOptions): Promise<Server
     clock,
     log,
     db: engine.db,
-    files: encryptedStore(await openFolderStore(config.dataDir), await loadDocumentKey(config, engine.db)),
+    files: await openDocumentStore(config, engine.db),
     inspector: createInspector(),
     mailer: createMailer(config, clock, log),
     hub: await createHub(engine.bus, log),

@@ -1,4 +1,5 @@
 import { resolve } from 'node:path'
+import { readS3Settings, type S3Settings } from './files/s3-settings'
 import { StartupError } from './startup-error'
 
 export interface Config {
@@ -12,6 +13,8 @@ export interface Config {
   smtpUrl: string | null
   mailFrom: string
   documentKey: string | null
+  /** Without it, documents are kept in the data folder. */
+  s3: S3Settings | null
   /** The coturn that relays calls between networks. */
   turn: { urls: string[]; secret: string } | null
   /** How many reverse proxies stand in front, and so how much of X-Forwarded-For to believe. */
@@ -54,6 +57,7 @@ export function readConfig(flags: Flags, environment: Environment): Config {
     smtpUrl: url(env, 'SMTP_URL', ['smtp:', 'smtps:']),
     mailFrom: env.MAIL_FROM || `Telemed <no-reply@${publicUrl ? new URL(publicUrl).hostname : 'localhost'}>`,
     documentKey: env.TELEMED_DOCUMENT_KEY || null,
+    s3: readS3Settings(env),
     turn: relay(env),
     proxies: wholeNumber('TELEMED_PROXIES', env.TELEMED_PROXIES || '0', 9),
     logLevel: env.TELEMED_LOG || 'info',

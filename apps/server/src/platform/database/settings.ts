@@ -1,6 +1,6 @@
 import type { Database } from './database'
 
-type SettingName = 'documentRecipient' | 'demoClockOffset' | 'demoSeeded'
+type SettingName = 'documentRecipient' | 'documentStore' | 'demoClockOffset' | 'demoSeeded'
 
 export async function readSetting(db: Database, name: SettingName): Promise<string | null> {
   const row = await db.selectFrom('settings').select('value').where('name', '=', name).executeTakeFirst()

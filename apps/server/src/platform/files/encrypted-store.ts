@@ -17,5 +17,6 @@ export function encryptedStore(store: FileStore, key: DocumentKey): FileStore {
     put: async (path, content) => store.put(path, fromWeb(await encrypter.encrypt(toWeb(content)))),
     get: async (path) => fromWeb(await decrypter.decrypt(toWeb(await store.get(path)))),
     remove: store.remove,
+    isEmpty: store.isEmpty,
   }
 }
