@@ -12,7 +12,7 @@ type Visit = (
   options?: BrowserContextOptions & { browser?: Browser },
 ) => Promise<Page>
 
-/** Each test has a real server of its own, and fails on any uncaught error in its pages. */
+/** Each test has a real server of its own, and fails on any uncaught error or breach of the CSP in its pages. */
 export const test = base.extend<{ clinic: Clinic; visit: Visit }>({
   // biome-ignore lint/correctness/noEmptyPattern: Playwright reads a fixture's dependencies from this pattern
   clinic: async ({}, use) => {
@@ -35,6 +35,11 @@ export const test = base.extend<{ clinic: Clinic; visit: Visit }>({
         ])
       }
       context.on('weberror', (thrown) => errors.push(thrown.error()))
+      // The browser itself logs each breach, also those of frames and workers.
+      context.on('console', (message) => {
+        if (/Content.Security.Policy|Permissions.Policy/i.test(message.text()))
+          errors.push(new Error(message.text()))
+      })
       const page = await context.newPage()
       pages.push(page)
       await page.goto(path)

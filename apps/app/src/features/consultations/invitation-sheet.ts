@@ -1,3 +1,4 @@
+import { PRINT_STYLE } from '@telemed/contract/print-style'
 import type { Language } from '@telemed/domain/language'
 import { htmlEscape } from 'escape-goat'
 import { renderSVG } from 'uqr'
@@ -9,17 +10,6 @@ export interface Appointment {
   code: string
   link: string
 }
-
-const STYLE = `
-  @page { margin: 16mm }
-  body { margin: 0; font: 20pt/1.3 system-ui, sans-serif; color: #000; background: #fff }
-  h1 { margin: 0; font-size: 30pt }
-  p, li { margin: 0 0 16pt }
-  strong { display: block; font-size: 24pt; overflow-wrap: anywhere }
-  ol { padding: 16pt 0 0 28pt; border-top: 1pt solid }
-  .code { font: bold 48pt/1.2 ui-monospace, monospace }
-  figure { display: flex; gap: 16pt; align-items: center; margin: 0 0 16pt; break-inside: avoid }
-  svg { flex: none; width: 48mm; height: 48mm }`
 
 /** One page in large type, for a patient who has no e-mail. */
 export function invitationSheet(
@@ -38,5 +28,5 @@ export function invitationSheet(
       <li>${wording.allow}</li>
     </ol>`
   const closing = htmlEscape`<figcaption>${wording.scan}</figcaption></figure><p>${wording.emergency}</p>`
-  return `${steps}<figure>${renderSVG(link, { ecc: 'M', border: 4 })}${closing}<style>${STYLE}</style></html>`
+  return `${steps}<figure>${renderSVG(link, { ecc: 'M', border: 4 })}${closing}<style>${PRINT_STYLE}</style></html>`
 }

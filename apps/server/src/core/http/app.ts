@@ -16,15 +16,9 @@ import type { Services } from '../services'
 import { admit } from '../sessions'
 import { checkOrigin, sessionOf } from './caller'
 import { answerError } from './errors'
+import { commonHeaders } from './headers'
 import { type Console, mountRoute } from './mount'
 import { serveWebApp } from './web-app'
-
-const SECURITY_HEADERS = {
-  'cache-control': 'no-store',
-  'referrer-policy': 'same-origin',
-  'x-content-type-options': 'nosniff',
-  'x-frame-options': 'DENY',
-}
 
 export async function createApp(
   services: Services,
@@ -46,8 +40,9 @@ export async function createApp(
     options: { maxPayload: MAX_FRAME_BYTES },
     errorHandler: (_error, socket) => socket.terminate(),
   })
+  const headers = commonHeaders(config)
   app.addHook('onRequest', async (request, reply) => {
-    reply.headers(SECURITY_HEADERS).header(HEADERS.time, clock.now())
+    reply.headers(headers).header(HEADERS.time, clock.now())
     checkOrigin(config, request)
   })
   parseBodies(app)
@@ -72,7 +67,7 @@ export async function createApp(
     (socket, { session, raw }) =>
       serveSocket(services, calls, socket, raw.socket, admit(session, 'signedIn')),
   )
-  await serveWebApp(app)
+  await serveWebApp(app, config)
   return app
 }
 
