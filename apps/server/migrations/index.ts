@@ -3,6 +3,7 @@ import { patientsAndActs } from './002-patients-and-acts'
 import { networksAndChat } from './003-networks-and-chat'
 import { consultations } from './004-consultations'
 import { memberOrder } from './005-member-order'
+import { pushes } from './006-pushes'
 import { patientImports } from './009-patient-imports'
 
 /** Run in the order of their names. A released migration is never edited. */
@@ -12,5 +13,6 @@ export const MIGRATIONS: Record<string, string> = {
   '003-networks-and-chat': networksAndChat,
   '004-consultations': consultations,
   '005-member-order': memberOrder,
+  '006-pushes': pushes,
   '009-patient-imports': patientImports,
 }

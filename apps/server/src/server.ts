@@ -2,7 +2,7 @@ import type { AddressInfo } from 'node:net'
 import type { Feature } from '#core/feature'
 import { createApp } from '#core/http/app'
 import type { Console } from '#core/http/mount'
-import { outboxSweep } from '#core/outbox'
+import { mailSweep, oldFailuresSweep } from '#core/outbox'
 import { createHub } from '#core/realtime/hub'
 import { socketSweep } from '#core/realtime/socket'
 import type { Services } from '#core/services'
@@ -110,7 +110,8 @@ async function serveFrom(engine: Engine, options: ServerOptions): Promise<Server
   const sweeper = createSweeper(services, [
     ...features.flatMap((feature) => feature.sweeps ?? []),
     socketSweep,
-    outboxSweep,
+    mailSweep,
+    oldFailuresSweep,
     ...engine.chores,
   ])
 

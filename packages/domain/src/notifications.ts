@@ -1,3 +1,5 @@
+import { MINUTE } from './time'
+
 export const NOTIFICATION_KINDS = [
   'expertise_requested',
   'expertise_accepted',
@@ -26,3 +28,23 @@ export const NOTIFICATION_KINDS = [
   'identity_rejected',
 ] as const
 export type NotificationKind = (typeof NOTIFICATION_KINDS)[number]
+
+/** What people choose among. On Android each is also a channel, so a name never changes. */
+export const PUSH_TOPICS = [
+  'requests',
+  'answers',
+  'declines',
+  'expiry',
+  'nurse_invitations',
+  'reminders',
+  'waiting_patient',
+  'messages',
+  'other',
+] as const
+export type PushTopic = (typeof PUSH_TOPICS)[number]
+
+export const TOPICS = [...PUSH_TOPICS, 'urgent_mail'] as const
+export type Topic = (typeof TOPICS)[number]
+
+/** How long an urgent request may stay unopened before a mail says so. */
+export const URGENT_MAIL_MS = 30 * MINUTE

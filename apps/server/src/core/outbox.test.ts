@@ -1,8 +1,8 @@
-import { HOUR, SECOND } from '@telemed/domain/time'
+import { DAY, HOUR, SECOND } from '@telemed/domain/time'
 import { onTestFinished } from 'vitest'
 import { Undeliverable } from '#platform/mailer'
 import { expect, test } from '#testing/test'
-import { enqueue, outboxSweep } from './outbox'
+import { enqueue, mailSweep } from './outbox'
 import { transact } from './transaction'
 
 /** Stands in for the mail server, and returns the subjects that it was offered. */
@@ -35,7 +35,7 @@ test('each job runs once, though several sweeps compete', async ({ clinic }) => 
   const subjects = Array.from({ length: 35 }, (_, index) => `Mail ${index}`)
 
   await send(clinic, subjects)
-  await Promise.all([clinic.server.sweep(), ...[1, 2, 3].map(() => outboxSweep.run(clinic.server.services))])
+  await Promise.all([clinic.server.sweep(), ...[1, 2, 3].map(() => mailSweep.run(clinic.server.services))])
 
   expect(offered.sort()).toEqual(subjects.sort())
   expect(await waiting(clinic)).toEqual([])
@@ -75,13 +75,19 @@ for (const [cause, error, attempts] of [
   ['is refused for good', new Undeliverable(), 1],
   ['fails for a day', new Error('Down'), 30],
 ]) {
-  test(`a mail that ${cause} is given up, and its text is not kept`, async ({ clinic }) => {
+  test(`a mail that ${cause} is given up, and only its kind is kept, for 30 days`, async ({ clinic }) => {
     const offered = mailServer(clinic, () => Promise.reject(error))
 
     await send(clinic, ['Hello'])
     for (let hour = 0; hour < 35; hour++) await clinic.advance(HOUR)
 
     expect(offered).toHaveLength(attempts)
-    expect(await waiting(clinic)).toMatchObject([{ runAt: null, job: { mail: { text: '' } } }])
+    const left = (await waiting(clinic)).map(({ runAt, job, failure }) => ({ runAt, job, failure }))
+    expect(left).toEqual([{ runAt: null, job: { kind: 'mail' }, failure: 'Error' }])
+
+    await clinic.advance(28 * DAY)
+    expect(await waiting(clinic)).toHaveLength(1)
+    await clinic.advance(DAY)
+    expect(await waiting(clinic)).toEqual([])
   })
 }

@@ -1,17 +1,33 @@
-import type { NotificationKind } from '@telemed/domain/notifications'
+import type { NotificationKind, Topic } from '@telemed/domain/notifications'
 import type { Instant } from '@telemed/domain/time'
 import type { Generated, GeneratedAlways } from 'kysely'
 import type { Mail } from '../../mailer'
 
-export type Job = { kind: 'mail'; mail: Mail }
+/** A kind of device, and of the jobs that reach it. */
+export type PushKind = 'expoPush' | 'webPush'
+
+/** It holds ids alone. What it says, and whether it may still go, is decided when it is sent. */
+export type PushJob<Kind extends PushKind = PushKind> = { kind: Kind; deviceId: string } & (
+  | { notificationId: string }
+  | { conversationId: string; afterSeq: number }
+)
+
+export type Job =
+  | { kind: 'mail'; mail: Mail }
+  | { kind: 'urgentMail'; notificationId: string }
+  | PushJob<'expoPush'>
+  | PushJob<'webPush'>
+  | { kind: 'expoReceipt'; ticketId: string; push: PushJob<'expoPush'>; sentAt: Instant }
 
 export interface DeliveryTables {
   outbox: {
     id: GeneratedAlways<number>
-    job: Job
+    /** Only its kind is kept once it has failed for good. */
+    job: Job | Pick<Job, 'kind'>
     attempts: Generated<number>
     /** Null once the job has failed for good. */
     runAt: Instant | null
+    /** A short code for the latest failure. */
     failure: string | null
     createdAt: Instant
   }
@@ -26,4 +42,15 @@ export interface DeliveryTables {
     read: Generated<boolean>
     createdAt: Instant
   }
+  pushDevices: {
+    id: string
+    sessionId: string
+    accountId: string
+    kind: PushKind
+    /** An Expo token, or the endpoint of a Web Push subscription. */
+    address: string
+    keys: { p256dh: string; auth: string } | null
+    registeredAt: Instant
+  }
+  mutedTopics: { accountId: string; topic: Topic }
 }
