@@ -4,6 +4,7 @@ import { networksAndChat } from './003-networks-and-chat'
 import { consultations } from './004-consultations'
 import { memberOrder } from './005-member-order'
 import { pushes } from './006-pushes'
+import { secondFactor } from './007-second-factor'
 import { patientImports } from './009-patient-imports'
 
 /** Run in the order of their names. A released migration is never edited. */
@@ -14,5 +15,6 @@ export const MIGRATIONS: Record<string, string> = {
   '004-consultations': consultations,
   '005-member-order': memberOrder,
   '006-pushes': pushes,
+  '007-second-factor': secondFactor,
   '009-patient-imports': patientImports,
 }

@@ -1,15 +1,27 @@
+import { APP_SYSTEMS, DEVICE_KINDS } from '@telemed/domain/accounts/device'
 import { PROFESSIONS } from '@telemed/domain/accounts/professional'
 import { LANGUAGES } from '@telemed/domain/language'
 import { type InferType, object } from 'yup'
 import { endpoint } from './endpoint'
-import { choice, cleaned, email, flag, id, line, matching, verbatim } from './fields'
+import { choice, cleaned, cursor, email, flag, id, line, matching, optional, verbatim } from './fields'
 import { professionalView } from './people'
 import * as view from './view'
 
 export const MIN_PASSWORD_LENGTH = 12
 export const newPassword = verbatim(128, MIN_PASSWORD_LENGTH)
 export const linkToken = verbatim(200)
-const typedPassword = verbatim(1024)
+export const typedPassword = verbatim(1024)
+/** The six digits of an authenticator app, or a recovery code, however they were typed or pasted. */
+export const factorCode = matching(
+  cleaned((typed) =>
+    typed
+      .normalize('NFKC')
+      .replace(/[\s\p{Pd}\p{Cf}]/gu, '')
+      .toUpperCase(),
+  ),
+  /^(\d{6}|[A-Z\d]{16})$/,
+  'not_a_factor_code',
+)
 const language = choice(LANGUAGES)
 
 export const identityFields = {
@@ -28,26 +40,48 @@ const sessionFields = {
   email: view.text,
   ownDevice: view.flag,
   expiresAt: view.instant,
+  /** The server requires a second factor. Until it is set up, this session can do nothing else. */
+  mustSetUpFactor: view.flag,
   /** Null for the operator. */
   professional: professionalView.nullable(),
 }
 const sessionView = view.shape(sessionFields)
 export type SessionView = InferType<typeof sessionView>
 
+const deviceView = view.shape({
+  id: view.id,
+  kind: view.oneOf(DEVICE_KINDS).nullable(),
+  program: view.text.nullable(),
+  system: view.text.nullable(),
+  createdAt: view.instant,
+  /** Its last request or open socket, to within a few minutes. */
+  lastActiveAt: view.instant,
+  isCurrent: view.flag,
+})
+export type DeviceView = InferType<typeof deviceView>
+
 export const sessions = {
   create: endpoint({
     method: 'POST',
     path: '/api/sessions',
-    summary: 'Sign in, for a cookie or, with `bearer`, a token',
+    summary:
+      'Sign in, for a cookie or, with `bearer`, a token; an account with a second factor also sends `code`',
     callers: 'anyone',
-    input: object({ email, password: typedPassword, bearer: flag.optional(), ownDevice: flag.optional() }),
+    input: object({
+      email,
+      password: typedPassword,
+      code: optional(factorCode),
+      bearer: flag.optional(),
+      ownDevice: flag.optional(),
+      app: choice(APP_SYSTEMS).optional(),
+    }),
     output: view.shape({ ...sessionFields, token: view.text.optional() }),
   }),
   current: endpoint({
     method: 'GET',
     path: '/api/session',
     summary: 'Who is signed in',
-    callers: 'signedIn',
+    callers: 'anySession',
     input: object({}),
     output: sessionView,
   }),
@@ -63,6 +97,30 @@ export const sessions = {
     method: 'DELETE',
     path: '/api/session',
     summary: 'Sign out',
+    callers: 'anySession',
+    input: object({}),
+    output: view.done,
+  }),
+  list: endpoint({
+    method: 'GET',
+    path: '/api/sessions',
+    summary: 'The devices on which one is signed in, the latest first',
+    callers: 'signedIn',
+    input: object({ after: cursor }),
+    output: view.pageOf(deviceView),
+  }),
+  endOne: endpoint({
+    method: 'DELETE',
+    path: '/api/sessions/:sessionId',
+    summary: 'Sign out one of those devices',
+    callers: 'signedIn',
+    input: object({ sessionId: id }),
+    output: view.done,
+  }),
+  endOthers: endpoint({
+    method: 'POST',
+    path: '/api/sessions/end-others',
+    summary: 'Sign out every device but this one',
     callers: 'signedIn',
     input: object({}),
     output: view.done,

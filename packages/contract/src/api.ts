@@ -14,6 +14,7 @@ import { notifications } from './notifications'
 import { operator } from './operator'
 import { patients } from './patients'
 import { profile } from './profile'
+import { secondFactor } from './second-factor'
 import * as view from './view'
 
 export const instance = {
@@ -36,6 +37,7 @@ export const api = {
   instance,
   sessions,
   accounts,
+  secondFactor,
   profile,
   operator,
   directory,

@@ -4,8 +4,10 @@ import type { InputSchema } from './validate'
 /**
  * Who may call an endpoint, before any row is looked at.
  * `signedIn` is any account, `professional` a pending or verified one, `guest` a device that entered with a code.
+ * `anySession` also admits an account that has yet to set up a second factor which the server requires.
  */
-export type Callers = 'anyone' | 'guest' | 'signedIn' | 'professional' | 'verified' | 'operator'
+export type Callers =
+  'anyone' | 'guest' | 'anySession' | 'signedIn' | 'professional' | 'verified' | 'operator'
 
 export interface Describable {
   describe(): SchemaDescription

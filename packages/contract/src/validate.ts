@@ -37,6 +37,8 @@ export const FIELD_PROBLEMS = {
   must_be_ticked: 'must be true',
   common_password: 'is too common',
   wrong_password: 'is wrong',
+  wrong_code: 'is wrong',
+  not_a_factor_code: 'must be 6 digits, or a recovery code of 16 characters',
 } as const
 
 export interface FieldProblem {

@@ -33,9 +33,19 @@ export const ACCOUNT_AUDIT_ACTIONS = [
   'identity_rejected',
 ] as const
 
+export type SecondFactorAction =
+  | 'second_factor_enabled'
+  | 'second_factor_replaced'
+  | 'second_factor_disabled'
+  | 'second_factor_reset'
+  | 'recovery_codes_renewed'
+  | 'recovery_code_used'
+
 export type AuditAction =
   | ActAuditAction
   | (typeof ACCOUNT_AUDIT_ACTIONS)[number]
+  | SecondFactorAction
+  | 'devices_signed_out'
   | 'document_uploaded'
   | 'document_deleted'
   | 'document_shared'

@@ -23,6 +23,14 @@ export const useFailureTexts = defineTexts<Record<FailureCode, string>>({
   link_expired: ['This link has expired or was already used.', 'Ce lien a expiré ou a déjà été utilisé.'],
   signed_out: ['You are signed out.', 'Votre session est terminée.'],
   wrong_credentials: ['Wrong e-mail address or password.', 'Adresse e-mail ou mot de passe incorrect.'],
+  code_required: ['Enter your code.', 'Saisissez votre code.'],
+  wrong_code: ['This code is wrong or was already used.', 'Ce code est incorrect ou a déjà servi.'],
+  second_factor_required: [
+    'Set up two-step verification first.',
+    'Activez d’abord la double authentification.',
+  ],
+  no_second_factor: ['Two-step verification is off.', 'La double authentification est désactivée.'],
+  setup_expired: ['This took too long. Start again.', 'Le délai est dépassé. Recommencez.'],
   not_allowed: ['Your account may not do this.', 'Votre compte ne permet pas cette action.'],
   not_verified: ['Your account has not been verified yet.', 'Votre compte n’a pas encore été vérifié.'],
   suspended: ['Your account is suspended.', 'Votre compte est suspendu.'],
@@ -153,6 +161,14 @@ const useProblemTexts = defineTexts<Record<FieldProblem['code'], string>>({
   common_password: [
     'This password is too common. Try a few unrelated words.',
     'Ce mot de passe est trop courant. Essayez plusieurs mots sans rapport.',
+  ],
+  wrong_code: [
+    'This code is wrong. Check that your phone’s clock is right.',
+    'Ce code est incorrect. Vérifiez que votre téléphone est à l’heure.',
+  ],
+  not_a_factor_code: [
+    'A code has 6 digits, and a recovery code 16 characters.',
+    'Un code compte 6 chiffres, et un code de secours 16 caractères.',
   ],
   wrong_password: ['This is not your current password.', 'Ce n’est pas votre mot de passe actuel.'],
 })

@@ -41,7 +41,27 @@ export function professionalsCommand(): Command {
         }),
       )
   }
+
+  subcommand(
+    'reset-second-factor',
+    "remove a professional's or an operator's second factor, and sign them out",
+  )
+    .argument('<email>', 'the e-mail address of the account')
+    .action((email: string, flags: Flags) => asOperator(flags, (client) => resetSecondFactor(client, email)))
   return professionals
+}
+
+async function resetSecondFactor(client: Client, typed: string): Promise<void> {
+  const email = typed.trim().toLowerCase()
+  const result = await client.secondFactor.reset({ email })
+  if (!result.ok && (result.code === 'not_found' || result.code === 'invalid'))
+    throw new StartupError(`No account has the e-mail address ${email}.`)
+  const { hadOne } = await must(Promise.resolve(result))
+  console.log(
+    hadOne
+      ? `${email} is signed out everywhere, and can sign in with their password alone.`
+      : `${email} has no second factor. Nothing was changed.`,
+  )
 }
 
 async function list(client: Client, group: RegistrantGroup | undefined): Promise<void> {

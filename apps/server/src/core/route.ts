@@ -15,6 +15,7 @@ export interface Download {
 /** What a handler may know of, and do to, its HTTP exchange. */
 export interface Exchange {
   ip: string
+  userAgent?: string | undefined
   /** The body of an upload. */
   file: Buffer
   setSessionCookie(token: string, session: { ownDevice: boolean }): void

@@ -9,6 +9,7 @@ export interface Config {
   port: number
   /** The origin in links. Without it the server is for this machine alone. */
   publicUrl: string | null
+  requiresSecondFactor: boolean
   databaseUrl: string | null
   smtpUrl: string | null
   mailFrom: string
@@ -53,6 +54,7 @@ export function readConfig(flags: Flags, environment: Environment): Config {
     host: flags.host ?? (env.TELEMED_HOST || '127.0.0.1'),
     port: wholeNumber('The port', flags.port ?? (env.PORT || '4400'), 65_535),
     publicUrl: publicUrl && new URL(publicUrl).origin,
+    requiresSecondFactor: isSecondFactorRequired(env),
     databaseUrl: url(env, 'DATABASE_URL', ['postgres:', 'postgresql:']),
     smtpUrl: url(env, 'SMTP_URL', ['smtp:', 'smtps:']),
     mailFrom: env.MAIL_FROM || `Telemed <no-reply@${publicUrl ? new URL(publicUrl).hostname : 'localhost'}>`,
@@ -114,6 +116,14 @@ function relay({ TURN_URLS, TURN_SECRET }: Environment): Config['turn'] {
     throw new StartupError("TURN_SECRET must be coturn's static-auth-secret, of at least 16 characters.")
   }
   return { urls, secret: TURN_SECRET }
+}
+
+function isSecondFactorRequired({ TELEMED_SECOND_FACTOR, TELEMED_PUBLIC_URL }: Environment): boolean {
+  const rule = TELEMED_SECOND_FACTOR?.toLowerCase() || (TELEMED_PUBLIC_URL ? 'required' : 'optional')
+  if (rule === 'required' || rule === 'optional') return rule === 'required'
+  throw new StartupError(
+    `TELEMED_SECOND_FACTOR must be required or optional, not "${TELEMED_SECOND_FACTOR}".`,
+  )
 }
 
 function wholeNumber(name: string, value: string, max: number): number {

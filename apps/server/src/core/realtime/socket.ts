@@ -35,13 +35,14 @@ export function serveSocket(
 export const socketSweep: Sweep = {
   name: 'sockets',
   everyMs: 3 * SECOND,
-  async run({ db, clock, hub }) {
+  async run({ db, clock, hub, config }) {
     const connections = hub.connections()
     if (connections.length === 0) return
 
     const rows = await liveSessions(
       { db, now: clock.now() },
       connections.map(({ session }) => session.id),
+      config,
     )
     const live = new Set(rows.map(({ id }) => id))
     for (const { session, close } of connections) if (!live.has(session.id)) close(CLOSE_CODES.revoked)

@@ -1,12 +1,17 @@
 import type { Feature } from '#core/feature'
+import { activitySweep } from './activity-sweep'
 import { changeIdentity } from './change-identity'
 import { changePassword } from './change-password'
 import { confirmEmail, resendConfirmation } from './confirm-email'
 import { currentSession } from './current-session'
+import { endDevice, endOtherDevices, listDevices } from './devices'
 import { forgetSweep } from './forget-sweep'
 import { keepAlive } from './keep-alive'
 import { register } from './register'
 import { finishReset, requestReset } from './reset-password'
+import { disableFactor, getFactor, renewCodes } from './second-factor/manage'
+import { resetFactor } from './second-factor/reset'
+import { beginSetup, confirmSetup } from './second-factor/set-up'
 import { setLanguage } from './set-language'
 import { signIn } from './sign-in'
 import { signOut } from './sign-out'
@@ -21,6 +26,15 @@ export const accountsFeature: Feature = {
     currentSession,
     keepAlive,
     signOut,
+    listDevices,
+    endDevice,
+    endOtherDevices,
+    getFactor,
+    beginSetup,
+    confirmSetup,
+    renewCodes,
+    disableFactor,
+    resetFactor,
     requestReset,
     finishReset,
     changePassword,
@@ -28,5 +42,5 @@ export const accountsFeature: Feature = {
     updateProfile,
     changeIdentity,
   ],
-  sweeps: [forgetSweep],
+  sweeps: [activitySweep, forgetSweep],
 }

@@ -1,6 +1,7 @@
 import type { Language } from '@telemed/domain/language'
 import { enqueue } from '#core/outbox'
 import type { Tx } from '#core/transaction'
+import { SECOND_FACTOR_MAILS } from './second-factor/mails'
 
 type Template = (link: string) => [subject: string, ...paragraphs: string[]]
 
@@ -42,6 +43,7 @@ const MAILS = {
       link,
     ],
   },
+  ...SECOND_FACTOR_MAILS,
 } satisfies Record<string, Record<Language, Template>>
 
 export async function mailAccount(

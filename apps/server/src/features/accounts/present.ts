@@ -30,12 +30,17 @@ export function presentProfile(db: Database, id: string): Promise<ProfessionalVi
 
 export async function presentSession(
   db: Database,
-  { accountId, ownDevice, expiresAt }: Pick<Session, 'accountId' | 'ownDevice' | 'expiresAt'>,
+  {
+    accountId,
+    ownDevice,
+    expiresAt,
+    mustSetUpFactor = false,
+  }: Omit<Session, 'id' | 'standing' | 'createdAt'>,
 ): Promise<SessionView> {
   const professional =
     (await selectProfiles(db).where('professionals.id', '=', accountId).executeTakeFirst()) ?? null
   const { email } =
     professional ??
     (await db.selectFrom('accounts').select('email').where('id', '=', accountId).executeTakeFirstOrThrow())
-  return { accountId, email, ownDevice, expiresAt, professional }
+  return { accountId, email, ownDevice, expiresAt, mustSetUpFactor, professional }
 }

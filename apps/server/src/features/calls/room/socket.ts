@@ -98,7 +98,8 @@ async function recordJoin(
     return await transact(services, { me: session?.accountId ?? GUEST_ID }, async (tx) => {
       if (session) {
         // The ticket may be older than a sign-out or a suspension.
-        if ((await liveSessions(tx, [session.id])).length === 0) throw new Refused('signed_out')
+        if ((await liveSessions(tx, [session.id], services.config)).length === 0)
+          throw new Refused('signed_out')
         const { act, actor } = await lockAct(tx, actId)
         await applyDecision(tx, act, joinCall(act, actor, tx.now))
         return { admitted: true }

@@ -75,10 +75,10 @@ function readFacts({ db }: Services, actIds: string[]): Promise<Facts[]> {
 }
 
 /** Nobody is signed out for idleness during a call. Returns the sessions that still stand. */
-async function prolongSessions({ db, clock }: Services, seats: Seat[]): Promise<Set<string>> {
+async function prolongSessions({ db, clock, config }: Services, seats: Seat[]): Promise<Set<string>> {
   const now = clock.now()
   const ids = seats.flatMap(({ holder }) => holder.session?.id ?? [])
-  const live = await liveSessions({ db, now }, ids)
+  const live = await liveSessions({ db, now }, ids, config)
 
   const expiresAt = after(now, SHARED_IDLE_MS)
   const ending = live.filter((session) => session.expiresAt < after(expiresAt, -MINUTE)).map(({ id }) => id)

@@ -1,9 +1,22 @@
+import type { Device } from '@telemed/domain/accounts/device'
 import type { Identity, Profession, ProfessionalStatus } from '@telemed/domain/accounts/professional'
 import type { Language } from '@telemed/domain/language'
 import type { Instant } from '@telemed/domain/time'
 import type { Generated } from 'kysely'
 
 export type LinkPurpose = 'confirm' | 'reset' | 'setup'
+
+export interface SecondFactorRow {
+  accountId: string
+  /** Not encrypted, like the clinical rows beside it: docs/security.md says why. */
+  secret: string
+  /** The 30-second step of the last code that was accepted. */
+  lastStep: number
+  recoveryHashes: string[]
+  /** The session that confirmed it, by which a retry is known. */
+  setUpBy: string
+  setUpAt: Instant
+}
 
 export interface AccountTables {
   settings: { name: string; value: string }
@@ -37,7 +50,13 @@ export interface AccountTables {
     ownDevice: boolean
     createdAt: Instant
     expiresAt: Instant
+    /** Null for a session that version 0.1.0 issued. */
+    device: Device | null
+    lastActiveAt: Instant | null
+    /** A key that this session was given, and has not confirmed yet. */
+    factorSetup: (Pick<SecondFactorRow, 'secret' | 'recoveryHashes'> & { expiresAt: Instant }) | null
   }
+  secondFactors: SecondFactorRow
   loginAttempts: {
     email: string
     failures: Generated<Instant[]>
