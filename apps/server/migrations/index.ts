@@ -6,6 +6,7 @@ import { memberOrder } from './005-member-order'
 import { pushes } from './006-pushes'
 import { secondFactor } from './007-second-factor'
 import { patientImports } from './009-patient-imports'
+import { accessLog } from './011-exports'
 
 /** Run in the order of their names. A released migration is never edited. */
 export const MIGRATIONS: Record<string, string> = {
@@ -17,4 +18,5 @@ export const MIGRATIONS: Record<string, string> = {
   '006-pushes': pushes,
   '007-second-factor': secondFactor,
   '009-patient-imports': patientImports,
+  '011-exports': accessLog,
 }

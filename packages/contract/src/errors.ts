@@ -51,6 +51,8 @@ export const ERRORS = {
   not_a_network: [409, 'People can be added to the channel of a network, and to no other conversation.'],
   id_conflict: [409, 'This id was already used for something else.'],
   not_answered: [409, 'The request has no answer yet.'],
+  no_report: [409, 'The act has no signed report.'],
+  document_unreadable: [409, 'A stored document cannot be read, so the export would be incomplete.'],
   other_patient: [409, 'The document belongs to another patient.'],
   patient_archived: [409, 'The patient file is archived.'],
   patient_has_acts: [409, 'A patient file with acts can only be archived.'],

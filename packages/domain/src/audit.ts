@@ -12,6 +12,9 @@ export const ACT_AUDIT_ACTIONS = [
   'document_added',
   'document_viewed',
   'document_exported',
+  'pdf_exported',
+  'fhir_exported',
+  'exported_with_file',
   'rescheduled',
   'nurse_invited',
   'code_reissued',
@@ -60,3 +63,4 @@ export type AuditAction =
   | 'patient_archived'
   | 'patient_restored'
   | 'patient_deleted'
+  | 'file_exported'

@@ -95,6 +95,11 @@ export const useFailureTexts = defineTexts<Record<FailureCode, string>>({
   too_early: ['It is too early to join.', 'Il est trop tôt pour rejoindre l’appel.'],
   too_far_ahead: ['Choose a date within a year.', 'Choisissez une date dans les douze prochains mois.'],
   not_answered: ['The request has no answer yet.', 'La demande n’a pas encore de réponse.'],
+  no_report: ['The act has no signed report.', 'L’acte n’a pas de compte rendu signé.'],
+  document_unreadable: [
+    'A document cannot be read. Ask the operator to restore it.',
+    'Un document est illisible. Demandez à l’opérateur de le restaurer.',
+  ],
   other_patient: ['The document belongs to another patient.', 'Ce document appartient à un autre patient.'],
   patient_archived: [
     'The file is archived. Restore it to start an act.',

@@ -37,6 +37,9 @@ export const useAuditTexts = defineTexts<Record<ActAuditAction, string>>({
   addendum_added: ['Addendum added', 'Ajout d’un addendum'],
   document_added: ['Document added', 'Ajout d’un document'],
   document_viewed: ['Document viewed', 'Consultation d’un document'],
+  pdf_exported: ['Exported as PDF', 'Export en PDF'],
+  fhir_exported: ['Exported as FHIR', 'Export en FHIR'],
+  exported_with_file: ['Exported with the patient’s file', 'Export avec le dossier du patient'],
   document_exported: ['Document exported', 'Export d’un document'],
 })
 
