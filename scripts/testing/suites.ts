@@ -3,16 +3,26 @@ import type { JsonTestResults } from 'vitest/reporters'
 import { needChromium, needCoturn, needPostgres, needSeaweedFs } from './needs'
 import { check, inTemporaryFolder, reported, type Suite, succeeds, type Tally } from './suite'
 
+/** Vitest's JSON report follows Jest's. */
+function tallyOf(report: JsonTestResults): Tally {
+  return {
+    passed: report.numPassedTests,
+    failed: report.numFailedTests,
+    skipped: report.numPendingTests + report.numTodoTests,
+  }
+}
+
 function vitest(project: string): Promise<Tally> {
   const reporters = ['--reporter=dot', '--reporter=json']
   return reported<JsonTestResults>(
     (file) => succeeds('vitest', ['run', `--project=${project}`, ...reporters, `--outputFile.json=${file}`]),
-    (report) => ({
-      passed: report.numPassedTests,
-      failed: report.numFailedTests,
-      skipped: report.numPendingTests + report.numTodoTests,
-    }),
+    tallyOf,
   )
+}
+
+function jest(): Promise<Tally> {
+  const config = '--config=apps/app/testing/jest.config.cjs'
+  return reported((file) => succeeds('jest', [config, '--json', `--outputFile=${file}`]), tallyOf)
 }
 
 function playwright(project: string): Promise<Tally> {
@@ -60,6 +70,12 @@ export const SUITES: Suite[] = [
     run: () => check('tsc', ['-p', 'apps/app']),
   },
   {
+    name: 'fake-types',
+    about: 'that each replaced native module fits its library',
+    oneCore: true,
+    run: () => check('tsc', ['-p', 'apps/app/testing']),
+  },
+  {
     name: 'imports',
     about: 'the import rules',
     oneCore: true,
@@ -74,6 +90,7 @@ export const SUITES: Suite[] = [
     needs: async () => (await needPostgres()) ?? (await needSeaweedFs()),
     run: () => vitest('cluster'),
   },
+  { name: 'native', about: 'the phone app under Jest, as iOS and as Android', run: jest },
   {
     name: 'browser',
     about: 'the web app in Chromium',

@@ -1,0 +1,26 @@
+import { createRequire } from 'node:module'
+import ReactNativeEnvironment from '@react-native/jest-preset/jest/react-native-env.js'
+import initSqlJs from 'sql.js'
+import { register } from 'tsx/esm/api'
+
+const TOOLS = ['clinic', 'consultations', 'files']
+let host
+
+async function loadHost() {
+  register()
+  const tools = await Promise.all(TOOLS.map((name) => import(`../../server/testing/${name}.ts`)))
+  return {
+    require: createRequire(import.meta.url),
+    sqlite: await initSqlJs(),
+    server: Object.assign({}, ...tools),
+  }
+}
+
+/** The server runs out here, in plain Node, so that the tests' own realm can be as bare as a phone's. */
+export default class PhoneEnvironment extends ReactNativeEnvironment {
+  async setup() {
+    await super.setup()
+    host ??= await loadHost()
+    this.global.host = host
+  }
+}

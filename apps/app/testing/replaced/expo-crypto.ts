@@ -1,0 +1,12 @@
+import { randomFillSync, randomUUID } from 'node:crypto'
+import type * as Crypto from 'expo-crypto'
+import { replacePackage } from '../replace'
+
+replacePackage<typeof Crypto>('expo-crypto', () => ({
+  randomUUID: () => randomUUID(),
+  getRandomBytes(count) {
+    if (!(count >= 0 && count <= 1024))
+      throw new TypeError('expo-crypto: expected a valid number from range 0...1024')
+    return randomFillSync(new Uint8Array(count))
+  },
+}))

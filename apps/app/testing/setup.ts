@@ -1,0 +1,33 @@
+import { readdirSync } from 'node:fs'
+import { join } from 'node:path'
+import { format } from 'node:util'
+import { afterEach, beforeEach, jest } from '@jest/globals'
+import { configure } from '@testing-library/react-native'
+import { resembleHermes } from './hermes'
+import { closeApp } from './phone'
+
+// Every launch loads the app and React Native afresh. The tests and the app must still share one renderer.
+for (const name of ['react', 'react-test-renderer', '@testing-library/react-native']) {
+  const loaded = jest.requireActual(name)
+  jest.doMock(name, () => loaded)
+}
+
+for (const file of readdirSync(join(__dirname, 'replaced')))
+  jest.requireActual(join(__dirname, 'replaced', file))
+
+resembleHermes()
+configure({ asyncUtilTimeout: 15_000 })
+
+let complaints: string[] = []
+console.error = (...parts) => void complaints.push(format(...parts))
+
+beforeEach(() => {
+  complaints = []
+  // The app answers to a real server and real timers, which no `act` could enclose.
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false })
+})
+
+afterEach(async () => {
+  await closeApp()
+  if (complaints.length > 0) throw new Error(`The app logged errors:\n${complaints.join('\n')}`)
+})
