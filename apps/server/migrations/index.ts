@@ -5,6 +5,7 @@ import { consultations } from './004-consultations'
 import { memberOrder } from './005-member-order'
 import { pushes } from './006-pushes'
 import { secondFactor } from './007-second-factor'
+import { directory } from './008-directory'
 import { patientImports } from './009-patient-imports'
 import { accessLog } from './011-exports'
 
@@ -17,6 +18,7 @@ export const MIGRATIONS: Record<string, string> = {
   '005-member-order': memberOrder,
   '006-pushes': pushes,
   '007-second-factor': secondFactor,
+  '008-directory': directory,
   '009-patient-imports': patientImports,
   '011-exports': accessLog,
 }

@@ -39,6 +39,8 @@ export const ERRORS = {
   room_full: [409, 'A call holds at most three professionals and the patient.'],
   too_early: [409, 'It is too early to join.'],
   too_far_ahead: [409, 'A consultation can be scheduled up to a year ahead.'],
+  directory_smaller: [409, 'The new directory is much smaller than the one in force.'],
+  parts_missing: [409, 'The parts of an import are sent in order, and all before it is finished.'],
   document_shared: [409, 'A document that was shared cannot be deleted.'],
   edit_conflict: [409, 'This was changed since you read it.'],
   email_taken: [409, 'An account already uses this e-mail address.'],

@@ -49,6 +49,7 @@ export type AuditAction =
   | (typeof ACCOUNT_AUDIT_ACTIONS)[number]
   | SecondFactorAction
   | 'devices_signed_out'
+  | 'directory_imported'
   | 'document_uploaded'
   | 'document_deleted'
   | 'document_shared'

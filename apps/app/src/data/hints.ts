@@ -26,7 +26,7 @@ const AFFECTED: Record<Hint['kind'], (id: string | undefined) => unknown[][]> = 
   // The chat follows these two itself.
   conversation: () => [],
   messages: () => [],
-  registrants: () => [keyOf(operator.search)],
+  registrants: () => [keyOf(operator.search), keyOf(operator.overview)],
   account: () => [],
   clock: () => [[]],
 }

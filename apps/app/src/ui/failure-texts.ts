@@ -118,6 +118,8 @@ export const useFailureTexts = defineTexts<Record<FailureCode, string>>({
     'Vous ne pouvez pas vous adresser une demande.',
   ],
   too_many_documents: ['An act holds at most 10 documents.', 'Un acte contient au plus 10 documents.'],
+  directory_smaller: ['The new directory is too small.', 'Le nouvel annuaire est trop petit.'],
+  parts_missing: ['The import is incomplete.', 'L’import est incomplet.'],
   wrong_account_status: [
     'The status of the account does not allow this.',
     'Le statut du compte ne permet pas cette action.',

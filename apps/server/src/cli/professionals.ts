@@ -1,6 +1,7 @@
 import type { Client } from '@telemed/client/client'
 import { must } from '@telemed/client/result'
 import { REGISTRANT_GROUPS, type RegistrantGroup, type RegistrantView } from '@telemed/contract/operator'
+import type { DirectoryCheck } from '@telemed/contract/operator-views'
 import type { Identity } from '@telemed/domain/accounts/professional'
 import { Argument, Command } from 'commander'
 import type { Flags } from '#platform/config'
@@ -25,7 +26,10 @@ export function professionalsCommand(): Command {
       .description(description)
       .option('--data <dir>', 'the data folder (default: ./data)')
 
-  subcommand('list', 'list professionals')
+  subcommand(
+    'list',
+    'list professionals, with what the national directory says. IDs are public, so a match does not prove who registered',
+  )
     .addArgument(new Argument('[group]', 'only this group').choices(REGISTRANT_GROUPS))
     .action((group: RegistrantGroup | undefined, flags: Flags) =>
       asOperator(flags, (client) => list(client, group)),
@@ -96,7 +100,16 @@ function describe(registrant: RegistrantView): string {
   const notes = [
     !emailConfirmed && 'e-mail not confirmed',
     idFailsCheck && 'ID fails its check digit',
+    describeCheck(registrant.directory),
     requestedIdentity && `asks to become ${identity(requestedIdentity).join(', ')}`,
+    registrant.requestedDirectory && `for that change, ${describeCheck(registrant.requestedDirectory)}`,
   ]
   return [status, email, ...identity(registrant), notes.filter(Boolean).join('; ')].join('\t').trimEnd()
+}
+
+function describeCheck({ verdict, entries, importedAt }: DirectoryCheck): string {
+  if (!importedAt) return 'no directory imported'
+  const listed = entries.map((entry) => `${entry.lastName} ${entry.firstName}, ${entry.professionLabel}`)
+  const said = `directory of ${importedAt.slice(0, 10)}: ${verdict.replace('_', ' ')}`
+  return listed.length > 0 ? `${said} (${listed.join(' / ')})` : said
 }

@@ -46,7 +46,7 @@ export async function buildScene(clinic: Clinic) {
   await must(requester.chat.send({ conversationId, id: randomUUID(), body: 'About Zorglub', documentId }))
   await must(requester.networks.removeMember({ networkId, professionalId: decliner.id }))
 
-  const secrets = ['Zorglub', 'Rash.png', patient.id, actId, conversationId]
+  const secrets = ['Zorglub', 'zorglub@patient.test', 'Rash.png', patient.id, actId, conversationId]
   return {
     clinic,
     callers,

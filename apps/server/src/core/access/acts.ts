@@ -47,7 +47,7 @@ export function awaitsAnswer({ now }: Pick<Viewer, 'now'>): RawBuilder<SqlBool> 
   return sql`(${isOneOf('acts.status', AWAITING_ANSWER)} and acts.due_at > ${now})`
 }
 
-function awaitsStart({ now }: Pick<Viewer, 'now'>): RawBuilder<SqlBool> {
+export function awaitsStart({ now }: Pick<Viewer, 'now'>): RawBuilder<SqlBool> {
   return sql`(acts.status = 'scheduled' and acts.due_at + ${sql.lit(GRACE_MS)} * interval '1 millisecond' > ${now})`
 }
 

@@ -1,9 +1,7 @@
 import { acts } from '@telemed/contract/acts'
-import { declineExpertise, EXPERT_UNAVAILABLE } from '@telemed/domain/acts/decline-expertise'
-import { awaitsAnswer, lockRequest, membersYetToAnswer } from '#core/access/acts'
+import { declineExpertise } from '@telemed/domain/acts/decline-expertise'
+import { lockRequest, membersYetToAnswer } from '#core/access/acts'
 import { type CommandContext, command } from '#core/route'
-import { UNANSWERABLE_SWEEP } from '#core/sweeps'
-import type { Tx } from '#core/transaction'
 import { applyDecision } from './apply-decision'
 import { declineAsNurse } from './consultations/nurse'
 import { presentAct } from './present-act'
@@ -32,21 +30,4 @@ async function stepAside(tx: CommandContext, actId: string, reason: string): Pro
     .where('id', '=', actId)
     .executeTakeFirstOrThrow()
   return left
-}
-
-/** Declines every request that waits for a suspended expert, so that no requester waits in vain. */
-export async function declineAllFor(tx: Tx, expertId: string): Promise<void> {
-  tx.nudge(UNANSWERABLE_SWEEP)
-  const waiting = await tx.db
-    .selectFrom('acts')
-    .selectAll()
-    .where('expertId', '=', expertId)
-    .where(awaitsAnswer(tx))
-    .orderBy('id')
-    .forNoKeyUpdate()
-    .execute()
-  for (const act of waiting) {
-    const decision = declineExpertise(act, { id: expertId, role: 'expert' }, EXPERT_UNAVAILABLE, tx.now)
-    await applyDecision({ ...tx, me: null }, act, decision)
-  }
 }

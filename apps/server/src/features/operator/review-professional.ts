@@ -11,9 +11,7 @@ import { command, type Route } from '#core/route'
 import type { Tx } from '#core/transaction'
 import { mailAccount } from '#features/accounts/mails'
 import { lockProfessional, type ProfessionalRow, saveProfessional } from '#features/accounts/professionals'
-import { cancelScheduledBy } from '#features/acts/cancel-act'
-import { withdrawAllFor } from '#features/acts/consultations/nurse'
-import { declineAllFor } from '#features/acts/decline-act'
+import { releaseActsOf } from '#features/acts/release-acts'
 import { successionSweep } from '#features/networks/succession-sweep'
 import { loadRegistrant } from './present'
 
@@ -39,9 +37,7 @@ export const verify = review(operator.verify, async (tx, professional) => {
 
 export const suspend = review(operator.suspend, async (tx, professional) => {
   await saveProfessional(tx, professional, suspendProfessional(professional))
-  await declineAllFor(tx, professional.id)
-  await withdrawAllFor(tx, professional.id)
-  await cancelScheduledBy(tx, professional.id)
+  await releaseActsOf(tx, professional.id)
   tx.nudge(successionSweep.name)
   tx.publish({ revoke: professional.id })
 })

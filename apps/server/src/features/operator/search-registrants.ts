@@ -6,7 +6,7 @@ import { query } from '#core/route'
 import { keyPatterns, matchesAll } from '#platform/database/sql'
 import { presentRegistrant, selectRegistrants } from './present'
 
-const GROUPS: Record<RegistrantGroup, RawBuilder<boolean>> = {
+export const GROUPS: Record<RegistrantGroup, RawBuilder<boolean>> = {
   waiting: sql`(status = 'pending' or (status = 'verified' and requested_identity is not null))`,
   verified: sql`status = 'verified'`,
   suspended: sql`status = 'suspended'`,

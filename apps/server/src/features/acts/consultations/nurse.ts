@@ -1,12 +1,10 @@
 import { acts } from '@telemed/contract/acts'
-import { EXPERT_UNAVAILABLE } from '@telemed/domain/acts/decline-expertise'
 import { chooseNurse, replyAsNurse } from '@telemed/domain/consultations/nurse'
 import { isProgress } from '@telemed/domain/decision'
 import { type LockedAct, lockAct } from '#core/access/acts'
 import { checkVerified } from '#core/people'
 import { command } from '#core/route'
 import type { Tx } from '#core/transaction'
-import { isOneOf } from '#platform/database/sql'
 import { applyDecision } from '../apply-decision'
 import { presentAct } from '../present-act'
 
@@ -29,20 +27,4 @@ export async function declineAsNurse(tx: Tx, { act, actor }: LockedAct, reason: 
     .values({ actId: act.id, professionalId: actor.id, ...said })
     .onConflict((conflict) => conflict.columns(['actId', 'professionalId']).doUpdateSet(said))
     .execute()
-}
-
-/** A suspended nurse withdraws from what is scheduled, so that the requester can pick another in time. */
-export async function withdrawAllFor(tx: Tx, nurseId: string): Promise<void> {
-  const scheduled = await tx.db
-    .selectFrom('acts')
-    .selectAll()
-    .where('nurseId', '=', nurseId)
-    .where(isOneOf('status', ['scheduled']))
-    .orderBy('id')
-    .forNoKeyUpdate()
-    .execute()
-  const actor = { id: nurseId, role: 'nurse' } as const
-  for (const act of scheduled.filter((one) => replyAsNurse(one, actor, 'declined', tx.now).ok)) {
-    await declineAsNurse({ ...tx, me: null }, { act, actor }, EXPERT_UNAVAILABLE)
-  }
 }

@@ -55,6 +55,11 @@ const WORDING: Record<Language, Wording> = {
   },
 }
 
+/** What tells a queued mail to a patient from one to an account. */
+export const PATIENT_SUBJECTS: string[] = Object.values(WORDING).flatMap(({ subjects }) =>
+  Object.values(subjects),
+)
+
 export async function mailPatient(
   tx: Tx,
   act: ActRow,
