@@ -42,7 +42,7 @@ replaceNativeModule('AppState', () => ({
   },
 }))
 
-replaceNativeModule<Pick<'getInitialURL' | 'canOpenURL' | 'openURL' | 'openSettings'>>(
+replaceNativeModule<Pick<typeof Linking, 'getInitialURL' | 'canOpenURL' | 'openURL' | 'openSettings'>>(
   PLATFORM === 'ios' ? 'LinkingManager' : 'IntentAndroid',
   () => ({
     getInitialURL: () => new Promise((resolve) => setTimeout(resolve, 0, system.launchLink)),
