@@ -1,8 +1,10 @@
 import { existsSync } from 'node:fs'
+import { copyFile, rm } from 'node:fs/promises'
 import { join } from 'node:path'
 import { must } from '@telemed/client/result'
 import { SECOND } from '@telemed/domain/time'
-import { handOver, telemed } from '#testing/process'
+import { deadSmtp } from '#testing/dead-smtp'
+import { handOver, newFolder, telemed } from '#testing/process'
 import { expect, test } from '#testing/test'
 
 async function professionals(clinic, ...args) {
@@ -93,7 +95,12 @@ test('mail that a command causes links to the address at which the server last r
   const eve = await clinic.professional('eve', { status: 'pending' })
 
   await handOver(clinic, async (start) => {
-    await (await start({ env: { TELEMED_PUBLIC_URL: 'https://telemed.example.test' } })).stop()
+    const [inside, outside] = [join(clinic.storage.dataDir, 'document.key'), join(await newFolder(), 'key')]
+    await copyFile(inside, outside)
+    await rm(inside)
+    const env = { TELEMED_PUBLIC_URL: 'https://telemed.example.test', TELEMED_DOCUMENT_KEY_FILE: outside }
+    await (await start({ env: { ...env, SMTP_URL: await deadSmtp() } })).stop()
+    await copyFile(outside, inside)
     await professionals(clinic, 'verify', eve.email)
   })
 

@@ -1,6 +1,9 @@
 /** Runs the real `telemed` command. Whatever a test starts is killed when it ends. */
 import { spawn } from 'node:child_process'
 import { once } from 'node:events'
+import { mkdtemp, rm } from 'node:fs/promises'
+import { tmpdir } from 'node:os'
+import { join } from 'node:path'
 import { fileURLToPath } from 'node:url'
 import { expect, onTestFinished } from 'vitest'
 import { checkedClient } from './checked-client'
@@ -33,15 +36,27 @@ export async function newPlace() {
   return storage
 }
 
-export function launch(place: Place, args: string[], { env, fileSizeLimit, diskSpy }: Options = {}) {
+/** An empty folder that lasts as long as the test. */
+export async function newFolder() {
+  const folder = await mkdtemp(join(tmpdir(), 'telemed-test-'))
+  onTestFinished(() => rm(folder, { recursive: true, force: true }))
+  return folder
+}
+
+/** `place` is null for a command that takes no `--data`. */
+export function launch(place: Place | null, args: string[], { env, fileSizeLimit, diskSpy }: Options = {}) {
   const command = [process.execPath, ...(diskSpy ? ['--require', DISK_SPY] : []), BIN, ...args]
   // A POSIX shell counts blocks of 512 bytes.
   const limit = fileSizeLimit ? `ulimit -f ${Math.ceil(fileSizeLimit / 512)} && ` : ''
-  const child = spawn('/bin/sh', ['-c', `${limit}exec "$@"`, 'sh', ...command, '--data', place.dataDir], {
-    // Nothing is inherited, so that no setting of the developer's own instance is read.
-    env: { DATABASE_URL: place.databaseUrl, DISK_SPY: JSON.stringify(diskSpy), ...env },
-    stdio: ['ignore', 'pipe', 'pipe'],
-  })
+  const child = spawn(
+    '/bin/sh',
+    ['-c', `${limit}exec "$@"`, 'sh', ...command, ...(place ? ['--data', place.dataDir] : [])],
+    {
+      // Nothing is inherited, so that no setting of the developer's own instance is read.
+      env: { DATABASE_URL: place?.databaseUrl, DISK_SPY: JSON.stringify(diskSpy), ...env },
+      stdio: ['ignore', 'pipe', 'pipe'],
+    },
+  )
   const output = { stdout: '', stderr: '' }
   for (const name of ['stdout', 'stderr']) {
     child[name].setEncoding('utf8').on('data', (text) => {
@@ -58,7 +73,7 @@ export function launch(place: Place, args: string[], { env, fileSizeLimit, diskS
 }
 
 /** Runs a command to its end. */
-export function telemed(place: Place, args: string[], options?: Options) {
+export function telemed(place: Place | null, args: string[], options?: Options) {
   return launch(place, args, options).ended
 }
 

@@ -1,6 +1,7 @@
 import { Command } from 'commander'
 import { VERSION } from '#platform/installation'
 import { demoCommand } from './demo'
+import { keyCommand } from './key'
 import { fail } from './lifecycle'
 import { professionalsCommand } from './professionals'
 import { serveCommand } from './serve'
@@ -11,5 +12,6 @@ await new Command('telemed')
   .addCommand(serveCommand())
   .addCommand(demoCommand())
   .addCommand(professionalsCommand())
+  .addCommand(keyCommand())
   .parseAsync()
   .catch(fail)

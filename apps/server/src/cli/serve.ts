@@ -18,7 +18,7 @@ export function serveCommand(): Command {
 }
 
 async function serve(flags: Flags): Promise<void> {
-  const config = readConfig(flags, process.env)
+  const config = readConfig(flags, process.env, { serving: true })
   console.log(
     `Opening ${config.databaseUrl ? 'PostgreSQL' : 'the embedded database'}, with data in ${config.dataDir}`,
   )

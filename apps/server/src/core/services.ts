@@ -1,7 +1,7 @@
 import type { Clock } from '#platform/clock'
 import type { Config } from '#platform/config'
 import type { Database } from '#platform/database/database'
-import type { FileStore } from '#platform/files/file-store'
+import type { DocumentStore } from '#platform/files/encrypted-store'
 import type { Inspector } from '#platform/files/inspector'
 import type { Log } from '#platform/log'
 import type { Mailer } from '#platform/mailer'
@@ -12,7 +12,7 @@ export interface Services {
   clock: Clock
   log: Log
   db: Database
-  files: FileStore
+  files: DocumentStore
   inspector: Inspector
   mailer: Mailer
   hub: Hub

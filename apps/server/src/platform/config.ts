@@ -1,6 +1,8 @@
 import { resolve } from 'node:path'
+import { deploymentFaults } from './deployment'
+import { type KeySettings, readKeySettings } from './files/key-settings'
 import { readS3Settings, type S3Settings } from './files/s3-settings'
-import { StartupError } from './startup-error'
+import { Faults, StartupError } from './startup-error'
 
 export interface Config {
   demo: boolean
@@ -13,7 +15,8 @@ export interface Config {
   databaseUrl: string | null
   smtpUrl: string | null
   mailFrom: string
-  documentKey: string | null
+  /** Without them, the key is kept in the data folder. */
+  documentKeys: KeySettings | null
   /** Without it, documents are kept in the data folder. */
   s3: S3Settings | null
   /** The coturn that relays calls between networks. */
@@ -37,51 +40,53 @@ export function isLoopback(hostname: string): boolean {
   return /^(localhost|127(\.\d{1,3}){3}|::1|\[::1\])$/i.test(hostname)
 }
 
-export function readConfig(flags: Flags, environment: Environment): Config {
+/** Reports every fault at once. With `serving`, a public URL also needs what a deployment does. */
+export function readConfig(flags: Flags, environment: Environment, { serving = false } = {}): Config {
+  const faults = new Faults()
   // A file of settings that was saved on Windows leaves a carriage return after each value.
   const env: Environment = Object.fromEntries(
     Object.entries(environment).map(([name, value]) => [name, value?.trim()]),
   )
   // An unset shell variable in `--data "$DIR"` would otherwise mean the current folder.
   for (const name of ['data', 'host'] as const) {
-    if (flags[name] === '') throw new StartupError(`--${name} is empty.`)
+    if (flags[name] === '') faults.add(`--${name} is empty.`)
   }
 
-  const publicUrl = url(env, 'TELEMED_PUBLIC_URL', ['https:', 'http:'])
+  const publicUrl = faults.note(() => url(env, 'TELEMED_PUBLIC_URL', ['https:', 'http:']))
   const config: Config = {
     demo: false,
     dataDir: resolve(flags.data ?? (env.TELEMED_DATA || 'data')),
     host: flags.host ?? (env.TELEMED_HOST || '127.0.0.1'),
-    port: wholeNumber('The port', flags.port ?? (env.PORT || '4400'), 65_535),
+    port: faults.note(() => wholeNumber('The port', flags.port ?? (env.PORT || '4400'), 65_535)) ?? 0,
     publicUrl: publicUrl && new URL(publicUrl).origin,
-    requiresSecondFactor: isSecondFactorRequired(env),
-    databaseUrl: url(env, 'DATABASE_URL', ['postgres:', 'postgresql:']),
-    smtpUrl: url(env, 'SMTP_URL', ['smtp:', 'smtps:']),
+    requiresSecondFactor: faults.note(() => isSecondFactorRequired(env)) ?? true,
+    databaseUrl: faults.note(() => url(env, 'DATABASE_URL', ['postgres:', 'postgresql:'])),
+    smtpUrl: faults.note(() => url(env, 'SMTP_URL', ['smtp:', 'smtps:'])),
     mailFrom: env.MAIL_FROM || `Telemed <no-reply@${publicUrl ? new URL(publicUrl).hostname : 'localhost'}>`,
-    documentKey: env.TELEMED_DOCUMENT_KEY || null,
-    s3: readS3Settings(env),
-    turn: relay(env),
-    proxies: wholeNumber('TELEMED_PROXIES', env.TELEMED_PROXIES || '0', 9),
+    documentKeys: faults.note(() => readKeySettings(env)),
+    s3: faults.note(() => readS3Settings(env)),
+    turn: faults.note(() => relay(env)),
+    proxies: faults.note(() => wholeNumber('TELEMED_PROXIES', env.TELEMED_PROXIES || '0', 9)) ?? 0,
     logLevel: env.TELEMED_LOG || 'info',
   }
 
   if (!LOG_LEVELS.includes(config.logLevel)) {
-    throw new StartupError(`TELEMED_LOG must be one of ${LOG_LEVELS.join(', ')}.`)
+    faults.add(`TELEMED_LOG must be one of ${LOG_LEVELS.join(', ')}.`)
   }
   if (!/\S@\S/.test(config.mailFrom)) {
-    throw new StartupError('MAIL_FROM must hold an e-mail address, as in "Telemed <no-reply@example.org>".')
+    faults.add('MAIL_FROM must hold an e-mail address, as in "Telemed <no-reply@example.org>".')
   }
-  if (!publicUrl && !isLoopback(config.host)) {
-    throw new StartupError(
-      `To listen on ${config.host}, set TELEMED_PUBLIC_URL to the address that people open.`,
-    )
+  if (!env.TELEMED_PUBLIC_URL && !isLoopback(config.host)) {
+    faults.add(`To listen on ${config.host}, set TELEMED_PUBLIC_URL to the address that people open.`)
   }
   if (publicUrl && new URL(publicUrl).pathname !== '/') {
-    throw new StartupError('TELEMED_PUBLIC_URL must have no path: Telemed is served from the root of a host.')
+    faults.add('TELEMED_PUBLIC_URL must have no path: Telemed is served from the root of a host.')
   }
   if (publicUrl?.startsWith('http:') && !isLoopback(new URL(publicUrl).hostname)) {
-    throw new StartupError('TELEMED_PUBLIC_URL must start with https://, or passwords would travel in clear.')
+    faults.add('TELEMED_PUBLIC_URL must start with https://, or passwords would travel in clear.')
   }
+  if (serving) faults.add(...deploymentFaults({ env, ...config }))
+  faults.throwIfAny()
   return config
 }
 

@@ -18,6 +18,11 @@ export function embeddedFolder(dataDir: string): string {
   return join(dataDir, 'database')
 }
 
+/** Where the document key is, unless a setting gives it. */
+export function keyInFolder(dataDir: string): string {
+  return join(dataDir, 'document.key')
+}
+
 /** Makes the folder, or checks that it is of the right kind: demo data and real data never mix. */
 export async function prepareDataFolder(config: Config): Promise<void> {
   const { dataDir, demo } = config

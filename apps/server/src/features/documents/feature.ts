@@ -2,6 +2,7 @@ import type { Feature } from '#core/feature'
 import { deleteDocument } from './delete-document'
 import { discardSweep } from './discard-sweep'
 import { getDocument } from './get-document'
+import { keySweep } from './key-sweep'
 import { listDocuments } from './list-documents'
 import { exportContent, readContent, readPreview, readThumbnail } from './read-document'
 import { uploadDocument } from './upload-document'
@@ -17,5 +18,5 @@ export const documentsFeature: Feature = {
     readThumbnail,
     deleteDocument,
   ],
-  sweeps: [discardSweep],
+  sweeps: [discardSweep, keySweep],
 }

@@ -1,6 +1,7 @@
 import type { Database } from './database'
 
-type SettingName = 'documentRecipient' | 'documentStore' | 'demoClockOffset' | 'demoSeeded'
+type SettingName =
+  'documentRecipient' | 'formerDocumentRecipients' | 'documentStore' | 'demoClockOffset' | 'demoSeeded'
 
 export async function readSetting(db: Database, name: SettingName): Promise<string | null> {
   const row = await db.selectFrom('settings').select('value').where('name', '=', name).executeTakeFirst()

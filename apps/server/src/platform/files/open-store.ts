@@ -5,8 +5,8 @@ import type { Config } from '../config'
 import type { Database } from '../database/database'
 import { readSetting, settleSetting } from '../database/settings'
 import { StartupError } from '../startup-error'
-import { loadDocumentKey } from './document-key'
-import { encryptedStore } from './encrypted-store'
+import { type Keyring, loadDocumentKeys } from './document-key'
+import { type DocumentStore, encryptedStore } from './encrypted-store'
 import { type FileStore, openFolderStore, StoreUnavailable } from './file-store'
 import { openS3Store } from './s3-store'
 
@@ -22,10 +22,25 @@ export function storeName({ s3 }: Config): string {
   return s3 ? `s3://${s3.bucket}/${s3.prefix}` : FOLDER
 }
 
-export async function openDocumentStore(config: Config, db: Database): Promise<FileStore> {
-  const store = await openRawStore(config)
-  await checkIsTheSameStore(config, db, store)
-  return encryptedStore(store, await loadDocumentKey(config, db))
+export interface InstanceStore {
+  files: DocumentStore
+  raw: FileStore
+  keys: Keyring
+}
+
+/** Throws unless the settings name this instance's store and keys. */
+export async function openInstanceStore(config: Config, db: Database): Promise<InstanceStore> {
+  const raw = await openRawStore(config)
+  await checkIsTheSameStore(config, db, raw)
+  const keys = await loadDocumentKeys(config, db)
+  return { files: encryptedStore(raw, keys, db), raw, keys }
+}
+
+/** The same for a server, which stays. */
+export async function openDocumentStore(config: Config, db: Database): Promise<DocumentStore> {
+  const { files } = await openInstanceStore(config, db)
+  await files.announceKeys()
+  return files
 }
 
 /** Writes, reads and removes a small file. */
