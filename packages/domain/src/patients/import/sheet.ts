@@ -1,0 +1,37 @@
+/** A cell as a spreadsheet holds it. A date cell is that day in UTC; in a CSV every cell is text. */
+export type Cell = string | number | boolean | Date | null | undefined
+
+export interface Sheet {
+  name: string
+  /** Empty rows included, so that a row's number is the one that the person sees. */
+  rows: Cell[][]
+}
+
+export const MAX_LIST_ROWS = 100_000
+export const MAX_LIST_COLUMNS = 256
+export const MAX_UNZIPPED_BYTES = 150 * 1024 * 1024
+
+const NOTHING = /^([-–—?./]*|n\/a|N\/A|#N\/A|NA|NC|NULL|null|NaN|nan|None)$/
+
+/** What a cell says, without what programs wrap it in to keep it as text: `="0612…"` or `'0612…`. */
+export function textOf(cell: Cell): string {
+  if (cell === null || cell === undefined || cell === '') return ''
+  if (cell instanceof Date) return cell.toJSON()?.slice(0, 10) ?? '#'
+  const text = String(cell)
+    .normalize('NFC')
+    .replace(/[\u00ad\u200b\u2060\ufeff]/g, '')
+    .replace(/\s+/g, ' ')
+    .trim()
+    .replace(/^=?"([^"]*)"$|^'([+\d].*)$/, '$1$2')
+    .trim()
+  return NOTHING.test(text) ? '' : text
+}
+
+/** 0 is A, and 26 is AA. */
+export function columnLetter(index: number): string {
+  return (index >= 26 ? columnLetter(Math.floor(index / 26) - 1) : '') + String.fromCharCode(65 + (index % 26))
+}
+
+export function columnIndex(letters: string): number {
+  return [...letters.toUpperCase()].reduce((index, letter) => index * 26 + letter.charCodeAt(0) - 64, 0) - 1
+}
