@@ -10,6 +10,7 @@ export async function bundleServer(): Promise<void> {
     entryPoints: {
       telemed: 'src/cli/main.ts',
       'embedded-worker': 'src/platform/database/embedded-worker.ts',
+      'import-worker': 'src/features/patients/import/worker.ts',
       'inspector-worker': 'src/platform/files/inspector-worker.ts',
     },
     outdir: 'dist',

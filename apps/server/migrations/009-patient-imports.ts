@@ -1,5 +1,6 @@
 export const patientImports = `
-alter table patients add column email text;
+alter table patients add column email text, add column import_key text collate "C";
+create unique index patients_imported_once on patients (owner_id, import_key) where import_key is not null;
 
 create table patient_imports (
   owner_id uuid not null references professionals,

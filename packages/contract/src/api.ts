@@ -12,6 +12,7 @@ import { guest } from './guest'
 import { networks } from './networks'
 import { notifications } from './notifications'
 import { operator } from './operator'
+import { patientImports } from './patient-imports'
 import { patients } from './patients'
 import { profile } from './profile'
 import { secondFactor } from './second-factor'
@@ -42,6 +43,7 @@ export const api = {
   operator,
   directory,
   patients,
+  patientImports,
   documents,
   acts,
   drafts,

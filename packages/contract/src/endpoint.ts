@@ -26,6 +26,8 @@ export interface Endpoint {
   output: Schema | 'file'
   /** The body is a file, its name is in `X-File-Name`, and the other fields are in the query. */
   upload?: true
+  /** The command line may call it too, though an operator's session may not. */
+  console?: true
   /** It can also be called by name on the socket. */
   socket?: true
 }

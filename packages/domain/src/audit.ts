@@ -59,6 +59,7 @@ export type AuditAction =
   | 'member_added'
   | 'member_removed'
   | 'patient_created'
+  | 'patient_imported'
   | 'patient_viewed'
   | 'patient_edited'
   | 'patient_archived'

@@ -16,6 +16,27 @@ export const useFailureTexts = defineTexts<Record<FailureCode, string>>({
     'Only JPEG, PNG, HEIC and PDF files are accepted.',
     'Seuls les fichiers JPEG, PNG, HEIC et PDF sont acceptés.',
   ],
+  list_too_long: [
+    'The list is too large: 100,000 rows and 256 columns at most. Split it.',
+    'La liste est trop grande : 100 000 lignes et 256 colonnes au plus. Scindez-la.',
+  ],
+  list_type: ['This is neither a CSV nor an .xlsx file.', 'Ce fichier n’est ni un CSV ni un .xlsx.'],
+  list_is_xls: [
+    'This is an old format, such as .xls. Save it as .xlsx or CSV.',
+    'Ce format est ancien (.xls). Enregistrez le fichier en .xlsx ou en CSV.',
+  ],
+  list_is_ods: [
+    'This is an .ods file. Save it as .xlsx or CSV.',
+    'Ce fichier est un .ods. Enregistrez-le en .xlsx ou en CSV.',
+  ],
+  list_is_pdf: [
+    'This is a PDF. Export the list as .xlsx or CSV.',
+    'Ce fichier est un PDF. Exportez la liste en .xlsx ou en CSV.',
+  ],
+  list_locked: [
+    'The file has a password. Save a copy without one.',
+    'Le fichier est protégé par un mot de passe. Enregistrez-en une copie qui ne l’est pas.',
+  ],
   too_many_pixels: [
     'The image has too many pixels. Save a smaller copy.',
     'L’image compte trop de pixels. Enregistrez une copie plus petite.',

@@ -1,6 +1,7 @@
 import { Command } from 'commander'
 import { VERSION } from '#platform/installation'
 import { demoCommand } from './demo'
+import { importPatientsCommand } from './import-patients'
 import { keyCommand } from './key'
 import { fail } from './lifecycle'
 import { professionalsCommand } from './professionals'
@@ -12,6 +13,7 @@ await new Command('telemed')
   .addCommand(serveCommand())
   .addCommand(demoCommand())
   .addCommand(professionalsCommand())
+  .addCommand(importPatientsCommand())
   .addCommand(keyCommand())
   .parseAsync()
   .catch(fail)

@@ -40,7 +40,7 @@ export function professionalsCommand(): Command {
       .argument('<email>', 'the e-mail address of the account')
       .action((email: string, flags: Flags) =>
         asOperator(flags, async (client) => {
-          const { id, revision } = await find(client, email)
+          const { id, revision } = await findProfessional(client, email)
           console.log(describe(await must(client.operator[step]({ accountId: id, revision }))))
         }),
       )
@@ -80,7 +80,7 @@ async function list(client: Client, group: RegistrantGroup | undefined): Promise
   } while (after)
 }
 
-async function find(client: Client, typed: string): Promise<RegistrantView> {
+export async function findProfessional(client: Client, typed: string): Promise<RegistrantView> {
   const email = typed.trim().toLowerCase()
   const registrant = (await must(client.operator.search({ q: email }))).items.find(
     (one) => one.email === email,

@@ -32,7 +32,11 @@ export const BOTH_SIDES = { ...OWNER, expert: 'ok' }
 export const EXPERT = { ...BOTH_SIDES, requester: 'not_your_role' }
 export const REQUESTER = { ...BOTH_SIDES, expert: 'not_your_role' }
 
-/** `input` runs before each call, and may bring the scene to the state that the call needs. */
-type Row = [answers: Answers, input?: (scene: Scene, caller: Member) => object | Promise<object>]
+/** `input` runs before each call, and may bring the scene to the state that the call needs. An upload sends `file`, or a photo. */
+type Row = [
+  answers: Answers,
+  input?: (scene: Scene, caller: Member) => object | Promise<object>,
+  file?: Buffer,
+]
 
 export type Rows = Record<string, Row>

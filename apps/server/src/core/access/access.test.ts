@@ -20,7 +20,7 @@ function withUnknownIds(input) {
 
 for (const [name, endpoint] of endpoints) {
   test(`${name} answers each kind of caller as the table says`, async ({ clinic }) => {
-    const [expected, inputFor = () => ({})] = ACCESS[name]
+    const [expected, inputFor = () => ({}), file] = ACCESS[name]
     const [group, action] = name.split('.')
     const scene = await buildScene(clinic)
     const answers = {}
@@ -31,7 +31,7 @@ for (const [name, endpoint] of endpoints) {
     )
     for (const kind of kinds) {
       const caller = scene.callers[kind]
-      const call = (input) => caller[group][action](input, endpoint.upload && scene.file)
+      const call = (input) => caller[group][action](input, endpoint.upload && (file ?? scene.file))
       const input = await inputFor(scene, caller)
       const result = await call(input)
       answers[kind] = outcome(result)

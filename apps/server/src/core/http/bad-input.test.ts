@@ -42,18 +42,19 @@ const BAD_CURSORS = ['x', '%%%', cursor('no id'.repeat(20)), cursor(`${randomUUI
 
 /** A valid call by someone who may make it, and a way to send it with one thing spoiled. */
 async function validCall(clinic, name, endpoint) {
-  const [answers, inputFor = () => ({})] = ACCESS[name]
+  const [answers, inputFor = () => ({}), ownFile] = ACCESS[name]
   const scene = await buildScene(clinic)
   const caller = scene.callers[Object.keys(answers).findLast((kind) => answers[kind] === 'ok')]
   const input = await inputFor(scene, caller)
+  const file = ownFile ?? scene.file
 
   async function send(fields, spoil = (request) => request) {
     const { url, ...init } = spoil(toHttpRequest(clinic.url, caller, endpoint, { ...input, ...fields }))
-    const response = await fetch(url, { ...init, ...(endpoint.upload && { body: scene.file }) })
+    const response = await fetch(url, { ...init, ...(endpoint.upload && { body: file }) })
     const text = await response.text()
     return { status: response.status, ...(!response.ok && JSON.parse(text)) }
   }
-  return { send, input, caller, file: scene.file }
+  return { send, input, caller, file }
 }
 
 const replacing = (text) => (request) => ({

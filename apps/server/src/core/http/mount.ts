@@ -40,7 +40,7 @@ export function mountRoute(app: FastifyInstance, services: Services, console: Co
         if (!request.guest) throw new Refused('signed_out', 'Enter with an invitation code first.')
         return
       }
-      const isConsole = callers === 'operator' && bearerToken(request) === console.token
+      const isConsole = (callers === 'operator' || endpoint.console) && bearerToken(request) === console.token
       request.session = isConsole ? console.session : admit(await sessionOf(services, request), callers)
     },
     async handler(request, reply) {

@@ -4,6 +4,8 @@ import { createPatient } from './create-patient'
 import { deletePatient } from './delete-patient'
 import { findDuplicates } from './find-duplicates'
 import { getPatient } from './get-patient'
+import { importPatients } from './import/import-patients'
+import { importProgress } from './import/import-progress'
 import { searchPatients } from './search-patients'
 import { updatePatient } from './update-patient'
 
@@ -16,5 +18,7 @@ export const patientsFeature: Feature = {
     updatePatient,
     archivePatient,
     deletePatient,
+    importPatients,
+    importProgress,
   ],
 }

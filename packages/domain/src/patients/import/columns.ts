@@ -1,11 +1,10 @@
 import { fold } from '../../fold'
-import { type Cell, columnIndex, textOf } from './sheet'
+import { type Cell, columnIndex, MAX_TITLE_ROWS, textOf } from './sheet'
 import type { DateOrder, ListField } from './terms'
 
 /** The column that each field is read from. */
 export type Mapping = Partial<Record<ListField, number>>
 
-const MAX_TITLE_ROWS = 50
 const MAX_HEADER_LENGTH = 100
 
 /** Folded, without fillers and spaces, the best first. A header matches whole: "Nom du médecin" is nobody's name. */
@@ -50,7 +49,9 @@ function recognise(cell: Cell): { field: ListField; rank: number } | undefined {
     return KNOWN.get(words.filter((word) => !FILLERS.has(word)).join('') || words.join(''))
   }
   // "Sexe (M/F)" and "Né(e) le" lose their brackets, but "Téléphone (médecin)" is not the patient's.
-  return find(spaced) ?? find(spaced.replace(/\((e|s|.(\/.)+|facultatif|obligatoire|optional|required)\)/gi, ' '))
+  return (
+    find(spaced) ?? find(spaced.replace(/\((e|s|.(\/.)+|facultatif|obligatoire|optional|required)\)/gi, ' '))
+  )
 }
 
 /** The row near the top that names most fields, if one names at least two. */
@@ -101,7 +102,6 @@ function settleNames(mapping: Mapping): Mapping {
   const both = fullName ?? lastName
   return both === undefined ? rest : { ...rest, fullName: both }
 }
-
 
 export function correctMapping(mapping: Mapping, corrections: string): Mapping {
   let entries: [string, number][] = Object.entries(mapping)

@@ -12,7 +12,8 @@ const ENOUGH = 3
 const SERIAL_ZERO = Date.UTC(1899, 11, 30)
 const MAX_DATE_LENGTH = 60
 
-const TIME = /(?:T|,? (?:à |at )?)(\d{1,2})[:h]\d\d(?::\d\d(?:[.,]\d+)?)? ?(?:[ap]m)? ?(Z|UTC|[+-]\d\d:?(?:\d\d)?)?$/i
+const TIME =
+  /(?:T|,? (?:à |at )?)(\d{1,2})[:h]\d\d(?::\d\d(?:[.,]\d+)?)? ?(?:[ap]m)? ?(Z|UTC|[+-]\d\d:?(?:\d\d)?)?$/i
 const WEEKDAY = /^(?:(?:lun|mar|mercre|jeu|vendre|same)di|dimanche|[a-z]{3,6}day),? /i
 
 /** What a cell could mean: the same day in either order, or one for each. */
@@ -37,7 +38,10 @@ export function readBirthDates(
   const allowsSerials = !cells.some((cell) => /^\d{6}$/.test(String(cell)))
   const meanings = cells.map((cell) => meaningsOf(cell, now, allowsSerials))
   const figures = meanings.filter(({ form, dmy, mdy }) => form === 'figures' && dmy !== mdy)
-  const onlyAs = { dmy: figures.filter(({ mdy }) => !mdy).length, mdy: figures.filter(({ dmy }) => !dmy).length }
+  const onlyAs = {
+    dmy: figures.filter(({ mdy }) => !mdy).length,
+    mdy: figures.filter(({ dmy }) => !dmy).length,
+  }
   const settled = settle(onlyAs, figures.length, chosen, presumed)
   // While the order is open, the dates that show the commoner one are still beyond doubt.
   const commoner = onlyAs.dmy === onlyAs.mdy ? presumed?.order : onlyAs.dmy > onlyAs.mdy ? 'dmy' : 'mdy'
@@ -62,7 +66,11 @@ export function readBirthDates(
     }
     return { value }
   }
-  return { ...settled, hasSerials: meanings.some(({ form }) => form === 'serial'), readings: meanings.map(read) }
+  return {
+    ...settled,
+    hasSerials: meanings.some(({ form }) => form === 'serial'),
+    readings: meanings.map(read),
+  }
 }
 
 function settle(
@@ -100,7 +108,9 @@ function meaningsOf(cell: Cell, now: Instant, allowsSerials: boolean): Meanings 
     return only('serial', textOf(new Date(SERIAL_ZERO + Number.parseInt(text, 10) * DAY)))
   }
   const compact = text.replace(/^((?:19|20)\d\d)(0\d|1[0-2])(\d\d)$/, '$1-$2-$3')
-  const spaced = compact.replace(/^(\d\d?)(\d\d)(\d{4})$/, '$1 $2 $3').replace(/^(\d\d?)([a-z]{3})(\d+)$/i, '$1 $2 $3')
+  const spaced = compact
+    .replace(/^(\d\d?)(\d\d)(\d{4})$/, '$1 $2 $3')
+    .replace(/^(\d\d?)([a-z]{3})(\d+)$/i, '$1 $2 $3')
   const [, start = '', year = ''] = spaced.match(/^(?!\d{4})(.*\D)(\d\d|\d{4})$/) ?? []
   if (!year) return only('plain', parseCalendarDate(spaced))
 

@@ -51,6 +51,8 @@ export function findLayout(sheets: Sheet[], chosenSheet: number | null, correcti
 
   function questions(): FileProblem[] {
     if (!sheets[sheet - 1]) return [{ code: 'no_such_sheet', value: String(sheet) }]
+    const brokenRow = sheets[sheet - 1]?.brokenRow
+    if (brokenRow) return [{ code: 'broken_quotes', value: String(brokenRow) }]
     if (rows.length === 0) return [{ code: 'no_rows' }]
     if (!headerRow && Object.keys(mapping).length === 0) return [{ code: 'no_header' }]
     return missingFields(mapping).map((field) => ({ code: 'missing_column', field }))
@@ -64,7 +66,16 @@ export function findLayout(sheets: Sheet[], chosenSheet: number | null, correcti
       .map(({ field, column }) => ({ code: 'column_twice' as const, field, value: columnLetter(column) })),
   ]
   const ignored = filled.length - rows.length
-  return { sheet, headerRow: headerRow || null, header, mapping, rows, ignored, questions: questions(), notes }
+  return {
+    sheet,
+    headerRow: headerRow || null,
+    header,
+    mapping,
+    rows,
+    ignored,
+    questions: questions(),
+    notes,
+  }
 }
 
 /** In doubt a row is somebody, so that it is reported and not dropped. */

@@ -46,7 +46,9 @@ export function splitName(
   }
   if (particles) parts.push({ text: particles.trim(), isInCapitals: isInCapitals(particles) })
 
-  const changes = parts.filter((part, index) => index > 0 && part.isInCapitals !== parts[index - 1]?.isInCapitals)
+  const changes = parts.filter(
+    (part, index) => index > 0 && part.isInCapitals !== parts[index - 1]?.isInCapitals,
+  )
   const joined = (capitals: boolean): string =>
     parts.flatMap((part) => (part.isInCapitals === capitals ? [part.text] : [])).join(' ')
   // An initial is in capitals too.

@@ -5,7 +5,14 @@ import { type FileProblem, findLayout, type Layout } from './layout'
 import { type Check, type ListedPatient, readRow, type Typed } from './read-row'
 import type { Match, Register } from './register'
 import { columnLetter, type Sheet, textOf } from './sheet'
-import { type DateBasis, type DateOrder, LIST_FIELDS, type ListField, type Outcome, type ProblemCode } from './terms'
+import {
+  type DateBasis,
+  type DateOrder,
+  LIST_FIELDS,
+  type ListField,
+  type Outcome,
+  type ProblemCode,
+} from './terms'
 import { sexReader } from './values'
 
 export interface Choices {
@@ -37,7 +44,7 @@ export interface ListReading {
   headerRow: number | null
   columns: { column: string; header: string; sample: string; field: ListField | null }[]
   dates: { order: DateOrder | null; basis: DateBasis; example: { written: string; read: string } | null }
-  counts: { rows: number; ignored: number; duplicates: number; leftOut: number }
+  counts: Record<'rows' | 'added' | 'duplicates' | 'leftOut' | 'warned' | 'ignored', number>
   patients: (ListedPatient & { row: number })[]
   problems: Problem[]
 }
@@ -45,9 +52,10 @@ export interface ListReading {
 const NAMES: ListField[] = ['lastName', 'firstName', 'fullName', 'lastThenFirst', 'firstThenLast']
 
 /** A cell as it is quoted back. */
-const quoted = (text: string): string => (text.length > 80 ? `${[...text.slice(0, 160)].slice(0, 79).join('')}…` : text)
+const quoted = (text: string): string =>
+  text.length > 80 ? `${[...text.slice(0, 160)].slice(0, 79).join('')}…` : text
 
-export function fileProblem(outcome: Outcome, { code, field, value = '' }: FileProblem): Problem {
+function fileProblem(outcome: Outcome, { code, field, value = '' }: FileProblem): Problem {
   return { row: null, outcome, code, field: field ?? null, value: quoted(value), name: '' }
 }
 
@@ -64,10 +72,16 @@ export function readList(
 
   const written = cellsOf('birthDate')
   const presumed = presumedOrder(header, mapping)
-  const { order, basis, hasSerials, readings } = readBirthDates(written, { chosen: choices.dateOrder ?? null, presumed, now })
+  const { order, basis, hasSerials, readings } = readBirthDates(written, {
+    chosen: choices.dateOrder ?? null,
+    presumed,
+    now,
+  })
   const problems = [
     ...questions.map((question) => fileProblem('question', question)),
-    ...(order || basis === 'plain' ? [] : [fileProblem('question', { code: 'date_order', field: 'birthDate' })]),
+    ...(order || basis === 'plain'
+      ? []
+      : [fileProblem('question', { code: 'date_order', field: 'birthDate' })]),
     ...notes.map((note) => fileProblem('note', note)),
     ...(hasSerials ? [fileProblem('note', { code: 'date_serials', field: 'birthDate' })] : []),
   ]
@@ -75,16 +89,31 @@ export function readList(
   const readSex = sexReader(cellsOf('sex').map(textOf))
   const rules = { check, readSex, unknownSexIsOther: choices.unknownSex === 'other' }
   const patients: ListReading['patients'] = []
-  const counts = { rows: layout.rows.length, ignored: layout.ignored, duplicates: 0, leftOut: 0 }
+  const unread = layout.rows.length - rows.length
+  const counts = {
+    rows: layout.rows.length,
+    added: 0,
+    duplicates: 0,
+    leftOut: unread,
+    warned: 0,
+    ignored: layout.ignored,
+  }
   for (const [index, { row, cells }] of rows.entries()) {
     const texts: Partial<Record<ListField, string>> = {}
-    for (const field of LIST_FIELDS) texts[field] = field in mapping ? textOf(cells[mapping[field] ?? -1]) : ''
+    for (const field of LIST_FIELDS)
+      texts[field] = field in mapping ? textOf(cells[mapping[field] ?? -1]) : ''
     const text = (field: ListField): string => texts[field] ?? ''
     const { patient, typed, faults } = readRow(text, readings[index] ?? {}, rules)
     const match = patient && register.find(patient, text('birthName'))
-    const outcome = match?.kind === 'same' ? 'duplicate' : !patient || match?.kind === 'namesake' ? 'left_out' : 'imported'
+    const outcome =
+      match?.kind === 'same' ? 'duplicate' : !patient || match?.kind === 'namesake' ? 'left_out' : 'imported'
 
-    const about = { row, outcome, name: quoted(NAMES.map(text).filter(Boolean).join(' ')), ...(outcome === 'left_out' && { typed }) } as const
+    const about = {
+      row,
+      outcome,
+      name: quoted(NAMES.map(text).filter(Boolean).join(' ')),
+      ...(outcome === 'left_out' && { typed }),
+    } as const
     if (match) problems.push({ ...about, ...describeMatch(match) })
     if (outcome === 'duplicate') {
       counts.duplicates++
@@ -94,14 +123,18 @@ export function readList(
     if (outcome === 'left_out') counts.leftOut++
     else if (patient) {
       const listed = { row, ...patient }
+      counts.added++
+      if (match || faults.length > 0) counts.warned++
       patients.push(listed)
       register.add(listed)
     }
   }
 
   // The most telling example is a date that could have been read the other way.
-  const isTelling = ({ value = '' }): boolean => value > '' && value.slice(8) <= '12' && value.slice(8) !== value.slice(5, 7)
-  const shown = [readings.findIndex(isTelling), readings.findIndex(({ value }) => value)].find((at) => at >= 0) ?? -1
+  const isTelling = ({ value = '' }): boolean =>
+    value > '' && value.slice(8) <= '12' && value.slice(8) !== value.slice(5, 7)
+  const shown =
+    [readings.findIndex(isTelling), readings.findIndex(({ value }) => value)].find((at) => at >= 0) ?? -1
   const read = readings[shown]?.value
   return {
     sheets: sheets.map(({ name }) => quoted(name)),
@@ -115,7 +148,10 @@ export function readList(
   }
 }
 
-function describeMatch({ kind, known }: Match): Pick<Problem, 'code' | 'field' | 'value' | 'patientId' | 'otherRow'> {
+function describeMatch({
+  kind,
+  known,
+}: Match): Pick<Problem, 'code' | 'field' | 'value' | 'patientId' | 'otherRow'> {
   const same = known.row ? 'repeated' : known.archived ? 'archived' : 'exists'
   return {
     code: kind === 'same' ? same : kind,

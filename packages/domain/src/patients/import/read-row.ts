@@ -47,7 +47,10 @@ export function readRow(
 
   const both = text('firstName') && text('lastName') ? undefined : BOTH_NAMES.find(text)
   const split = both && splitName(text(both), both)
-  const names = split?.value ?? { lastName: text('lastName') || text('birthName'), firstName: text('firstName') }
+  const names = split?.value ?? {
+    lastName: text('lastName') || text('birthName'),
+    firstName: text('firstName'),
+  }
   if (both && split?.problem) {
     take('lastName', { problem: split.problem }, both)
     settled.add('firstName')
@@ -78,7 +81,8 @@ export function readRow(
     if (wrong.every((field) => field in OPTIONAL)) checked = check(typed)
   }
   const patient = checked.ok ? ({ ...OPTIONAL, ...checked.value } as ListedPatient) : null
-  if (hasWrongKey(patient?.healthInsuranceNumber)) faults.push({ field: 'healthInsuranceNumber', code: 'wrong_key' })
+  if (hasWrongKey(patient?.healthInsuranceNumber))
+    faults.push({ field: 'healthInsuranceNumber', code: 'wrong_key' })
   return { patient, typed, faults }
 }
 

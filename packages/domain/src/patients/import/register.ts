@@ -68,5 +68,7 @@ function byName({ birthDate }: PatientIdentity, name: string): string {
 function contradicts(a: PatientIdentity, b: PatientIdentity): boolean {
   const numbers = [a.healthInsuranceNumber, b.healthInsuranceNumber]
   const sexes = [a.sex, b.sex]
-  return (!numbers.includes(null) && numbers[0] !== numbers[1]) || (!sexes.includes('other') && a.sex !== b.sex)
+  return (
+    (!numbers.includes(null) && numbers[0] !== numbers[1]) || (!sexes.includes('other') && a.sex !== b.sex)
+  )
 }

@@ -5,9 +5,12 @@ export interface Sheet {
   name: string
   /** Empty rows included, so that a row's number is the one that the person sees. */
   rows: Cell[][]
+  /** From this row on, a stray quotation mark hides where cells end. */
+  brokenRow?: number
 }
 
 export const MAX_LIST_ROWS = 100_000
+export const MAX_TITLE_ROWS = 50
 export const MAX_LIST_COLUMNS = 256
 export const MAX_UNZIPPED_BYTES = 150 * 1024 * 1024
 
@@ -29,7 +32,9 @@ export function textOf(cell: Cell): string {
 
 /** 0 is A, and 26 is AA. */
 export function columnLetter(index: number): string {
-  return (index >= 26 ? columnLetter(Math.floor(index / 26) - 1) : '') + String.fromCharCode(65 + (index % 26))
+  return (
+    (index >= 26 ? columnLetter(Math.floor(index / 26) - 1) : '') + String.fromCharCode(65 + (index % 26))
+  )
 }
 
 export function columnIndex(letters: string): number {

@@ -25,7 +25,8 @@ const code = (text: string): string => text.replace(/[.,]0+$/, '')
 export function sexReader(column: string[]): (text: string) => Sex | undefined {
   const written = new Set(column.map(code))
   const readsCodes = written.has('2') || !written.has('0')
-  return (text) => WORDS.get(fold(text)) ?? sexOfTitle(text) ?? (readsCodes ? CODES.get(code(text)) : undefined)
+  return (text) =>
+    WORDS.get(fold(text)) ?? sexOfTitle(text) ?? (readsCodes ? CODES.get(code(text)) : undefined)
 }
 
 const SCIENTIFIC = /^\d(?:[.,](\d+))?E\+?(\d+)$/i

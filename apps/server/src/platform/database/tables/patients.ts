@@ -16,6 +16,8 @@ export interface PatientTables {
     healthInsuranceNumber: string | null
     phone: string | null
     email: string | null
+    /** A hash of the names and birth date that an import brought, so that no import brings them again. */
+    importKey: string | null
     archived: Generated<boolean>
     version: Generated<number>
     searchKey: string
