@@ -5,10 +5,13 @@ import { type Client, createClient } from '@telemed/client/client'
 import { SECOND } from '@telemed/domain/time'
 import { systemClock } from '#platform/clock'
 import { type Config, type Flags, readConfig } from '#platform/config'
-import { FolderInUse, isDataFolder } from '#platform/data-folder'
+import { FolderInUse, isDataFolder, prepareDataFolder } from '#platform/data-folder'
+import { type DoorAddress, enterDoor } from '#platform/database/embedded-door'
+import { type Link, linkOver, openLink } from '#platform/database/link'
 import { writeDurably } from '#platform/disk'
 import { createLog } from '#platform/log'
 import { StartupError } from '#platform/startup-error'
+import { type Instance, openInstance } from '../backup/instance'
 import { type Server, startServer } from '../server'
 import { fail } from './lifecycle'
 
@@ -21,6 +24,8 @@ interface Access {
   origin: string
   /** Only with the embedded database, which admits one process: commands then go through the server's API. */
   consoleToken: string | undefined
+  /** Only with the embedded database too, for the commands that read all of it. */
+  door: DoorAddress | undefined
 }
 
 const accessFile = ({ dataDir }: Config): string => join(dataDir, 'console.json')
@@ -28,12 +33,13 @@ const accessFile = ({ dataDir }: Config): string => join(dataDir, 'console.json'
 const clientOf = ({ url, consoleToken }: Pick<Access, 'url' | 'consoleToken'>): Client =>
   createClient({ baseUrl: url, credentials: () => ({ token: consoleToken }) })
 
-export async function offerConsole({ url, consoleToken, services }: Server): Promise<void> {
+export async function offerConsole({ url, consoleToken, services, engine }: Server): Promise<void> {
   const { config } = services
   const access: Access = {
     url,
     origin: services.origin(),
     consoleToken: config.databaseUrl ? undefined : consoleToken,
+    door: await engine.admitCommands?.(),
   }
   await writeDurably(accessFile(config), JSON.stringify(access))
 }
@@ -44,21 +50,55 @@ function readAccess(config: Config): Promise<Access | null> {
 
 /** Runs an operator's command through the running server or, when there is none to join, a short-lived one. */
 export async function asOperator(flags: Flags, work: (client: Client) => Promise<void>): Promise<void> {
-  const config = readConfig(flags, process.env)
-  if (!isDataFolder(config.dataDir)) {
-    throw new StartupError(`There is no Telemed instance in ${config.dataDir}. Name its folder with --data.`)
-  }
+  const config = readInstanceConfig(flags)
+  const { client, close } = await openOrJoin(
+    async () => {
+      const server = await startOwnServer(config)
+      return { client: clientOf(server), close: server.close }
+    },
+    async () => {
+      const client = await joinRunningServer(config)
+      return client && { client, close: async () => {} }
+    },
+  )
+  return work(client).finally(close)
+}
 
+/** Runs a command that works on the database and the store themselves, whether or not a server runs. */
+export async function withInstance<Value>(flags: Flags, work: (instance: Instance) => Promise<Value>): Promise<Value> {
+  const config = readInstanceConfig(flags)
+  if (isDataFolder(config.dataDir)) await prepareDataFolder(config)
+  return withLink(config, async (link) => work(await openInstance(config, link)))
+}
+
+export async function withLink<Value>(config: Config, work: (link: Link) => Promise<Value>): Promise<Value> {
+  const link = await openOrJoin(
+    () => openLink(config, fail),
+    async () => {
+      const address = (await readAccess(config))?.door
+      const door = address && (await enterDoor(address))
+      return door ? linkOver(door) : null
+    },
+  )
+  return work(link).finally(link.close)
+}
+
+function readInstanceConfig(flags: Flags): Config {
+  const config = readConfig(flags, process.env)
+  // With PostgreSQL, S3 and a key in the settings, nothing of the instance is in a folder.
+  if (isDataFolder(config.dataDir) || (config.databaseUrl && config.s3 && config.documentKeys)) return config
+  throw new StartupError(`There is no Telemed instance in ${config.dataDir}. Name its folder with --data.`)
+}
+
+async function openOrJoin<Way>(open: () => Promise<Way>, join: () => Promise<Way | null>): Promise<Way> {
   for (const giveUpAt = Date.now() + PATIENCE_MS; ; await sleep(250)) {
-    const server = await startOwnServer(config).catch((error) => {
+    const own = await open().catch((error) => {
       if (error instanceof FolderInUse && Date.now() < giveUpAt) return null
       throw error
     })
-    if (server) return work(clientOf(server)).finally(server.close)
-
     // Whoever holds the folder may be another command, or a server that is still starting.
-    const running = await joinRunningServer(config)
-    if (running) return work(running)
+    const way = own ?? (await join())
+    if (way) return way
   }
 }
 

@@ -7,7 +7,7 @@ import type { Database } from './database'
  * database drops with the connection, so a killed process leaves none. Claims are looked up and never waited
  * for, since on the embedded database every claimant has the same connection.
  */
-const KINDS = { filesInUse: 0x7e1e01, documentKey: 0x7e1e02 }
+const KINDS = { filesInUse: 0x7e1e01, documentKey: 0x7e1e02, rekey: 0x7e1e03 }
 
 type Kind = keyof typeof KINDS
 
@@ -19,9 +19,10 @@ export async function claim(db: Database, kind: Kind, subjects = ['']): Promise<
     from unnest(${subjects.map(numberOf)}::integer[]) subject`.execute(db)
 }
 
-export function releaseStatement(kind: Kind, subject = ''): string {
-  return `select pg_advisory_unlock_shared(${KINDS[kind]}, ${numberOf(subject)})`
-}
+/** Drops what a command claimed on the embedded database, whose connection outlives it. */
+export const RELEASE_COMMAND_CLAIMS = [KINDS.filesInUse, KINDS.rekey]
+  .map((kind) => `select pg_advisory_unlock_shared(${kind}, ${numberOf('')})`)
+  .join('; ')
 
 function claimsOf(kind: Kind): RawBuilder<unknown> {
   return sql`pg_locks where locktype = 'advisory' and objsubid = 2 and classid = ${KINDS[kind]}

@@ -1,7 +1,9 @@
 import type { Database } from './database'
 
-type SettingName =
-  'documentRecipient' | 'formerDocumentRecipients' | 'documentStore' | 'demoClockOffset' | 'demoSeeded'
+/** Which store and key an instance uses. A backup leaves them out, since it restores into any. */
+export const SETTINGS_OF_THE_PLACE = ['documentStore', 'documentRecipient', 'formerDocumentRecipients'] as const
+
+type SettingName = (typeof SETTINGS_OF_THE_PLACE)[number] | 'demoClockOffset' | 'demoSeeded'
 
 export async function readSetting(db: Database, name: SettingName): Promise<string | null> {
   const row = await db.selectFrom('settings').select('value').where('name', '=', name).executeTakeFirst()
