@@ -69,6 +69,7 @@ export interface Server {
   /** Where it listens on this machine. */
   url: string
   services: Services
+  engine: Engine
   consoleToken: string
   /** Runs every sweep now, and waits. */
   sweep(): Promise<void>
@@ -140,6 +141,7 @@ async function serveFrom(engine: Engine, options: ServerOptions): Promise<Server
   return {
     url: `http://${address.family === 'IPv6' ? `[${anyAddress}]` : anyAddress}:${port}`,
     services,
+    engine,
     consoleToken: console.token,
     sweep: () => sweeper.run(),
     async close() {

@@ -20,7 +20,9 @@ export async function writeArchive(
   async function fill(): Promise<void> {
     for await (const { name, bytes } of entries) {
       await new Promise((resolve, reject) =>
-        tar.entry({ name, mode: 0o600 }, bytes, (error) => (error ? reject(error) : resolve(null))).on('error', reject),
+        tar
+          .entry({ name, mode: 0o600 }, bytes, (error) => (error ? reject(error) : resolve(null)))
+          .on('error', reject),
       )
     }
     tar.finalize()

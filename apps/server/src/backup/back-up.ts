@@ -5,7 +5,16 @@ import { VERSION } from '#platform/installation'
 import { StartupError } from '#platform/startup-error'
 import { writeArchive } from './archive'
 import { readSequences, readTables } from './catalogue'
-import { type Entry, FORMAT, fileEntry, jsonEntry, MANIFEST, rowEntries, SUMMARY, type Summary } from './format'
+import {
+  type Entry,
+  FORMAT,
+  fileEntry,
+  jsonEntry,
+  MANIFEST,
+  rowEntries,
+  SUMMARY,
+  type Summary,
+} from './format'
 import type { Instance } from './instance'
 import { type Row, takeSnapshot } from './snapshot'
 import { eachDocument, type Progress, readDocument } from './stored-files'
@@ -38,9 +47,19 @@ export async function backUp(
   }
   async function* entries(): AsyncGenerator<Entry> {
     const id = randomUUID()
-    yield jsonEntry(MANIFEST, { format: FORMAT, id, version: VERSION, takenAt, migrations, tables, sequences })
+    yield jsonEntry(MANIFEST, {
+      format: FORMAT,
+      id,
+      version: VERSION,
+      takenAt,
+      migrations,
+      tables,
+      sequences,
+    })
     for (const table of tables) yield* rowEntries(table.name, counted(snapshot.rowsOf(table)))
-    for await (const { contents, problems } of eachDocument(snapshot, progress, (one) => readDocument(files, one))) {
+    for await (const { contents, problems } of eachDocument(snapshot, progress, (one) =>
+      readDocument(files, one),
+    )) {
       summary.files += contents.length
       summary.problems.push(...problems)
       for (const { path, bytes } of contents) yield fileEntry(path, bytes)

@@ -64,5 +64,7 @@ export async function* rowEntries(table: string, batches: AsyncIterable<Row[]>):
 
 /** The rows of a part, as one JSON array. */
 export async function rowsAsJson({ bytes }: Entry): Promise<string> {
-  return `[${String(await promisify(gunzip)(bytes)).trimEnd().replaceAll('\n', ',')}]`
+  return `[${String(await promisify(gunzip)(bytes))
+    .trimEnd()
+    .replaceAll('\n', ',')}]`
 }

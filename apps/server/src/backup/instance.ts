@@ -14,7 +14,9 @@ export interface Instance extends InstanceStore {
 export async function openInstance(config: Config, link: Link): Promise<Instance> {
   const migrations = await appliedMigrations(link.db)
   if (migrations.length === 0 || !(await readSetting(link.db, 'documentRecipient'))) {
-    throw new StartupError(`There is no Telemed instance in ${config.databaseUrl ? 'DATABASE_URL' : config.dataDir}.`)
+    throw new StartupError(
+      `There is no Telemed instance in ${config.databaseUrl ? 'DATABASE_URL' : config.dataDir}.`,
+    )
   }
   return { link, migrations, ...(await openInstanceStore(config, link.db)) }
 }

@@ -68,7 +68,9 @@ async function switchKey({ link: { db }, keys }: Instance): Promise<void> {
     )
   }
   if (await someoneLacks(db, 'documentKey', recipient)) {
-    throw new StartupError('A running server does not hold the new key. Restart every server with both keys first.')
+    throw new StartupError(
+      'A running server does not hold the new key. Restart every server with both keys first.',
+    )
   }
   const leaving = new Set([...former, current].filter((one) => one !== recipient))
   await writeSetting(db, 'formerDocumentRecipients', [...leaving].join(' '))

@@ -12,7 +12,17 @@ import { StartupError } from '#platform/startup-error'
 import { MIGRATIONS } from '../../migrations/index'
 import { damaged, readArchive } from './archive'
 import { IS_OURS } from './catalogue'
-import { type Entry, FILE, FORMAT, MANIFEST, type Manifest, ROWS, rowsAsJson, SUMMARY, type Summary } from './format'
+import {
+  type Entry,
+  FILE,
+  FORMAT,
+  MANIFEST,
+  type Manifest,
+  ROWS,
+  rowsAsJson,
+  SUMMARY,
+  type Summary,
+} from './format'
 import { startLoading } from './load-tables'
 import { FILES_AT_ONCE, type Progress } from './stored-files'
 
@@ -108,7 +118,8 @@ export async function restore(
 async function markAsRestoring(config: Config, { db, query }: Link, restoreId: string): Promise<void> {
   const isRetry =
     (await hasTable(db, RESTORE_MARKER)) &&
-    (await query({ text: `select 1 from ${RESTORE_MARKER} where id = $1`, values: [restoreId] })).rows.length > 0
+    (await query({ text: `select 1 from ${RESTORE_MARKER} where id = $1`, values: [restoreId] })).rows
+      .length > 0
   if (!isRetry && !(await (await openRawStore(config)).isEmpty())) {
     throw new StartupError(
       config.s3

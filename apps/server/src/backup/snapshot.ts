@@ -36,7 +36,9 @@ export async function takeSnapshot(
     `select id, storage_path, mime_type, sha256, state from ${documents}`,
     ...tables.map(selectAll),
   ]
-  const declarations = selects.map((select, at) => `declare snapshot_${at} no scroll cursor with hold for ${select}`)
+  const declarations = selects.map(
+    (select, at) => `declare snapshot_${at} no scroll cursor with hold for ${select}`,
+  )
   await query({ text: ['set transaction isolation level repeatable read', ...declarations].join(';\n') })
 
   const fetch = async (at: number, count: number | 'all' = ROWS_A_FETCH) =>
@@ -61,5 +63,7 @@ export async function takeSnapshot(
 
 function selectAll({ name, columns }: Table): string {
   const select = `select ${columns.map((column) => pg.escapeIdentifier(column.name))} from ${pg.escapeIdentifier(name)}`
-  return name === 'settings' ? `${select} where name not in (${SETTINGS_OF_THE_PLACE.map(pg.escapeLiteral)})` : select
+  return name === 'settings'
+    ? `${select} where name not in (${SETTINGS_OF_THE_PLACE.map(pg.escapeLiteral)})`
+    : select
 }

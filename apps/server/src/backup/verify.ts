@@ -8,7 +8,11 @@ export async function verify(
 ): Promise<{ documents: number; problems: Problem[] }> {
   const snapshot = await takeSnapshot(link, [])
   const problems: Problem[] = []
-  for await (const found of eachDocument(snapshot, progress, async (one) => (await readDocument(files, one)).problems))
+  for await (const found of eachDocument(
+    snapshot,
+    progress,
+    async (one) => (await readDocument(files, one)).problems,
+  ))
     problems.push(...found)
   return { documents: snapshot.documentCount, problems }
 }

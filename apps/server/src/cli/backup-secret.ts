@@ -34,7 +34,8 @@ export function backupEncrypter(recipients: string[] = []): Encrypter {
 }
 
 export async function backupDecrypter(keyFile: string | undefined): Promise<Decrypter> {
-  if (keyFile) return decrypterWith((await keyringOf(readKeyFile(keyFile))).all.map(({ identity }) => identity))
+  if (keyFile)
+    return decrypterWith((await keyringOf(readKeyFile(keyFile))).all.map(({ identity }) => identity))
   const passphrase = readPassphrase()
   if (!passphrase) {
     throw new StartupError('Set TELEMED_BACKUP_PASSPHRASE, or name the key of the backup with --key FILE.')

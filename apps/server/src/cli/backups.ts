@@ -15,26 +15,40 @@ import { withInstance, withLink } from './console'
 import { reportProblems, showProgress } from './document-report'
 import { fail } from './lifecycle'
 
-export function backupCommands(): Command[] {
-  const command = (name: string, description: string): Command =>
-    new Command(name).description(description).option('--data <dir>', 'the data folder (default: ./data)')
-  return [
-    command('backup', 'write the database and the documents to one encrypted file')
-      .argument('<file>', 'the backup to make')
-      .option(
-        '--to <age1…>',
-        'encrypt to this public key, not to TELEMED_BACKUP_PASSPHRASE; may be repeated',
-        (one: string, others: string[] = []) => [...others, one],
-      )
-      .action(runBackup),
-    command('restore', 'make a new instance from a backup')
-      .argument('<file>', 'the backup')
-      .option('--key <file>', 'the key of a backup that was made with --to')
-      .option('--keep-sessions', 'leave people signed in: for a move, when nothing has happened since the backup')
-      .action(runRestore),
-    command('verify', 'check every document against its hash').action(runVerify),
-    command('rekey', 'move the documents to the last of the document keys').action(runRekey),
-  ]
+function command(name: string, description: string): Command {
+  return new Command(name)
+    .description(description)
+    .option('--data <dir>', 'the data folder (default: ./data)')
+}
+
+export function backupCommand(): Command {
+  return command('backup', 'write the database and the documents to one encrypted file')
+    .argument('<file>', 'the backup to make')
+    .option(
+      '--to <age1…>',
+      'encrypt to this public key, not to TELEMED_BACKUP_PASSPHRASE; may be repeated',
+      (one: string, others: string[] = []) => [...others, one],
+    )
+    .action(runBackup)
+}
+
+export function restoreCommand(): Command {
+  return command('restore', 'make a new instance from a backup')
+    .argument('<file>', 'the backup')
+    .option('--key <file>', 'the key of a backup that was made with --to')
+    .option(
+      '--keep-sessions',
+      'leave people signed in: for a move, when nothing has happened since the backup',
+    )
+    .action(runRestore)
+}
+
+export function verifyCommand(): Command {
+  return command('verify', 'check every document against its hash').action(runVerify)
+}
+
+export function rekeyCommand(): Command {
+  return command('rekey', 'move the documents to the last of the document keys').action(runRekey)
 }
 
 async function runBackup(name: string, flags: Flags & { to?: string[] }): Promise<void> {
@@ -72,14 +86,17 @@ async function runRestore(file: string, flags: Flags & { key?: string; keepSessi
     `Restored ${rows} rows and ${documents} documents, as they were at ${backup.manifest.takenAt}`,
     foreign.length > 0 && `Left out, since Telemed did not make them: ${foreign.join(', ')}`,
     !config.documentKeys && `The documents are now under the key in ${keyInFolder(config.dataDir)}`,
-    !flags.keepSessions && 'Everyone must sign in again. Repeat any suspension or removal that was made since.',
+    !flags.keepSessions &&
+      'Everyone must sign in again. Repeat any suspension or removal that was made since.',
   ]
   console.log(lines.filter(Boolean).join('\n'))
   reportProblems(problems, 'Those files were already damaged when the backup was made. All else is restored.')
 }
 
 async function runVerify(flags: Flags): Promise<void> {
-  const { documents, problems } = await withInstance(flags, (instance) => verify(instance, showProgress('documents')))
+  const { documents, problems } = await withInstance(flags, (instance) =>
+    verify(instance, showProgress('documents')),
+  )
   const damaged = new Set(problems.map(({ documentId }) => documentId)).size
   if (damaged === 0) console.log(`All ${documents} documents are intact.`)
   reportProblems(problems, `Damaged: ${damaged} of ${documents} documents.`)
@@ -89,7 +106,11 @@ async function runRekey(flags: Flags): Promise<void> {
   await withInstance(flags, async (instance) => {
     const { moved, problems } = await rekey(instance, showProgress('documents'))
     console.log(`Moved ${moved} files to the key whose public half is ${instance.keys.newest.recipient}`)
-    if (problems.length === 0) console.log('No document needs an earlier key now. Remove those from the settings.')
-    reportProblems(problems, 'Those files could not be moved. Keep the earlier key if you mean to repair them.')
+    if (problems.length === 0)
+      console.log('No document needs an earlier key now. Remove those from the settings.')
+    reportProblems(
+      problems,
+      'Those files could not be moved. Keep the earlier key if you mean to repair them.',
+    )
   })
 }

@@ -65,7 +65,10 @@ export async function asOperator(flags: Flags, work: (client: Client) => Promise
 }
 
 /** Runs a command that works on the database and the store themselves, whether or not a server runs. */
-export async function withInstance<Value>(flags: Flags, work: (instance: Instance) => Promise<Value>): Promise<Value> {
+export async function withInstance<Value>(
+  flags: Flags,
+  work: (instance: Instance) => Promise<Value>,
+): Promise<Value> {
   const config = readInstanceConfig(flags)
   if (isDataFolder(config.dataDir)) await prepareDataFolder(config)
   return withLink(config, async (link) => work(await openInstance(config, link)))

@@ -1,5 +1,6 @@
 import { getSystemErrorMap } from 'node:util'
 import { RequestFailed } from '@telemed/client/result'
+import { StoreUnavailable } from '#platform/files/file-store'
 import { StartupError } from '#platform/startup-error'
 import type { Server } from '../server'
 
@@ -10,7 +11,7 @@ export function fail(error: unknown): never {
 }
 
 function inPlainWords(error: unknown): string | undefined {
-  if (error instanceof StartupError) return error.message
+  if (error instanceof StartupError || error instanceof StoreUnavailable) return error.message
   if (error instanceof RequestFailed) return error.failure.message
 
   const { errno = 0, path, syscall } = error as NodeJS.ErrnoException

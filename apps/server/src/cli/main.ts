@@ -1,5 +1,6 @@
 import { Command } from 'commander'
 import { VERSION } from '#platform/installation'
+import { backupCommand, rekeyCommand, restoreCommand, verifyCommand } from './backups'
 import { demoCommand } from './demo'
 import { importPatientsCommand } from './import-patients'
 import { keyCommand } from './key'
@@ -14,6 +15,10 @@ await new Command('telemed')
   .addCommand(demoCommand())
   .addCommand(professionalsCommand())
   .addCommand(importPatientsCommand())
+  .addCommand(backupCommand())
+  .addCommand(restoreCommand())
+  .addCommand(verifyCommand())
   .addCommand(keyCommand())
+  .addCommand(rekeyCommand())
   .parseAsync()
   .catch(fail)

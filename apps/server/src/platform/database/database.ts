@@ -1,5 +1,6 @@
 import { CamelCasePlugin, Kysely, PostgresDialect, type PostgresPool, type PostgresPoolClient } from 'kysely'
 import pg from 'pg'
+import type { DoorAddress } from './embedded-door'
 import type { Tables } from './tables'
 
 export type Database = Kysely<Tables>
@@ -24,6 +25,8 @@ export interface Engine {
   /** Null when no other process can open the database. */
   bus: Bus | null
   chores: Chore[]
+  /** Only where no other process can open the database: lets commands reach it through this one. */
+  admitCommands?(): Promise<DoorAddress>
   close(): Promise<void>
 }
 

@@ -76,7 +76,9 @@ function linesOf(socket: Duplex): AsyncIterableIterator<string> {
 }
 
 /** Null when no server answers there. The connection is the server's too, so a visitor never sends BEGIN. */
-export async function enterDoor(address: DoorAddress): Promise<{ query: Query; close(): Promise<void> } | null> {
+export async function enterDoor(
+  address: DoorAddress,
+): Promise<{ query: Query; close(): Promise<void> } | null> {
   const socket = await knock(address)
   if (!socket) return null
   const replies = linesOf(socket.setTimeout(0).setNoDelay())
@@ -103,7 +105,8 @@ function knock({ port, token }: DoorAddress): Promise<Socket | null> {
     const asking = request({ host: '127.0.0.1', port, headers, agent: false, timeout: 5 * SECOND })
     asking.on('upgrade', (_response, socket) => resolve(socket.on('error', () => {})))
     asking.on('response', ({ statusCode }) => {
-      if (statusCode === 409) reject(new StartupError('Another backup, verify or rekey is running. Wait for it.'))
+      if (statusCode === 409)
+        reject(new StartupError('Another backup, verify or rekey is running. Wait for it.'))
       asking.destroy()
       resolve(null)
     })

@@ -22,7 +22,10 @@ const SESSION = `set datestyle = 'ISO'; set intervalstyle = 'postgres'; set time
 export function linkOver({ query, close }: Omit<Link, 'db'>): Link {
   const client = { query: (text: string, values: unknown[]) => query({ text, values }), release() {} }
   const pool = { connect: async () => client, end: close } as unknown as PostgresPool
-  const db: Database = new Kysely({ dialect: new PostgresDialect({ pool }), plugins: [new CamelCasePlugin()] })
+  const db: Database = new Kysely({
+    dialect: new PostgresDialect({ pool }),
+    plugins: [new CamelCasePlugin()],
+  })
   return { db, query, close }
 }
 
@@ -30,7 +33,12 @@ export function linkOver({ query, close }: Omit<Link, 'db'>): Link {
 export async function openLink(config: Config, onFatal: (error: Error) => void): Promise<Link> {
   if (!config.databaseUrl) return linkOver(await openEmbedded(config.dataDir, onFatal))
 
-  const pool = createPool({ connectionString: config.databaseUrl, max: 1, idleTimeoutMillis: 0, keepAlive: true })
+  const pool = createPool({
+    connectionString: config.databaseUrl,
+    max: 1,
+    idleTimeoutMillis: 0,
+    keepAlive: true,
+  })
   // The pool would quietly make another connection, without the cursors, claims and transaction of the first.
   let isLost = false
   pool.on('error', () => {})

@@ -13,7 +13,11 @@ export async function migrate(db: Database): Promise<void> {
 }
 
 /** Brings the database to exactly these migrations. */
-export async function runMigrations(db: Database, names: string[], { inTransaction = false } = {}): Promise<void> {
+export async function runMigrations(
+  db: Database,
+  names: string[],
+  { inTransaction = false } = {},
+): Promise<void> {
   const migrations = Object.entries(MIGRATIONS)
     .filter(([name]) => names.includes(name))
     .map(([name, statements]): [string, Migration] => [
@@ -35,7 +39,9 @@ export async function appliedMigrations(db: Database): Promise<string[]> {
   const { rows } = await sql<{ name: string }>`select name from kysely_migration`.execute(db)
   const names = rows.map(({ name }) => name).sort()
   if (!areKnown(names)) {
-    throw new StartupError('This database was written by a newer version of Telemed. Upgrade before starting.')
+    throw new StartupError(
+      'This database was written by a newer version of Telemed. Upgrade before starting.',
+    )
   }
   return names
 }

@@ -1,7 +1,11 @@
 import type { Database } from './database'
 
 /** Which store and key an instance uses. A backup leaves them out, since it restores into any. */
-export const SETTINGS_OF_THE_PLACE = ['documentStore', 'documentRecipient', 'formerDocumentRecipients'] as const
+export const SETTINGS_OF_THE_PLACE = [
+  'documentStore',
+  'documentRecipient',
+  'formerDocumentRecipients',
+] as const
 
 type SettingName = (typeof SETTINGS_OF_THE_PLACE)[number] | 'demoClockOffset' | 'demoSeeded'
 
