@@ -1,7 +1,7 @@
 import { type Client, createClient } from '@telemed/client/client'
 import type { Credentials } from '@telemed/client/request'
 import type { FailureCode } from '@telemed/client/result'
-import { SERVER_URL } from '@/platform/device'
+import { serverAddress } from '@/platform/server-address'
 import { readToken } from '@/platform/storage'
 import { createStore, type Store } from '@/platform/store'
 import { learnServerTime } from './clock'
@@ -19,7 +19,9 @@ export function doubtSession(): void {
 }
 
 export const client: Client = createClient({
-  baseUrl: SERVER_URL,
+  get baseUrl() {
+    return serverAddress.get()
+  },
   credentials: credentials.get,
   onTime: learnServerTime,
   onFailure({ code }) {

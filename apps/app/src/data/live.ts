@@ -8,7 +8,8 @@ import {
 } from '@telemed/client/socket'
 import type { ServerFrame } from '@telemed/contract/socket'
 import { useEffect } from 'react'
-import { onWake, SERVER_URL } from '@/platform/device'
+import { onWake } from '@/platform/device'
+import { serverAddress } from '@/platform/server-address'
 import { createStore, type Store } from '@/platform/store'
 import { credentials } from './client'
 import { followHint } from './hints'
@@ -41,7 +42,7 @@ export function useLive(): void {
     if (isSuspended) return onWake(checkSession)
 
     const socket = openSocket({
-      baseUrl: SERVER_URL,
+      baseUrl: serverAddress.get(),
       credentials: { ...credentials.get(), accountId },
       WebSocket: WebSocket as WebSocketClass,
       onFrame(frame) {

@@ -1,6 +1,7 @@
 import { SECOND } from '@telemed/domain/time'
-import { onWake, SERVER_URL } from '@/platform/device'
+import { onWake } from '@/platform/device'
 import { onNetworkChange } from '@/platform/network'
+import { serverAddress } from '@/platform/server-address'
 import { createStore, type Store, useStore } from '@/platform/store'
 
 const PROBE_WAIT_MS = 8 * SECOND
@@ -23,7 +24,7 @@ export async function probeServer(): Promise<void> {
   const probe = new AbortController()
   probing = probe
   const timer = setTimeout(() => probe.abort(), PROBE_WAIT_MS)
-  const isThere = await fetch(`${SERVER_URL}/healthz`, { signal: probe.signal }).then(
+  const isThere = await fetch(`${serverAddress.get()}/healthz`, { signal: probe.signal }).then(
     ({ ok }) => ok,
     () => false,
   )

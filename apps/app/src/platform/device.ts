@@ -5,8 +5,6 @@ import { AppState } from 'react-native'
 /** A phone is its owner's. A browser counts as shared unless the person says otherwise. */
 export const IS_PERSONAL_DEVICE: boolean = true
 
-export const SERVER_URL: string = process.env.EXPO_PUBLIC_SERVER_URL ?? 'http://localhost:4400'
-
 /** The system's own typeface, so that text never waits for a font. */
 export const FONT_FAMILY: string | undefined = undefined
 

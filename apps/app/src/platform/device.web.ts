@@ -1,7 +1,5 @@
 export const IS_PERSONAL_DEVICE: boolean = false
 
-export const SERVER_URL: string = location.origin
-
 export const FONT_FAMILY: string | undefined =
   'Inter, system-ui, -apple-system, "Segoe UI", Roboto, sans-serif'
 

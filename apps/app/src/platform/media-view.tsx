@@ -1,6 +1,5 @@
-import { type ReactElement, useEffect } from 'react'
+import type { ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
-import InCallManager from 'react-native-incall-manager'
 import { type MediaStream as NativeStream, RTCView } from 'react-native-webrtc'
 
 export interface PictureProps {
@@ -31,15 +30,7 @@ export interface SoundProps {
   onBlocked(unblock: (() => void) | null): void
 }
 
-let voices = 0
-
-/** A phone plays what it receives by itself, but at the earpiece. This moves it to the loudspeaker, or a headset. */
+/** A phone plays what it receives by itself, where `useCallSound` sends it. */
 export function Sound(_props: SoundProps): ReactElement | null {
-  useEffect(() => {
-    if (voices++ === 0) InCallManager.start({ media: 'video' })
-    return () => {
-      if (--voices === 0) InCallManager.stop()
-    }
-  }, [])
   return null
 }

@@ -1,4 +1,5 @@
 import InCallManager from 'react-native-incall-manager'
+import { holdLoudspeaker } from './loudspeaker'
 import { rtc } from './rtc'
 
 const SAMPLE_MS = 200
@@ -41,9 +42,15 @@ export function watchLoudness(track: MediaStreamTrack, onLoudness: (loudness: nu
   }
 }
 
-/** Resolves when the sound is over. It is the phone's own ringtone, which its owner knows. */
+/**
+ * Resolves when the sound is over. It takes a call's own path, at a call's volume. A ringtone would be silent on a
+ * phone set to vibrate, and would close an iPhone's microphone.
+ */
 export async function playTestSound(): Promise<void> {
-  InCallManager.startRingtone('_DEFAULT_', [], 'playback', -1)
+  const release = holdLoudspeaker()
+  // The library finds assets/incallmanager_ringback.mp3 by its name.
+  InCallManager.startRingback('_BUNDLE_')
   await new Promise((resolve) => setTimeout(resolve, TEST_SOUND_MS))
-  InCallManager.stopRingtone()
+  InCallManager.stopRingback()
+  release()
 }

@@ -7,6 +7,10 @@ export type Twins = [
   Twin<typeof import('./page-exit'), typeof import('./page-exit.web')>,
   Twin<typeof import('./permissions'), typeof import('./permissions.web')>,
   Twin<typeof import('./back'), typeof import('./back.web')>,
+  Twin<typeof import('./call-sound'), typeof import('./call-sound.web')>,
+  Twin<typeof import('./keyboard-room'), typeof import('./keyboard-room.web')>,
+  Twin<typeof import('./pull-to-refresh'), typeof import('./pull-to-refresh.web')>,
+  Twin<typeof import('./server-address'), typeof import('./server-address.web')>,
   Twin<typeof import('./closing'), typeof import('./closing.web')>,
   Twin<typeof import('./device'), typeof import('./device.web')>,
   Twin<typeof import('./drop'), typeof import('./drop.web')>,
@@ -25,5 +29,6 @@ export type Twins = [
   Twin<typeof import('./remote-image'), typeof import('./remote-image.web')>,
   Twin<typeof import('./storage'), typeof import('./storage.web')>,
   Twin<typeof import('./timeline'), typeof import('./timeline.web')>,
+  Twin<typeof import('./use-back'), typeof import('./use-back.web')>,
   Twin<typeof import('./wheel'), typeof import('./wheel.web')>,
 ]

@@ -1,5 +1,6 @@
 import { readCode } from '@telemed/domain/consultations/invitation'
 import { type ReactElement, useEffect, useState } from 'react'
+import { useDeviceInCall } from '@/features/call/use-device-in-call'
 import { CallPage } from '@/features/guest/call/call-page'
 import { CheckPage, PermissionPage } from '@/features/guest/check-page'
 import { CodePage } from '@/features/guest/code-page'
@@ -8,9 +9,10 @@ import { EndingPage } from '@/features/guest/ending-page'
 import { HelpPage } from '@/features/guest/help-page'
 import { createJourney, type StepProps } from '@/features/guest/journey'
 import { LeavePage, WaitingPage } from '@/features/guest/waiting-page'
-import { useKeepAwake } from '@/platform/keep-awake'
+import { closeGuestPage } from '@/platform/guest-door'
 import { openedLink } from '@/platform/links'
 import { useStore } from '@/platform/store'
+import { useBack } from '@/platform/use-back'
 import { ForcedTheme } from '@/ui/tokens'
 
 /** Everything that a patient sees, on the web and in the phone app. */
@@ -37,7 +39,7 @@ function Pages({ link }: { link: string }): ReactElement {
 
 /** Admission replaces whichever page is open, so that the call starts by itself. */
 function Room({ journey, visit }: StepProps): ReactElement {
-  useKeepAwake()
+  useDeviceInCall(journey.stay.media, true)
   return visit.wasAdmitted ? (
     <CallPage journey={journey} visit={visit} />
   ) : (
@@ -54,6 +56,7 @@ function Step({
   const onBack = (): void => setAside(null)
   const onHelp = (): void => setAside('help')
   const onCancel = (): void => setAside('cancel')
+  useBack(aside ? onBack : visit ? null : closeGuestPage)
 
   if (aside === 'help') {
     const topic = visit?.step === 'room' ? 'waiting' : 'before'

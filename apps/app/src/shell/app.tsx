@@ -11,10 +11,12 @@ import { DemoBanner } from '@/features/demo/demo-banner'
 import { recallForm } from '@/features/guest/memory'
 import { openGuestPage } from '@/platform/guest-door'
 import { openedLink } from '@/platform/links'
+import { serverAddress } from '@/platform/server-address'
 import { useStore } from '@/platform/store'
 import type { MailedLink } from '@/screens/link-screen'
 import { Spinner } from '@/ui/states'
 import { useColors } from '@/ui/tokens'
+import { DeviceFrame } from './device-frame'
 import { EntranceNavigator } from './entrance-navigator'
 import { Workplace } from './workplace'
 
@@ -38,9 +40,19 @@ sessionState.subscribe(() => {
   if (lastAccountId && lastAccountId !== state.session.accountId) headFor('/')
   lastAccountId = state.session.accountId
 })
-watchConnection()
 storeQueries()
-startSession()
+
+function connect(): void {
+  watchConnection()
+  startSession()
+}
+if (serverAddress.get()) connect()
+else {
+  const stopWaiting = serverAddress.subscribe(() => {
+    stopWaiting()
+    connect()
+  })
+}
 // A patient whose phone closed the app comes back to their appointment.
 if (GuestApp && recallForm()) openGuestPage()
 
@@ -49,7 +61,9 @@ export function App(): ReactElement {
     <SafeAreaProvider>
       <QueryClientProvider client={queryClient}>
         <StatusBar />
-        <Frame />
+        <DeviceFrame>
+          <Frame />
+        </DeviceFrame>
       </QueryClientProvider>
     </SafeAreaProvider>
   )

@@ -59,6 +59,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
       style={{
         width: isRail ? 88 : 232,
         paddingTop: 16,
+        paddingBottom: Math.max(insets.bottom, isRail ? 8 : 16),
         backgroundColor: canvas,
         borderRightWidth: 1,
         borderColor: divider,

@@ -1,8 +1,9 @@
-import { type ReactElement, type ReactNode, useEffect } from 'react'
+import { type ReactElement, type ReactNode, useContext, useEffect } from 'react'
 import { KeyboardAvoidingView, Modal, ScrollView } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { createStore, useStore } from '@/platform/store'
 import { Button } from './button'
+import { Coverable, CoverContext } from './cover'
 import { Inline, Stack } from './stack'
 import { Text } from './text'
 import { useCommonTexts } from './texts'
@@ -24,38 +25,49 @@ export function Dialog({ title, onClose, closeLabel, action, children }: DialogP
   const common = useCommonTexts()
   const { scrim, surface } = useColors()
   const insets = useSafeAreaInsets()
+  const isCovered = !!useContext(CoverContext)
   const isSheet = useWidth() === 'phone'
   const shape = isSheet
     ? { borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card, paddingBottom: insets.bottom }
     : { borderRadius: RADIUS.card, maxWidth: 520 }
   return (
-    <Modal transparent visible statusBarTranslucent onRequestClose={onClose} aria-label={title}>
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={{
-          flex: 1,
-          alignItems: 'center',
-          justifyContent: isSheet ? 'flex-end' : 'center',
-          backgroundColor: scrim,
-          paddingTop: insets.top,
-        }}
-      >
-        <Stack gap={0} style={[shape, { width: '100%', maxHeight: '90%', backgroundColor: surface }]}>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={{ padding: 24, paddingBottom: 8, gap: 16 }}
-          >
-            <Text size="subheading" level={2}>
-              {title}
-            </Text>
-            {children}
-          </ScrollView>
-          <Inline wrap justify="flex-end" padding={24} style={{ paddingTop: 16 }}>
-            <Button label={closeLabel ?? (action ? common.cancel : common.close)} onPress={onClose} />
-            {action}
-          </Inline>
-        </Stack>
-      </KeyboardAvoidingView>
+    <Modal
+      transparent
+      visible
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      onRequestClose={() => isCovered || onClose()}
+      aria-label={isCovered ? undefined : title}
+    >
+      <Coverable>
+        <KeyboardAvoidingView
+          behavior="padding"
+          style={{
+            flex: 1,
+            alignItems: 'center',
+            justifyContent: isSheet ? 'flex-end' : 'center',
+            backgroundColor: scrim,
+            paddingTop: insets.top,
+          }}
+        >
+          <Stack gap={0} style={[shape, { width: '100%', maxHeight: '90%', backgroundColor: surface }]}>
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={{ padding: 24, paddingBottom: 8, gap: 16 }}
+            >
+              <Text size="subheading" level={2}>
+                {title}
+              </Text>
+              {children}
+            </ScrollView>
+            <Inline wrap justify="flex-end" padding={24} style={{ paddingTop: 16 }}>
+              <Button label={closeLabel ?? (action ? common.cancel : common.close)} onPress={onClose} />
+              {action}
+            </Inline>
+          </Stack>
+        </KeyboardAvoidingView>
+      </Coverable>
     </Modal>
   )
 }

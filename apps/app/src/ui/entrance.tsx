@@ -1,6 +1,7 @@
 import Activity from 'lucide-react-native/icons/activity'
 import type { ReactElement, ReactNode } from 'react'
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native'
+import { ScrollView, View } from 'react-native'
+import { KeyboardRoom } from '@/platform/keyboard-room'
 import { Button } from './button'
 import { Icon } from './icon'
 import { chooseLanguage, useLanguage } from './language'
@@ -42,7 +43,7 @@ export function Entrance({
     backgroundColor: surface,
   }
   return (
-    <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: isPhone ? surface : canvas }}>
+    <KeyboardRoom style={{ backgroundColor: isPhone ? surface : canvas }}>
       <ScrollView
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{
@@ -69,6 +70,6 @@ export function Entrance({
           {children}
         </Stack>
       </ScrollView>
-    </KeyboardAvoidingView>
+    </KeyboardRoom>
   )
 }

@@ -21,7 +21,7 @@ export function Layer({ isShown, children }: LayerProps): ReactElement {
 export function Underlay({ isShown, children }: LayerProps): ReactElement {
   const covered = { opacity: 0, visibility: 'hidden' }
   return (
-    <InView value={isShown}>
+    <InView value={useContext(InView) && isShown}>
       <View collapsable={false} aria-hidden={!isShown} style={[{ flex: 1 }, !isShown && covered]}>
         {children}
       </View>

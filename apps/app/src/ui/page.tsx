@@ -1,6 +1,8 @@
 import ArrowLeft from 'lucide-react-native/icons/arrow-left'
 import { createContext, type ReactElement, type ReactNode, useContext } from 'react'
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native'
+import { ScrollView, View } from 'react-native'
+import { KeyboardRoom } from '@/platform/keyboard-room'
+import { usePullToRefresh } from '@/platform/pull-to-refresh'
 import { IconButton } from './button'
 import { Inline, Stack } from './stack'
 import { Text } from './text'
@@ -10,6 +12,9 @@ import { useWidth } from './width'
 
 /** The way back from a page, where the shell has one to offer. */
 export const BackContext = createContext<(() => void) | null>(null)
+
+/** Reads again what is on screen, where the shell lets a page be pulled down for that. */
+export const RefreshContext = createContext<(() => Promise<void>) | null>(null)
 
 const READABLE_WIDTH = 760
 
@@ -37,6 +42,7 @@ export function Page({
   const common = useCommonTexts()
   const colors = useColors()
   const goBack = useContext(BackContext)
+  const refreshControl = usePullToRefresh(useContext(RefreshContext), colors.primary)
   const isList = kind === 'list'
   const margin = useWidth() === 'phone' || isList ? 16 : 32
   const column = {
@@ -47,10 +53,7 @@ export function Page({
   } as const
 
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      style={{ flex: 1, backgroundColor: isList ? colors.canvas : colors.surface }}
-    >
+    <KeyboardRoom style={{ backgroundColor: isList ? colors.canvas : colors.surface }}>
       <View style={!isList && { borderBottomWidth: 1, borderColor: colors.divider }}>
         <Stack gap={12} style={[column, { paddingTop: isList ? 16 : 12, paddingBottom: 12 }]}>
           <Inline gap={4} style={{ minHeight: 48 }}>
@@ -81,11 +84,12 @@ export function Page({
       ) : (
         <ScrollView
           keyboardShouldPersistTaps="handled"
+          refreshControl={refreshControl}
           contentContainerStyle={[column, { gap: 24, paddingTop: isList ? 4 : 24, paddingBottom: 48 }]}
         >
           {children}
         </ScrollView>
       )}
-    </KeyboardAvoidingView>
+    </KeyboardRoom>
   )
 }

@@ -14,5 +14,6 @@ export const useStageTexts = defineTexts({
   poor: ['Poor connection', 'Connexion faible'],
   lost: ['Connection lost', 'Connexion perdue'],
   reconnecting: ['Reconnecting…', 'Reconnexion…'],
+  inProgress: ['Call in progress', 'Appel en cours'],
   enableSound: ['Tap to enable sound', 'Touchez pour activer le son'],
 })

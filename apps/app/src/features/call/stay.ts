@@ -12,9 +12,10 @@ import { createWebRtcCall } from '@telemed/client/call/webrtc-call'
 import type { Failure } from '@telemed/client/result'
 import { createStore, type ReadonlyStore } from '@telemed/client/store'
 import type { Ticket } from '@telemed/contract/call-views'
-import { newId, SERVER_URL } from '@/platform/device'
+import { newId } from '@/platform/device'
 import { onPageExit } from '@/platform/page-exit'
 import { rtc } from '@/platform/rtc'
+import { serverAddress } from '@/platform/server-address'
 
 export interface StayState extends CallState {
   /** Why the server gave no ticket. The phase is then `ended`, and `endedBecause` is its code. */
@@ -45,7 +46,15 @@ export function createStay({ newTicket, onDropped }: StayOptions): Stay {
 
   function createCall({ iceServers }: Ticket): CallService {
     if (__DEV__ && process.env.EXPO_PUBLIC_LOOPBACK_CALL) return createLoopbackCall(media)
-    return createWebRtcCall({ rtc, media, iceServers, newTicket, newId, baseUrl: SERVER_URL, WebSocket })
+    return createWebRtcCall({
+      rtc,
+      media,
+      iceServers,
+      newTicket,
+      newId,
+      baseUrl: serverAddress.get(),
+      WebSocket,
+    })
   }
 
   function end(endedBecause: CallEnding | null, refusal: Failure | null = null): void {

@@ -1,10 +1,11 @@
 import { useEffect, useState } from 'react'
 import { client } from '@/data/client'
 import { useSignedIn } from '@/data/session'
-import { useKeepAwake } from '@/platform/keep-awake'
+
 import { useStore } from '@/platform/store'
 import { recordDrop } from './incidents'
 import { createStay, type Stay, type StayState } from './stay'
+import { useDeviceInCall } from './use-device-in-call'
 
 interface Staying {
   stay: Stay
@@ -28,7 +29,7 @@ export function useStay(actId: string): Staying {
   }, [stay])
 
   const call = useStore(stay)
-  useKeepAwake(call.phase !== 'ended')
+  useDeviceInCall(stay.media, call.phase !== 'ended')
   const [startedAt, setStartedAt] = useState<number | null>(null)
   if (startedAt === null && call.phase === 'connected') setStartedAt(Date.now())
   return { stay, call, startedAt }

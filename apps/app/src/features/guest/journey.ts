@@ -6,7 +6,8 @@ import { type AppointmentView, guest } from '@telemed/contract/guest'
 import { type FieldProblems, validate } from '@telemed/contract/validate'
 import { readCode, spacedCode } from '@telemed/domain/consultations/invitation'
 import { type Instant, msBetween, SECOND } from '@telemed/domain/time'
-import { newId, SERVER_URL } from '@/platform/device'
+import { newId } from '@/platform/device'
+import { serverAddress } from '@/platform/server-address'
 import { createStay, type Stay } from '../call/stay'
 import { type Ending, endingOf, isFinal } from './endings'
 import type { Form, Step, Visit } from './memory'
@@ -68,7 +69,7 @@ export function createJourney(link: string): Journey {
 
   const client = createGroupClient(
     {
-      baseUrl: SERVER_URL,
+      baseUrl: serverAddress.get(),
       credentials: () => ({ token: state.get().visit?.device }),
       onTime(now) {
         serverTime = now
