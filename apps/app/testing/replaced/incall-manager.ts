@@ -1,7 +1,7 @@
 import type InCallManager from 'react-native-incall-manager'
 import { replacePackage } from '../replace'
 
-type Used = Pick<typeof InCallManager, 'start' | 'stop' | 'startRingtone' | 'stopRingtone'>
+type Used = Pick<typeof InCallManager, 'start' | 'stop' | 'startRingback' | 'stopRingback'>
 
 export const audio = { route: 'earpiece' as 'earpiece' | 'loudspeaker', isRinging: false }
 
@@ -12,8 +12,8 @@ replacePackage<{ default: Used }>('react-native-incall-manager', () => {
     default: {
       start: (setup) => set({ route: setup?.media === 'video' ? 'loudspeaker' : 'earpiece' }),
       stop: () => set({ route: 'earpiece' }),
-      startRingtone: () => set({ isRinging: true }),
-      stopRingtone: () => set({ isRinging: false }),
+      startRingback: () => set({ isRinging: true }),
+      stopRingback: () => set({ isRinging: false }),
     },
   }
 })
