@@ -1,5 +1,7 @@
+import { jest } from '@jest/globals'
 import { screen, userEvent, waitFor, within } from '@testing-library/react-native'
 import type { ReactTestInstance } from 'react-test-renderer'
+import { checkViews, layOut, openModals } from './views'
 
 type Name = string | RegExp
 
@@ -9,7 +11,12 @@ export function eventually<Value>(check: () => Value): Promise<Value> {
     const message = `${error.message.replace(/\n\n.{0,6}<[\s\S]*/, '')}\n\nOn screen: ${onScreen().join(' | ')}`
     return Object.assign(error, { stack: error.stack?.replace(error.message, () => message), message })
   }
-  return waitFor(check, { interval: 25, onTimeout })
+  function attempt(): Value {
+    checkViews()
+    layOut()
+    return check()
+  }
+  return waitFor(attempt, { interval: 25, onTimeout })
 }
 
 function onScreen(): string[] {
@@ -22,8 +29,7 @@ function onScreen(): string[] {
 
 /** What a person can reach: the topmost dialog if there is one. Pages behind the one in front are left out. */
 export function inFront(): ReturnType<typeof within> {
-  const dialogs = screen.UNSAFE_root.findAll(({ type }) => String(type) === 'Modal')
-  return within(dialogs.at(-1) ?? screen.UNSAFE_root)
+  return within(openModals().at(-1) ?? screen.UNSAFE_root)
 }
 
 /** Each of these waits for exactly one match. */
@@ -54,6 +60,13 @@ export async function press(name: Name, kind = 'button'): Promise<void> {
 
 export async function fill(label: Name, value: string): Promise<void> {
   await userEvent.paste(await field(label), value)
+}
+
+/** The label of the field to which the app last gave the focus. */
+export function focused(): string | undefined {
+  const { TextInput } = jest.requireActual<typeof import('react-native')>('react-native')
+  const [input] = jest.mocked(TextInput.prototype.focus).mock.contexts.slice(-1) as ReactTestInstance[]
+  return input?.props['aria-label']
 }
 
 export async function signIn(email: string, password: string): Promise<void> {

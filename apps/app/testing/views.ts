@@ -1,0 +1,38 @@
+import { screen } from '@testing-library/react-native'
+import type { ReactTestInstance } from 'react-test-renderer'
+import { PLATFORM } from './replace'
+import { system } from './replaced/react-native'
+
+const measured = new WeakSet<object>()
+
+/** Jest computes no layout. Some views wait for their size before they draw, so each is told the window's, once. */
+export function layOut(): void {
+  const { width, height } = system.window
+  for (const view of screen.UNSAFE_root.findAll(
+    ({ type, props }) => typeof type === 'string' && props.onLayout,
+  )) {
+    if (measured.has(view)) continue
+    measured.add(view)
+    view.props.onLayout({ persist() {}, nativeEvent: { layout: { x: 0, y: 0, width, height } } })
+    view.props.onContentSizeChange?.(width, height)
+  }
+}
+
+function enclosing(view: ReactTestInstance | null, type: string): ReactTestInstance | null {
+  return !view || String(view.type) === type ? view : enclosing(view.parent, type)
+}
+
+export const openModals = (): ReactTestInstance[] =>
+  screen.UNSAFE_root.findAll(({ type }) => String(type) === 'Modal')
+
+/** Fails the test for what a browser and the test renderer draw, and a phone does not. */
+export function checkViews(): void {
+  for (const view of screen.UNSAFE_root.findAll(({ children }) =>
+    children.some((child) => typeof child === 'string'),
+  )) {
+    if (!enclosing(view, 'Text')) console.error(`Text outside a <Text>: ${view.children.join('')}`)
+  }
+  const presenters = openModals().map(({ parent }) => enclosing(parent, 'Modal'))
+  if (PLATFORM === 'ios' && new Set(presenters).size < presenters.length)
+    console.error('iOS shows a second Modal only if it is inside the first.')
+}
