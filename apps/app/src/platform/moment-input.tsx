@@ -1,5 +1,5 @@
 import DateTimePicker from '@react-native-community/datetimepicker'
-import { type ReactElement, type Ref, useState } from 'react'
+import { type ReactElement, type Ref, useCallback, useRef, useState } from 'react'
 import { Platform, Pressable, Text, View } from 'react-native'
 
 export interface MomentInputProps {
@@ -25,17 +25,26 @@ export function MomentInput({ kind, label, value, onChange, ink, box }: MomentIn
     : figures
   const isIos = Platform.OS === 'ios'
 
+  // Given a new handler, Android's open dialog turns back to `value`, as it would at each tick of the clock.
+  const latestOnChange = useRef(onChange)
+  latestOnChange.current = onChange
+  const close = useCallback(() => setOpen(false), [])
+  const choose = useCallback(
+    (_event: unknown, chosen: Date) => {
+      setOpen(false)
+      latestOnChange.current(isDate ? chosen.toISOString().slice(0, 10) : chosen.toISOString().slice(11, 16))
+    },
+    [isDate],
+  )
+
   const picker = (
     <DateTimePicker
       mode={kind}
       value={date}
       timeZoneName="UTC"
       accessibilityLabel={label}
-      onDismiss={() => setOpen(false)}
-      onValueChange={(_, chosen) => {
-        setOpen(false)
-        onChange(isDate ? chosen.toISOString().slice(0, 10) : chosen.toISOString().slice(11, 16))
-      }}
+      onDismiss={close}
+      onValueChange={choose}
     />
   )
   // On iOS the picker is a control of its own, which cannot be empty. On Android it is a dialog.
