@@ -125,7 +125,11 @@ const negotiation = {
   peerConnectionDispose: (pcId: number) => connections.delete(pcId),
 
   /** Only a channel that both ends create for themselves is modelled. */
-  createDataChannel(pcId: number, label: string, init: Parameters<RTCPeerConnection["createDataChannel"]>[1]) {
+  createDataChannel(
+    pcId: number,
+    label: string,
+    init: Parameters<RTCPeerConnection['createDataChannel']>[1],
+  ) {
     if (!init?.negotiated) return null
     const reactTag = randomUUID()
     connectionOf(pcId).channel = { reactTag, isOpen: false }

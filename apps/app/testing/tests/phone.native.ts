@@ -1,6 +1,6 @@
 import { expect, jest, test } from '@jest/globals'
 import { must } from '@telemed/client/result'
-import { DAY, MINUTE } from '@telemed/domain/time'
+import { DAY } from '@telemed/domain/time'
 import { fireEvent } from '@testing-library/react-native'
 import { launchApp } from '../phone'
 import { PLATFORM } from '../replace'
@@ -23,7 +23,7 @@ async function pick(label: string, figures: string) {
   await press(new RegExp(`^${label}(,|$)`))
   await eventually(() => expect(pickerDialog).toMatchObject({ timeZoneName: 'UTC' }))
   pickerDialog.value = timestamp
-  await clinic.advance(MINUTE)
+
   await fill(/^Reason/, figures)
   pickerDialog.confirm()
   await eventually(() => expect(pickerDialog).toBeNull())
@@ -47,7 +47,7 @@ test('a consultation is booked with the pickers, and its invitation is passed on
   const { scheduledAt, inviteCode } = await must(gp.acts.get({ actId }))
   expect(scheduledAt).toBe(new Date(`${date}T14:30`).toISOString())
   await press(/^Share/)
-  await press(/SMS|text message/i)
+  await press('Text message')
   sharing.isDeclined = true
   await press(/^Print/)
   for (const passedOn of [sharing.clipboard, sharing.texts[0], system.opened[0]])
