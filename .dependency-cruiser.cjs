@@ -19,7 +19,7 @@ function layered(name, parent, layers) {
 }
 
 const FEATURES = [
-  ['instance', 'accounts', 'patients', 'documents', 'drafts'],
+  ['instance', 'accounts', 'patients', 'documents', 'drafts', 'experts'],
   ['chat'],
   ['networks'],
   ['acts'],

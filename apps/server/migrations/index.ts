@@ -7,6 +7,7 @@ import { pushes } from './006-pushes'
 import { secondFactor } from './007-second-factor'
 import { directory } from './008-directory'
 import { patientImports } from './009-patient-imports'
+import { clinicalLoop } from './010-clinical-loop'
 import { accessLog } from './011-exports'
 
 /** Run in the order of their names. A released migration is never edited. */
@@ -20,5 +21,6 @@ export const MIGRATIONS: Record<string, string> = {
   '007-second-factor': secondFactor,
   '008-directory': directory,
   '009-patient-imports': patientImports,
+  '010-clinical-loop': clinicalLoop,
   '011-exports': accessLog,
 }

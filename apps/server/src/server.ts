@@ -14,6 +14,7 @@ import { chatFeature } from '#features/chat/feature'
 import { directoryFeature } from '#features/directory/feature'
 import { documentsFeature } from '#features/documents/feature'
 import { draftsFeature } from '#features/drafts/feature'
+import { expertsFeature } from '#features/experts/feature'
 import { homeFeature } from '#features/home/feature'
 import { instanceFeature } from '#features/instance/feature'
 import { networksFeature } from '#features/networks/feature'
@@ -39,6 +40,7 @@ const FEATURES: Feature[] = [
   patientsFeature,
   documentsFeature,
   draftsFeature,
+  expertsFeature,
   chatFeature,
   networksFeature,
   actsFeature,

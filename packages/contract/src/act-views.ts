@@ -1,4 +1,13 @@
-import { ACT_ROLES, ACT_STATUSES, ACT_TYPES, NURSE_STATUSES, URGENCIES } from '@telemed/domain/acts/act'
+import {
+  ACT_ROLES,
+  ACT_STATUSES,
+  ACT_TYPES,
+  CONCLUSIONS,
+  FOLLOW_UP_STATES,
+  INQUIRY_STATES,
+  NURSE_STATUSES,
+  URGENCIES,
+} from '@telemed/domain/acts/act'
 import { ACT_AUDIT_ACTIONS } from '@telemed/domain/audit'
 import { SEXES } from '@telemed/domain/patients/patient'
 import type { InferType } from 'yup'
@@ -25,6 +34,11 @@ const summaryFields = {
   networkName: view.text.nullable(),
   /** All that a member of the network learns of the patient before accepting. Null for other readers. */
   outline: view.shape({ age: view.count, sex: view.oneOf(SEXES), documentCount: view.count }).nullable(),
+  /** Where the expert's latest request for more information stands. */
+  inquiry: view.oneOf(INQUIRY_STATES).nullable(),
+  conclusion: view.oneOf(CONCLUSIONS).nullable(),
+  followUpOn: view.calendarDate.nullable(),
+  followUp: view.oneOf(FOLLOW_UP_STATES).nullable(),
 
   scheduledAt: view.instant.nullable(),
   durationMin: view.count.nullable(),
@@ -42,7 +56,10 @@ const auditEventView = view.shape({
   id: view.id,
   action: view.oneOf(ACT_AUDIT_ACTIONS),
   at: view.instant,
-  /** `guest` for the patient. Null for what happened by itself, or by the operator's doing. */
+  /**
+   * `guest` for the patient, and `member` for someone of an advice line, whom its requester does not see.
+   * Null for what happened by itself, or by the operator's doing.
+   */
   actorId: view.text.nullable(),
   actor: personView.nullable(),
   documentId: view.id.nullable(),
@@ -103,8 +120,17 @@ export const actView = view.shape({
     }),
   ),
   documents: view.listOf(documentSummaryView),
-  /** The members of the network, or the nurses, who declined; for the requester alone. */
-  declines: view.listOf(view.shape({ member: personView, reason: view.text })),
+  inquiries: view.listOf(
+    view.shape({
+      id: view.id,
+      question: view.text,
+      askedAt: view.instant,
+      reply: view.text.nullable(),
+      repliedAt: view.instant.nullable(),
+    }),
+  ),
+  /** The members of the network, or the nurses, who declined; for the requester alone. An advice line's are not named. */
+  declines: view.listOf(view.shape({ member: personView.nullable(), reason: view.text })),
   audit: view.listOf(auditEventView),
 
   roomName: view.text.nullable(),

@@ -1,4 +1,4 @@
-import { ACT_TYPES, CONSULTATION_TYPES, URGENCIES } from '@telemed/domain/acts/act'
+import { ACT_TYPES, CONCLUSIONS, CONSULTATION_TYPES, URGENCIES } from '@telemed/domain/acts/act'
 import { isWithin, MEASURES, type Measure, SCALES } from '@telemed/domain/consultations/measurements'
 import { DURATIONS_MIN } from '@telemed/domain/consultations/schedule'
 import { MAX_DOCUMENTS_PER_ACT } from '@telemed/domain/documents/file-rules'
@@ -8,6 +8,7 @@ import { type InferType, type ObjectSchema, type ObjectShape, object } from 'yup
 import { actSummaryView, actView } from './act-views'
 import { endpoint } from './endpoint'
 import {
+  calendarDate,
   choice,
   cursor,
   decimal,
@@ -134,7 +135,20 @@ export const acts = {
     }),
     output: actView.nullable(),
   }),
-  answer: step('answer', 'Sign and send the opinion', { report }),
+  askBack: step('inquiries', 'Ask the requester for more information; the status and the deadline stay', {
+    id,
+    question: text(QUESTION_LENGTH.max),
+  }),
+  reply: step('inquiries/:inquiryId/reply', 'Give the information that the expert asked for', {
+    inquiryId: id,
+    reply: text(QUESTION_LENGTH.max),
+  }),
+  answer: step('answer', 'Sign and send the opinion, with a conclusion and a follow-up date if you wish', {
+    report,
+    conclusion: choice(CONCLUSIONS).notRequired(),
+    followUpOn: optional(calendarDate),
+  }),
+  finishFollowUp: step('follow-up', 'Record that the follow-up is done, which takes it off Home', {}),
   complete: step('complete', 'Close an answered request or, with its `report`, a consultation', {
     report: optional(report),
   }),
@@ -172,10 +186,15 @@ export const home = {
     method: 'GET',
     path: '/api/home',
     summary:
-      'By due time, the acts that need you, with consultations up to `until` (the end of your day); ' +
+      'By due time, the acts that need you, with consultations up to `until` (the end of your day) and follow-ups up to `today`; ' +
       'with `group=waiting`, your unanswered requests and later consultations',
     callers: 'verified',
-    input: object({ group: choice(['todo', 'waiting']).optional(), until: optional(instant), after: cursor }),
+    input: object({
+      group: choice(['todo', 'waiting']).optional(),
+      until: optional(instant),
+      today: optional(calendarDate),
+      after: cursor,
+    }),
     output: view.pageOf(actSummaryView),
   }),
 }

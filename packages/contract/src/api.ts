@@ -8,6 +8,7 @@ import { directory } from './directory'
 import { documents } from './documents'
 import { drafts } from './drafts'
 import { type Endpoint, endpoint } from './endpoint'
+import { experts } from './experts'
 import { guest } from './guest'
 import { networks } from './networks'
 import { notifications } from './notifications'
@@ -42,6 +43,7 @@ export const api = {
   profile,
   operator,
   directory,
+  experts,
   patients,
   patientImports,
   documents,

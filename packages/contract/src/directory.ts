@@ -1,5 +1,6 @@
 import { type InferType, object } from 'yup'
 import { endpoint } from './endpoint'
+import { expertFields } from './experts'
 import { cursor, flag, line, optional } from './fields'
 import { personFields } from './people'
 import * as view from './view'
@@ -8,6 +9,7 @@ const colleagueView = view.shape({
   ...personFields,
   competences: view.listOf(view.text),
   acceptsExpertise: view.flag,
+  ...expertFields,
 })
 export type ColleagueView = InferType<typeof colleagueView>
 

@@ -8,6 +8,8 @@ const path = '/api/drafts/:key'
 
 export const draftKeys = {
   request: (patientId: string): string => `request.${patientId}`,
+  again: (actId: string): string => `again.${actId}`,
+  inquiry: (actId: string): string => `inquiry.${actId}`,
   report: (actId: string): string => `report.${actId}`,
   booking: (patientId: string): string => `booking.${patientId}`,
   measurements: (actId: string): string => `measurements.${actId}`,

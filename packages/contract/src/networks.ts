@@ -1,15 +1,21 @@
 import { MAX_NETWORK_MEMBERS } from '@telemed/domain/networks/network'
 import { type InferType, object } from 'yup'
 import { endpoint } from './endpoint'
-import { cursor, id, line, optional, setOf, text } from './fields'
+import { requestGuidance } from './experts'
+import { cursor, flag, id, line, optional, setOf, text } from './fields'
 import { personFields } from './people'
 import * as view from './view'
 
 const naming = { name: line(60, 3), description: optional(text(500)) }
 
+/** All that someone outside sees of an advice line. */
+const lineFields = { id: view.id, name: view.text, requestGuidance: view.text }
+const adviceLineView = view.shape(lineFields)
+export type AdviceLineView = InferType<typeof adviceLineView>
+
 const summaryFields = {
-  id: view.id,
-  name: view.text,
+  ...lineFields,
+  isAdviceLine: view.flag,
   description: view.text,
   ownerId: view.id,
   conversationId: view.id,
@@ -59,6 +65,22 @@ export const networks = {
     callers: 'verified',
     input: object({ networkId: id, ...naming }),
     output: networkView,
+  }),
+  setIntake: endpoint({
+    method: 'PUT',
+    path: '/api/networks/:networkId/intake',
+    summary: 'Say what the network needs in a request, or open it as an advice line; a field left out stays',
+    callers: 'verified',
+    input: object({ networkId: id, requestGuidance, isAdviceLine: flag.optional() }),
+    output: networkView,
+  }),
+  adviceLines: endpoint({
+    method: 'POST',
+    path: '/api/advice-lines/search',
+    summary: 'Find by name the networks of others that anyone verified may ask',
+    callers: 'verified',
+    input: object({ q: optional(line(100)), after: cursor }),
+    output: view.pageOf(adviceLineView),
   }),
   invite: endpoint({
     method: 'POST',

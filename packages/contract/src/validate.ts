@@ -34,6 +34,8 @@ export const FIELD_PROBLEMS = {
   not_a_professional_id: 'must have 11 digits',
   not_an_insurance_number: 'must have 15 characters: digits, with 2A or 2B for Corsica',
   in_the_future: 'is in the future',
+  has_passed: 'has passed',
+  before_start: 'is before the start',
   must_be_ticked: 'must be true',
   common_password: 'is too common',
   wrong_password: 'is wrong',

@@ -3,7 +3,10 @@ export const ACT_AUDIT_ACTIONS = [
   'viewed',
   'accepted',
   'declined',
+  'information_requested',
+  'information_given',
   'answered',
+  'followed_up',
   'report_signed',
   'completed',
   'cancelled',
@@ -55,6 +58,8 @@ export type AuditAction =
   | 'document_shared'
   | 'network_created'
   | 'network_renamed'
+  | 'advice_line_opened'
+  | 'advice_line_closed'
   | 'network_handed_over'
   | 'member_added'
   | 'member_removed'

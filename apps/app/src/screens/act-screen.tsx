@@ -26,6 +26,7 @@ export function ActScreen({ route }: ScreenProps<'Act'>): ReactElement {
   const patient = act?.patient
   const describe = useOutline()
   const outline = act?.outline && describe(act.outline)
+  const compare = (): void => go.to('Compare', { actId })
 
   // What the act shows needs no notification any more.
   const eventsSeen = useIsFocused() ? act?.audit.length : undefined
@@ -61,9 +62,23 @@ export function ActScreen({ route }: ScreenProps<'Act'>): ReactElement {
       <Loaded reading={reading}>
         {(loaded) =>
           loaded.type === 'expertise' ? (
-            <ActDetail key={actId} act={loaded} onOpenDocument={openDocument} onLeft={go.back} />
+            <ActDetail
+              key={actId}
+              act={loaded}
+              onOpenDocument={openDocument}
+              onCompare={compare}
+              onLeft={go.back}
+              onSendAgain={() =>
+                loaded.patientId && go.to('NewExpertise', { patientId: loaded.patientId, again: actId })
+              }
+            />
           ) : (
-            <LazyConsultationDetail key={actId} act={loaded} onOpenDocument={openDocument} />
+            <LazyConsultationDetail
+              key={actId}
+              act={loaded}
+              onOpenDocument={openDocument}
+              onCompare={compare}
+            />
           )
         }
       </Loaded>

@@ -4,9 +4,11 @@ import UserPlus from 'lucide-react-native/icons/user-plus'
 import { type ReactElement, useState } from 'react'
 import { useIsOffline } from '@/data/offline'
 import { NoActOffline } from '@/features/acts/offline-notice'
-import { RequestForm } from '@/features/acts/request-form'
+import { RequestForm, type RequestFormProps } from '@/features/acts/request-form'
+import { SendAgainForm } from '@/features/acts/send-again'
 import { useActTexts } from '@/features/acts/texts'
 import { LazyBookingForm } from '@/features/consultations/lazy-pages'
+import { PatientForm } from '@/features/patients/patient-form'
 import { PatientList } from '@/features/patients/patient-list'
 import { usePatientTexts } from '@/features/patients/texts'
 import { Button } from '@/ui/button'
@@ -23,8 +25,11 @@ export function NewActScreen(): ReactElement {
   const patientTexts = usePatientTexts()
   const [type, setType] = useState<ActType>('expertise')
   const [q, setQ] = useState('')
-  const addPatient = (): void => go.instead('NewPatient', { next: type })
-  if (useIsOffline()) {
+  const [isCreating, setCreating] = useState(false)
+  const addPatient = (): void => setCreating(true)
+  const start = (patientId: string): void => go.instead(FORM_OF[type], { patientId })
+  // What was typed of a new patient stays through a lost connection.
+  if (useIsOffline() && !isCreating) {
     return (
       <Page title={texts.newAct}>
         <NoActOffline />
@@ -39,32 +44,39 @@ export function NewActScreen(): ReactElement {
         onChange={setType}
         options={ACT_TYPES.map((value) => ({ value, label: texts[value], hint: texts[`${value}Hint`] }))}
       />
-      <Section title={patientTexts.patient}>
-        <SearchField label={patientTexts.search} value={q} onChange={setQ} />
-        <Inline>
-          <Button look="quiet" icon={UserPlus} label={patientTexts.newPatient} onPress={addPatient} />
-        </Inline>
-        <PatientList
-          q={q}
-          onPick={(patientId) => go.instead(FORM_OF[type], { patientId })}
-          onAdd={addPatient}
-        />
-      </Section>
+      {isCreating ? (
+        <Section title={patientTexts.newPatient}>
+          <PatientForm onCancel={() => setCreating(false)} onSaved={({ id }) => start(id)} />
+        </Section>
+      ) : (
+        <Section title={patientTexts.patient}>
+          <SearchField label={patientTexts.search} value={q} onChange={setQ} />
+          <Inline>
+            <Button look="quiet" icon={UserPlus} label={patientTexts.newPatient} onPress={addPatient} />
+          </Inline>
+          <PatientList q={q} onPick={start} onAdd={addPatient} />
+        </Section>
+      )}
     </Page>
   )
 }
 
 export function NewExpertiseScreen({ route }: ScreenProps<'NewExpertise'>): ReactElement {
+  const { patientId, again } = route.params
+  const form: RequestFormProps = {
+    patientId,
+    onSent: (actId) => go.instead('Act', { actId }),
+    onOpenDocument: (documentId) => go.to('Document', { documentId }),
+  }
   return (
-    <PatientPage patientId={route.params.patientId} purpose={useActTexts().expertise}>
-      {({ id }) => (
-        <RequestForm
-          key={id}
-          patientId={id}
-          onSent={(actId) => go.instead('Act', { actId })}
-          onOpenDocument={(documentId) => go.to('Document', { documentId })}
-        />
-      )}
+    <PatientPage patientId={patientId} purpose={useActTexts().expertise}>
+      {() =>
+        again ? (
+          <SendAgainForm key={again} actId={again} {...form} />
+        ) : (
+          <RequestForm key={patientId} {...form} />
+        )
+      }
     </PatientPage>
   )
 }

@@ -1,6 +1,7 @@
 import { displayName } from '@telemed/domain/accounts/professional'
 import type { ReactElement } from 'react'
 import { AccountSettings } from '@/features/accounts/account-settings'
+import { ExpertSettings } from '@/features/experts/expert-settings'
 import { IdentitySection } from '@/features/profile/identity-section'
 import { PracticeSettings } from '@/features/profile/practice-settings'
 import { StandingNotices } from '@/features/profile/standing-notices'
@@ -20,6 +21,7 @@ export function ProfileScreen(): ReactElement {
       {changes.shown.status !== 'suspended' && (
         <>
           <PracticeSettings {...changes} />
+          {changes.shown.status === 'verified' && <ExpertSettings />}
           <Divider />
           <IdentitySection />
           <Divider />

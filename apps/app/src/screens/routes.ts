@@ -7,11 +7,13 @@ export type Routes = {
   Act: { actId: string }
   Acts: undefined
   NewAct: undefined
-  NewExpertise: { patientId: string }
+  Compare: { actId: string }
+  /** `again` is the act whose question and documents it starts from. */
+  NewExpertise: { patientId: string; again?: string }
   NewTeleconsultation: { patientId: string }
   NewAssisted: { patientId: string }
   Patient: { patientId: string }
-  NewPatient: { next: ActType } | undefined
+  NewPatient: undefined
   EditPatient: { patientId: string }
   Document: { documentId: string }
   /** `at` is the number of the message to open at. */

@@ -31,6 +31,8 @@ const NetworksScreen = lazyScreen(async () => (await networkScreens()).NetworksS
 const NetworkScreen = lazyScreen(async () => (await networkScreens()).NetworkScreen)
 const NewNetworkScreen = lazyScreen(async () => (await networkScreens()).NewNetworkScreen)
 
+const CompareScreen = lazyScreen(async () => (await import('@/screens/compare-screen')).CompareScreen)
+
 export type TabName = 'home' | 'patients' | 'messages' | 'networks'
 
 interface Tab {
@@ -72,6 +74,7 @@ export const PAGES: {
   [Name in keyof Routes]: { tab: TabName; path: string; screen: ComponentType<ScreenProps<Name>> }
 } = {
   Act: { tab: 'home', path: 'acts/:actId', screen: ActScreen },
+  Compare: { tab: 'home', path: 'acts/:actId/compare', screen: CompareScreen },
   Acts: { tab: 'home', path: 'acts', screen: ActsScreen },
   NewAct: { tab: 'home', path: 'new-act', screen: NewActScreen },
   NewExpertise: { tab: 'home', path: 'new-act/expertise/:patientId', screen: NewExpertiseScreen },

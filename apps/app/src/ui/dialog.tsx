@@ -1,9 +1,10 @@
-import { type ReactElement, type ReactNode, useContext, useEffect } from 'react'
+import { type ReactElement, type ReactNode, useContext, useEffect, useState } from 'react'
 import { KeyboardAvoidingView, Modal, ScrollView } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { createStore, useStore } from '@/platform/store'
 import { Button } from './button'
 import { Coverable, CoverContext } from './cover'
+import { Notice } from './notice'
 import { Inline, Stack } from './stack'
 import { Text } from './text'
 import { useCommonTexts } from './texts'
@@ -15,15 +16,25 @@ interface DialogProps {
   onClose(): void
   /** The wording of the button that closes it. */
   closeLabel?: string | undefined
+  /** Something was typed, so Escape and Back, which are easily pressed by mistake, warn before they close it. */
+  hasUnsaved?: boolean
   /** The button that goes ahead. */
   action?: ReactNode
   children?: ReactNode
 }
 
 /** A sheet on a phone, a dialog elsewhere. It holds the keyboard's focus, and Escape or Back closes it. */
-export function Dialog({ title, onClose, closeLabel, action, children }: DialogProps): ReactElement {
+export function Dialog({
+  title,
+  onClose,
+  closeLabel,
+  hasUnsaved,
+  action,
+  children,
+}: DialogProps): ReactElement {
   const common = useCommonTexts()
   const { scrim, surface } = useColors()
+  const [isWarning, setWarning] = useState(false)
   const insets = useSafeAreaInsets()
   const isCovered = !!useContext(CoverContext)
   const isSheet = useWidth() === 'phone'
@@ -37,7 +48,7 @@ export function Dialog({ title, onClose, closeLabel, action, children }: DialogP
       statusBarTranslucent
       navigationBarTranslucent
       supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={() => isCovered || onClose()}
+      onRequestClose={() => isCovered || (hasUnsaved && !isWarning ? setWarning(true) : onClose())}
       aria-label={isCovered ? undefined : title}
     >
       <Coverable>
@@ -60,6 +71,7 @@ export function Dialog({ title, onClose, closeLabel, action, children }: DialogP
                 {title}
               </Text>
               {children}
+              {isWarning && hasUnsaved && <Notice tone="warning" text={common.closingLoses} />}
             </ScrollView>
             <Inline wrap justify="flex-end" padding={24} style={{ paddingTop: 16 }}>
               <Button label={closeLabel ?? (action ? common.cancel : common.close)} onPress={onClose} />

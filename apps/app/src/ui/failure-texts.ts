@@ -64,6 +64,24 @@ export const useFailureTexts = defineTexts<Record<FailureCode, string>>({
     'It no longer exists, or you no longer have access to it.',
     'Cet élément n’existe plus, ou vous n’y avez plus accès.',
   ],
+  already_replied: ['This question already has a reply.', 'Cette question a déjà reçu une réponse.'],
+  awaiting_reply: [
+    'Your last question has no reply yet.',
+    'Votre dernière question est encore sans réponse.',
+  ],
+  follow_up_date: [
+    'Choose a follow-up date from today to ten years ahead.',
+    'Choisissez une date de suivi entre aujourd’hui et dans dix ans.',
+  ],
+  no_follow_up: ['The answer asks for no follow-up.', 'L’avis ne prévoit pas de suivi.'],
+  too_many_inquiries: [
+    'You have asked 20 times already. Write a message instead.',
+    'Vous avez déjà posé 20 questions. Écrivez plutôt un message.',
+  ],
+  too_many_templates: [
+    'You have 100 templates. Delete one first.',
+    'Vous avez 100 modèles. Supprimez-en un d’abord.',
+  ],
   act_closed: ['The act is closed.', 'L’acte est clos.'],
   act_expired: ['The act has expired.', 'L’acte a expiré.'],
   act_open: ['The act is still open.', 'L’acte est encore en cours.'],
@@ -185,6 +203,8 @@ const useProblemTexts = defineTexts<Record<FieldProblem['code'], string>>({
     'Le numéro compte 15 caractères, clé comprise.',
   ],
   in_the_future: ['This date is in the future.', 'Cette date est dans le futur.'],
+  has_passed: ['This date has passed.', 'Cette date est passée.'],
+  before_start: ['The last day is before the first.', 'Le dernier jour précède le premier.'],
   must_be_ticked: ['Tick this to go on.', 'Cochez cette case pour continuer.'],
   common_password: [
     'This password is too common. Try a few unrelated words.',

@@ -15,6 +15,7 @@ export interface Form<Typed> {
   values: Typed
   /** The props of the control for one field. */
   field<Name extends keyof Typed & string>(name: Name): FieldBinding<Typed[Name]>
+  focus(name: keyof Typed & string): void
   submit(): void
   reset(values: Typed): void
   /** The last failure, unless it is already shown beside a field. */
@@ -49,15 +50,16 @@ export function useForm<Schema extends InputSchema, Typed extends object>(
   options: FormOptions<Schema, Typed>,
 ): Form<Typed> {
   const { schema, initial, prepare = (typed) => typed, failure } = options
-  const { watch, register, setValue, setError, handleSubmit, reset, formState } = useHookForm<FieldValues>({
-    defaultValues: initial,
-    resolver(typed) {
-      const result = validate(schema, prepare(typed as Typed))
-      return result.ok
-        ? { values: result.value, errors: {} }
-        : { values: {}, errors: toErrors(result.fields) }
-    },
-  })
+  const { watch, register, setValue, setError, setFocus, handleSubmit, reset, formState } =
+    useHookForm<FieldValues>({
+      defaultValues: initial,
+      resolver(typed) {
+        const result = validate(schema, prepare(typed as Typed))
+        return result.ok
+          ? { values: result.value, errors: {} }
+          : { values: {}, errors: toErrors(result.fields) }
+      },
+    })
   // The focus follows the order of registration, which would otherwise put a nested component's fields last.
   for (const name of Object.keys(initial)) register(name)
   const values = watch() as Typed
@@ -71,6 +73,7 @@ export function useForm<Schema extends InputSchema, Typed extends object>(
   return {
     values,
     reset,
+    focus: (name) => setFocus(name),
     submit: () => void handleSubmit((input) => options.onValid(input))(),
     failure: Object.keys(failure?.fields ?? {}).some((name) => name in values) ? null : failure,
     field(name) {

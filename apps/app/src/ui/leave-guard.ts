@@ -12,16 +12,18 @@ const useTexts = defineTexts({
 })
 
 /** Asks before a page with unsaved input is closed. Call `release` just before leaving after a save. */
-export function useLeaveGuard(hasUnsaved: boolean): { release(): void } {
+export function useLeaveGuard(hasUnsaved: boolean): { release(): void; mayLeave(): Promise<boolean> } {
   const texts = useTexts()
   const navigation = useNavigation()
   const isReleased = useRef(false)
   useEffect(() => warnBeforeClosing(() => hasUnsaved && !isReleased.current), [hasUnsaved])
+  const mayLeave = async (): Promise<boolean> =>
+    !hasUnsaved || isReleased.current || confirm({ ...texts, isDestructive: true })
   usePreventRemove(hasUnsaved, async ({ data }) => {
-    if (isReleased.current || (await confirm({ ...texts, isDestructive: true })))
-      navigation.dispatch(data.action)
+    if (await mayLeave()) navigation.dispatch(data.action)
   })
   return {
+    mayLeave,
     release() {
       isReleased.current = true
     },

@@ -13,6 +13,10 @@ export const useCommonTexts = defineTexts({
   showMore: ['Show more', 'Afficher plus'],
   optional: ['optional', 'facultatif'],
   notSaved: ['Not saved', 'Non enregistré'],
+  closingLoses: [
+    'If you close this, what you typed is lost.',
+    'Si vous fermez cette fenêtre, votre saisie sera perdue.',
+  ],
   notLoaded: ['Could not load this', 'Chargement impossible'],
   notStored: ['Not available offline', 'Indisponible hors ligne'],
   notStoredHelp: [

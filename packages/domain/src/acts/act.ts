@@ -1,3 +1,4 @@
+import type { CalendarDate } from '../calendar-date'
 import { type Effect, notify } from '../decision'
 import type { NotificationKind } from '../notifications'
 import { after, type Instant, MINUTE } from '../time'
@@ -25,6 +26,16 @@ export type Urgency = (typeof URGENCIES)[number]
 export const NURSE_STATUSES = ['invited', 'accepted', 'declined'] as const
 export type NurseStatus = (typeof NURSE_STATUSES)[number]
 
+export const CONCLUSIONS = ['manage', 'see_in_clinic', 'urgent'] as const
+export type Conclusion = (typeof CONCLUSIONS)[number]
+
+export const INQUIRY_STATES = ['asked', 'replied'] as const
+export type InquiryState = (typeof INQUIRY_STATES)[number]
+
+/** `due` once the requester has been notified. */
+export const FOLLOW_UP_STATES = ['planned', 'due', 'done'] as const
+export type FollowUpState = (typeof FOLLOW_UP_STATES)[number]
+
 /** A `candidate` is a member of the network that was asked, who has not accepted. */
 export const ACT_ROLES = ['requester', 'expert', 'candidate', 'nurse'] as const
 export type ActRole = (typeof ACT_ROLES)[number]
@@ -40,6 +51,11 @@ export interface Act {
   /** The deadline of a request, or the start of a consultation. */
   dueAt: Instant
   report: string | null
+  /** Where the expert's latest request for more information stands. */
+  inquiry: InquiryState | null
+  conclusion: Conclusion | null
+  followUpOn: CalendarDate | null
+  followUp: FollowUpState | null
   /** Why it was declined or cancelled. */
   closingReason: string | null
   closedAt: Instant | null
@@ -56,6 +72,10 @@ export const BLANK_ACT = {
   nurseId: null,
   nurseStatus: null,
   report: null,
+  inquiry: null,
+  conclusion: null,
+  followUpOn: null,
+  followUp: null,
   closingReason: null,
   closedAt: null,
 }

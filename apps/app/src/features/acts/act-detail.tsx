@@ -5,6 +5,8 @@ import { Section } from '@/ui/section'
 import { Text } from '@/ui/text'
 import { ActDocuments } from './act-documents'
 import { AuditTrail } from './audit-trail'
+import { FollowUp } from './follow-up'
+import { useInquiries } from './inquiries'
 import { Declines } from './network-request'
 import { NextStep } from './next-step'
 import { Participants } from './participants'
@@ -14,19 +16,31 @@ import { useWritings } from './use-writings'
 export function ActDetail({
   act,
   onOpenDocument,
+  onCompare,
+  onSendAgain,
   onLeft,
 }: {
   act: ActView
   onOpenDocument(documentId: string): void
+  onCompare(): void
+  onSendAgain(): void
   onLeft(): void
 }): ReactElement {
   const texts = useActTexts()
   const { writings, startWriting } = useWritings(act)
+  const { inquiries, startAsking } = useInquiries(act)
   const isCandidate = act.role === 'candidate'
 
   return (
     <>
-      <NextStep act={act} onAnswer={startWriting} onLeft={onLeft} />
+      <NextStep
+        act={act}
+        onAnswer={startWriting}
+        onAskBack={startAsking}
+        onSendAgain={onSendAgain}
+        onLeft={onLeft}
+      />
+      <FollowUp act={act} />
       <Declines act={act} />
       {!act.patient && (
         <Notice tone="muted" text={isCandidate ? texts.identityOnAcceptance : texts.identityWithdrawn} />
@@ -34,8 +48,9 @@ export function ActDetail({
       <Section title={texts.question}>
         <Text selectable>{act.question}</Text>
       </Section>
+      {inquiries}
       {writings}
-      <ActDocuments act={act} onOpen={onOpenDocument} />
+      <ActDocuments act={act} onOpen={onOpenDocument} onCompare={onCompare} />
       <Participants act={act} />
       {!isCandidate && <AuditTrail act={act} />}
     </>

@@ -1,15 +1,18 @@
 import type { ColleagueView } from '@telemed/contract/directory'
-import type { NetworkSummary } from '@telemed/contract/networks'
+import type { AdviceLineView, NetworkSummary } from '@telemed/contract/networks'
 import { foldedWords, matchesKey, searchKey } from '@telemed/domain/fold'
-import { type ReactElement, useEffect } from 'react'
+import { type ReactElement, useEffect, useState } from 'react'
 import { client } from '@/data/client'
 import { usePages } from '@/data/read'
-import { ColleagueRow } from '@/features/directory/colleague-row'
-import { ExpertSearch } from '@/features/directory/expert-search'
+import { useDirectoryTexts } from '@/features/directory/texts'
+import { ExpertRow } from '@/features/experts/expert-row'
 import { NetworkRow } from '@/features/networks/network-row'
 import { Button } from '@/ui/button'
-import type { InputProps } from '@/ui/field'
+import { type InputProps, SearchField } from '@/ui/field'
 import { List } from '@/ui/list'
+import { Stack } from '@/ui/stack'
+import { PagedList } from '@/ui/states'
+import { Text } from '@/ui/text'
 import { useCommonTexts } from '@/ui/texts'
 
 /** Of each kind, so that the question stays in view. Typing finds the others. */
@@ -18,7 +21,7 @@ const MAX_SUGGESTED = 3
 /** Whom a request goes to: at most one of the two. */
 export interface Addressee {
   expert: ColleagueView | null
-  network: NetworkSummary | null
+  network: NetworkSummary | AdviceLineView | null
 }
 
 interface AddresseePickerProps extends Pick<InputProps, 'ref'> {
@@ -26,57 +29,97 @@ interface AddresseePickerProps extends Pick<InputProps, 'ref'> {
   onChange(addressee: Addressee): void
 }
 
+type OnPick = (chosen: Partial<Addressee>) => void
+
 export function AddresseePicker({ value, onChange, ref }: AddresseePickerProps): ReactElement {
   const common = useCommonTexts()
-  const choose = (chosen: Partial<Addressee>): void => onChange({ expert: null, network: null, ...chosen })
+  const choose: OnPick = (chosen) => onChange({ expert: null, network: null, ...chosen })
   const { expert, network } = value
-  if (!expert && !network) {
-    return (
-      <ExpertSearch ref={ref} onPick={(colleague) => choose({ expert: colleague })}>
-        {(q) => <Suggestions q={q} onPick={choose} />}
-      </ExpertSearch>
-    )
-  }
+  if (!expert && !network) return <Search ref={ref} onPick={choose} />
 
   const action = <Button look="quiet" label={common.change} onPress={() => choose({})} />
   return (
     <List>
-      {expert && <ColleagueRow colleague={expert} action={action} />}
+      {expert && <ExpertRow expert={expert} action={action} />}
       {network && <NetworkRow network={network} action={action} />}
     </List>
   )
 }
 
-/** One's networks and, until something is typed, the available contacts whom one asked last. */
-function Suggestions({
-  q,
-  onPick,
-}: {
-  q: string
-  onPick(chosen: Partial<Addressee>): void
-}): ReactElement | null {
-  const { value: own, more, isLoadingMore, failure } = usePages(client.networks.list, {})
+/** Searches for nobody until something is typed, so that the rest of the form stays in view. */
+function Search({ onPick, ref }: { onPick: OnPick } & Pick<InputProps, 'ref'>): ReactElement {
+  const [typed, setTyped] = useState('')
+  const q = typed.trim()
+  const networks = useOwnNetworks(q)
+  return (
+    <Stack gap={8}>
+      <SearchField ref={ref} label={useDirectoryTexts().search} value={typed} onChange={setTyped} />
+      {q ? (
+        <Results q={q} networks={networks} onPick={onPick} />
+      ) : (
+        <Suggestions networks={networks} onPick={onPick} />
+      )}
+    </Stack>
+  )
+}
+
+function useOwnNetworks(q: string): NetworkSummary[] {
+  const { value = [], more, isLoadingMore, failure } = usePages(client.networks.list, {})
   useEffect(() => {
     if (q && !isLoadingMore && !failure) more?.()
   })
-  const networks = (own ?? [])
-    .filter(({ name, memberIds }) => memberIds.length > 1 && matchesKey(searchKey(name), foldedWords(q)))
-    .slice(0, q ? undefined : MAX_SUGGESTED)
+  return (value ?? []).filter(
+    ({ name, memberIds }) => memberIds.length > 1 && matchesKey(searchKey(name), foldedWords(q)),
+  )
+}
+
+interface OfferProps {
+  networks: NetworkSummary[]
+  onPick: OnPick
+}
+
+/** The available contacts whom one asked last, and one's networks. */
+function Suggestions({ networks, onPick }: OfferProps): ReactElement | null {
   const available = usePages(client.directory.search, { experts: true, contacts: true }).value ?? []
   const askedIds = new Set(usePages(client.acts.list, {}).value?.map(({ expert }) => expert?.id))
-  const experts = [...askedIds]
-    .flatMap((askedId) => available.filter(({ id }) => id === askedId))
-    .slice(0, q ? 0 : MAX_SUGGESTED)
-
+  const experts = [...askedIds].flatMap((askedId) => available.filter(({ id }) => id === askedId))
   if (networks.length + experts.length === 0) return null
   return (
     <List>
-      {experts.map((expert) => (
-        <ColleagueRow key={expert.id} colleague={expert} onPress={() => onPick({ expert })} />
+      {experts.slice(0, MAX_SUGGESTED).map((expert) => (
+        <ExpertRow key={expert.id} expert={expert} onPress={() => onPick({ expert })} />
       ))}
-      {networks.map((network) => (
+      {networks.slice(0, MAX_SUGGESTED).map((network) => (
         <NetworkRow key={network.id} network={network} onPress={() => onPick({ network })} />
       ))}
     </List>
+  )
+}
+
+function Results({ q, networks: own, onPick }: OfferProps & { q: string }): ReactElement {
+  const texts = useDirectoryTexts()
+  const experts = usePages(client.directory.search, { q, experts: true })
+  const lines = usePages(client.networks.adviceLines, { q })
+  const networks = [...own, ...(lines.value ?? [])]
+  return (
+    <>
+      {networks.length > 0 && (
+        <PagedList pages={{ ...lines, value: networks }} empty={null}>
+          {(network) => <NetworkRow key={network.id} network={network} onPress={() => onPick({ network })} />}
+        </PagedList>
+      )}
+      <PagedList
+        pages={experts}
+        empty={
+          networks.length === 0 && (
+            <Text role="status" size="small" color="muted">
+              {texts.noExpert}
+            </Text>
+          )
+        }
+      >
+        {(expert) => <ExpertRow key={expert.id} expert={expert} onPress={() => onPick({ expert })} />}
+      </PagedList>
+    </>
   )
 }

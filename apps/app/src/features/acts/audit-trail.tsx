@@ -7,6 +7,8 @@ import { Disclosure } from '@/ui/section'
 import { Text } from '@/ui/text'
 import { useActTexts, useAuditTexts } from './texts'
 
+const UNNAMED: Record<string, 'thePatient' | 'aMember'> = { guest: 'thePatient', member: 'aMember' }
+
 export function AuditTrail({ act: { audit, documents } }: { act: ActView }): ReactElement {
   const texts = useActTexts()
   const actions = useAuditTexts()
@@ -19,7 +21,7 @@ export function AuditTrail({ act: { audit, documents } }: { act: ActView }): Rea
             key={id}
             title={actions[action]}
             subtitle={dotted(
-              actor ? displayName(actor) : texts[actorId === 'guest' ? 'thePatient' : 'automatic'],
+              actor ? displayName(actor) : texts[UNNAMED[actorId ?? ''] ?? 'automatic'],
               documents.find((document) => document.id === documentId)?.name,
             )}
             trailing={

@@ -1,7 +1,12 @@
 import { type ActView, acts } from '@telemed/contract/acts'
+import { calendarDate, rule } from '@telemed/contract/fields'
+import type { Advice } from '@telemed/domain/acts/answer-expertise'
+import { isFollowUpDate } from '@telemed/domain/acts/follow-up'
 import type { ReactElement } from 'react'
 import { client } from '@/data/client'
+import { serverNow } from '@/data/clock'
 import type { Draft } from '@/data/drafts'
+import { TemplatePicker } from '@/features/experts/template-picker'
 import { patientName } from '@/features/patients/naming'
 import { newId } from '@/platform/device'
 import { Button } from '@/ui/button'
@@ -10,12 +15,14 @@ import { TextField } from '@/ui/field'
 import { useForm } from '@/ui/form'
 import { FailureNotice, Notice } from '@/ui/notice'
 import { Inline, Stack } from '@/ui/stack'
-import { useCommonTexts } from '@/ui/texts'
+import { AdviceFields } from './advice-fields'
+import { useAdviceInWords } from './advice-texts'
+import { DiscardButton } from './discard-button'
 import { DraftStatus } from './draft-status'
-import { useActTexts, useReportTexts } from './texts'
+import { useReportTexts } from './texts'
 import { useActStep } from './use-act-step'
 
-export interface Writing {
+export interface Writing extends Advice {
   /** Of the addendum that this may become. */
   id: string
   body: string
@@ -23,7 +30,20 @@ export interface Writing {
   isOpinion: boolean
 }
 
-export const blankWriting = (): Writing => ({ id: newId(), body: '', isOpinion: false })
+export const blankWriting = (): Writing => ({
+  id: newId(),
+  body: '',
+  isOpinion: false,
+  conclusion: null,
+  followUpOn: null,
+})
+
+/** An opinion and an addendum have the same limits. */
+const answerInput = acts.addAddendum.input.concat(acts.answer.input.pick(['conclusion'])).shape({
+  followUpOn: calendarDate
+    .test(rule({ code: 'out_of_range' }, (date: string) => isFollowUpDate(date, serverNow())))
+    .nullable(),
+})
 
 interface ComposerProps {
   act: ActView
@@ -36,10 +56,10 @@ interface ComposerProps {
 
 export function Composer({ act, kind, draft, autoFocus, onClose }: ComposerProps): ReactElement {
   const texts = useReportTexts()
-  const actTexts = useActTexts()
-  const common = useCommonTexts()
+  const inWords = useAdviceInWords()
   const step = useActStep()
   const isAnswer = kind === 'answer'
+  const advice = inWords(draft.content)
 
   function finish(): void {
     draft.discard()
@@ -47,47 +67,54 @@ export function Composer({ act, kind, draft, autoFocus, onClose }: ComposerProps
   }
 
   const form = useForm({
-    // An opinion and an addendum have the same limits.
-    schema: acts.addAddendum.input,
+    schema: answerInput,
     initial: { ...draft.content, actId: act.id },
+    // An addendum has no place for advice but its text.
+    prepare: (typed) =>
+      isAnswer
+        ? typed
+        : { ...typed, body: typed.body && [typed.body, ...advice].join('\n\n'), followUpOn: null },
     onChange: (changes) => draft.change({ ...changes, isOpinion: isAnswer }),
     failure: step.failure,
-    async onValid({ actId, id, body }) {
+    async onValid({ actId, id, body, conclusion, followUpOn }) {
       const title = texts.signTitle(act.patient ? patientName(act.patient) : texts.thePatient)
-      if (!(await confirm({ title, text: texts.signText, confirmLabel: texts.sign }))) return
+      const text = [...advice, texts.signText].join('\n')
+      if (!(await confirm({ title, text, confirmLabel: texts.sign }))) return
       await step.run(
         () =>
           isAnswer
-            ? client.acts.answer({ actId, report: body })
+            ? client.acts.answer({ actId, report: body, conclusion, followUpOn })
             : client.acts.addAddendum({ actId, id, body }),
         finish,
       )
     },
   })
-  const hasText = form.values.body !== ''
-
-  async function abandon(): Promise<void> {
-    const question = {
-      title: actTexts.discardTitle,
-      text: actTexts.discardText,
-      confirmLabel: actTexts.discardDraft,
-      isDestructive: true,
-    }
-    if (!hasText || (await confirm(question))) finish()
-  }
+  const body = form.field('body')
+  const hasText = body.value !== ''
 
   return (
     <Stack gap={12}>
       {!isAnswer && hasText && (act.role === 'expert' || draft.content.isOpinion) && act.report === null && (
-        <Notice tone="info" text={texts.cutShort} />
+        <Notice tone="info" text={[texts.cutShort, ...advice].join('\n')} />
       )}
       <TextField
-        {...form.field('body')}
+        {...body}
         label={isAnswer ? texts.yourOpinion : texts.addendum}
         multiline
         autoFocus={autoFocus}
         style={{ minHeight: 192 }}
       />
+      {isAnswer && (
+        <>
+          <TemplatePicker
+            text={body.value}
+            onPick={(template) =>
+              body.onChange([body.value.trimEnd(), template].filter(Boolean).join('\n\n'))
+            }
+          />
+          <AdviceFields conclusion={form.field('conclusion')} followUpOn={form.field('followUpOn')} />
+        </>
+      )}
       <FailureNotice failure={form.failure} retry={form.submit} />
       <Inline wrap gap={12}>
         <Button
@@ -96,7 +123,7 @@ export function Composer({ act, kind, draft, autoFocus, onClose }: ComposerProps
           onPress={form.submit}
           isBusy={step.isBusy}
         />
-        <Button look="quiet" label={hasText ? actTexts.discardDraft : common.cancel} onPress={abandon} />
+        <DiscardButton hasText={hasText} onDiscard={finish} />
         {hasText && <DraftStatus status={draft.status} />}
       </Inline>
     </Stack>

@@ -43,10 +43,16 @@ export function Declines({ act }: { act: ActView }): ReactElement | null {
   const { declines } = act
   const inWords = useReasonInWords(act)
   const texts = useTexts()
+  const { aMember } = useActTexts()
   if (declines.length === 0) return null
   return (
     <Section title={texts.declinedBy}>
-      <Facts facts={declines.map(({ member, reason }) => [displayName(member), inWords(reason)])} />
+      <Facts
+        facts={declines.map(({ member, reason }, index) => [
+          member ? displayName(member) : `${aMember} (${index + 1})`,
+          inWords(reason),
+        ])}
+      />
     </Section>
   )
 }

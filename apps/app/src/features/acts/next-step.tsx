@@ -1,7 +1,7 @@
 import type { ActView } from '@telemed/contract/acts'
 import { displayName } from '@telemed/domain/accounts/professional'
 import { acceptExpertise } from '@telemed/domain/acts/accept-expertise'
-import { type ActStatus, statusAt } from '@telemed/domain/acts/act'
+import { type ActStatus, AWAITING_ANSWER, statusAt } from '@telemed/domain/acts/act'
 import { answerExpertise } from '@telemed/domain/acts/answer-expertise'
 import { cancelAct } from '@telemed/domain/acts/cancel-act'
 import { completeExpertise } from '@telemed/domain/acts/complete-expertise'
@@ -17,6 +17,7 @@ import { FailureNotice } from '@/ui/notice'
 import { Panel } from '@/ui/section'
 import { Inline, Stack } from '@/ui/stack'
 import { Text } from '@/ui/text'
+import { DismissButton } from './dismiss-button'
 import { type Ending, ReasonDialog } from './reason-dialog'
 import { useHeadlineTexts, useReasonInWords, useStepTexts } from './step-texts'
 import { useStatusTexts } from './texts'
@@ -28,12 +29,15 @@ interface NextStepProps {
   act: ActView
   /** Null once the answer is being written. */
   onAnswer: (() => void) | null
+  /** Null unless the reader may ask for more information now. */
+  onAskBack: (() => void) | null
+  onSendAgain(): void
   /** A member of the network has declined, and no longer sees the request. */
   onLeft(): void
 }
 
 /** What is expected next. The rules that the server applies decide which buttons there are. */
-export function NextStep({ act, onAnswer, onLeft }: NextStepProps): ReactElement {
+export function NextStep({ act, onAnswer, onAskBack, onSendAgain, onLeft }: NextStepProps): ReactElement {
   const texts = useStepTexts()
   const headlines = useHeadlineTexts()
   const now = useNow()
@@ -54,6 +58,8 @@ export function NextStep({ act, onAnswer, onLeft }: NextStepProps): ReactElement
   }
   const closing = completeExpertise(act, actor, now)
   const isTooEarlyToClose = !closing.ok && closing.code === 'not_answered'
+  const cameToNothing = !whyNotDismiss(act, actor, now)
+  const stage = act.inquiry === 'asked' && AWAITING_ANSWER.includes(status) ? 'asked' : status
   const buttons = [
     mayAccept && (
       <Button
@@ -67,6 +73,7 @@ export function NextStep({ act, onAnswer, onLeft }: NextStepProps): ReactElement
     isProgress(answerExpertise(act, actor, '', now)) && onAnswer && (
       <Button key="answer" look={mayAccept ? 'outline' : 'filled'} label={texts.answer} onPress={onAnswer} />
     ),
+    onAskBack && <Button key="ask" label={texts.askBack} onPress={onAskBack} />,
     mayEnd.decline && <Button key="decline" label={texts.decline} onPress={() => setEnding('decline')} />,
     (isProgress(closing) || isTooEarlyToClose) && (
       <Button
@@ -79,21 +86,15 @@ export function NextStep({ act, onAnswer, onLeft }: NextStepProps): ReactElement
       />
     ),
     mayEnd.cancel && <Button key="cancel" label={texts.cancel} onPress={() => setEnding('cancel')} />,
-    !whyNotDismiss(act, actor, now) && !act.dismissed && (
-      <Button
-        key="dismiss"
-        label={texts.dismiss}
-        isBusy={step.isBusy}
-        onPress={() => step.run(() => client.acts.dismiss({ actId }))}
-      />
-    ),
+    cameToNothing && <Button key="again" look="filled" label={texts.sendAgain} onPress={onSendAgain} />,
+    cameToNothing && !act.dismissed && <DismissButton key="dismiss" act={act} step={step} />,
   ].filter(Boolean)
 
   return (
     <Panel look="sunken">
       <Stack gap={4} role="status">
         <Text strong>
-          {headlines[`${act.role}.${status}`]?.(other ? displayName(other) : (act.networkName ?? ''))}
+          {headlines[`${act.role}.${stage}`]?.(other ? displayName(other) : (act.networkName ?? ''))}
         </Text>
         {COURSE.includes(status) && <Course status={status} />}
         {act.closingReason && !isListed ? (

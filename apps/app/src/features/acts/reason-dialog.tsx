@@ -45,6 +45,7 @@ export function ReasonDialog({
     <Dialog
       title={wording.title}
       closeLabel={texts.keep}
+      hasUnsaved={form.values.reason !== ''}
       onClose={onClose}
       action={<Button look="danger" label={wording.confirm} onPress={form.submit} isBusy={step.isBusy} />}
     >

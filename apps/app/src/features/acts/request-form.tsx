@@ -5,22 +5,23 @@ import { id as anId, optional } from '@telemed/contract/fields'
 import type { Urgency } from '@telemed/domain/acts/act'
 import { type ReactElement, useState } from 'react'
 import { client } from '@/data/client'
-import { type Draft, useDraft } from '@/data/drafts'
+import type { Draft } from '@/data/drafts'
 import { useIsOffline } from '@/data/offline'
 import { newId } from '@/platform/device'
 import { Button } from '@/ui/button'
 import { Checkbox, Choice } from '@/ui/choice'
-import { confirm } from '@/ui/dialog'
 import { Problem, TextField } from '@/ui/field'
 import { useForm } from '@/ui/form'
 import { useLanguage } from '@/ui/language'
 import { FailureNotice, Notice } from '@/ui/notice'
 import { Section } from '@/ui/section'
 import { Inline, Stack } from '@/ui/stack'
-import { Loaded } from '@/ui/states'
 import { Text } from '@/ui/text'
+import { AddresseeNotes } from './addressee-notes'
 import { type Addressee, AddresseePicker } from './addressee-picker'
+import { DiscardButton } from './discard-button'
 import { DraftStatus } from './draft-status'
+import { NewActDraft } from './new-act-draft'
 import { NoActOffline } from './offline-notice'
 import { RequestDocuments } from './request-documents'
 import { useActTexts } from './texts'
@@ -30,7 +31,7 @@ const schema = expertiseInput.shape({
   expertId: optional(anId).when('networkId', ([networkId], field) => (networkId ? field : anId)),
 })
 
-interface Request extends Addressee {
+export interface Request extends Addressee {
   /** Made with the draft, so that sending it again after a reload cannot make a second act. */
   id: string
   question: string
@@ -39,7 +40,7 @@ interface Request extends Addressee {
   consent: boolean
 }
 
-const blankRequest = (): Request => ({
+export const blankRequest = (): Request => ({
   id: newId(),
   expert: null,
   network: null,
@@ -49,7 +50,7 @@ const blankRequest = (): Request => ({
   consent: false,
 })
 
-interface RequestFormProps {
+export interface RequestFormProps {
   patientId: string
   onSent(actId: string): void
   onOpenDocument(documentId: string): void
@@ -57,10 +58,18 @@ interface RequestFormProps {
 
 /** Each patient has a draft of their own, so a question can never be sent about the wrong one. */
 export function RequestForm(props: RequestFormProps): ReactElement {
-  const reading = useDraft(draftKeys.request(props.patientId), blankRequest)
-  if (useIsOffline() && !reading.value) return <NoActOffline />
+  return <DraftedRequest {...props} draftKey={draftKeys.request(props.patientId)} blank={blankRequest} />
+}
+
+export function DraftedRequest({
+  draftKey,
+  blank,
+  ...props
+}: RequestFormProps & { draftKey: string; blank(): Request }): ReactElement {
   return (
-    <Loaded reading={reading}>{(draft) => <Fields key={draft.content.id} draft={draft} {...props} />}</Loaded>
+    <NewActDraft draftKey={draftKey} blank={blank}>
+      {(draft) => <Fields draft={draft} {...props} />}
+    </NewActDraft>
   )
 }
 
@@ -104,18 +113,7 @@ function Fields({
     form.field('networkId').onChange(addressee.network?.id)
     expertField.onChange(addressee.expert?.id)
     draft.change(addressee)
-  }
-
-  async function discard(): Promise<void> {
-    if (
-      await confirm({
-        title: texts.discardTitle,
-        text: texts.discardText,
-        confirmLabel: texts.discardDraft,
-        isDestructive: true,
-      })
-    )
-      draft.discard()
+    if ((addressee.expert || addressee.network) && !question) form.focus('question')
   }
 
   return (
@@ -123,6 +121,7 @@ function Fields({
       <Section title={texts.expertOrNetwork}>
         <AddresseePicker ref={expertField.ref} value={{ expert, network }} onChange={choose} />
         <Problem problem={expertField.problem} />
+        <AddresseeNotes expert={expert} network={network} urgency={urgency} />
       </Section>
       <TextField
         {...form.field('question')}
@@ -165,7 +164,7 @@ function Fields({
           isBusy={step.isBusy}
           disabled={unsettled > 0 || isOffline}
         />
-        {question !== '' && <Button look="quiet" label={texts.discardDraft} onPress={discard} />}
+        {question !== '' && <DiscardButton hasText onDiscard={draft.discard} />}
         {question !== '' && <DraftStatus status={draft.status} />}
       </Inline>
     </Stack>

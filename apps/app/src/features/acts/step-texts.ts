@@ -23,6 +23,10 @@ export const useHeadlineTexts = defineTexts<Record<string, Named>>({
     (name) => `${name} is waiting for your answer`,
     (name) => `${name} attend votre réponse`,
   ],
+  'expert.asked': [
+    (name) => `You asked ${name} for more information`,
+    (name) => `Vous avez demandé des précisions à ${name}`,
+  ],
   'expert.answered': [
     (name) => `Your opinion was sent to ${name}`,
     (name) => `Votre avis a été envoyé à ${name}`,
@@ -41,6 +45,10 @@ export const useHeadlineTexts = defineTexts<Record<string, Named>>({
   'requester.accepted': [
     (name) => `${name} accepted, and will answer`,
     (name) => `${name} a accepté, et va répondre`,
+  ],
+  'requester.asked': [
+    (name) => `${name} needs more information. Reply below.`,
+    (name) => `${name} a besoin de précisions. Répondez ci-dessous.`,
   ],
   'requester.answered': [
     (name) => `${name} has answered. Close the act once you have read it.`,
@@ -61,6 +69,8 @@ export const useHeadlineTexts = defineTexts<Record<string, Named>>({
 export const useStepTexts = defineTexts({
   accept: ['Accept', 'Accepter'],
   answer: ['Answer', 'Répondre'],
+  askBack: ['Ask for more information', 'Demander des précisions'],
+  sendAgain: ['Send again', 'Renvoyer la demande'],
   decline: ['Decline…', 'Refuser…'],
   declineTitle: ['Decline this request', 'Refuser cette demande'],
   declineText: [

@@ -4,11 +4,12 @@ import { client } from '@/data/client'
 import { serverNow, useNow } from '@/data/clock'
 import { type Pages, usePages } from '@/data/read'
 import { endOfDay } from '@/features/consultations/wall-time'
+import { localDate } from '@/ui/format'
 
 /** The day's end stays out of the cache's key, so that yesterday's list still opens without a network. */
 const readHome = Object.assign(
   (input: Parameters<typeof client.home.get>[0]) =>
-    client.home.get({ ...input, until: endOfDay(serverNow()) }),
+    client.home.get({ ...input, until: endOfDay(serverNow()), today: localDate(serverNow()) }),
   client.home.get,
 )
 

@@ -7,8 +7,9 @@ import type { Booking } from '@telemed/domain/consultations/schedule'
 import type { ReactElement } from 'react'
 import { client } from '@/data/client'
 import { serverNow } from '@/data/clock'
-import { type Draft, useDraft } from '@/data/drafts'
+import type { Draft } from '@/data/drafts'
 import { useIsOffline } from '@/data/offline'
+import { NewActDraft } from '@/features/acts/new-act-draft'
 import { NoActOffline } from '@/features/acts/offline-notice'
 import { useActTexts } from '@/features/acts/texts'
 import { useActStep } from '@/features/acts/use-act-step'
@@ -25,7 +26,6 @@ import { List } from '@/ui/list'
 import { FailureNotice } from '@/ui/notice'
 import { Section } from '@/ui/section'
 import { Inline, Stack } from '@/ui/stack'
-import { Loaded } from '@/ui/states'
 import { useCommonTexts } from '@/ui/texts'
 import { useBookingTexts } from './booking-texts'
 import { ContactFields } from './contact-fields'
@@ -64,10 +64,10 @@ export interface BookingFormProps {
 }
 
 export function BookingForm(props: BookingFormProps): ReactElement {
-  const reading = useDraft(draftKeys.booking(props.patient.id), blankBooking)
-  if (useIsOffline() && !reading.value) return <NoActOffline />
   return (
-    <Loaded reading={reading}>{(draft) => <Fields key={draft.content.id} draft={draft} {...props} />}</Loaded>
+    <NewActDraft draftKey={draftKeys.booking(props.patient.id)} blank={blankBooking}>
+      {(draft) => <Fields draft={draft} {...props} />}
+    </NewActDraft>
   )
 }
 

@@ -22,9 +22,14 @@ import { NextStep } from './next-step'
 export interface ConsultationDetailProps {
   act: ActView
   onOpenDocument(documentId: string): void
+  onCompare(): void
 }
 
-export function ConsultationDetail({ act, onOpenDocument }: ConsultationDetailProps): ReactElement {
+export function ConsultationDetail({
+  act,
+  onOpenDocument,
+  onCompare,
+}: ConsultationDetailProps): ReactElement {
   const texts = useBookingTexts()
   const actTexts = useActTexts()
   const { writings } = useWritings(act)
@@ -45,7 +50,7 @@ export function ConsultationDetail({ act, onOpenDocument }: ConsultationDetailPr
       {isOpen && act.role === 'requester' && <Closing act={act} />}
       {writings}
       <Measurements act={act} />
-      <ActDocuments act={act} onOpen={onOpenDocument} />
+      <ActDocuments act={act} onOpen={onOpenDocument} onCompare={onCompare} />
       <Incidents incidents={act.incidents} />
       <Participants act={act} />
       {wasJoined && act.patient && <WrittenInCall actId={act.id} />}

@@ -13,6 +13,7 @@ import { type ReactElement, useState } from 'react'
 import { client } from '@/data/client'
 import { useNow } from '@/data/clock'
 import { useMe } from '@/data/session'
+import { DismissButton } from '@/features/acts/dismiss-button'
 import { ReasonDialog } from '@/features/acts/reason-dialog'
 import { useReasonInWords, useStepTexts } from '@/features/acts/step-texts'
 import { useActTexts } from '@/features/acts/texts'
@@ -91,12 +92,7 @@ export function NextStep({ act }: { act: ActView }): ReactElement {
     ),
     mayEnd.cancel && <Button key="cancel" label={stepTexts.cancel} onPress={() => setDialog('cancel')} />,
     !whyNotDismiss(act, actor, now) && !act.dismissed && (
-      <Button
-        key="dismiss"
-        label={stepTexts.dismiss}
-        isBusy={step.isBusy}
-        onPress={() => step.run(() => client.acts.dismiss({ actId }))}
-      />
+      <DismissButton key="dismiss" act={act} step={step} />
     ),
   ].filter(Boolean)
 

@@ -1,4 +1,5 @@
 import type { ColleagueView } from '@telemed/contract/directory'
+import type { PersonView } from '@telemed/contract/people'
 import { displayName } from '@telemed/domain/accounts/professional'
 import { competenceLabel } from '@telemed/domain/competences/search'
 import UserRound from 'lucide-react-native/icons/user-round'
@@ -10,7 +11,7 @@ import { Row, type RowProps } from '@/ui/list'
 export function ColleagueRow({
   colleague,
   ...row
-}: { colleague: Omit<ColleagueView, 'acceptsExpertise'> } & Partial<RowProps>): ReactElement {
+}: { colleague: PersonView & Pick<ColleagueView, 'competences'> } & Partial<RowProps>): ReactElement {
   const language = useLanguage()
   const professions = useProfessionTexts()
   const competences = colleague.competences.map((id) => competenceLabel(id, language)).join(', ')

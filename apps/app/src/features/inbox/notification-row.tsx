@@ -30,6 +30,27 @@ const useKindTexts = defineTexts<Record<NotificationKind, (name: string) => stri
     () => 'Your request expired without an answer',
     () => 'Votre demande a expiré sans réponse',
   ],
+  information_requested: [
+    (name) => `${name} needs more information`,
+    (name) => `${name} demande des précisions`,
+  ],
+  information_given: [
+    (name) => `${name} replied to your question`,
+    (name) => `${name} a répondu à votre question`,
+  ],
+  answer_due_soon: [
+    () => 'A request expires soon without your answer',
+    () => 'Une demande va bientôt expirer sans votre avis',
+  ],
+  reply_due_soon: [
+    () => 'Your request expires soon, and the expert is waiting for your reply',
+    () => 'Votre demande expire bientôt, et l’expert attend vos précisions',
+  ],
+  still_unanswered: [
+    () => 'Your request expires soon, and has no answer yet',
+    () => 'Votre demande expire bientôt et reste sans réponse',
+  ],
+  follow_up_due: [() => 'A follow-up is due', () => 'Un suivi est à faire'],
   act_cancelled: [
     (name) => (name ? `${name} cancelled an act` : 'An act was cancelled'),
     (name) => (name ? `${name} a annulé un acte` : 'Un acte a été annulé'),

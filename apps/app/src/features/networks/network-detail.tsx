@@ -21,6 +21,7 @@ import { Section } from '@/ui/section'
 import { Inline } from '@/ui/stack'
 import { Text } from '@/ui/text'
 import { useCommonTexts } from '@/ui/texts'
+import { Intake } from './intake'
 import { LeaveDialog } from './leave-dialog'
 import { InviteDialog, MemberDialog, RenameDialog } from './owner-dialogs'
 import { useNetworkTexts } from './texts'
@@ -49,6 +50,7 @@ export function NetworkDetail({ network, onOpenConversation, onLeft }: NetworkDe
         {isOwner && <Button icon={UserPlus} label={texts.invite} onPress={() => setDialog('invite')} />}
       </Inline>
       <Members network={network} onOpenConversation={onOpenConversation} />
+      <Intake network={network} isOwner={isOwner} />
       <Inline wrap>
         {isOwner && <Button icon={Pencil} label={texts.rename} onPress={() => setDialog('rename')} />}
         <Button icon={LogOut} label={texts.leave} onPress={() => setDialog('leave')} />

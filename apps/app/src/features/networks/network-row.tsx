@@ -1,4 +1,4 @@
-import type { NetworkSummary } from '@telemed/contract/networks'
+import type { AdviceLineView, NetworkSummary } from '@telemed/contract/networks'
 import Network from 'lucide-react-native/icons/network'
 import type { ReactElement } from 'react'
 import { dotted } from '@/ui/format'
@@ -10,18 +10,21 @@ export const useMemberCount = defineTexts({
     (count: number) => `${count} member${count > 1 ? 's' : ''}`,
     (count: number) => `${count} membre${count > 1 ? 's' : ''}`,
   ],
+  adviceLine: ['Advice line', 'Ligne d’avis'],
 })
 
 export function NetworkRow({
   network,
   ...row
-}: { network: NetworkSummary } & Partial<RowProps>): ReactElement {
-  const { members } = useMemberCount()
+}: { network: NetworkSummary | AdviceLineView } & Partial<RowProps>): ReactElement {
+  const { members, adviceLine } = useMemberCount()
   return (
     <Row
       icon={Network}
       title={network.name}
-      subtitle={dotted(members(network.memberIds.length), network.description)}
+      subtitle={
+        'memberIds' in network ? dotted(members(network.memberIds.length), network.description) : adviceLine
+      }
       {...row}
     />
   )

@@ -26,9 +26,13 @@ interface PatientFormProps {
   /** The file as the server has it now, or nothing for a new one. */
   patient?: PatientView
   onSaved(patient: PatientView): void
+  /** For a form that is part of another page. */
+  onCancel?(): void
 }
 
-export function PatientForm({ patient, onSaved }: PatientFormProps): ReactElement {
+const REQUIRED = ['lastName', 'firstName', 'birthDate', 'sex'] as const
+
+export function PatientForm({ patient, onSaved, onCancel }: PatientFormProps): ReactElement {
   const texts = usePatientTexts()
   const common = useCommonTexts()
   const sexes = useSexTexts()
@@ -95,10 +99,24 @@ export function PatientForm({ patient, onSaved }: PatientFormProps): ReactElemen
   }
 
   const birthDate = parseCalendarDate(form.values.birthDate)
-  const plain = { autoComplete: 'off', autoCorrect: false, onSubmitEditing: form.submit } as const
+  const missing = REQUIRED.find((name) => !form.values[name])
+  const plain = {
+    autoComplete: 'off',
+    autoCorrect: false,
+    // The keyboard's own key leads to what is still missing, so a new file takes no tap between fields.
+    enterKeyHint: missing ? 'next' : 'done',
+    onSubmitEditing: () => (missing ? form.focus(missing) : form.submit()),
+    blurOnSubmit: false,
+  } as const
   return (
     <Stack>
-      <TextField {...form.field('lastName')} {...plain} label={texts.lastName} autoCapitalize="words" />
+      <TextField
+        {...form.field('lastName')}
+        {...plain}
+        label={texts.lastName}
+        autoFocus={!patient}
+        autoCapitalize="words"
+      />
       <TextField {...form.field('firstName')} {...plain} label={texts.firstName} autoCapitalize="words" />
       <TextField
         {...form.field('birthDate')}
@@ -138,6 +156,13 @@ export function PatientForm({ patient, onSaved }: PatientFormProps): ReactElemen
       )}
       <Inline>
         <Button look="filled" label={common.save} onPress={form.submit} isBusy={write.isBusy} />
+        {onCancel && (
+          <Button
+            look="quiet"
+            label={common.cancel}
+            onPress={async () => (await guard.mayLeave()) && onCancel()}
+          />
+        )}
       </Inline>
     </Stack>
   )

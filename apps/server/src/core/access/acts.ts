@@ -37,10 +37,27 @@ export function hasDeclined(member: RawBuilder<unknown> | string): RawBuilder<bo
   return sql`exists (select from act_declines where act_declines.act_id = acts.id and act_declines.professional_id = ${member})`
 }
 
-export function membersYetToAnswer(): RawBuilder<number> {
-  return sql`(select count(*) from network_members m join professionals p on p.id = m.professional_id
+/** A subquery of the ids of the members who may still accept. */
+export function membersYetToAnswer(): RawBuilder<string> {
+  return sql`select p.id from network_members m join professionals p on p.id = m.professional_id
     where m.network_id = acts.network_id and p.status = 'verified' and p.id <> acts.requester_id
-      and not ${hasDeclined(sql.ref('p.id'))})`
+      and not ${hasDeclined(sql.ref('p.id'))}`
+}
+
+export async function candidateIds(db: Database, actId: string): Promise<string[]> {
+  const { ids } = await db
+    .selectFrom('acts')
+    .select(sql<string[]>`array(${membersYetToAnswer()})::text[]`.as('ids'))
+    .where('id', '=', actId)
+    .executeTakeFirstOrThrow()
+  return ids
+}
+
+/** Whoever asks an advice line from outside learns of no member but the one who takes the request. */
+export function isHiddenMember({ me }: Pick<Viewer, 'me'>, idColumn: string): RawBuilder<boolean> {
+  const id = sql.ref(idColumn)
+  return sql`coalesce(acts.from_outside and acts.requester_id = ${me} and ${id} <> ${me}
+    and ${id} is distinct from acts.expert_id, false)`
 }
 
 export function awaitsAnswer({ now }: Pick<Viewer, 'now'>): RawBuilder<SqlBool> {

@@ -18,6 +18,11 @@ export function visibleNetworks(
   return db.selectFrom('networks').where(belongsTo(viewer, sql.ref('networks.id')))
 }
 
+/** Anyone verified may know their names, and ask them. */
+export function adviceLines(db: Database): SelectQueryBuilder<Tables, 'networks', object> {
+  return db.selectFrom('networks').where(sql<boolean>`is_advice_line`)
+}
+
 /** The members who can act, longest-standing first: a suspended one stays on the list, and is left out here. */
 export async function activeMemberIds(db: Database, networkId: string): Promise<string[]> {
   const members = await db

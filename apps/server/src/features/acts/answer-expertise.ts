@@ -5,8 +5,11 @@ import { command } from '#core/route'
 import { applyDecision } from './apply-decision'
 import { presentAct } from './present-act'
 
-export const answer = command(acts.answer, async (tx, { actId, report }) => {
-  const { act, actor } = await lockAct(tx, actId)
-  await applyDecision(tx, act, answerExpertise(act, actor, report, tx.now))
-  return presentAct(tx, actId)
-})
+export const answer = command(
+  acts.answer,
+  async (tx, { actId, report, conclusion = null, followUpOn = null }) => {
+    const { act, actor } = await lockAct(tx, actId)
+    await applyDecision(tx, act, answerExpertise(act, actor, report, tx.now, { conclusion, followUpOn }))
+    return presentAct(tx, actId)
+  },
+)

@@ -13,10 +13,12 @@ export async function applyDecision(tx: Tx, act: ActRow, decision: Decision<Act>
   const { next, effects } = allowed(decision)
   if (next !== act) {
     const { status, expertId, nurseId, nurseStatus, dueAt, report, closingReason, closedAt } = next
+    const { inquiry, conclusion, followUpOn, followUp } = next
     const signature = report === act.report ? act.signature : await signReport(tx, act.patientId)
     await tx.db
       .updateTable('acts')
       .set({ status, expertId, nurseId, nurseStatus, dueAt, report, signature, closingReason, closedAt })
+      .set({ inquiry, conclusion, followUpOn, followUp })
       .where('id', '=', act.id)
       .execute()
     if (nurseId !== act.nurseId) hint(tx, [nurseId], { kind: 'act', id: act.id })

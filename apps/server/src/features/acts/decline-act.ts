@@ -1,6 +1,6 @@
 import { acts } from '@telemed/contract/acts'
 import { declineExpertise } from '@telemed/domain/acts/decline-expertise'
-import { lockRequest, membersYetToAnswer } from '#core/access/acts'
+import { candidateIds, lockRequest } from '#core/access/acts'
 import { type CommandContext, command } from '#core/route'
 import { applyDecision } from './apply-decision'
 import { declineAsNurse } from './consultations/nurse'
@@ -24,10 +24,5 @@ async function stepAside(tx: CommandContext, actId: string, reason: string): Pro
     .insertInto('actDeclines')
     .values({ actId, professionalId: tx.me, reason, declinedAt: tx.now })
     .execute()
-  const { left } = await tx.db
-    .selectFrom('acts')
-    .select(membersYetToAnswer().as('left'))
-    .where('id', '=', actId)
-    .executeTakeFirstOrThrow()
-  return left
+  return (await candidateIds(tx.db, actId)).length
 }

@@ -13,10 +13,13 @@ import { findOverlaps } from './consultations/overlaps'
 import { reminderSweep } from './consultations/reminder-sweep'
 import { reschedule } from './consultations/schedule'
 import { create } from './create-act'
+import { deadlineSweep } from './deadline-sweep'
 import { decline } from './decline-act'
 import { dismiss } from './dismiss-act'
 import { expirySweep } from './expiry-sweep'
+import { finish, followUpSweep } from './follow-up'
 import { getAct } from './get-act'
+import { ask, reply } from './inquiries'
 import { listActs } from './list-acts'
 import { unanswerableSweep } from './unanswerable-sweep'
 
@@ -27,7 +30,10 @@ export const actsFeature: Feature = {
     getAct,
     accept,
     decline,
+    ask,
+    reply,
     answer,
+    finish,
     complete,
     cancel,
     dismiss,
@@ -40,5 +46,5 @@ export const actsFeature: Feature = {
     recordConsent,
     addMeasurements,
   ],
-  sweeps: [expirySweep, unanswerableSweep, reminderSweep],
+  sweeps: [expirySweep, unanswerableSweep, reminderSweep, deadlineSweep, followUpSweep],
 }

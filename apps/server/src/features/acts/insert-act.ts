@@ -12,12 +12,12 @@ import { presentAct } from './present-act'
 type Details = Pick<
   ActRow,
   'id' | 'patientId' | 'networkId' | 'question' | 'urgency' | 'durationMin' | 'consentAt'
->
+> & { fromOutside?: boolean }
 
 const insertRow = prepared((db, act: Act & Details & { createdAt: string }) => {
   const { id, type, status, patientId, question, urgency, dueAt, durationMin, consentAt, createdAt } = act
-  const { requesterId, expertId, networkId, nurseId, nurseStatus } = act
-  const parties = { patientId, requesterId, expertId, networkId, nurseId, nurseStatus }
+  const { requesterId, expertId, networkId, fromOutside, nurseId, nurseStatus } = act
+  const parties = { patientId, requesterId, expertId, networkId, fromOutside, nurseId, nurseStatus }
   return db
     .insertInto('acts')
     .values({ id, type, status, ...parties, question, urgency, dueAt, durationMin, consentAt, createdAt })
@@ -38,7 +38,8 @@ export async function insertAct(
   tx: CommandContext,
   { decision, details, documentIds, asked, onInserted }: NewAct,
 ): Promise<ActView> {
-  const act = decision.ok && (await insertRow(tx.db, { ...details, ...decision.next, createdAt: tx.now }))[0]
+  const row = decision.ok && { fromOutside: false, ...details, ...decision.next, createdAt: tx.now }
+  const act = row && (await insertRow(tx.db, row))[0]
   if (act) {
     await announceAct(tx, act, decision.effects)
     await shareToAct(tx, act, [], documentIds)
@@ -47,7 +48,7 @@ export async function insertAct(
   }
 
   // A retry succeeds even if the rules would refuse the act by now.
-  const { consentAt, ...same } = details
+  const { consentAt, fromOutside, ...same } = details
   const earlier = await visibleActs(tx.db, tx).selectAll().where('id', '=', details.id).executeTakeFirst()
   if (!earlier) allowed(decision)
   checkIsRetry(earlier, { ...same, ...asked, requesterId: tx.me })

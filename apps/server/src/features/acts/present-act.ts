@@ -2,9 +2,9 @@ import type { ActView, AuditEventView } from '@telemed/contract/acts'
 import type { ErrorCode } from '@telemed/contract/errors'
 import type { PersonView } from '@telemed/contract/people'
 import { isBystander, statusAt, whyClosed, whyNotExpert } from '@telemed/domain/acts/act'
-import { sql } from 'kysely'
+import { type RawBuilder, sql } from 'kysely'
 import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres'
-import { hasDeclined, roleInAct, seesCase, visibleActs } from '#core/access/acts'
+import { hasDeclined, isHiddenMember, roleInAct, seesCase, visibleActs } from '#core/access/acts'
 import { GUEST_ID } from '#core/access/guests'
 import type { Viewer, ViewerContext } from '#core/access/viewer'
 import { person } from '#core/people'
@@ -13,19 +13,24 @@ import { selectSummaries } from '#features/documents/present'
 import { prepared } from '#platform/database/prepared'
 import { instant } from '#platform/database/sql'
 import { NO_DETAILS, presentDetails } from './consultations/present-details'
-import { consultationColumns, networkColumns } from './present-summary'
+import { COURSE_COLUMNS, consultationColumns, networkColumns } from './present-summary'
+
+/** Someone who had to do with the act, unless the viewer may not know who. */
+export function namedTo(viewer: Pick<Viewer, 'me'>, idColumn: string): RawBuilder<PersonView | null> {
+  return sql`case when not ${isHiddenMember(viewer, idColumn)} then ${person(idColumn)} end`
+}
 
 const selectAct = prepared((db, viewer: Viewer & { actId: string }) =>
   visibleActs(db, viewer)
     .select(['id', 'type', 'status', 'urgency', 'question', 'requesterId', 'expertId', 'report', 'signature'])
     .select(['createdAt', 'consentAt', 'dueAt', 'closedAt', 'closingReason', 'dismissed', 'patientId'])
-    .select(['networkId', ...networkColumns(viewer)])
+    .select(['networkId', ...COURSE_COLUMNS, ...networkColumns(viewer)])
     .select(['durationMin', 'nurseId', 'nurseStatus', ...consultationColumns(viewer)])
     .select((eb) => [
       jsonArrayFrom(
         eb
           .selectFrom('actDeclines')
-          .select(['reason', person('actDeclines.professionalId').as('member')])
+          .select(['reason', namedTo(viewer, 'actDeclines.professionalId').as('member')])
           .whereRef('actDeclines.actId', '=', 'acts.id')
           .where('acts.requesterId', '=', viewer.me)
           .orderBy('declinedAt'),
@@ -56,11 +61,33 @@ const selectAct = prepared((db, viewer: Viewer & { actId: string }) =>
       ).as('addenda'),
       jsonArrayFrom(
         eb
+          .selectFrom('inquiries')
+          .select([
+            'id',
+            'question',
+            'reply',
+            instant('askedAt').as('askedAt'),
+            instant('repliedAt').as('repliedAt'),
+          ])
+          .whereRef('inquiries.actId', '=', 'acts.id')
+          .where(sql<boolean>`acts.inquiry is not null`)
+          .where(seesCase(viewer))
+          .orderBy('seq'),
+      ).as('inquiries'),
+      jsonArrayFrom(
+        eb
           .selectFrom('auditEvents')
-          .select(['id', 'action', 'actorId', 'documentId', instant('at').as('at')])
+          .select(['id', 'action', 'documentId', instant('at').as('at')])
+          .select(
+            sql<
+              string | null
+            >`case when ${isHiddenMember(viewer, 'actorId')} then 'member' else actor_id::text end`.as(
+              'actorId',
+            ),
+          )
           .select(
             sql<PersonView | null>`case when actor_id not in (acts.requester_id, coalesce(acts.expert_id, acts.requester_id))
-            then ${person('auditEvents.actorId')} end`.as('actor'),
+            then ${namedTo(viewer, 'auditEvents.actorId')} end`.as('actor'),
           )
           .$narrowType<Pick<AuditEventView, 'action'>>()
           .whereRef('auditEvents.actId', '=', 'acts.id')

@@ -13,6 +13,8 @@ import type { Tables } from '#platform/database/tables'
 
 export type Acts<Row = object> = SelectQueryBuilder<Tables, 'acts', Row>
 
+export const COURSE_COLUMNS = ['inquiry', 'conclusion', 'followUpOn', 'followUp'] as const
+
 export interface Ordering {
   column: 'dueAt' | 'createdAt'
   direction: 'asc' | 'desc'
@@ -44,7 +46,7 @@ export function selectSummaryPage(
   const ids = sql<string>`array(select id from (${sql.join(pages, sql` union all `)}) found order by ${order} limit ${limit})`
 
   return visibleActs(db, viewer)
-    .select(['id', 'type', 'status', 'urgency', 'networkId'])
+    .select(['id', 'type', 'status', 'urgency', 'networkId', ...COURSE_COLUMNS])
     .select(networkColumns(viewer))
     .select(['durationMin', 'nurseStatus', ...consultationColumns(viewer)])
     .select([

@@ -1,7 +1,7 @@
 import type { ActView, expertiseInput } from '@telemed/contract/acts'
 import { type Addressee, requestExpertise } from '@telemed/domain/acts/request-expertise'
 import type { InferType } from 'yup'
-import { activeMemberIds } from '#core/access/networks'
+import { activeMemberIds, adviceLines } from '#core/access/networks'
 import { lockPatient, ownPatients } from '#core/access/patients'
 import { found, invalid } from '#core/refusal'
 import type { CommandContext } from '#core/route'
@@ -23,24 +23,36 @@ const lockParties = prepared((db, values: { me: string; patientId: string; exper
 async function lockAddressee(
   tx: CommandContext,
   { patientId, expertId, networkId }: Request,
-): Promise<Addressee & { patient: { archived: boolean } }> {
+): Promise<Addressee & { patient: { archived: boolean }; fromOutside: boolean }> {
   if (expertId && networkId) throw invalid({ networkId: { code: 'one_only' } })
   if (expertId) {
     const { archived, ...expert } = found((await lockParties(tx.db, { me: tx.me, patientId, expertId }))[0])
-    return { patient: { archived }, expert }
+    return { patient: { archived }, expert, fromOutside: false }
   }
   if (!networkId) throw invalid({ expertId: { code: 'required' } })
 
   const patient = await lockPatient(tx, patientId)
   const memberIds = await activeMemberIds(tx.db, networkId)
-  return found(memberIds.includes(tx.me) ? { patient, memberIds } : undefined)
+  const fromOutside = !memberIds.includes(tx.me)
+  if (fromOutside) found(await adviceLines(tx.db).select('id').where('id', '=', networkId).executeTakeFirst())
+  return { patient, memberIds, fromOutside }
 }
 
 export async function request(tx: CommandContext, input: Request): Promise<ActView> {
   const { id, type, patientId, expertId, networkId = null, question, urgency, documentIds = [] } = input
+  const { fromOutside, ...parties } = await lockAddressee(tx, input)
   return insertAct(tx, {
-    decision: requestExpertise({ ...(await lockAddressee(tx, input)), requesterId: tx.me, urgency }, tx.now),
-    details: { id, patientId, networkId, question, urgency, durationMin: null, consentAt: tx.now },
+    decision: requestExpertise({ ...parties, requesterId: tx.me, urgency }, tx.now),
+    details: {
+      id,
+      patientId,
+      networkId,
+      fromOutside,
+      question,
+      urgency,
+      durationMin: null,
+      consentAt: tx.now,
+    },
     asked: { type, ...(expertId && { expertId }) },
     documentIds,
   })

@@ -4,6 +4,7 @@ import { foldedWords } from '@telemed/domain/fold'
 import { type RawBuilder, sql } from 'kysely'
 import { PAGE_SIZE, pageOf, positionOf } from '#core/paging'
 import { query } from '#core/route'
+import { expertColumns } from '#features/experts/present'
 import { keyPatterns, matchesAll } from '#platform/database/sql'
 
 const TITLES = ['dr', 'docteur', 'doctor', 'pr']
@@ -25,6 +26,7 @@ export const searchDirectory = query(directory.search, async (ctx, { q, experts,
       'acceptsExpertise',
       'sortKey',
     ])
+    .select(expertColumns(ctx.now))
     .where('status', '=', 'verified')
     .where('id', '!=', ctx.me)
     .where(sql<boolean>`(sort_key, id) > (${afterKey}, ${afterId})`)

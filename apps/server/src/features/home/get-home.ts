@@ -1,5 +1,7 @@
 import { home } from '@telemed/contract/acts'
 import { AWAITING_ANSWER } from '@telemed/domain/acts/act'
+import { earliestToday } from '@telemed/domain/acts/follow-up'
+import type { CalendarDate } from '@telemed/domain/calendar-date'
 import { after, DAY, type Instant } from '@telemed/domain/time'
 import { type RawBuilder, sql } from 'kysely'
 import { awaitsAnswer, consultationsOf, hasDeclined, isOnOffer } from '#core/access/acts'
@@ -11,7 +13,7 @@ import { prepared } from '#platform/database/prepared'
 import { isOneOf } from '#platform/database/sql'
 
 /** `until` is the end of the viewer's day. */
-type Outlook = Viewer & { until: Instant }
+type Outlook = Viewer & { until: Instant; today: CalendarDate }
 
 /** Today's, those whose report is due, and those that wait for this person to reply or to find a nurse. */
 function needsAttention({ me, until }: Outlook): RawBuilder<boolean> {
@@ -52,6 +54,18 @@ const GROUPS = {
     ...consultationsOf(viewer).map(
       (mine) => (acts: Acts) => acts.where(mine).where(needsAttention(viewer)).where(notDismissed),
     ),
+    (acts) =>
+      acts
+        .where('requesterId', '=', viewer.me)
+        .where(awaitsAnswer(viewer))
+        .where(isOneOf('inquiry', ['asked'])),
+    // One that is still to be closed is on the list already.
+    (acts) =>
+      acts
+        .where('requesterId', '=', viewer.me)
+        .where(isOneOf('followUp', ['planned', 'due']))
+        .where('followUpOn', '<=', viewer.today)
+        .where('status', '!=', 'answered'),
     // Expired, though the sweep has not recorded it yet.
     (acts) =>
       acts
@@ -61,17 +75,29 @@ const GROUPS = {
         .where(notDismissed),
   ]),
   waiting: byDueTime((viewer) => [
-    (acts) => acts.where('requesterId', '=', viewer.me).where(awaitsAnswer(viewer)),
+    (acts) =>
+      acts
+        .where('requesterId', '=', viewer.me)
+        .where(awaitsAnswer(viewer))
+        .where('inquiry', 'is distinct from', 'asked'),
     ...consultationsOf(viewer).map(
       (mine) => (acts: Acts) => acts.where(mine).where((eb) => eb.not(needsAttention(viewer))),
     ),
   ]),
 }
 
-export const getHome = query(home.get, async ({ db, me, now }, { group = 'todo', until, after: cursor }) =>
-  pageOf(
-    await GROUPS[group](db, { me, now, until: until ?? after(now, DAY), ...positionOf(cursor, 'soonest') }),
-    (act) => act.dueAt,
-    (act) => presentSummary(act, now),
-  ),
+export const getHome = query(
+  home.get,
+  async ({ db, me, now }, { group = 'todo', until, today, after: cursor }) =>
+    pageOf(
+      await GROUPS[group](db, {
+        me,
+        now,
+        until: until ?? after(now, DAY),
+        today: today ?? earliestToday(now),
+        ...positionOf(cursor, 'soonest'),
+      }),
+      (act) => act.dueAt,
+      (act) => presentSummary(act, now),
+    ),
 )

@@ -1,8 +1,9 @@
-import { type NotificationView, notifications } from '@telemed/contract/notifications'
+import { notifications } from '@telemed/contract/notifications'
 import { seesCase } from '#core/access/acts'
 import { PAGE_SIZE, pageOf, positionOf } from '#core/paging'
-import { patientIf, person } from '#core/people'
+import { patientIf } from '#core/people'
 import { query } from '#core/route'
+import { namedTo } from '#features/acts/present-act'
 
 /** A notification stores ids alone. Its patient is named at each reading, while the reader may know them. */
 export const listNotifications = query(notifications.list, async (ctx, { after }) => {
@@ -13,7 +14,7 @@ export const listNotifications = query(notifications.list, async (ctx, { after }
     .select(['notifications.networkId', 'networks.name as networkName'])
     .select(['notifications.id', 'seq', 'kind', 'read', 'actId', 'notifications.createdAt'])
     .select([
-      person<NotificationView['actor']>('notifications.actorId').as('actor'),
+      namedTo(ctx, 'notifications.actorId').as('actor'),
       patientIf(seesCase(ctx), 'acts.patientId').as('patient'),
     ])
     .where('recipientId', '=', ctx.me)

@@ -11,6 +11,8 @@ export function selectNetworks(ctx: ViewerContext): SelectQueryBuilder<Tables, '
     'id',
     'name',
     'description',
+    'requestGuidance',
+    'isAdviceLine',
     'ownerId',
     'createdAt',
     sql<string>`(select id from conversations where network_id = networks.id)`.as('conversationId'),

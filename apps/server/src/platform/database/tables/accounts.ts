@@ -1,5 +1,6 @@
 import type { Device } from '@telemed/domain/accounts/device'
 import type { Identity, Profession, ProfessionalStatus } from '@telemed/domain/accounts/professional'
+import type { CalendarDate } from '@telemed/domain/calendar-date'
 import type { Language } from '@telemed/domain/language'
 import type { Instant } from '@telemed/domain/time'
 import type { Generated } from 'kysely'
@@ -39,6 +40,9 @@ export interface AccountTables {
     revision: Generated<number>
     competences: Generated<string[]>
     acceptsExpertise: Generated<boolean>
+    requestGuidance: Generated<string>
+    absentFrom: CalendarDate | null
+    absentUntil: CalendarDate | null
     profileSetUp: Generated<boolean>
     searchKey: string
     sortKey: string

@@ -1,5 +1,14 @@
 import type { Identity } from '@telemed/domain/accounts/professional'
-import type { ActStatus, ActType, NurseStatus, Urgency } from '@telemed/domain/acts/act'
+import type {
+  ActStatus,
+  ActType,
+  Conclusion,
+  FollowUpState,
+  InquiryState,
+  NurseStatus,
+  Urgency,
+} from '@telemed/domain/acts/act'
+import type { CalendarDate } from '@telemed/domain/calendar-date'
 import type { PatientIdentity } from '@telemed/domain/patients/patient'
 import type { Instant } from '@telemed/domain/time'
 import type { Generated, GeneratedAlways } from 'kysely'
@@ -19,6 +28,8 @@ export interface ActTables {
     requesterId: string
     expertId: string | null
     networkId: string | null
+    /** Sent to an advice line by someone who is not of its network. */
+    fromOutside: Generated<boolean>
     question: string
     urgency: Urgency | null
     durationMin: number | null
@@ -28,6 +39,11 @@ export interface ActTables {
     dueAt: Instant
     report: string | null
     signature: Signature | null
+    reminded: Generated<boolean>
+    inquiry: InquiryState | null
+    conclusion: Conclusion | null
+    followUpOn: CalendarDate | null
+    followUp: FollowUpState | null
     closingReason: string | null
     dismissed: Generated<boolean>
     createdAt: Instant
@@ -42,6 +58,16 @@ export interface ActTables {
     body: string
     signedAt: Instant
   }
+  inquiries: {
+    id: string
+    seq: GeneratedAlways<number>
+    actId: string
+    question: string
+    askedAt: Instant
+    reply: string | null
+    repliedAt: Instant | null
+  }
+  answerTemplates: { ownerId: string; id: string; title: string; body: string }
   actDocuments: { actId: string; documentId: string; seq: GeneratedAlways<number> }
   actDeclines: { actId: string; professionalId: string; reason: string; declinedAt: Instant }
 }

@@ -8,6 +8,8 @@ export interface ChatTables {
     ownerId: string
     name: string
     description: string
+    requestGuidance: Generated<string>
+    isAdviceLine: Generated<boolean>
     sortKey: string
     createdAt: Instant
   }
