@@ -76,9 +76,10 @@ class FileSystemFile
   get size(): number {
     return disk.get(this.path)?.length ?? 0
   }
-  write(content: string | Uint8Array): void {
+  write(content: string | Uint8Array, { append }: Parameters<File['write']>[1] = {}): void {
     this.needParent()
-    disk.set(this.path, typeof content === 'string' ? new TextEncoder().encode(content) : content.slice())
+    const bytes = typeof content === 'string' ? new TextEncoder().encode(content) : content
+    disk.set(this.path, append ? new Uint8Array([...(disk.get(this.path) ?? []), ...bytes]) : bytes.slice())
   }
   open(): FileHandle {
     const bytes = disk.get(this.path)
