@@ -12,6 +12,12 @@ export interface OutgoingFile {
 /** `cut` when the answer stopped before its end, `refused` when the device could not take it. */
 export type ExportOutcome = 'done' | 'cut' | 'refused'
 
+/** From the gallery or the contacts, a patient's photo would be synced to the owner's other devices. */
+const INTO_THE_PHONE = [
+  'com.apple.UIKit.activity.SaveToCameraRoll',
+  'com.apple.UIKit.activity.AssignToContact',
+]
+
 /** Hands a file to the world outside the app: the share sheet on a phone, a download in a browser. */
 export async function exportFile({ name, mimeType, bytes }: OutgoingFile): Promise<void> {
   await withScratchFile(name, (file) => {
@@ -42,7 +48,7 @@ export function exportAnswer(
 }
 
 async function share(file: File, type: string): Promise<void> {
-  await Share.open({ url: file.uri, type, failOnCancel: false })
+  await Share.open({ url: file.uri, type, failOnCancel: false, excludedActivityTypes: INTO_THE_PHONE })
 }
 
 async function withScratchFile<Value>(name: string, work: (file: File) => Promise<Value>): Promise<Value> {

@@ -1,7 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker'
 import { File, FileMode, Paths } from 'expo-file-system'
 import * as ImagePicker from 'expo-image-picker'
-import { discard } from './scratch'
+import { discard, discardInbox } from './scratch'
 
 export type Source = 'camera' | 'gallery' | 'files'
 
@@ -22,7 +22,7 @@ export const SOURCES: Source[] = ['camera', 'gallery', 'files']
 /** Empty when the person changed their mind. */
 export async function pickFiles(source: Source): Promise<LocalFile[] | 'denied'> {
   if (source === 'files') {
-    const { assets } = await getDocumentAsync({ multiple: true })
+    const { assets } = await getDocumentAsync({ multiple: true }).finally(discardInbox)
     return (assets ?? []).map(({ uri, name }) => localFile(uri, name))
   }
   if (source === 'camera' && !(await ImagePicker.requestCameraPermissionsAsync()).granted) return 'denied'

@@ -25,6 +25,7 @@ export type Twins = [
   Twin<typeof import('./pass-on'), typeof import('./pass-on.web')>,
   Twin<typeof import('./network'), typeof import('./network.web')>,
   Twin<typeof import('./pdf-view'), typeof import('./pdf-view.web')>,
+  Twin<typeof import('./pinch-area'), typeof import('./pinch-area.web')>,
   Twin<typeof import('./picker'), typeof import('./picker.web')>,
   Twin<typeof import('./remote-image'), typeof import('./remote-image.web')>,
   Twin<typeof import('./storage'), typeof import('./storage.web')>,

@@ -80,6 +80,7 @@ export function Dialog({
           </Stack>
         </KeyboardAvoidingView>
       </Coverable>
+      {above}
     </Modal>
   )
 }
@@ -111,13 +112,17 @@ export function confirm(question: Question): Promise<boolean> {
 
 /** Shows what `confirm` asks. A question may name a patient, so it goes when its host does. */
 export function ConfirmHost(): ReactElement | null {
-  const question = useStore(asked)
   useEffect(() => () => asked.get()?.answer(false), [])
+  return useStore(openDialogs).length === 0 ? <AskedQuestion /> : null
+}
+
+function AskedQuestion(): ReactElement | null {
+  const question = useStore(asked)
   if (!question) return null
 
   const { title, text, confirmLabel, cancelLabel, isDestructive, answer } = question
   return (
-    <Dialog
+    <Sheet
       title={title}
       closeLabel={cancelLabel}
       onClose={() => answer(false)}
@@ -130,6 +135,6 @@ export function ConfirmHost(): ReactElement | null {
       }
     >
       <Text>{text}</Text>
-    </Dialog>
+    </Sheet>
   )
 }

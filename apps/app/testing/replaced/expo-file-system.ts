@@ -4,8 +4,8 @@ import { beforeEach } from '@jest/globals'
 import type { Directory, File, FileHandle } from 'expo-file-system'
 import { codedError, PLATFORM, replaceFile } from '../replace'
 
-const HOME = PLATFORM === 'ios' ? '/var/mobile/Containers/Data/Application/0/Library' : '/data/user/0/app'
-const CACHE = `${HOME}/cache`
+const HOME = PLATFORM === 'ios' ? '/var/mobile/Containers/Data/Application/0' : '/data/user/0/app'
+const CACHE = PLATFORM === 'ios' ? `${HOME}/Library/Caches` : `${HOME}/cache`
 const DOCUMENTS = `${HOME}/files`
 
 /** The app's files, by path. */
@@ -27,6 +27,12 @@ export function cacheCopy(folder: string, extension: string, bytes: Uint8Array):
   folders.add(posix.dirname(path))
   disk.set(path, bytes)
   return `file://${path}`
+}
+
+/** The copy that iOS itself makes of a document that was picked. */
+export function inboxCopy(name: string, bytes: Uint8Array): void {
+  folders.add(`${HOME}/tmp`).add(`${HOME}/tmp/org.telemed.app-Inbox`)
+  disk.set(`${HOME}/tmp/org.telemed.app-Inbox/${name}`, bytes)
 }
 
 abstract class Entry {
@@ -55,6 +61,12 @@ class FileSystemDirectory extends Entry implements Pick<Directory, 'uri' | 'exis
   }
   get exists(): boolean {
     return folders.has(this.path)
+  }
+  listAsRecords(): ReturnType<Directory['listAsRecords']> {
+    if (!this.exists) throw codedError('ERR_UNABLE_TO_READ', 'No such directory')
+    return [...folders, ...disk.keys()]
+      .filter((path) => posix.dirname(path) === this.path)
+      .map((path) => ({ uri: `file://${encodeURI(path)}`, isDirectory: folders.has(path) as never }))
   }
   create({ intermediates, idempotent }: Parameters<Directory['create']>[0] = {}): void {
     if (this.exists && !idempotent) throw codedError('ERR_UNABLE_TO_CREATE', 'it already exists')

@@ -3,8 +3,8 @@ import { beforeEach } from '@jest/globals'
 import type * as DocumentPicker from 'expo-document-picker'
 import type * as ImagePicker from 'expo-image-picker'
 import { allowed } from '../permissions'
-import { codedError, replacePackage } from '../replace'
-import { cacheCopy } from './expo-file-system'
+import { codedError, PLATFORM, replacePackage } from '../replace'
+import { cacheCopy, inboxCopy } from './expo-file-system'
 
 interface Choice {
   name: string
@@ -27,11 +27,10 @@ function answer<Asset>(takesSeveral: boolean | undefined, describe: (choice: Cho
 
 replacePackage<typeof DocumentPicker>('expo-document-picker', () => ({
   getDocumentAsync: async (options) =>
-    answer(options?.multiple, ({ name, bytes }) => ({
-      name,
-      uri: cacheCopy('DocumentPicker', extname(name), bytes),
-      lastModified: Date.now(),
-    })),
+    answer(options?.multiple, ({ name, bytes }) => {
+      if (PLATFORM === 'ios') inboxCopy(name, bytes)
+      return { name, uri: cacheCopy('DocumentPicker', extname(name), bytes), lastModified: Date.now() }
+    }),
 }))
 
 /** The fields that the library may leave out are left out. */

@@ -5,7 +5,7 @@ import { foreignLink, openedLink } from '@/platform/links'
 import { IS_SERVER_FIXED, serverAddress } from '@/platform/server-address'
 import { useStore } from '@/platform/store'
 import { Button } from '@/ui/button'
-import { Dialog } from '@/ui/dialog'
+import { Dialog, useDialogTurn } from '@/ui/dialog'
 import { Entrance } from '@/ui/entrance'
 import { TextField } from '@/ui/field'
 import { Notice } from '@/ui/notice'
@@ -117,7 +117,7 @@ export function ForeignLinkDialog({ host }: { host: string }): ReactElement | nu
   const texts = useServerTexts()
   const { problem, isBusy, submit } = useChoice()
   const ours = useHost()
-  if (host === ours) return null
+  if (!useDialogTurn() || host === ours) return null
   return (
     <Dialog
       title={texts.foreignTitle}

@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react'
 import { ScrollView, useWindowDimensions, View } from 'react-native'
 import { useStore } from '@/platform/store'
+import { useBack } from '@/platform/use-back'
 import { LargeButton } from '@/ui/large/button'
 import { LargeNote, LargeText } from '@/ui/large/text'
 import { Stack } from '@/ui/stack'
@@ -30,6 +31,8 @@ export function CallPage({ journey, visit }: StepProps): ReactElement {
   const panel = chosen === 'devices' && !trouble ? null : chosen
   const messages = useMessages(journey, panel === 'messages')
   const uploads = useUploads(journey)
+  // With no panel open it does nothing, since leaving the app by Back could end the call.
+  useBack(() => setPanel(null))
 
   return (
     <ScrollView

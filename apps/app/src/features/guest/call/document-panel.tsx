@@ -5,6 +5,7 @@ import { ScrollView, View } from 'react-native'
 import { exportFile } from '@/platform/export-file'
 import { GuardedImage } from '@/platform/guarded-image'
 import { PdfView } from '@/platform/pdf-view'
+import { PinchArea } from '@/platform/pinch-area'
 import { LargeButton } from '@/ui/large/button'
 import { LargeNote, LargeText } from '@/ui/large/text'
 import { Inline, Stack } from '@/ui/stack'
@@ -87,28 +88,30 @@ export function DocumentPanel({ client, document, onClose }: Shown & { onClose()
   )
 }
 
-function Photo({ client, document, zoom, onOpened, onProblem }: ViewerProps): ReactElement {
+function Photo({ client, document, zoom, onZoom, onOpened, onProblem }: ViewerProps): ReactElement {
   const [{ width, height }, setRoom] = useState({ width: 0, height: 0 })
   const [aspect, setAspect] = useState(1)
   const drawnWidth = Math.floor(Math.min(width, height * aspect) * zoom)
   const centred = { flexGrow: 1, justifyContent: 'center' } as const
   return (
-    <ScrollView onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout)} contentContainerStyle={centred}>
-      <ScrollView horizontal style={{ flexGrow: 0 }} contentContainerStyle={centred}>
-        <View style={{ width: drawnWidth, height: Math.floor(drawnWidth / aspect) }}>
-          <GuardedImage
-            request={client.preview.request({ documentId: document.id })}
-            label={document.name}
-            fit="contain"
-            onLoad={(size) => {
-              setAspect(size.width / size.height)
-              onOpened()
-            }}
-            onError={() => onProblem('unreachable')}
-          />
-        </View>
+    <PinchArea onZoom={onZoom}>
+      <ScrollView onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout)} contentContainerStyle={centred}>
+        <ScrollView horizontal style={{ flexGrow: 0 }} contentContainerStyle={centred}>
+          <View style={{ width: drawnWidth, height: Math.floor(drawnWidth / aspect) }}>
+            <GuardedImage
+              request={client.preview.request({ documentId: document.id })}
+              label={document.name}
+              fit="contain"
+              onLoad={(size) => {
+                setAspect(size.width / size.height)
+                onOpened()
+              }}
+              onError={() => onProblem('unreachable')}
+            />
+          </View>
+        </ScrollView>
       </ScrollView>
-    </ScrollView>
+    </PinchArea>
   )
 }
 

@@ -73,6 +73,10 @@ export function useUploads({ client, stay }: Journey): Uploads {
     if (source === 'camera' && !leaving.current.signal.aborted) void stay.media.open()
     setCameraDenied(files === 'denied')
     if (files === 'denied') return
+    // A file that waits for a retry goes with the call.
+    leaving.current.signal.addEventListener('abort', () => {
+      for (const file of files) file.release()
+    })
     const added = files.map((file) => ({ id: newId(), file, state: 0 }))
     setItems((before) => [...added, ...before.filter(isUnfinished)])
     for (const upload of added) await send(upload)
