@@ -1,65 +1,103 @@
-import { REGISTRANT_GROUPS, type RegistrantGroup } from '@telemed/contract/operator'
-import CircleUser from 'lucide-react-native/icons/circle-user'
+import { useNavigation, useRoute } from '@react-navigation/native'
+import { DELIVERY_GROUPS, REGISTRANT_GROUPS, UNANSWERED_GROUPS } from '@telemed/contract/operator'
+import { PERIOD_LENGTHS } from '@telemed/domain/periods'
 import UserCheck from 'lucide-react-native/icons/user-check'
 import { type ReactElement, useState } from 'react'
 import { client } from '@/data/client'
 import { usePages } from '@/data/read'
-import { useSignedIn } from '@/data/session'
 import { AccountSettings } from '@/features/accounts/account-settings'
-import { useAccountTexts } from '@/features/accounts/texts'
 import { RelayNotice } from '@/features/consultations/relay-notice'
+import { Activity } from '@/features/operator/activity'
+import { Deliveries } from '@/features/operator/deliveries'
+import { DirectoryStatus } from '@/features/operator/directory-check'
 import { RegistrantCard } from '@/features/operator/registrant-card'
-import { useOperatorTexts } from '@/features/operator/texts'
-import { Button } from '@/ui/button'
+import { useConsoleTexts, useOperatorTexts } from '@/features/operator/texts'
+import { Unanswered } from '@/features/operator/unanswered'
 import { Choice } from '@/ui/choice'
 import { SearchField } from '@/ui/field'
-import { BackContext, Page } from '@/ui/page'
+import { Page } from '@/ui/page'
 import { Stack } from '@/ui/stack'
 import { Empty, PagedList } from '@/ui/states'
 
-export default function OperatorScreen(): ReactElement {
+/** A section's filter, which is kept in its address, and the control that sets it. */
+function useFilter<Value extends string>(
+  values: readonly [Value, ...Value[]],
+  labels: Record<NoInfer<Value>, string>,
+): [Value, ReactElement] {
+  const { show } = useConsoleTexts()
+  const navigation = useNavigation<{ setParams(params: { show: Value }): void }>()
+  const params: { show?: string } = useRoute().params ?? {}
+  const chosen = values.find((value) => value === params.show) ?? values[0]
+  const control = (
+    <Choice
+      isLabelHidden
+      label={show}
+      value={chosen}
+      onChange={(value) => navigation.setParams({ show: value })}
+      options={values.map((value) => ({ value, label: labels[value] }))}
+    />
+  )
+  return [chosen, control]
+}
+
+export function ProfessionalsScreen(): ReactElement {
   const texts = useOperatorTexts()
-  const accountTexts = useAccountTexts()
-  const { email } = useSignedIn().session
   const [q, setQ] = useState('')
-  const [group, setGroup] = useState<RegistrantGroup>('waiting')
-  const [showsAccount, setShowsAccount] = useState(false)
+  const [group, filter] = useFilter(REGISTRANT_GROUPS, texts)
   // A search looks through every group.
   const pages = usePages(client.operator.search, q.trim() ? { q } : { q: '', group })
-
-  if (showsAccount) {
-    return (
-      <BackContext value={() => setShowsAccount(false)}>
-        <Page title={accountTexts.account}>
-          <AccountSettings />
-        </Page>
-      </BackContext>
-    )
-  }
   return (
-    <Page
-      title={texts.professionals}
-      subtitle={email}
-      actions={
-        <Button icon={CircleUser} label={accountTexts.account} onPress={() => setShowsAccount(true)} />
-      }
-    >
-      <RelayNotice />
+    <Page title={texts.professionals}>
       <Stack gap={12}>
         <SearchField label={texts.search} value={q} onChange={setQ} maxLength={254} />
-        {!q.trim() && (
-          <Choice
-            isLabelHidden
-            label={texts.group}
-            value={group}
-            onChange={setGroup}
-            options={REGISTRANT_GROUPS.map((value) => ({ value, label: texts[value] }))}
-          />
-        )}
+        {!q.trim() && filter}
       </Stack>
       <PagedList pages={pages} empty={<Empty icon={UserCheck} title={texts.nobody} />}>
         {(registrant) => <RegistrantCard key={registrant.id} registrant={registrant} />}
       </PagedList>
+      <DirectoryStatus />
+      <RelayNotice />
+    </Page>
+  )
+}
+
+export function RequestsScreen(): ReactElement {
+  const texts = useConsoleTexts()
+  const [group, filter] = useFilter(UNANSWERED_GROUPS, texts)
+  return (
+    <Page title={texts.requestsTitle}>
+      {filter}
+      <Unanswered group={group} />
+    </Page>
+  )
+}
+
+export function DeliveriesScreen(): ReactElement {
+  const texts = useConsoleTexts()
+  const [group, filter] = useFilter(DELIVERY_GROUPS, texts)
+  return (
+    <Page title={texts.mailTitle}>
+      {filter}
+      <Deliveries group={group} />
+    </Page>
+  )
+}
+
+export function ActivityScreen(): ReactElement {
+  const texts = useConsoleTexts()
+  const [period, filter] = useFilter(PERIOD_LENGTHS, texts)
+  return (
+    <Page title={texts.activity}>
+      {filter}
+      <Activity period={period} />
+    </Page>
+  )
+}
+
+export function AccountScreen(): ReactElement {
+  return (
+    <Page title={useConsoleTexts().account}>
+      <AccountSettings />
     </Page>
   )
 }

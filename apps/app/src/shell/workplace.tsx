@@ -13,7 +13,7 @@ import { OfflineBanner } from './offline-banner'
 import { OfflineStore } from './offline-store'
 import { Tabs } from './tabs'
 
-const OperatorScreen = lazy(() => import('@/screens/operator-screen'))
+const Console = lazy(() => import('./console'))
 
 interface WorkplaceProps {
   startAt: string
@@ -40,7 +40,7 @@ export function Workplace(props: WorkplaceProps): ReactElement {
 
 function ByStanding(props: WorkplaceProps): ReactElement {
   const { professional } = useSignedIn().session
-  if (!professional) return <OperatorScreen />
+  if (!professional) return <Console {...props} />
   if (!professional.profileSetUp && professional.status !== 'suspended') return <ProfileSetupScreen />
   if (professional.status !== 'verified') return <ProfileScreen />
   return (

@@ -2,6 +2,7 @@ import { Command } from 'commander'
 import { VERSION } from '#platform/installation'
 import { backupCommand, rekeyCommand, restoreCommand, verifyCommand } from './backups'
 import { demoCommand } from './demo'
+import { importDirectoryCommand } from './import-directory'
 import { importPatientsCommand } from './import-patients'
 import { keyCommand } from './key'
 import { fail } from './lifecycle'
@@ -14,6 +15,7 @@ await new Command('telemed')
   .addCommand(serveCommand())
   .addCommand(demoCommand())
   .addCommand(professionalsCommand())
+  .addCommand(importDirectoryCommand())
   .addCommand(importPatientsCommand())
   .addCommand(backupCommand())
   .addCommand(restoreCommand())

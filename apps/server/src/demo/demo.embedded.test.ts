@@ -151,6 +151,21 @@ describe('the demo', { timeout: 180_000 }, () => {
     expect(await flags('verified')).not.toContain(true)
   })
 
+  test('gives the operator something to look at in every section', async () => {
+    const { operator } = await signIn('operator')
+    const queue = (await must(operator.search({ group: 'waiting' }))).items
+    const lists = [
+      ...['due', 'expired'].map((group) => operator.unanswered({ group })),
+      ...['delayed', 'failed'].map((group) => operator.deliveries({ group })),
+    ]
+
+    expect(queue.map(({ directory }) => directory.verdict)).toEqual(['not_listed', 'match'])
+    for (const list of lists) expect((await must(list)).items).not.toEqual([])
+    expect((await must(operator.activity({ period: 'week' }))).periods.some(({ urgentMs }) => urgentMs)).toBe(
+      true,
+    )
+  })
+
   test('shows the mail that was sent', async () => {
     await must(stranger.accounts.requestReset({ email: 'nurse@demo.test' }))
     await expect

@@ -4,7 +4,7 @@ import Ban from 'lucide-react-native/icons/ban'
 import CircleCheck from 'lucide-react-native/icons/circle-check'
 import Clock from 'lucide-react-native/icons/clock'
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
-import type { ReactElement } from 'react'
+import { type ReactElement, useState } from 'react'
 import { client } from '@/data/client'
 import { useWrite } from '@/data/write'
 import { useIdentityLine } from '@/features/profile/identity-section'
@@ -14,8 +14,11 @@ import { Button } from '@/ui/button'
 import { confirm } from '@/ui/dialog'
 import { dotted, useFormat } from '@/ui/format'
 import { FailureNotice, Notice } from '@/ui/notice'
+import { Panel } from '@/ui/section'
 import { Inline, Stack } from '@/ui/stack'
 import { Text } from '@/ui/text'
+import { DirectoryFinding, useDirectoryTexts } from './directory-check'
+import { SuspendDialog } from './suspend-dialog'
 import { useOperatorTexts } from './texts'
 
 type Review = 'verify' | 'suspend' | 'reinstate' | 'approveIdentity' | 'rejectIdentity'
@@ -31,24 +34,27 @@ export function RegistrantCard({ registrant }: { registrant: RegistrantView }): 
   const professions = useProfessionTexts()
   const identityLine = useIdentityLine()
   const format = useFormat()
+  const verdicts = useDirectoryTexts()
   const write = useWrite()
-  const { id: accountId, revision, status, requestedIdentity, emailConfirmed, history } = registrant
+  const [isSuspending, setSuspending] = useState(false)
+  const {
+    id: accountId,
+    revision,
+    status,
+    requestedIdentity,
+    requestedDirectory,
+    emailConfirmed,
+    history,
+  } = registrant
 
   async function review(step: Review): Promise<void> {
-    if (step === 'verify' || step === 'suspend') {
-      const title = `${texts[step]} ${displayName(registrant)}`
-      if (
-        !(await confirm({
-          title,
-          text: texts[`${step}Text`],
-          confirmLabel: texts[step],
-          isDestructive: step === 'suspend',
-        }))
-      )
-        return
+    if (step === 'suspend') return setSuspending(true)
+    if (step === 'verify') {
+      const title = `${texts.verify} ${displayName(registrant)}`
+      const text = `${verdicts[registrant.directory.verdict]}. ${texts.verifyText}`
+      if (!(await confirm({ title, text, confirmLabel: texts.verify }))) return
     }
-    // A suspension must not fail because its subject keeps editing their name.
-    await write.run(() => client.operator[step]({ accountId, ...(step !== 'suspend' && { revision }) }))
+    await write.run(() => client.operator[step]({ accountId, revision }))
   }
 
   const steps: Review[] = status === 'suspended' ? ['reinstate'] : ['suspend']
@@ -75,8 +81,12 @@ export function RegistrantCard({ registrant }: { registrant: RegistrantView }): 
         )}
         {registrant.idFailsCheck && <Badge tone="warning" icon={TriangleAlert} label={texts.idFailsCheck} />}
       </Inline>
-      {requestedIdentity && (
-        <Notice tone="info" title={texts.asksToBecome} text={identityLine(requestedIdentity)} />
+      <DirectoryFinding check={registrant.directory} isDeciding={status === 'pending'} />
+      {requestedIdentity && requestedDirectory && (
+        <Panel>
+          <Notice tone="info" title={texts.asksToBecome} text={identityLine(requestedIdentity)} />
+          <DirectoryFinding check={requestedDirectory} isDeciding />
+        </Panel>
       )}
       <Text size="small" color="muted">
         {events.map(({ action, at }) => dotted(texts[action], format.dateTime(at))).join('\n')}
@@ -92,6 +102,7 @@ export function RegistrantCard({ registrant }: { registrant: RegistrantView }): 
           />
         ))}
       </Inline>
+      {isSuspending && <SuspendDialog registrant={registrant} onClose={() => setSuspending(false)} />}
     </Stack>
   )
 }

@@ -3,7 +3,6 @@ import { defineTexts } from '@/ui/language'
 export const useOperatorTexts = defineTexts({
   professionals: ['Professionals', 'Professionnels'],
   search: ['Search by name, ID or e-mail', 'Rechercher par nom, RPPS ou e-mail'],
-  group: ['Status', 'Statut'],
   waiting: ['To review', 'À examiner'],
   pending: ['Pending', 'En attente'],
   verified: ['Verified', 'Vérifié'],
@@ -23,11 +22,26 @@ export const useOperatorTexts = defineTexts({
   approveIdentity: ['Approve change', 'Accepter la modification'],
   rejectIdentity: ['Reject change', 'Refuser la modification'],
   verifyText: [
-    'Check this ID in the national directory first. Once verified, they can ask and answer colleagues.',
-    'Contrôlez d’abord ce numéro dans l’annuaire santé. Une fois vérifiée, cette personne pourra solliciter ses confrères et leur répondre.',
+    'Make sure that this is really them, for example by calling their place of work. Once verified, they can ask and answer colleagues.',
+    'Assurez-vous qu’il s’agit bien de cette personne, par exemple en appelant son lieu d’exercice. Une fois vérifiée, elle pourra solliciter ses confrères et leur répondre.',
   ],
-  suspendText: [
-    'They lose access at once. The requests that wait for them are declined, and their scheduled consultations cancelled.',
-    'Cette personne perd aussitôt son accès. Les demandes qui l’attendent sont refusées, et ses consultations planifiées annulées.',
-  ],
+})
+
+export const useConsoleTexts = defineTexts({
+  operator: ['Operator', 'Opérateur'],
+  people: ['People', 'Inscrits'],
+  requests: ['Requests', 'Attente'],
+  mail: ['Mail', 'Envois'],
+  activity: ['Activity', 'Activité'],
+  account: ['Account', 'Compte'],
+  waitingCount: [(count: number) => `${count} waiting`, (count) => `${count} en attente`],
+  requestsTitle: ['Unanswered requests', 'Demandes en attente'],
+  mailTitle: ['Mail and notifications', 'E-mails et notifications'],
+  show: ['Show', 'Afficher'],
+  due: ['Due within 24 h', 'Échéance sous 24 h'],
+  expired: ['Expired', 'Expirées'],
+  delayed: ['Delayed', 'En retard'],
+  failed: ['Given up', 'Abandonnés'],
+  week: ['12 weeks', '12 semaines'],
+  month: ['12 months', '12 mois'],
 })

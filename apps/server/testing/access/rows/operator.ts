@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto'
 import { must } from '@telemed/client/result'
 import { registration } from '../../clinic'
+import { holdUpMail } from '../../deliveries'
 import { ANYONE, OPERATOR, type Rows } from '../answers'
 import { link, type Scene } from '../scene'
 
@@ -33,14 +34,13 @@ async function dueRequests({ clinic, actId }: Scene) {
   return { group: 'due' }
 }
 
-/** An invitation that was given up, with all that a job can hold. */
-async function failedInvitation({ clinic }: Scene) {
-  const mail = { to: 'zorglub@patient.test', subject: 'Your video appointment', text: 'Dear Zorglub' }
-  await clinic.db
-    .insertInto('outbox')
-    .values({ job: { kind: 'mail', mail }, runAt: null, failure: 'SMTP 550', createdAt: clinic.clock.now() })
-    .execute()
-  return { group: 'failed' }
+async function delayedInvitation({ clinic }: Scene) {
+  await holdUpMail(clinic, {
+    to: 'zorglub@patient.test',
+    subject: 'Your video appointment',
+    text: 'Dear Zorglub',
+  })
+  return { group: 'delayed' }
 }
 
 export const rows: Rows = {
@@ -56,7 +56,7 @@ export const rows: Rows = {
   'operator.addDirectoryPart': [OPERATOR, firstPart],
   'operator.finishDirectoryImport': [OPERATOR, loadedImport],
   'operator.unanswered': [OPERATOR, dueRequests],
-  'operator.deliveries': [OPERATOR, failedInvitation],
+  'operator.deliveries': [OPERATOR, delayedInvitation],
   'operator.retryDeliveries': [OPERATOR],
   'operator.activity': [OPERATOR, () => ({ period: 'week' })],
 }
