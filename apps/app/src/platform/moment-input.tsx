@@ -37,18 +37,6 @@ export function MomentInput({ kind, label, value, onChange, ink, box }: MomentIn
     [isDate],
   )
 
-  // Android's dialog goes back to its first value whenever one of these changes, so they never do.
-  const latest = useRef({ isDate, onChange })
-  latest.current = { isDate, onChange }
-  const [handlers] = useState(() => ({
-    onDismiss: () => setOpen(false),
-    onValueChange(_event: unknown, chosen: Date): void {
-      const [day = '', time = ''] = chosen.toISOString().split('T')
-      setOpen(false)
-      latest.current.onChange(latest.current.isDate ? day : time.slice(0, 5))
-    },
-  }))
-
   const picker = (
     <DateTimePicker
       mode={kind}

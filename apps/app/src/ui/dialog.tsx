@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useContext, useEffect, useState } from 'react'
+import { type ReactElement, type ReactNode, useContext, useEffect, useId, useState } from 'react'
 import { KeyboardAvoidingView, Modal, ScrollView } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { createStore, useStore } from '@/platform/store'
@@ -23,15 +23,39 @@ interface DialogProps {
   children?: ReactNode
 }
 
+/** On phones alone, the latest last. iOS shows a second modal only if it is inside the first. */
+const openDialogs = createStore<string[]>([])
+
 /** A sheet on a phone, a dialog elsewhere. It holds the keyboard's focus, and Escape or Back closes it. */
-export function Dialog({
+export function Dialog(props: DialogProps): ReactElement {
+  const id = useId()
+  const isOnPhone = useContext(CoverContext) !== undefined
+  useEffect(() => {
+    if (!isOnPhone) return undefined
+    openDialogs.set([...openDialogs.get(), id])
+    return () => openDialogs.set(openDialogs.get().filter((other) => other !== id))
+  }, [id, isOnPhone])
+  return <Sheet {...props} above={useStore(openDialogs).at(-1) === id && <AskedQuestion />} />
+}
+
+/** For a dialog that no tap opened: whether the ones before it have been closed. */
+export function useDialogTurn(): boolean {
+  const [isTurn, setTurn] = useState(false)
+  const hasDialog = useStore(openDialogs).length > 0
+  const hasQuestion = useStore(asked) !== null
+  if (!isTurn && !hasDialog && !hasQuestion) setTurn(true)
+  return isTurn
+}
+
+function Sheet({
   title,
   onClose,
   closeLabel,
   hasUnsaved,
   action,
+  above,
   children,
-}: DialogProps): ReactElement {
+}: DialogProps & { above?: ReactNode }): ReactElement {
   const common = useCommonTexts()
   const { scrim, surface } = useColors()
   const [isWarning, setWarning] = useState(false)
