@@ -89,7 +89,7 @@ export const sessions = {
     method: 'POST',
     path: '/api/session/activity',
     summary: 'Say that the person is active, which puts off the idle time-out of a shared browser',
-    callers: 'signedIn',
+    callers: 'anySession',
     input: object({}),
     output: view.shape({ expiresAt: view.instant }),
   }),

@@ -9,7 +9,7 @@ import { probeServer } from './offline'
 
 export const credentials: Store<Credentials> = createStore<Credentials>({ token: readToken() })
 
-const STANDING_CODES: FailureCode[] = ['signed_out', 'suspended', 'not_verified']
+const STANDING_CODES: FailureCode[] = ['signed_out', 'suspended', 'not_verified', 'second_factor_required']
 
 /** Rises whenever an answer suggests that the session is not what the app believes. */
 export const sessionDoubts: Store<number> = createStore(0)

@@ -27,7 +27,7 @@ const AFFECTED: Record<Hint['kind'], (id: string | undefined) => unknown[][]> = 
   conversation: () => [],
   messages: () => [],
   registrants: () => [keyOf(operator.search), keyOf(operator.overview)],
-  account: () => [],
+  account: () => [keyOf(api.secondFactor.get), keyOf(api.sessions.list)],
   clock: () => [[]],
 }
 

@@ -1,6 +1,7 @@
 import type { Result } from '@telemed/client/result'
 import type { SessionView } from '@telemed/contract/accounts'
 import type { ProfessionalView } from '@telemed/contract/people'
+import { APP_SYSTEMS } from '@telemed/domain/accounts/device'
 import { SECOND } from '@telemed/domain/time'
 import { createContext, useContext } from 'react'
 import { IS_PERSONAL_DEVICE } from '@/platform/device'
@@ -63,10 +64,12 @@ export async function checkSession(): Promise<void> {
 export async function signIn(input: {
   email: string
   password: string
+  code?: string | null | undefined
   ownDevice?: boolean | undefined
 }): Promise<Result<unknown>> {
   await settleSignOut()
-  const result = await client.sessions.create({ ...input, bearer: IS_PERSONAL_DEVICE })
+  const app = APP_SYSTEMS.find((system) => system === process.env.EXPO_OS)
+  const result = await client.sessions.create({ ...input, app, bearer: IS_PERSONAL_DEVICE })
   if (result.ok) {
     const { token, ...session } = result.value
     generation++
@@ -120,6 +123,8 @@ function enter(session: SessionView): void {
   const isUnchanged =
     known?.session.accountId === session.accountId &&
     known.session.ownDevice === session.ownDevice &&
+    // A session that is held can no longer ask what it may keep.
+    (known.session.mustSetUpFactor || !session.mustSetUpFactor) &&
     known.session.professional?.status === session.professional?.status
   if (known && !isUnchanged) forget(['cache'])
 

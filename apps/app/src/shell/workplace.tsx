@@ -4,6 +4,7 @@ import { saveDrafts } from '@/data/drafts'
 import { useLive } from '@/data/live'
 import { useSignedIn } from '@/data/session'
 import { useKeepAlive } from '@/data/use-keep-alive'
+import { LazySecurity } from '@/features/accounts/lazy-security'
 import { keepAppFiles } from '@/platform/network'
 import { prefetchConversation } from '@/screens/conversation-screen'
 import { ProfileScreen, ProfileSetupScreen } from '@/screens/profile-screen'
@@ -22,10 +23,20 @@ interface WorkplaceProps {
 
 /** Everything behind the sign-in. */
 export function Workplace(props: WorkplaceProps): ReactElement {
+  const { mustSetUpFactor } = useSignedIn().session
+  useKeepAlive()
+  return (
+    <>
+      {mustSetUpFactor ? <LazySecurity part="RequiredSetup" /> : <AtWork {...props} />}
+      <ConfirmHost />
+    </>
+  )
+}
+
+function AtWork(props: WorkplaceProps): ReactElement {
   const { vault } = useSignedIn()
   useRunningChat()
   useLive()
-  useKeepAlive()
   useEffect(prefetchConversation, [])
   useEffect(keepAppFiles, [])
   useEffect(() => void saveDrafts(vault), [vault])
@@ -33,7 +44,6 @@ export function Workplace(props: WorkplaceProps): ReactElement {
     <>
       <OfflineBanner />
       <ByStanding {...props} />
-      <ConfirmHost />
     </>
   )
 }

@@ -2,19 +2,18 @@ import type { Language } from '@telemed/domain/language'
 import LogOut from 'lucide-react-native/icons/log-out'
 import { type ReactElement, useState } from 'react'
 import { client } from '@/data/client'
-import { saveDrafts } from '@/data/drafts'
-import { signOut, useSignedIn } from '@/data/session'
+import { useSignedIn } from '@/data/session'
 import { useWrite } from '@/data/write'
-import { uploads } from '@/features/documents/uploads'
 import { Button } from '@/ui/button'
 import { Choice } from '@/ui/choice'
-import { confirm } from '@/ui/dialog'
 import { chooseLanguage, useLanguage } from '@/ui/language'
 import { FailureNotice, Notice } from '@/ui/notice'
-import { Facts, Section } from '@/ui/section'
+import { Divider, Facts, Section } from '@/ui/section'
 import { Inline, Stack } from '@/ui/stack'
 import { ChangePasswordDialog } from './change-password-dialog'
+import { LazySecurity } from './lazy-security'
 import { useAccountTexts } from './texts'
+import { useSignOut } from './use-sign-out'
 
 const LANGUAGE_OPTIONS = [
   { value: 'en' as const, label: 'English' },
@@ -23,7 +22,8 @@ const LANGUAGE_OPTIONS = [
 
 export function AccountSettings(): ReactElement {
   const texts = useAccountTexts()
-  const { session, vault } = useSignedIn()
+  const { session } = useSignedIn()
+  const leave = useSignOut()
   const write = useWrite()
   const [password, setPassword] = useState<'unchanged' | 'changing' | 'changed'>('unchanged')
 
@@ -32,36 +32,33 @@ export function AccountSettings(): ReactElement {
     void write.run(() => client.accounts.setLanguage({ language }))
   }
 
-  async function leave(): Promise<void> {
-    await saveDrafts(vault)
-    const question = {
-      title: texts.unsentTitle,
-      text: texts.unsentText,
-      confirmLabel: texts.signOut,
-      isDestructive: true,
-    }
-    const hasUnsent = vault.names('kept').length > 0 || uploads.get().length > 0
-    if (!hasUnsent || (await confirm(question))) await signOut()
-  }
-
   return (
-    <Section title={texts.account}>
-      <Stack>
-        <Facts facts={[[texts.email, session.email]]} />
-        <Choice label={texts.language} options={LANGUAGE_OPTIONS} value={useLanguage()} onChange={switchTo} />
-        <FailureNotice {...write} />
-        {password === 'changed' && <Notice tone="success" text={texts.passwordChanged} />}
-        <Inline wrap>
-          <Button label={texts.changePassword} onPress={() => setPassword('changing')} />
-          <Button label={texts.signOut} icon={LogOut} onPress={leave} />
-        </Inline>
-      </Stack>
-      {password === 'changing' && (
-        <ChangePasswordDialog
-          onClose={() => setPassword('unchanged')}
-          onDone={() => setPassword('changed')}
-        />
-      )}
-    </Section>
+    <>
+      <Section title={texts.account}>
+        <Stack>
+          <Facts facts={[[texts.email, session.email]]} />
+          <Choice
+            label={texts.language}
+            options={LANGUAGE_OPTIONS}
+            value={useLanguage()}
+            onChange={switchTo}
+          />
+          <FailureNotice {...write} />
+          {password === 'changed' && <Notice tone="success" text={texts.passwordChanged} />}
+          <Inline wrap>
+            <Button label={texts.changePassword} onPress={() => setPassword('changing')} />
+            <Button label={texts.signOut} icon={LogOut} onPress={leave} />
+          </Inline>
+        </Stack>
+        {password === 'changing' && (
+          <ChangePasswordDialog
+            onClose={() => setPassword('unchanged')}
+            onDone={() => setPassword('changed')}
+          />
+        )}
+      </Section>
+      <Divider />
+      <LazySecurity part="SecuritySettings" />
+    </>
   )
 }

@@ -18,6 +18,20 @@ export function EmailField(props: FieldProps): ReactElement {
   )
 }
 
+export function CodeField({ isRecovery, ...props }: FieldProps & { isRecovery?: boolean }): ReactElement {
+  const texts = useAccountTexts()
+  return (
+    <TextField
+      label={isRecovery ? texts.recoveryCode : texts.appCode}
+      inputMode={isRecovery ? 'text' : 'numeric'}
+      autoComplete={isRecovery ? 'off' : 'one-time-code'}
+      autoCapitalize="characters"
+      autoCorrect={false}
+      {...props}
+    />
+  )
+}
+
 export function NewPasswordField(props: FieldProps): ReactElement {
   const texts = useAccountTexts()
   return (

@@ -14,9 +14,9 @@ import { useFailureTexts } from '@/ui/failure-texts'
 import { TextField } from '@/ui/field'
 import { useForm } from '@/ui/form'
 import { Notice } from '@/ui/notice'
-import { Stack } from '@/ui/stack'
+import { Inline, Stack } from '@/ui/stack'
 import { useCommonTexts } from '@/ui/texts'
-import { EmailField } from './fields'
+import { CodeField, EmailField } from './fields'
 import { useAccountTexts } from './texts'
 
 export function SignInForm(): ReactElement {
@@ -27,17 +27,26 @@ export function SignInForm(): ReactElement {
   const now = useNow()
   const write = useWrite()
   const [lock, setLock] = useState<{ email: string; until: Instant }>()
+  /** The address whose password was right, and which also needs a code. */
+  const [asked, setAsked] = useState<string>()
+  const [isRecovery, setRecovery] = useState(false)
+  const isAsked = (email: string): boolean => email.trim().toLowerCase() === asked
 
   const form = useForm({
     schema: sessions.create.input,
-    initial: { email: '', password: '', ownDevice: IS_PERSONAL_DEVICE },
+    initial: { email: '', password: '', code: '', ownDevice: IS_PERSONAL_DEVICE },
+    prepare: (typed) => (isAsked(typed.email) ? typed : { ...typed, code: '' }),
     failure: write.failure,
     onValid: (input) =>
       write.run(async () => {
         const result = await signIn(input)
         if (!result.ok && result.code === 'locked')
           setLock({ email: input.email, until: after(serverNow(), LOCKOUT_MS) })
-        return result
+        if (result.ok || result.code !== 'code_required') return result
+        if (isAsked(input.email)) return { ...result, fields: { code: { code: 'required' } } }
+        // Not a failure, but the next step.
+        setAsked(input.email)
+        return { ok: true, value: null }
       }),
   })
 
@@ -61,6 +70,31 @@ export function SignInForm(): ReactElement {
         editable={!isLocked}
         onSubmitEditing={() => isLocked || form.submit()}
       />
+      {isAsked(form.values.email) && (
+        <Stack gap={4}>
+          <CodeField
+            {...form.field('code')}
+            // A new field takes the focus, and brings up its own keypad.
+            key={String(isRecovery)}
+            autoFocus
+            isRecovery={isRecovery}
+            hint={isRecovery ? texts.recoveryCodeHint : texts.appCodeHint}
+            selectTextOnFocus
+            editable={!isLocked}
+            onSubmitEditing={() => isLocked || form.submit()}
+          />
+          <Inline style={{ marginLeft: -12 }}>
+            <Button
+              look="quiet"
+              label={isRecovery ? texts.useAppCode : texts.useRecoveryCode}
+              onPress={() => {
+                form.reset({ ...form.values, code: '' })
+                setRecovery(!isRecovery)
+              }}
+            />
+          </Inline>
+        </Stack>
+      )}
       {!IS_PERSONAL_DEVICE && (
         <Checkbox {...form.field('ownDevice')} label={texts.ownDevice} hint={texts.ownDeviceHint} />
       )}

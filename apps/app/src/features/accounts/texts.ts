@@ -20,6 +20,15 @@ export const useAccountTexts = defineTexts({
     'Stay signed in for 30 days. Otherwise you are signed out after 30 idle minutes.',
     'La session dure 30 jours. Sinon, elle se ferme après 30 minutes d’inactivité.',
   ],
+  appCode: ['6-digit code', 'Code à 6 chiffres'],
+  appCodeHint: ['From your authenticator app.', 'Il s’affiche dans votre application d’authentification.'],
+  recoveryCode: ['Recovery code', 'Code de secours'],
+  recoveryCodeHint: [
+    'If you have lost these too, ask the operator for a reset.',
+    'Si vous les avez aussi perdus, demandez une réinitialisation à l’opérateur.',
+  ],
+  useRecoveryCode: ['Use a recovery code', 'Utiliser un code de secours'],
+  useAppCode: ['Use the app’s code', 'Utiliser le code de l’application'],
   signInUnavailable: ['Sign-in unavailable, retry', 'Connexion indisponible, réessayez'],
   sessionEnded: [
     'You were signed out. Your drafts and unsent messages are kept for your next sign-in.',
