@@ -20,6 +20,13 @@ async function givePassword(page: Page, goAhead: string, password = PASSWORD) {
   await button(page, goAhead).last().click()
 }
 
+async function keepCodes(page: Page) {
+  await button(page, 'Done').click()
+  await expect(text(page, 'Tick this to go on.')).toBeVisible()
+  await page.getByRole('checkbox', { name: 'I have kept these codes' }).click()
+  await button(page, 'Done').click()
+}
+
 test('a second factor is set up from its QR code, signs in with a code or a recovery code, and is turned off', async ({
   clinic,
   visit,
@@ -45,7 +52,7 @@ test('a second factor is set up from its QR code, signs in with a code or a reco
   const codes = await dialog(page).getByRole('listitem').allInnerTexts()
   expect(codes).toHaveLength(10)
   expect(await readFile(await file.path(), 'utf8')).toContain(codes.join('\n'))
-  await button(page, 'I have kept them').click()
+  await keepCodes(page)
   await expect(text(page, '10 recovery codes left')).toBeVisible()
   const stored = await page.evaluate(() => JSON.stringify([localStorage, sessionStorage]))
   for (const kept of [secret, codes[0]]) expect(stored).not.toContain(kept)
@@ -61,7 +68,7 @@ test('a second factor is set up from its QR code, signs in with a code or a reco
   await expect(text(other, 'This code is wrong or was already used.')).toBeVisible()
   await field(other, '6-digit code').fill(codeOf(clinic, secret, 1).replace(/.../, '$& '))
   await other.keyboard.press('Enter')
-  await expect(title(other, 'Home')).toBeVisible()
+  await expect(title(other, 'Today')).toBeVisible()
 
   await other.goto('/profile')
   await button(other, 'Sign out').click()
@@ -69,14 +76,14 @@ test('a second factor is set up from its QR code, signs in with a code or a reco
   await button(other, 'Use a recovery code').click()
   await field(other, 'Recovery code').fill(codes[3].toLowerCase())
   await button(other, 'Sign in').click()
-  await expect(title(other, 'Home')).toBeVisible()
+  await expect(title(other, 'Today')).toBeVisible()
   await expect(text(page, '9 recovery codes left')).toBeVisible()
 
   await button(page, 'Get new recovery codes').click()
   await givePassword(page, 'Get new recovery codes')
   await expect(dialog(page).getByRole('listitem')).toHaveCount(10)
   await expect(text(page, codes[0])).toHaveCount(0)
-  await button(page, 'I have kept them').click()
+  await keepCodes(page)
   await button(page, 'Turn off').click()
   await givePassword(page, 'Turn off')
   await expect(button(page, 'Set up two-step verification')).toBeVisible()
@@ -88,7 +95,7 @@ test('other devices are listed by kind, and signed out one by one or together', 
   const userAgent = 'Mozilla/5.0 (Windows NT 10.0; Win64; x64; rv:140.0) Gecko/20100101 Firefox/140.0'
   const ward = await visit(null, '/', { userAgent })
   await signIn(ward, ana.email)
-  await expect(title(ward, 'Home')).toBeVisible()
+  await expect(title(ward, 'Today')).toBeVisible()
 
   const page = await visit(ana, '/profile')
   const devices = page.getByRole('listitem').filter({ hasText: 'Signed in:' })
@@ -134,7 +141,7 @@ required(
     expect(await page.evaluate(() => window.opened)).toBe(uri)
     await field(page, '6-digit code').fill(codeOf(clinic, URI.parse(uri).secret.base32))
     await button(page, 'Turn on').click()
-    await button(page, 'I have kept them').click()
+    await keepCodes(page)
     await expect(title(page, 'Patients')).toBeVisible()
     await page.goto('/profile')
     await expect(button(page, 'Change phone or app')).toBeVisible()
@@ -142,13 +149,7 @@ required(
 
     const operator = await clinic.operator()
     await enrol(clinic, operator)
-    const desk = await visit(operator)
-    await field(desk, 'Search by name, ID or e-mail').fill(ana.email)
-    await button(desk, 'Reset two-step verification').click()
-    await button(desk, 'Reset').click()
-    await expect(text(desk, 'They are signed out')).toBeVisible()
-    await button(desk, 'Close').click()
-    await expect(text(desk, /Two-step verification reset · /)).toBeVisible()
+    await operator.secondFactor.reset({ email: ana.email })
 
     await expect(text(page, 'You were signed out.')).toBeVisible()
     await signIn(page, ana.email)

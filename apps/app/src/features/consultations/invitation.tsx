@@ -104,8 +104,8 @@ function Card(issued: Issued): ReactElement {
         <Button
           icon={Printer}
           label={texts.print}
-          onPress={attempt(() =>
-            printPage(invitationSheet({ who, when, link, code: spacedCode(code) }, wording, language)),
+          onPress={attempt(async () =>
+            printPage(await invitationSheet({ who, when, link, code: spacedCode(code) }, wording, language)),
           )}
         />
         <Button look="quiet" label={texts.reissue} onPress={() => setReissuing(true)} />

@@ -74,7 +74,8 @@ export const useSecurityTexts = defineTexts({
     'Le fichier n’a pas été enregistré. Copiez plutôt les codes.',
   ],
   copyCodes: ['Copy the codes', 'Copier les codes'],
-  codesKept: ['I have kept them', 'Je les ai conservés'],
+  codesKept: ['I have kept these codes', 'J’ai conservé ces codes'],
+  done: ['Done', 'Terminer'],
   codesLeft: [
     (count: number) => `${count} recovery ${count === 1 ? 'code' : 'codes'} left`,
     (count: number) => `${count} ${count > 1 ? 'codes de secours restants' : 'code de secours restant'}`,
