@@ -149,7 +149,13 @@ required(
 
     const operator = await clinic.operator()
     await enrol(clinic, operator)
-    await operator.secondFactor.reset({ email: ana.email })
+    const desk = await visit(operator)
+    await field(desk, 'Search by name, ID or e-mail').fill(ana.email)
+    await button(desk, 'Reset two-step verification').click()
+    await button(desk, 'Reset').click()
+    await expect(text(desk, 'They are signed out')).toBeVisible()
+    await button(desk, 'Close').click()
+    await expect(text(desk, /Two-step verification reset · /)).toBeVisible()
 
     await expect(text(page, 'You were signed out.')).toBeVisible()
     await signIn(page, ana.email)

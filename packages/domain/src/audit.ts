@@ -37,6 +37,7 @@ export const ACCOUNT_AUDIT_ACTIONS = [
   'reinstated',
   'identity_approved',
   'identity_rejected',
+  'second_factor_reset',
 ] as const
 
 export type SecondFactorAction =

@@ -7,6 +7,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
 import { type ReactElement, useState } from 'react'
 import { client } from '@/data/client'
 import { useWrite } from '@/data/write'
+import { ResetFactorButton } from '@/features/accounts/reset-factor-button'
 import { useIdentityLine } from '@/features/profile/identity-section'
 import { useProfessionTexts } from '@/features/profile/texts'
 import { Badge } from '@/ui/badge'
@@ -101,6 +102,7 @@ export function RegistrantCard({ registrant }: { registrant: RegistrantView }): 
             onPress={() => review(step)}
           />
         ))}
+        <ResetFactorButton email={registrant.email} />
       </Inline>
       {isSuspending && <SuspendDialog registrant={registrant} onClose={() => setSuspending(false)} />}
     </Stack>

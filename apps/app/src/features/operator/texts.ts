@@ -10,6 +10,7 @@ export const useOperatorTexts = defineTexts({
   reinstated: ['Reinstated', 'Rétabli'],
   identity_approved: ['Change approved', 'Modification acceptée'],
   identity_rejected: ['Change rejected', 'Modification refusée'],
+  second_factor_reset: ['Two-step verification reset', 'Double authentification réinitialisée'],
   registered: ['Registered', 'Inscription'],
   nobody: ['Nobody here', 'Personne dans cette liste'],
   emailConfirmed: ['E-mail confirmed', 'E-mail confirmé'],
