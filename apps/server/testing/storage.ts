@@ -35,6 +35,6 @@ export async function freshStorage(engine: EngineName) {
     dataDir,
     databaseUrl: url.href,
     remove: async () =>
-      void (await Promise.all([removeFolder(), administer(`drop database ${name} with (force)`)])),
+      void (await Promise.all([removeFolder(), administer(`drop database if exists ${name} with (force)`)])),
   }
 }

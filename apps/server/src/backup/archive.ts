@@ -1,6 +1,8 @@
+import { createReadStream } from 'node:fs'
 import { open } from 'node:fs/promises'
 import { pipeline } from 'node:stream'
-import type { Decrypter, Encrypter } from 'age-encryption'
+import { buffer } from 'node:stream/consumers'
+import { Decrypter, type Encrypter } from 'age-encryption'
 import { extract, pack } from 'tar-stream'
 import { writeDurably } from '#platform/disk'
 import { decrypt, encrypt } from '#platform/files/age-streams'
@@ -36,16 +38,26 @@ export async function writeArchive(
   await writeDurably(file, await encrypt(encrypter, slices()), draft)
 }
 
+/** Finds the file's own key, so that a passphrase is stretched once, and each later reading is of this same file. */
+export async function unlockArchive(file: string, decrypter: Decrypter): Promise<Decrypter> {
+  const start = await buffer(createReadStream(file, { end: SLICE_BYTES }))
+  const fileKey = await decrypter.decryptHeader(start).catch(({ message }: Error) => {
+    throw new StartupError(
+      /no identity matched/.test(message)
+        ? `${file} does not open with this passphrase or key.`
+        : `${file} is not a Telemed backup, or its start is damaged.`,
+    )
+  })
+  const unlocked = new Decrypter()
+  unlocked.addIdentity({ unwrapFileKey: () => fileKey })
+  return unlocked
+}
+
 /** age authenticates each piece before it is given out, and the file's end before this finishes. */
 export async function* readArchive(file: string, decrypter: Decrypter): AsyncGenerator<Entry> {
   const content = (await open(file)).createReadStream()
   const plain = await decrypt(decrypter, content).catch((error: NodeJS.ErrnoException) => {
-    if (error.syscall) throw error
-    throw new StartupError(
-      /no identity matched/.test(error.message)
-        ? `${file} does not open with this passphrase or key.`
-        : `${file} is not a Telemed backup, or its start is damaged.`,
-    )
+    throw error.syscall ? error : damaged(file)
   })
   const tar = extract()
   const ended = new Promise<Error | null>((resolve) => pipeline(plain, tar, resolve))

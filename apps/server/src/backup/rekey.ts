@@ -23,9 +23,9 @@ import {
 export async function rekey(
   instance: Instance,
   progress: Progress,
-): Promise<{ moved: number; problems: Problem[] }> {
+): Promise<{ wasDue: boolean; moved: number; problems: Problem[] }> {
   const { link, keys, raw, files } = instance
-  await switchKey(instance)
+  const wasDue = await switchKey(instance)
 
   const newest = decrypterWith([keys.newest.identity])
   const any = decrypterWith(keys.all.map(({ identity }) => identity))
@@ -34,7 +34,7 @@ export async function rekey(
     return (await newest.decryptHeader(stored).catch(() => null)) ? null : any.decrypt(stored)
   }
 
-  const result = { moved: 0, problems: [] as Problem[] }
+  const result = { wasDue, moved: 0, problems: [] as Problem[] }
   async function move(document: StoredDocument): Promise<void> {
     for (const file of filesOf(document)) {
       const bytes = await readUnlessMoved(file.path).catch((error) => {
@@ -54,8 +54,9 @@ export async function rekey(
   return result
 }
 
-async function switchKey({ link: { db }, keys }: Instance): Promise<void> {
-  // Two moves at once could each end the other's. On PostgreSQL the lock goes with the connection.
+/** Returns whether any key is being left. */
+async function switchKey({ link: { db }, keys }: Instance): Promise<boolean> {
+  // Two moves at once could each end the other's.
   if (await isClaimed(db, 'rekey')) throw new StartupError('Another rekey is running. Wait for it.')
   await claim(db, 'rekey')
 
@@ -75,4 +76,5 @@ async function switchKey({ link: { db }, keys }: Instance): Promise<void> {
   const leaving = new Set([...former, current].filter((one) => one !== recipient))
   await writeSetting(db, 'formerDocumentRecipients', [...leaving].join(' '))
   await writeSetting(db, 'documentRecipient', recipient)
+  return leaving.size > 0
 }

@@ -10,7 +10,7 @@ import { openInstanceStore, openRawStore, storeName } from '#platform/files/open
 import { VERSION } from '#platform/installation'
 import { StartupError } from '#platform/startup-error'
 import { MIGRATIONS } from '../../migrations/index'
-import { damaged, readArchive } from './archive'
+import { damaged, readArchive, unlockArchive } from './archive'
 import { IS_OURS } from './catalogue'
 import {
   type Entry,
@@ -35,7 +35,8 @@ export interface Backup {
 
 /** Reads the file once before anything is made of it, so that a bad one leaves nothing behind. */
 export async function openBackup(file: string, decrypter: Decrypter): Promise<Backup> {
-  const entries = () => readArchive(file, decrypter)
+  const unlocked = await unlockArchive(file, decrypter)
+  const entries = () => readArchive(file, unlocked)
   let manifest: Manifest | undefined
   let summary: Summary | undefined
   for await (const entry of entries()) {

@@ -104,10 +104,13 @@ async function runVerify(flags: Flags): Promise<void> {
 
 async function runRekey(flags: Flags): Promise<void> {
   await withInstance(flags, async (instance) => {
-    const { moved, problems } = await rekey(instance, showProgress('documents'))
-    console.log(`Moved ${moved} files to the key whose public half is ${instance.keys.newest.recipient}`)
-    if (problems.length === 0)
-      console.log('No document needs an earlier key now. Remove those from the settings.')
+    const { wasDue, moved, problems } = await rekey(instance, showProgress('documents'))
+    const key = `the last key listed, whose public half is ${instance.keys.newest.recipient}`
+    console.log(
+      wasDue || moved > 0 ? `Moved ${moved} files to ${key}` : `The documents were already under ${key}`,
+    )
+    if (wasDue && problems.length === 0)
+      console.log('No document needs the keys before it now. Remove them from the settings.')
     reportProblems(
       problems,
       'Those files could not be moved. Keep the earlier key if you mean to repair them.',

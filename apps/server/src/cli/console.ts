@@ -5,7 +5,7 @@ import { type Client, createClient } from '@telemed/client/client'
 import { SECOND } from '@telemed/domain/time'
 import { systemClock } from '#platform/clock'
 import { type Config, type Flags, readConfig } from '#platform/config'
-import { FolderInUse, isDataFolder, prepareDataFolder } from '#platform/data-folder'
+import { checkIsOwner, FolderInUse, isDataFolder, prepareDataFolder } from '#platform/data-folder'
 import { type DoorAddress, enterDoor } from '#platform/database/embedded-door'
 import { type Link, linkOver, openLink } from '#platform/database/link'
 import { writeDurably } from '#platform/disk'
@@ -71,6 +71,7 @@ export async function withInstance<Value>(
 ): Promise<Value> {
   const config = readInstanceConfig(flags)
   if (isDataFolder(config.dataDir)) await prepareDataFolder(config)
+  if (!config.databaseUrl || !config.s3) checkIsOwner(config.dataDir)
   return withLink(config, async (link) => work(await openInstance(config, link)))
 }
 

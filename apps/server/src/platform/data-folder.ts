@@ -1,4 +1,4 @@
-import { closeSync, existsSync, openSync } from 'node:fs'
+import { closeSync, existsSync, openSync, statSync } from 'node:fs'
 import { mkdir, readFile } from 'node:fs/promises'
 import { join } from 'node:path'
 import { tryLock } from 'fs-native-extensions'
@@ -60,6 +60,13 @@ function checkEngine({ dataDir, databaseUrl }: Config): void {
       `${dataDir} has been in use, but has no database in it. Set DATABASE_URL, or restore ${embeddedFolder(dataDir)}.`,
     )
   }
+}
+
+/** The server could not read the private files that another user, such as root, would write there. */
+export function checkIsOwner(dataDir: string): void {
+  const { uid } = statSync(join(dataDir, MARKER))
+  if (uid === process.getuid?.()) return
+  throw new StartupError(`Run this as the user who runs the server and owns ${dataDir}, whose id is ${uid}.`)
 }
 
 /** The operating system holds the lock, and frees it when the process dies. Returns its release. */

@@ -1,11 +1,11 @@
 import { SECOND } from '@telemed/domain/time'
 import { CamelCasePlugin, Kysely, PostgresDialect, type PostgresPool } from 'kysely'
-import type pg from 'pg'
+import pg from 'pg'
 import type { Config } from '../config'
 import { StartupError } from '../startup-error'
 import { createPool, type Database } from './database'
 import { openEmbedded } from './embedded'
-import { type Query, queryOn } from './query'
+import { type Query, queryOn, type Statement } from './query'
 
 /** One connection, for a command that works on the whole database. Opening it migrates nothing. */
 export interface Link {
@@ -19,7 +19,14 @@ const SESSION = `set datestyle = 'ISO'; set intervalstyle = 'postgres'; set time
   set extra_float_digits = 1; set bytea_output = 'hex';
   set statement_timeout = 0; set idle_in_transaction_session_timeout = 0`
 
-export function linkOver({ query, close }: Omit<Link, 'db'>): Link {
+export function linkOver({ query: send, close }: Omit<Link, 'db'>): Link {
+  // The driver's whole error would print the row at fault.
+  const query: Query = <Row>(statement: Statement) =>
+    send<Row>(statement).catch((error) => {
+      throw error instanceof pg.DatabaseError
+        ? new StartupError(`The database refused: ${error.message}`)
+        : error
+    })
   const client = { query: (text: string, values: unknown[]) => query({ text, values }), release() {} }
   const pool = { connect: async () => client, end: close } as unknown as PostgresPool
   const db: Database = new Kysely({
