@@ -24,7 +24,7 @@ const FEATURES = [
   ['networks'],
   ['acts'],
   ['calls'],
-  ['directory', 'home', 'operator', 'exports'],
+  ['directory', 'home', 'pushes', 'operator', 'exports'],
 ]
 
 const forbid = (name, comment, from, to) => ({ name, comment, severity: 'error', from, to })

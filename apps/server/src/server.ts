@@ -20,6 +20,7 @@ import { instanceFeature } from '#features/instance/feature'
 import { networksFeature } from '#features/networks/feature'
 import { operatorFeature } from '#features/operator/feature'
 import { patientsFeature } from '#features/patients/feature'
+import { pushesFeature } from '#features/pushes/feature'
 import type { Clock } from '#platform/clock'
 import type { Config } from '#platform/config'
 import { prepareDataFolder } from '#platform/data-folder'
@@ -48,6 +49,7 @@ const FEATURES: Feature[] = [
   directoryFeature,
   homeFeature,
   operatorFeature,
+  pushesFeature,
 ]
 
 /** The actor in the audit trail of what was done from the command line. */
@@ -65,6 +67,8 @@ export interface ServerOptions {
   extraFeatures?: Feature[]
   /** False for a server that lives for one command, and leaves timed work to the real one. */
   sweeps?: boolean
+  /** Tests pass one that leads to their stand-ins. */
+  pushTransport?: Services['pushTransport']
 }
 
 export interface Server {
@@ -106,6 +110,7 @@ async function serveFrom(engine: Engine, options: ServerOptions): Promise<Server
     files: await openDocumentStore(config, engine.db),
     inspector: createInspector(),
     mailer: createMailer(config, clock, log),
+    pushTransport: options.pushTransport ?? fetch,
     hub: await createHub(engine.bus, log),
     origin: () => config.publicUrl ?? `http://localhost:${port}`,
     nudge: (name) => void (sweeps && sweeper.run(name)),

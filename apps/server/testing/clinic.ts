@@ -12,6 +12,7 @@ import { readMailFolder } from '#platform/mailer'
 import { type SeededProfile, seedAccount } from '../src/demo/seed-account'
 import { startServer } from '../src/server'
 import { checkedClient } from './checked-client'
+import { pushStandIns } from './stand-ins/pushes'
 import { type EngineName, freshStorage } from './storage'
 
 export const PASSWORD = 'tulip-harbour-violin-42'
@@ -51,6 +52,7 @@ const passwordHash = hashPassword(PASSWORD)
 export async function openClinic(engine: EngineName = 'embedded', env: Record<string, string> = {}) {
   const storage = await freshStorage(engine)
   const clock = movableClock()
+  const pushes = pushStandIns()
   const logLines: string[] = []
   const log = createLog('info', {
     write(line) {
@@ -63,6 +65,7 @@ export async function openClinic(engine: EngineName = 'embedded', env: Record<st
       config: readConfig({ data: storage.dataDir, port }, { DATABASE_URL: storage.databaseUrl, ...env }),
       clock,
       log,
+      pushTransport: pushes.transport,
       onFatal: (error) => {
         throw error
       },
@@ -87,6 +90,7 @@ export async function openClinic(engine: EngineName = 'embedded', env: Record<st
     storage,
     clock,
     logLines,
+    pushes,
     get server() {
       return server
     },
@@ -214,6 +218,7 @@ export async function openClinic(engine: EngineName = 'embedded', env: Record<st
     async close() {
       for (const socket of sockets) socket.close()
       await server.close()
+      await pushes.close()
       await storage.remove()
     },
   }

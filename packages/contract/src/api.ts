@@ -16,6 +16,7 @@ import { operator } from './operator'
 import { patientImports } from './patient-imports'
 import { patients } from './patients'
 import { profile } from './profile'
+import { pushes } from './pushes'
 import { secondFactor } from './second-factor'
 import * as view from './view'
 
@@ -56,6 +57,7 @@ export const api = {
   cache,
   home,
   notifications,
+  pushes,
 }
 
 export type EndpointGroups = Record<string, Record<string, Endpoint>>

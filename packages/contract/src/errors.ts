@@ -66,6 +66,8 @@ export const ERRORS = {
   patient_has_acts: [409, 'A patient file with acts can only be archived.'],
   professional_id_taken: [409, 'Another verified account has this professional ID.'],
   request_to_self: [409, 'You cannot send a request to yourself.'],
+  shared_device: [409, 'Pushes go only to a session on one’s own device.'],
+  unknown_push_service: [400, 'The endpoint is not at the push service of a known browser.'],
   too_many_documents: [409, 'An act holds at most 10 documents.'],
   wrong_account_status: [409, 'The status of the account does not allow that.'],
   too_large: [413, 'The request body is over 256 kB.'],

@@ -148,6 +148,14 @@ export const useFailureTexts = defineTexts<Record<FailureCode, string>>({
     'A file with acts can only be archived.',
     'Un dossier qui contient des actes peut seulement être archivé.',
   ],
+  shared_device: [
+    'A shared computer gets no notifications.',
+    'Un ordinateur partagé ne reçoit pas de notifications.',
+  ],
+  unknown_push_service: [
+    'This browser’s notification service is not supported.',
+    'Le service de notification de ce navigateur n’est pas pris en charge.',
+  ],
   professional_id_taken: [
     'Another verified account has this professional ID.',
     'Un autre compte vérifié porte ce numéro RPPS.',

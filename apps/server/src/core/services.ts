@@ -15,6 +15,8 @@ export interface Services {
   files: DocumentStore
   inspector: Inspector
   mailer: Mailer
+  /** The way to Expo's and the browsers' push services. */
+  pushTransport(url: string, init: RequestInit): Promise<Response>
   hub: Hub
   /** Where links point. It never comes from a request's Host header. */
   origin(): string

@@ -15,6 +15,8 @@ export interface Config {
   databaseUrl: string | null
   smtpUrl: string | null
   mailFrom: string
+  /** Needed once the Expo project has turned on enhanced security for pushes. */
+  expoAccessToken: string | null
   /** Without them, the key is kept in the data folder. */
   documentKeys: KeySettings | null
   /** Without it, documents are kept in the data folder. */
@@ -63,6 +65,7 @@ export function readConfig(flags: Flags, environment: Environment, { serving = f
     databaseUrl: faults.note(() => url(env, 'DATABASE_URL', ['postgres:', 'postgresql:'])),
     smtpUrl: faults.note(() => url(env, 'SMTP_URL', ['smtp:', 'smtps:'])),
     mailFrom: env.MAIL_FROM || `Telemed <no-reply@${publicUrl ? new URL(publicUrl).hostname : 'localhost'}>`,
+    expoAccessToken: env.EXPO_ACCESS_TOKEN || null,
     documentKeys: faults.note(() => readKeySettings(env)),
     s3: faults.note(() => readS3Settings(env)),
     turn: faults.note(() => relay(env)),

@@ -1,5 +1,6 @@
 import type { MessageView } from '@telemed/contract/chat'
 import { fold } from '@telemed/domain/fold'
+import { SECOND } from '@telemed/domain/time'
 import { sql } from 'kysely'
 import { holds, Refused } from '#core/refusal'
 import type { Tx } from '#core/transaction'
@@ -28,34 +29,58 @@ const selectEarlier = prepared((db, { ids }: { ids: string[] }) =>
   selectMessages(db).where(isAmongIds('messages.id', ids)),
 )
 
-const insertMessages = prepared((db, { rows, now }: { rows: string; now: string }) =>
-  db
-    .with('added', (added) =>
-      added
-        .insertInto('messages')
-        .columns([
-          'conversationId',
-          'seq',
-          'id',
-          'authorId',
-          'body',
-          'documentId',
-          'searchKey',
-          'writtenAt',
-          'sentAt',
-        ])
-        .expression(
-          sql`select *, ${now}::timestamptz from json_to_recordset(${rows}) as message("conversationId" uuid, seq integer,
+/** Time for someone who has the conversation open to read the message, which spares them the push. */
+const PUSH_DELAY_MS = 3 * SECOND
+
+/** Who has something new in a conversation, after which message. */
+interface Audience {
+  conversationId: string
+  afterSeq: number
+  memberIds: string[]
+}
+
+/** The same statement gives a push job to each device of the audience that has none for this conversation. */
+const insertMessages = prepared(
+  (db, { rows, audiences, now }: Record<'rows' | 'audiences' | 'now', string>) =>
+    db
+      .with('queued', (queued) =>
+        queued
+          .insertInto('outbox')
+          .columns(['job', 'runAt', 'createdAt'])
+          .expression(
+            sql`select jsonb_build_object('kind', d.kind, 'deviceId', d.id, 'conversationId', "conversationId", 'afterSeq', "afterSeq"),
+              ${now}::timestamptz + ${sql.lit(PUSH_DELAY_MS)} * interval '1 millisecond', ${now}::timestamptz
+            from json_to_recordset(${audiences}) as audience("conversationId" uuid, "afterSeq" integer, "memberIds" uuid[]),
+              lateral (select id, kind from push_devices where account_id = any("memberIds") offset 0) d`,
+          )
+          .onConflict((conflict) => conflict.doNothing()),
+      )
+      .with('added', (added) =>
+        added
+          .insertInto('messages')
+          .columns([
+            'conversationId',
+            'seq',
+            'id',
+            'authorId',
+            'body',
+            'documentId',
+            'searchKey',
+            'writtenAt',
+            'sentAt',
+          ])
+          .expression(
+            sql`select *, ${now}::timestamptz from json_to_recordset(${rows}) as message("conversationId" uuid, seq integer,
             id uuid, "authorId" uuid, body text, "documentId" uuid, "searchKey" text, "writtenAt" timestamptz)`,
-        )
-        .returning(['conversationId', 'seq']),
-    )
-    .updateTable('conversations')
-    .set({
-      lastSeq: sql`(select max(seq) from added where conversation_id = conversations.id)`,
-      lastMessageAt: now,
-    })
-    .where(sql<boolean>`id = any(array(select conversation_id from added))`),
+          )
+          .returning(['conversationId', 'seq']),
+      )
+      .updateTable('conversations')
+      .set({
+        lastSeq: sql`(select max(seq) from added where conversation_id = conversations.id)`,
+        lastMessageAt: now,
+      })
+      .where(sql<boolean>`id = any(array(select conversation_id from added))`),
 )
 
 /**
@@ -73,6 +98,7 @@ export async function storeMessages(tx: Tx, postings: Posting[]): Promise<(Messa
   const earlier = await selectEarlier(tx.db, { ids: postings.map(({ id }) => id) })
   const stored = new Map(earlier.map((message) => [message.conversationId + message.id, message]))
   const rows: object[] = []
+  const audiences = new Map<string, Audience>()
   await holdDocuments(
     tx,
     postings.flatMap(({ documentId }) => documentId ?? []),
@@ -100,6 +126,13 @@ export async function storeMessages(tx: Tx, postings: Posting[]): Promise<(Messa
     stored.set(conversationId + id, message)
     // The name has a line of its own, which the database drops when the document is deleted.
     rows.push({ ...posting, seq, searchKey: ` ${fold(body)}${document ? `\n ${fold(document.name)}` : ''}` })
+    const audience = audiences.get(conversationId)
+    const othersThanAuthor = (): string[] => [...members.keys()].filter((memberId) => memberId !== authorId)
+    if (!audience)
+      audiences.set(conversationId, { conversationId, afterSeq: seq - 1, memberIds: othersThanAuthor() })
+    // Once two people have written, each has something from the other.
+    else if (audience.memberIds.length < members.size && audience.memberIds.includes(authorId))
+      audience.memberIds = [...members.keys()]
     tx.publish({
       to: [...members.keys()],
       frame: { type: 'messageAdded', message },
@@ -110,6 +143,9 @@ export async function storeMessages(tx: Tx, postings: Posting[]): Promise<(Messa
 
   const outcomes: (MessageView | Refused)[] = []
   for (const posting of postings) outcomes.push(await place(posting))
-  if (rows.length > 0) await insertMessages(tx.db, { rows: JSON.stringify(rows), now: tx.now })
+  if (rows.length > 0) {
+    const values = { rows: JSON.stringify(rows), audiences: JSON.stringify([...audiences.values()]) }
+    await insertMessages(tx.db, { ...values, now: tx.now })
+  }
   return outcomes
 }

@@ -7,16 +7,17 @@ import type { Mail } from '../../mailer'
 export type PushKind = 'expoPush' | 'webPush'
 
 /** It holds ids alone. What it says, and whether it may still go, is decided when it is sent. */
-export type PushJob<Kind extends PushKind = PushKind> = { kind: Kind; deviceId: string } & (
-  | { notificationId: string }
-  | { conversationId: string; afterSeq: number }
-)
+export type PushJob<Kind extends PushKind = PushKind> = {
+  [One in Kind]: { kind: One; deviceId: string } & (
+    | { notificationId: string }
+    | { conversationId: string; afterSeq: number }
+  )
+}[Kind]
 
 export type Job =
   | { kind: 'mail'; mail: Mail }
   | { kind: 'urgentMail'; notificationId: string }
-  | PushJob<'expoPush'>
-  | PushJob<'webPush'>
+  | PushJob
   | { kind: 'expoReceipt'; ticketId: string; push: PushJob<'expoPush'>; sentAt: Instant }
 
 export interface DeliveryTables {

@@ -1,0 +1,90 @@
+import type { NotificationKind, PushTopic } from '@telemed/domain/notifications'
+import { DAY, HOUR, MINUTE } from '@telemed/domain/time'
+
+/** A push passes through other companies and shows on a locked screen, so its text is fixed: it names nobody. */
+export type Wording = [topic: PushTopic, english: string, french: string]
+
+export const WORDINGS: Record<NotificationKind, Wording> = {
+  expertise_requested: ['requests', 'A colleague asks for your opinion', 'Votre avis est demandé'],
+  expertise_accepted: ['answers', 'Your request was accepted', 'Votre demande a été acceptée'],
+  expertise_declined: ['declines', 'Your request was declined', 'Votre demande a été refusée'],
+  expertise_answered: ['answers', 'Your request has an answer', 'Votre demande a reçu une réponse'],
+  expertise_expired: ['expiry', 'A request expired without an answer', 'Une demande a expiré sans réponse'],
+  act_cancelled: ['declines', 'An act was cancelled', 'Un acte a été annulé'],
+  addendum_added: ['answers', 'An addendum was added to an act', 'Un addendum a été ajouté à un acte'],
+  document_added: ['other', 'A document was added to an act', 'Un document a été ajouté à un acte'],
+  nurse_invited: [
+    'nurse_invitations',
+    'You are asked to assist a consultation',
+    'Votre assistance est demandée pour une consultation',
+  ],
+  nurse_accepted: [
+    'nurse_invitations',
+    'The nurse will assist your consultation',
+    'La présence infirmière est confirmée pour votre consultation',
+  ],
+  nurse_declined: [
+    'nurse_invitations',
+    'The nurse cannot come: choose another',
+    'L’infirmier(ère) ne peut pas venir : choisissez quelqu’un d’autre',
+  ],
+  nurse_replaced: [
+    'nurse_invitations',
+    'You are no longer needed for a consultation',
+    'Votre assistance n’est plus requise pour une consultation',
+  ],
+  consultation_rescheduled: [
+    'nurse_invitations',
+    'A consultation was moved: please confirm again',
+    'Une consultation a été déplacée : merci de confirmer à nouveau',
+  ],
+  consultation_reminder: ['reminders', 'A consultation starts soon', 'Une consultation commence bientôt'],
+  consultation_expired: [
+    'expiry',
+    'A consultation expired: nobody joined',
+    'Une consultation a expiré : personne ne l’a rejointe',
+  ],
+  patient_waiting: ['waiting_patient', 'A patient is waiting for you', 'Un patient vous attend'],
+  patient_cancelled: [
+    'declines',
+    'A patient cancelled a consultation',
+    'Un patient a annulé une consultation',
+  ],
+  report_signed: ['other', 'A report was signed', 'Un compte rendu a été signé'],
+  network_joined: ['other', 'You were added to a network', 'Vous faites partie d’un nouveau réseau'],
+  network_removed: ['other', 'You were removed from a network', 'Vous ne faites plus partie d’un réseau'],
+  network_handed_over: ['other', 'A network was handed to you', 'Un réseau vous a été confié'],
+  network_inherited: ['other', 'You now manage a network', 'Vous gérez désormais un réseau'],
+  account_verified: ['other', 'Your account is verified', 'Votre compte est vérifié'],
+  identity_approved: [
+    'other',
+    'Your change of identity was approved',
+    'Votre changement d’identité a été accepté',
+  ],
+  identity_rejected: [
+    'other',
+    'Your change of identity was rejected',
+    'Votre changement d’identité a été refusé',
+  ],
+}
+
+export const URGENT_REQUEST: Wording = [
+  'requests',
+  'Urgent: a colleague asks for your opinion',
+  'Urgent : votre avis est demandé',
+]
+
+export const NEW_MESSAGE: Wording = ['messages', 'New message', 'Nouveau message']
+
+/** How long after its event a push is still worth showing, and whether it wakes a sleeping device. */
+export const HANDLING: Record<PushTopic, { freshMs: number; wakes: boolean }> = {
+  requests: { freshMs: DAY, wakes: true },
+  answers: { freshMs: 3 * DAY, wakes: true },
+  declines: { freshMs: DAY, wakes: true },
+  expiry: { freshMs: DAY, wakes: true },
+  nurse_invitations: { freshMs: DAY, wakes: true },
+  reminders: { freshMs: 30 * MINUTE, wakes: true },
+  waiting_patient: { freshMs: 10 * MINUTE, wakes: true },
+  messages: { freshMs: 12 * HOUR, wakes: true },
+  other: { freshMs: DAY, wakes: false },
+}
