@@ -1,5 +1,5 @@
 import type { PushContent } from '@telemed/contract/pushes'
-import type { PushTopic } from '@telemed/domain/notifications'
+import { type PushTopic, QUIET_TOPIC } from '@telemed/domain/notifications'
 import { after, msBetween, SECOND } from '@telemed/domain/time'
 import type { Selectable } from 'kysely'
 import { type Claimed, DONE, discard, type JobOf, type Outcome } from '#core/outbox'
@@ -10,7 +10,7 @@ import type { Tables } from '#platform/database/tables'
 import type { PushJob, PushKind } from '#platform/database/tables/deliveries'
 import { conversationNews, notificationNews } from './news'
 import { mutedTopicsOf } from './topics'
-import { HANDLING } from './wording'
+
 
 export const PUSH_PACE = { everyMs: 2 * SECOND, retryMs: 5 * SECOND }
 export const PUSH_TIMEOUT_MS = 10 * SECOND
@@ -70,14 +70,13 @@ export async function deliver<Kind extends PushKind>(
 
     const [topic, english, french] = news.wording
     if (device.muted.includes(topic)) continue
-    const { freshMs, wakes } = HANDLING[topic]
-    const ttlSeconds = Math.round(msBetween(reader.now, after(news.at, freshMs)) / SECOND)
+    const ttlSeconds = Math.round(msBetween(reader.now, news.staleAt) / SECOND)
     if (ttlSeconds <= 0) {
       outcomes.set(id, { is: 'failed', code: failure ?? 'too_late', isFinal: true })
       continue
     }
     const content = { title: { en: english, fr: french }[device.language], path: news.path }
-    pushes.push({ id, job: job as JobOf<Kind>, device, content, topic, ttlSeconds, wakes })
+    pushes.push({ id, job: job as JobOf<Kind>, device, content, topic, ttlSeconds, wakes: topic !== QUIET_TOPIC })
     told.push(...followed)
   }
 

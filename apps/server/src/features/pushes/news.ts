@@ -1,6 +1,7 @@
 import { whyClosed } from '@telemed/domain/acts/act'
 import type { NotificationKind } from '@telemed/domain/notifications'
-import type { Instant } from '@telemed/domain/time'
+import { REMINDER_MS } from '@telemed/domain/consultations/schedule'
+import { after, DAY, HOUR, type Instant, MINUTE } from '@telemed/domain/time'
 import { type RawBuilder, sql } from 'kysely'
 import { hasDeclined, isOnOffer } from '#core/access/acts'
 import { memberships } from '#core/access/conversations'
@@ -13,11 +14,26 @@ export interface News {
   recipientId: string
   wording: Wording
   path: string
-  at: Instant
+  /** After this it is no longer worth showing. */
+  staleAt: Instant
+}
+
+/** Anything else is fresh for a day. */
+const SHORT_LIVED: Partial<Record<NotificationKind, number>> = {
+  patient_waiting: 10 * MINUTE,
+  consultation_reminder: REMINDER_MS,
+  answer_due_soon: 4 * HOUR,
+  reply_due_soon: 4 * HOUR,
+  still_unanswered: 4 * HOUR,
 }
 
 /** These call someone to an act, which is pointless once it is over. */
 const SUMMONS: NotificationKind[] = [
+  'information_requested',
+  'information_given',
+  'answer_due_soon',
+  'reply_due_soon',
+  'still_unanswered',
   'nurse_invited',
   'consultation_rescheduled',
   'consultation_reminder',
@@ -51,7 +67,8 @@ export async function notificationNews(reader: Reader, ids: string[]): Promise<M
     if (isRequest && !isAwaited) continue
     if (SUMMONS.includes(kind) && status && dueAt && whyClosed({ status, dueAt }, reader.now)) continue
     const wording = isRequest && urgency === 'urgent' ? URGENT_REQUEST : WORDINGS[kind]
-    news.set(id, { recipientId, wording, path: pathOf(kind, subject), at })
+    const staleAt = after(at, SHORT_LIVED[kind] ?? DAY)
+    news.set(id, { recipientId, wording, path: pathOf(kind, subject), staleAt })
   }
   return news
 }
@@ -92,7 +109,8 @@ export async function conversationNews({ db, now }: Reader, asked: Follower[]): 
   return new Map(
     rows.map(({ jobId, recipientId, conversationId, lastSeq, at }) => {
       const path = `/conversations/${conversationId}`
-      return [jobId, { lastSeq, news: at ? { recipientId, wording: NEW_MESSAGE, path, at } : null }]
+      const news = at ? { recipientId, wording: NEW_MESSAGE, path, staleAt: after(at, DAY) } : null
+      return [jobId, { lastSeq, news }]
     }),
   )
 }

@@ -1,5 +1,4 @@
 import type { NotificationKind, PushTopic } from '@telemed/domain/notifications'
-import { DAY, HOUR, MINUTE } from '@telemed/domain/time'
 
 /** A push passes through other companies and shows on a locked screen, so its text is fixed: it names nobody. */
 export type Wording = [topic: PushTopic, english: string, french: string]
@@ -10,6 +9,12 @@ export const WORDINGS: Record<NotificationKind, Wording> = {
   expertise_declined: ['declines', 'Your request was declined', 'Votre demande a été refusée'],
   expertise_answered: ['answers', 'Your request has an answer', 'Votre demande a reçu une réponse'],
   expertise_expired: ['expiry', 'A request expired without an answer', 'Une demande a expiré sans réponse'],
+  information_requested: ['answers', 'The expert needs more information', 'L’expert demande des précisions'],
+  information_given: ['requests', 'Your question has a reply', 'Votre question a reçu une réponse'],
+  answer_due_soon: ['expiry', 'A request expires soon without your answer', 'Une demande va bientôt expirer sans votre avis'],
+  reply_due_soon: ['expiry', 'Your request expires soon, and the expert is waiting for your reply', 'Votre demande expire bientôt, et l’expert attend vos précisions'],
+  still_unanswered: ['expiry', 'Your request expires soon, and has no answer yet', 'Votre demande expire bientôt et reste sans réponse'],
+  follow_up_due: ['reminders', 'A follow-up is due', 'Un suivi est à faire'],
   act_cancelled: ['declines', 'An act was cancelled', 'Un acte a été annulé'],
   addendum_added: ['answers', 'An addendum was added to an act', 'Un addendum a été ajouté à un acte'],
   document_added: ['other', 'A document was added to an act', 'Un document a été ajouté à un acte'],
@@ -76,15 +81,3 @@ export const URGENT_REQUEST: Wording = [
 
 export const NEW_MESSAGE: Wording = ['messages', 'New message', 'Nouveau message']
 
-/** How long after its event a push is still worth showing, and whether it wakes a sleeping device. */
-export const HANDLING: Record<PushTopic, { freshMs: number; wakes: boolean }> = {
-  requests: { freshMs: DAY, wakes: true },
-  answers: { freshMs: 3 * DAY, wakes: true },
-  declines: { freshMs: DAY, wakes: true },
-  expiry: { freshMs: DAY, wakes: true },
-  nurse_invitations: { freshMs: DAY, wakes: true },
-  reminders: { freshMs: 30 * MINUTE, wakes: true },
-  waiting_patient: { freshMs: 10 * MINUTE, wakes: true },
-  messages: { freshMs: 12 * HOUR, wakes: true },
-  other: { freshMs: DAY, wakes: false },
-}
