@@ -49,6 +49,9 @@ export const PUSH_TOPICS = [
 ] as const
 export type PushTopic = (typeof PUSH_TOPICS)[number]
 
+/** Its pushes make no sound, and do not wake a sleeping device. */
+export const QUIET_TOPIC: PushTopic = 'other'
+
 export const TOPICS = [...PUSH_TOPICS, 'urgent_mail'] as const
 export type Topic = (typeof TOPICS)[number]
 

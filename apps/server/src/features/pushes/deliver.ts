@@ -11,7 +11,6 @@ import type { PushJob, PushKind } from '#platform/database/tables/deliveries'
 import { conversationNews, notificationNews } from './news'
 import { mutedTopicsOf } from './topics'
 
-
 export const PUSH_PACE = { everyMs: 2 * SECOND, retryMs: 5 * SECOND }
 export const PUSH_TIMEOUT_MS = 10 * SECOND
 /** A lively conversation rings a device once in this time. */
@@ -76,7 +75,15 @@ export async function deliver<Kind extends PushKind>(
       continue
     }
     const content = { title: { en: english, fr: french }[device.language], path: news.path }
-    pushes.push({ id, job: job as JobOf<Kind>, device, content, topic, ttlSeconds, wakes: topic !== QUIET_TOPIC })
+    pushes.push({
+      id,
+      job: job as JobOf<Kind>,
+      device,
+      content,
+      topic,
+      ttlSeconds,
+      wakes: topic !== QUIET_TOPIC,
+    })
     told.push(...followed)
   }
 

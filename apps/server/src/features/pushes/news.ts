@@ -1,6 +1,6 @@
 import { whyClosed } from '@telemed/domain/acts/act'
-import type { NotificationKind } from '@telemed/domain/notifications'
 import { REMINDER_MS } from '@telemed/domain/consultations/schedule'
+import type { NotificationKind } from '@telemed/domain/notifications'
 import { after, DAY, HOUR, type Instant, MINUTE } from '@telemed/domain/time'
 import { type RawBuilder, sql } from 'kysely'
 import { hasDeclined, isOnOffer } from '#core/access/acts'

@@ -11,9 +11,21 @@ export const WORDINGS: Record<NotificationKind, Wording> = {
   expertise_expired: ['expiry', 'A request expired without an answer', 'Une demande a expiré sans réponse'],
   information_requested: ['answers', 'The expert needs more information', 'L’expert demande des précisions'],
   information_given: ['requests', 'Your question has a reply', 'Votre question a reçu une réponse'],
-  answer_due_soon: ['expiry', 'A request expires soon without your answer', 'Une demande va bientôt expirer sans votre avis'],
-  reply_due_soon: ['expiry', 'Your request expires soon, and the expert is waiting for your reply', 'Votre demande expire bientôt, et l’expert attend vos précisions'],
-  still_unanswered: ['expiry', 'Your request expires soon, and has no answer yet', 'Votre demande expire bientôt et reste sans réponse'],
+  answer_due_soon: [
+    'expiry',
+    'A request expires soon without your answer',
+    'Une demande va bientôt expirer sans votre avis',
+  ],
+  reply_due_soon: [
+    'expiry',
+    'Your request expires soon, and the expert is waiting for your reply',
+    'Votre demande expire bientôt, et l’expert attend vos précisions',
+  ],
+  still_unanswered: [
+    'expiry',
+    'Your request expires soon, and has no answer yet',
+    'Votre demande expire bientôt et reste sans réponse',
+  ],
   follow_up_due: ['reminders', 'A follow-up is due', 'Un suivi est à faire'],
   act_cancelled: ['declines', 'An act was cancelled', 'Un acte a été annulé'],
   addendum_added: ['answers', 'An addendum was added to an act', 'Un addendum a été ajouté à un acte'],
@@ -80,4 +92,3 @@ export const URGENT_REQUEST: Wording = [
 ]
 
 export const NEW_MESSAGE: Wording = ['messages', 'New message', 'Nouveau message']
-
