@@ -29,6 +29,7 @@ export const instance = {
     input: object({}),
     output: view.shape({
       demo: view.flag,
+      /** Its password is random, and its controls need a sign-in. */ demoOnNetwork: view.flag,
       version: view.text,
       /** Without a relay, calls only work inside one network. */ hasRelay: view.flag,
     }),

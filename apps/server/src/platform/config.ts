@@ -2,6 +2,7 @@ import { resolve } from 'node:path'
 import { deploymentFaults } from './deployment'
 import { type KeySettings, readKeySettings } from './files/key-settings'
 import { readS3Settings, type S3Settings } from './files/s3-settings'
+import { type PhoneApps, readPhoneApps } from './phone-apps'
 import { Faults, StartupError } from './startup-error'
 
 export interface Config {
@@ -23,6 +24,7 @@ export interface Config {
   s3: S3Settings | null
   /** The coturn that relays calls between networks. */
   turn: { urls: string[]; secret: string } | null
+  phoneApps: PhoneApps
   /** How many reverse proxies stand in front, and so how much of X-Forwarded-For to believe. */
   proxies: number
   logLevel: string
@@ -69,6 +71,7 @@ export function readConfig(flags: Flags, environment: Environment, { serving = f
     documentKeys: faults.note(() => readKeySettings(env)),
     s3: faults.note(() => readS3Settings(env)),
     turn: faults.note(() => relay(env)),
+    phoneApps: faults.note(() => readPhoneApps(env)) ?? { ios: null, android: null },
     proxies: faults.note(() => wholeNumber('TELEMED_PROXIES', env.TELEMED_PROXIES || '0', 9)) ?? 0,
     logLevel: env.TELEMED_LOG || 'info',
   }

@@ -14,6 +14,7 @@ import { socketRoutes } from '../realtime/socket-calls'
 import { Refused } from '../refusal'
 import type { Services } from '../services'
 import { admit } from '../sessions'
+import { serveAppLinks } from './app-links'
 import { checkOrigin, sessionOf } from './caller'
 import { answerError } from './errors'
 import { commonHeaders } from './headers'
@@ -67,6 +68,7 @@ export async function createApp(
     (socket, { session, raw }) =>
       serveSocket(services, calls, socket, raw.socket, admit(session, 'signedIn')),
   )
+  serveAppLinks(app, config.phoneApps)
   await serveWebApp(app, config)
   return app
 }

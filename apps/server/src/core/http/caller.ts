@@ -23,7 +23,7 @@ function cookieOf(config: Config): { name: string; path: string } {
  * proxy put in front of an unconfigured server. A page of another origin is never answered, on a socket either:
  * it cannot send a bearer token, since no preflight is granted.
  */
-export function checkOrigin({ publicUrl }: Config, request: FastifyRequest): void {
+export function checkOrigin({ publicUrl, demo }: Config, request: FastifyRequest): void {
   const { host = '', origin, forwarded, 'x-forwarded-for': forwardedFor } = request.headers
   if (!publicUrl && (!isLoopback(host.replace(/:\d+$/, '')) || forwarded || forwardedFor)) {
     throw new Refused(
@@ -31,6 +31,8 @@ export function checkOrigin({ publicUrl }: Config, request: FastifyRequest): voi
       'This server has no TELEMED_PUBLIC_URL, so it answers on localhost only.',
     )
   }
+  // The phone app reaches a demo on a local network without TLS.
+  if (demo && publicUrl && origin === publicUrl.replace('https:', 'http:')) return
   if (origin && !isSameOrigin(origin, publicUrl ?? `http://${host}`) && !bearerToken(request))
     throw new Refused('wrong_origin')
 }

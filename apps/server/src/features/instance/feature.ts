@@ -5,6 +5,7 @@ import { VERSION } from '#platform/installation'
 
 const getInstance = query(instance.get, async ({ services }) => ({
   demo: services.config.demo,
+  demoOnNetwork: services.config.demo && services.config.publicUrl !== null,
   version: VERSION,
   hasRelay: services.config.turn !== null,
 }))
