@@ -39,6 +39,12 @@ export async function pickFiles(source: Source): Promise<LocalFile[] | 'denied'>
   return (assets ?? []).map(({ uri, fileName }) => localFile(uri, source === 'camera' ? null : fileName))
 }
 
+/** One list of patients. Any type is offered, since Android's providers disagree on that of a CSV. */
+export async function pickList(): Promise<LocalFile | null> {
+  const [asset] = (await getDocumentAsync()).assets ?? []
+  return asset ? localFile(asset.uri, asset.name) : null
+}
+
 function localFile(uri: string, name: string | null | undefined): LocalFile {
   const file = new File(uri)
   return {

@@ -1,3 +1,4 @@
+import FileUp from 'lucide-react-native/icons/file-up'
 import UserPlus from 'lucide-react-native/icons/user-plus'
 import { type ReactElement, useState } from 'react'
 import { PatientList } from '@/features/patients/patient-list'
@@ -14,6 +15,7 @@ export function PatientsScreen(): ReactElement {
   const [q, setQ] = useState('')
   const [archived, setArchived] = useState(false)
   const add = (): void => go.to('NewPatient')
+  const importList = (): void => go.to('ImportPatients')
   return (
     <Page
       kind="list"
@@ -22,6 +24,7 @@ export function PatientsScreen(): ReactElement {
       actions={
         <>
           <HeaderActions />
+          <IconButton icon={FileUp} label={texts.importShort} onPress={importList} />
           <IconButton
             filled={useWidth() === 'phone'}
             icon={UserPlus}
@@ -38,6 +41,7 @@ export function PatientsScreen(): ReactElement {
         isSelected={useIsOpen()}
         onPick={(patientId) => go.to('Patient', { patientId })}
         onAdd={add}
+        onImport={importList}
       />
       <Button
         look="quiet"

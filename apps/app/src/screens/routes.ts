@@ -14,6 +14,7 @@ export type Routes = {
   NewAssisted: { patientId: string }
   Patient: { patientId: string }
   NewPatient: undefined
+  ImportPatients: undefined
   EditPatient: { patientId: string }
   Document: { documentId: string }
   /** `at` is the number of the message to open at. */

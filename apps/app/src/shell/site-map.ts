@@ -32,6 +32,9 @@ const NetworkScreen = lazyScreen(async () => (await networkScreens()).NetworkScr
 const NewNetworkScreen = lazyScreen(async () => (await networkScreens()).NewNetworkScreen)
 
 const CompareScreen = lazyScreen(async () => (await import('@/screens/compare-screen')).CompareScreen)
+const ImportPatientsScreen = lazyScreen(
+  async () => (await import('@/screens/import-patients-screen')).ImportPatientsScreen,
+)
 
 export type TabName = 'home' | 'patients' | 'messages' | 'networks'
 
@@ -89,6 +92,7 @@ export const PAGES: {
   Profile: { tab: 'home', path: 'profile', screen: ProfileScreen },
   Patient: { tab: 'patients', path: 'patients/:patientId', screen: PatientScreen },
   NewPatient: { tab: 'patients', path: 'patients/new', screen: NewPatientScreen },
+  ImportPatients: { tab: 'patients', path: 'patients/import', screen: ImportPatientsScreen },
   EditPatient: { tab: 'patients', path: 'patients/:patientId/edit', screen: EditPatientScreen },
   Conversation: { tab: 'messages', path: 'conversations/:conversationId', screen: ConversationScreen },
   Network: { tab: 'networks', path: 'networks/:networkId', screen: NetworkScreen },

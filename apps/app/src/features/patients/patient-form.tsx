@@ -20,7 +20,7 @@ import { Inline, Stack } from '@/ui/stack'
 import { useCommonTexts } from '@/ui/texts'
 import { patientName, usePatientLine, useSexTexts } from './naming'
 import { usePatientTexts } from './texts'
-import { differences, fromTyped, type TypedPatient, toTyped } from './typed-patient'
+import { differences, fromTyped, type PartlyKnown, type TypedPatient, toTyped } from './typed-patient'
 
 interface PatientFormProps {
   /** The file as the server has it now, or nothing for a new one. */
@@ -32,7 +32,17 @@ interface PatientFormProps {
 
 const REQUIRED = ['lastName', 'firstName', 'birthDate', 'sex'] as const
 
-export function PatientForm({ patient, onSaved, onCancel }: PatientFormProps): ReactElement {
+export function PatientForm(props: PatientFormProps): ReactElement {
+  return <StartedPatientForm {...props} start={props.patient} />
+}
+
+/** The form, filled with what is already known of someone. */
+export function StartedPatientForm({
+  patient,
+  start,
+  onSaved,
+  onCancel,
+}: PatientFormProps & { start: PartlyKnown | undefined }): ReactElement {
   const texts = usePatientTexts()
   const common = useCommonTexts()
   const sexes = useSexTexts()
@@ -71,7 +81,7 @@ export function PatientForm({ patient, onSaved, onCancel }: PatientFormProps): R
 
   const form = useForm({
     schema: patientInput,
-    initial: toTyped(patient),
+    initial: toTyped(start),
     prepare: fromTyped,
     failure: write.failure,
     onValid: (input) =>
@@ -85,7 +95,7 @@ export function PatientForm({ patient, onSaved, onCancel }: PatientFormProps): R
         },
       ),
   })
-  const mine = differences(toTyped(base), form.values)
+  const mine = differences(toTyped(base ?? start), form.values)
   const guard = useLeaveGuard(Object.keys(mine).length > 0)
 
   const isStale = patient && base && patient.version !== base.version && !write.isBusy

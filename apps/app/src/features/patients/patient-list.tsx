@@ -15,6 +15,8 @@ interface PatientListProps {
   isSelected?(patientId: string): boolean
   onPick(patientId: string): void
   onAdd(): void
+  /** Offered while there are no patients at all. */
+  onImport?(): void
 }
 
 export function PatientList({
@@ -23,6 +25,7 @@ export function PatientList({
   isSelected,
   onPick,
   onAdd,
+  onImport,
 }: PatientListProps): ReactElement {
   const texts = usePatientTexts()
   const patientLine = usePatientLine()
@@ -39,6 +42,7 @@ export function PatientList({
       {...(archived ? { title: texts.noArchived } : { title: texts.noPatients, text: texts.noPatientsHelp })}
     >
       {add}
+      {add && onImport && <Button look="quiet" label={texts.importPatients} onPress={onImport} />}
     </Empty>
   )
   return (

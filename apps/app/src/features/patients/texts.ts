@@ -30,6 +30,7 @@ export const usePatientTexts = defineTexts({
   healthInsuranceNumber: ['Health insurance number', 'Numéro de sécurité sociale'],
   phone: ['Phone', 'Téléphone'],
   email: ['E-mail', 'E-mail'],
+  importShort: ['Import patients', 'Importer des patients'],
   importPatients: ['Import a list', 'Importer une liste'],
   notRecorded: ['Not recorded', 'Non renseigné'],
   wrongKey: [

@@ -1,6 +1,5 @@
-import type { PatientView } from '@telemed/contract/patients'
 import { parseCalendarDate } from '@telemed/domain/calendar-date'
-import type { Sex } from '@telemed/domain/patients/patient'
+import { SEXES, type Sex } from '@telemed/domain/patients/patient'
 
 /** A patient as the form holds them. */
 export interface TypedPatient {
@@ -13,17 +12,19 @@ export interface TypedPatient {
   email: string
 }
 
+export type PartlyKnown = { [Name in keyof TypedPatient]?: string | null | undefined }
+
 /** In the groups of the insurance card. */
 export function spacedInsuranceNumber(number: string): string {
   return number.replace(/^(.)(..)(..)(..)(...)(...)(..)$/, '$1 $2 $3 $4 $5 $6 $7')
 }
 
-export function toTyped(patient: PatientView | undefined): TypedPatient {
+export function toTyped(patient: PartlyKnown | undefined): TypedPatient {
   return {
     lastName: patient?.lastName ?? '',
     firstName: patient?.firstName ?? '',
-    birthDate: patient?.birthDate.split('-').reverse().join('/') ?? '',
-    sex: patient?.sex,
+    birthDate: patient?.birthDate?.split('-').reverse().join('/') ?? '',
+    sex: SEXES.find((sex) => sex === patient?.sex),
     healthInsuranceNumber: spacedInsuranceNumber(patient?.healthInsuranceNumber ?? ''),
     phone: patient?.phone ?? '',
     email: patient?.email ?? '',

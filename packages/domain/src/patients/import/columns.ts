@@ -111,7 +111,11 @@ export function correctMapping(mapping: Mapping, corrections: string): Mapping {
     entries = entries.filter((entry) => entry[0] !== field && entry[1] !== column)
     if (column >= 0) entries.push([field, column])
   }
-  return Object.fromEntries(entries)
+  // A column taken for both names holds the last one alone, once the first is found elsewhere.
+  const corrected: Mapping = Object.fromEntries(entries)
+  const { fullName, ...rest } = corrected
+  const isLastName = fullName !== undefined && 'firstName' in rest && !corrections.includes('fullName')
+  return isLastName ? { lastName: fullName, ...rest } : corrected
 }
 
 export function missingFields(mapping: Mapping): ListField[] {

@@ -9,7 +9,6 @@ import type { DateBasis, DateOrder, ProblemCode, Reading } from './terms'
 const OLDEST = 110
 /** Fewer dates than this may be slips of the hand, or chance. */
 const ENOUGH = 3
-const SERIAL_ZERO = Date.UTC(1899, 11, 30)
 const MAX_DATE_LENGTH = 60
 
 const TIME =
@@ -22,6 +21,13 @@ interface Meanings extends Partial<Record<DateOrder, CalendarDate | null>> {
   problem?: ProblemCode | undefined
 }
 
+interface Circumstances {
+  chosen: DateOrder | null
+  presumed: Presumption | null
+  countsFrom1904?: boolean | undefined
+  now: Instant
+}
+
 export interface BirthDates {
   order: DateOrder | null
   basis: DateBasis
@@ -32,11 +38,12 @@ export interface BirthDates {
 /** Reads a whole column, since the order of day and month belongs to the file and not to a row. */
 export function readBirthDates(
   cells: Cell[],
-  { chosen, presumed, now }: { chosen: DateOrder | null; presumed: Presumption | null; now: Instant },
+  { chosen, presumed, countsFrom1904, now }: Circumstances,
 ): BirthDates {
   // Where 120352 is a date, 40570 is one that lost its zero.
   const allowsSerials = !cells.some((cell) => /^\d{6}$/.test(String(cell)))
-  const meanings = cells.map((cell) => meaningsOf(cell, now, allowsSerials))
+  const dayZero = countsFrom1904 ? Date.UTC(1904, 0, 1) : Date.UTC(1899, 11, 30)
+  const meanings = cells.map((cell) => meaningsOf(cell, now, allowsSerials ? dayZero : null))
   const figures = meanings.filter(({ form, dmy, mdy }) => form === 'figures' && dmy !== mdy)
   const onlyAs = {
     dmy: figures.filter(({ mdy }) => !mdy).length,
@@ -89,7 +96,7 @@ function settle(
   return isDisputed ? { order: null, basis: 'mixed' } : { order, basis: 'dates' }
 }
 
-function meaningsOf(cell: Cell, now: Instant, allowsSerials: boolean): Meanings {
+function meaningsOf(cell: Cell, now: Instant, dayZero: number | null): Meanings {
   const only = (form: Meanings['form'], date: string | null): Meanings => {
     const day = date && isCalendarDate(date) ? date : null
     return { form, dmy: day, mdy: day }
@@ -104,8 +111,8 @@ function meaningsOf(cell: Cell, now: Instant, allowsSerials: boolean): Meanings 
   if (Number(hour) >= 20 && /^(z|utc|[+-]00:?0*)$/i.test(zone)) return { form: 'plain', problem: 'time_zone' }
   const text = whole.replace(TIME, '').replace(WEEKDAY, '')
 
-  if (allowsSerials && /^[1-9]\d{4}([.,]\d+)?$/.test(text)) {
-    return only('serial', textOf(new Date(SERIAL_ZERO + Number.parseInt(text, 10) * DAY)))
+  if (dayZero !== null && /^[1-9]\d{4}([.,]\d+)?$/.test(text)) {
+    return only('serial', textOf(new Date(dayZero + Number.parseInt(text, 10) * DAY)))
   }
   const compact = text.replace(/^((?:19|20)\d\d)(0\d|1[0-2])(\d\d)$/, '$1-$2-$3')
   const spaced = compact

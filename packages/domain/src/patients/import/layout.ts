@@ -24,7 +24,7 @@ export interface Layout {
 }
 
 const FOOTER =
-  /^((sous |sub ?|grand )?tota(l|ls|ux)|nombre|nb|count|sum|moyenne|page \d+|export(e|ed)?|extrait|edite|edition|imprime|genere|generated|printed|source|fin d[eu]|end of|\d+ (patient|ligne|row|record|resultat)s?)\b/
+  /^((sous |sub ?|grand )?tota(l|ls|ux)|nombre|nb|count|sum|moyenne|page \d+|export(e|ed)?|extrait|edite (le|par)|edition|imprime|genere|generated|printed|source|fin d[eu]|end of|\d+ (patient|ligne|row|record|resultat)s?)\b/
 
 export function findLayout(sheets: Sheet[], chosenSheet: number | null, corrections: string): Layout {
   const headers = sheets.map(({ rows }) => findHeader(rows))
@@ -78,15 +78,14 @@ export function findLayout(sheets: Sheet[], chosenSheet: number | null, correcti
   }
 }
 
+const isLabel = (text: string): boolean => FOOTER.test(fold(text))
+
 /** In doubt a row is somebody, so that it is reported and not dropped. */
 function isNobody(cells: Cell[], header: Cell[], { birthDate = -1, firstName = -1 }: Mapping): boolean {
   const born = textOf(cells[birthDate])
   if (born && born === textOf(header[birthDate])) return true
-  const first = textOf(cells.find(textOf))
-  if (!FOOTER.test(fold(first))) return false
-
   const name = textOf(cells[firstName])
-  const isNamed = name !== first && /\p{L}/u.test(name) && !/\d/.test(name)
-  const isDated = born !== first && /\d\D+\d+\D+\d|\d{5}|\p{L}\W+\d/u.test(born)
-  return !isNamed && !isDated
+  const isNamed = /\p{L}/u.test(name) && !isLabel(name)
+  const isDated = /\d\D+\d+\D+\d|\d{5}|\p{L}\W+\d/u.test(born) && !isLabel(born)
+  return !isNamed && !isDated && cells.some((cell) => isLabel(textOf(cell)))
 }

@@ -75,6 +75,7 @@ export function readList(
   const { order, basis, hasSerials, readings } = readBirthDates(written, {
     chosen: choices.dateOrder ?? null,
     presumed,
+    countsFrom1904: sheets[layout.sheet - 1]?.countsFrom1904,
     now,
   })
   const problems = [

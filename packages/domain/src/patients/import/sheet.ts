@@ -7,6 +7,8 @@ export interface Sheet {
   rows: Cell[][]
   /** From this row on, a stray quotation mark hides where cells end. */
   brokenRow?: number
+  /** Its workbook counts days from 1904, as old Macs did. */
+  countsFrom1904?: boolean
 }
 
 export const MAX_LIST_ROWS = 100_000
@@ -22,7 +24,8 @@ export function textOf(cell: Cell): string {
   if (cell instanceof Date) return cell.toJSON()?.slice(0, 10) ?? '#'
   const text = String(cell)
     .normalize('NFC')
-    .replace(/[\u00ad\u200b\u2060\ufeff]/g, '')
+    .replace(/[\0\u00ad\u200b\u2060\ufeff]/g, '')
+    .replace(/[０-９]/g, (figure) => figure.normalize('NFKC'))
     .replace(/\s+/g, ' ')
     .trim()
     .replace(/^=?"([^"]*)"$|^'([+\d].*)$/, '$1$2')

@@ -29,11 +29,13 @@ export function sexReader(column: string[]): (text: string) => Sex | undefined {
     WORDS.get(fold(text)) ?? sexOfTitle(text) ?? (readsCodes ? CODES.get(code(text)) : undefined)
 }
 
+const THOUSANDS = /^[1-9]\d{0,2}([ ,.'’]\d{3}){2,}$/
 const SCIENTIFIC = /^\d(?:[.,](\d+))?E\+?(\d+)$/i
 
 /** The figures of a number as a spreadsheet shows it, or null when some were rounded away. */
 function unrounded(text: string): string | null {
   const [isScientific, decimals = '', exponent] = text.match(SCIENTIFIC) ?? []
+  if (THOUSANDS.test(text)) return text.replace(/\D/g, '')
   if (!isScientific) return text.replace(/^(\d{9,})[.,]0+$/, '$1')
   return decimals.length === Number(exponent) ? text.charAt(0) + decimals : null
 }
@@ -42,7 +44,7 @@ function unrounded(text: string): string | null {
 export function readPhone(text: string): Reading<string> {
   const phone = unrounded(text)
   if (phone === null) return { problem: 'rounded' }
-  if (/^[1-9]([ .]?\d\d){4}$|^[1-9]\d\d \d{3} \d{3}$/.test(phone)) return { value: `0${phone}` }
+  if (/^[1-9]([ .]?\d\d){4}$/.test(phone)) return { value: `0${phone}` }
   return { value: /^(33|262|59[046])[1-9]\d{8}$/.test(phone) ? `+${phone}` : phone }
 }
 

@@ -17,7 +17,7 @@ const CAUSES: Record<ProblemCode, (problem: Problem) => string> = {
   other_sheet: ({ value }) => `The sheet "${value}" lists patients too, and was not read (sheet).`,
   column_twice: ({ field, value }) => `Column ${value} is also headed ${field}, and was not read (columns).`,
   date_serials: () =>
-    'Some birth dates are numbers of days, and were counted from 1900 as Excel does by default. Check one.',
+    'Some birth dates are plain numbers, and were read as a spreadsheet counts days. Check one.',
   missing: ({ field }) => `${field} is empty.`,
   invalid: ({ field, value }) => `"${value}" is not a valid ${field}.`,
   garbled: ({ value }) => `The accents of "${value}" are garbled. Save the list as CSV UTF-8 or as xlsx.`,

@@ -7,7 +7,7 @@ import {
   MAX_UNZIPPED_BYTES,
   type Sheet,
 } from '@telemed/domain/patients/import/sheet'
-import { unzipSync } from 'fflate'
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate'
 import { fileTypeFromBuffer } from 'file-type'
 import { chardet } from 'jschardet'
 import Papa from 'papaparse'
@@ -18,6 +18,8 @@ import { Refused } from '#core/refusal'
 const ENCODINGS = ['utf-8', 'utf-8-sig', 'utf-16', 'utf-16-le', 'utf-16-be', 'cp1252']
 /** The stream that holds a workbook under a password. */
 const ENCRYPTED = Buffer.from('EncryptedPackage', 'utf16le')
+const WORKBOOK = 'xl/workbook.xml'
+const DATE_1904 = /date1904=["'](1|true)["']/
 /** Excel pads a CSV with empty rows as far as its cells were formatted, and a sheet ends here. */
 const MAX_LINES = 2 ** 20 + 1
 
@@ -29,7 +31,7 @@ export async function readSheets(bytes: Buffer): Promise<Sheet[]> {
   if (type?.ext === 'pdf') throw new Refused('list_is_pdf')
 
   const isZip = type && ['xlsx', 'xlsm', 'zip'].includes(type.ext)
-  const sheets = isZip ? await readXlsx(bytes) : [readCsv(bytes)]
+  const sheets = isZip ? await readXlsx(bytes).catch(damaged) : [readCsv(bytes)]
   for (const { rows } of sheets) {
     const filled = rows.filter((cells) => cells.some(Boolean))
     const isTooWide = filled.some((cells) => cells.slice(MAX_LIST_COLUMNS).some(Boolean))
@@ -39,24 +41,33 @@ export async function readSheets(bytes: Buffer): Promise<Sheet[]> {
   return sheets
 }
 
-function damaged(): never {
-  throw new Refused('file_damaged')
+function damaged(error: unknown): never {
+  throw error instanceof Refused ? error : new Refused('file_damaged')
 }
 
 async function readXlsx(bytes: Buffer): Promise<Sheet[]> {
-  // Nothing is unzipped here, and the reader gives no entry more room than it declares.
-  const entries: { name: string; originalSize: number }[] = []
-  try {
-    unzipSync(bytes, { filter: (entry) => !entries.push(entry) })
-  } catch {
-    damaged()
-  }
-  if (!entries.some(({ name }) => name === 'xl/workbook.xml')) throw new Refused('list_type')
-  if (entries.reduce((sum, entry) => sum + entry.originalSize, 0) > MAX_UNZIPPED_BYTES) {
-    throw new Refused('list_too_long')
-  }
-  const sheets = await readWorkbook(new Uint8Array(bytes).buffer).catch(damaged)
-  return sheets.map(({ sheet, data }) => ({ name: sheet, rows: data as Cell[][] }))
+  // No entry is given more room than it declares, here or by the reader.
+  let declared = 0
+  const { [WORKBOOK]: workbook } = unzipSync(bytes, {
+    filter({ name, originalSize }) {
+      declared += originalSize
+      if (declared > MAX_UNZIPPED_BYTES) throw new Refused('list_too_long')
+      return name === WORKBOOK
+    },
+  })
+  if (!workbook) throw new Refused('list_type')
+
+  // LibreOffice marks the 1904 system with "true". The reader knows "1" alone, and would be four years out.
+  const settings = strFromU8(workbook)
+  const countsFrom1904 = DATE_1904.test(settings)
+  const zip = countsFrom1904
+    ? zipSync(
+        { ...unzipSync(bytes), [WORKBOOK]: strToU8(settings.replace(DATE_1904, 'date1904="1"')) },
+        { level: 0 },
+      )
+    : bytes
+  const sheets = await readWorkbook(new Uint8Array(zip).buffer)
+  return sheets.map(({ sheet, data }) => ({ name: sheet, rows: data as Cell[][], countsFrom1904 }))
 }
 
 function readCsv(bytes: Buffer): Sheet {

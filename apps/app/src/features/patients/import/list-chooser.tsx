@@ -1,0 +1,48 @@
+import FileUp from 'lucide-react-native/icons/file-up'
+import { type ReactElement, useEffect, useState } from 'react'
+import { CAN_DROP, receiveFiles } from '@/platform/drop'
+import { type LocalFile, pickList } from '@/platform/picker'
+import { Button } from '@/ui/button'
+import { DropArea } from '@/ui/drop-area'
+import { useIsInFront } from '@/ui/in-front'
+import { Notice } from '@/ui/notice'
+import { Inline, Stack } from '@/ui/stack'
+import { Text } from '@/ui/text'
+import { useImportTexts } from './texts'
+
+export function ListChooser({ onFile }: { onFile(file: LocalFile): void }): ReactElement {
+  const texts = useImportTexts()
+  const [isHovering, setHovering] = useState(false)
+  const [problem, setProblem] = useState<'oneFile' | 'notProvided' | null>(null)
+
+  const isInFront = useIsInFront()
+  useEffect(() => {
+    const onFiles = ([file, second]: LocalFile[]): void =>
+      file && !second ? onFile(file) : setProblem('oneFile')
+    return isInFront ? receiveFiles({ onFiles, onHover: setHovering }) : undefined
+  }, [isInFront, onFile])
+
+  const pick = (): Promise<void> =>
+    pickList().then(
+      (file) => (file ? onFile(file) : undefined),
+      () => setProblem('notProvided'),
+    )
+  const button = <Button look="filled" icon={FileUp} label={texts.chooseFile} onPress={pick} />
+  return (
+    <Stack>
+      <Text>{texts.intro}</Text>
+      {CAN_DROP ? (
+        <DropArea isActive={isHovering}>
+          {button}
+          <Text size="small">{texts.drop}</Text>
+        </DropArea>
+      ) : (
+        <Inline>{button}</Inline>
+      )}
+      {problem && <Notice tone="warning" text={texts[problem]} />}
+      <Text size="small" color="muted">
+        {texts.needs}
+      </Text>
+    </Stack>
+  )
+}
