@@ -87,11 +87,11 @@ export function recogniseColumns(
     else if (field === 'lastName' && recognise(header[taken])?.rank !== rank) mapping.birthName ??= column
     else if (rows.some((row) => textOf(row[column]) !== textOf(row[taken]))) twice.push({ field, column })
   }
-  return { mapping: settleNames(mapping), twice }
+  return { mapping: settleNames(mapping, rows), twice }
 }
 
-/** "Nom du patient" holds both names when no column holds the first, and "Name" the last when one does. */
-function settleNames(mapping: Mapping): Mapping {
+/** "Nom du patient" holds both names when it shows them and no column holds the first, and "Name" the last when one does. */
+function settleNames(mapping: Mapping, rows: Cell[][]): Mapping {
   const { lastName, fullName, lastThenFirst, firstThenLast, ...rest } = mapping
   if (mapping.firstName !== undefined) {
     const last = lastName ?? (mapping.birthName === undefined ? fullName : undefined)
@@ -100,7 +100,9 @@ function settleNames(mapping: Mapping): Mapping {
   if (lastThenFirst !== undefined) return { ...rest, lastThenFirst }
   if (firstThenLast !== undefined) return { ...rest, firstThenLast }
   const both = fullName ?? lastName
-  return both === undefined ? rest : { ...rest, fullName: both }
+  if (both === undefined) return rest
+  const single = rows.filter((row) => !/[ ,]/.test(textOf(row[both]))).length
+  return { ...rest, [single > rows.length / 2 ? 'lastName' : 'fullName']: both }
 }
 
 export function correctMapping(mapping: Mapping, corrections: string): Mapping {

@@ -72,28 +72,25 @@ export function Rows({
     const fileId = finished[row] ?? (kind === 'left_out' ? null : patientId)
     if (fileId) return <Button look="quiet" label={texts.openFile} onPress={() => onOpen(fileId)} />
     if (dryRun || kind !== 'left_out') return null
-    const isEdited = row === editedRow
-    return (
-      <Button
-        look="quiet"
-        label={isEdited ? common.cancel : texts.finish}
-        onPress={() => setEditedRow(isEdited ? null : row)}
-      />
-    )
+    // One form at a time, so that nothing typed is lost.
+    if (editedRow !== null) return null
+    return <Button look="quiet" label={texts.finish} onPress={() => setEditedRow(row)} />
   }
 
   return (
     <Section title={texts.rowsOfFile}>
-      <Choice
-        label={texts.rowsOfFile}
-        isLabelHidden
-        options={kinds.map((value) => ({ value, label: texts[value](totals[value]) }))}
-        value={kind}
-        onChange={(next) => {
-          setChosen(next)
-          setShown(PAGE)
-        }}
-      />
+      {editedRow === null && (
+        <Choice
+          label={texts.rowsOfFile}
+          isLabelHidden
+          options={kinds.map((value) => ({ value, label: texts[value](totals[value]) }))}
+          value={kind}
+          onChange={(next) => {
+            setChosen(next)
+            setShown(PAGE)
+          }}
+        />
+      )}
       {kind === 'left_out' && (
         <Text size="small" color="muted">
           {dryRun ? texts.leftOutBefore : texts.leftOutAfter}
@@ -111,9 +108,10 @@ export function Rows({
               </Stack>
               {action(line)}
             </Inline>
-            {line.row === editedRow && kind === 'left_out' && (
+            {line.row === editedRow && (
               <StartedPatientForm
                 start={line.typed}
+                onCancel={() => setEditedRow(null)}
                 onSaved={({ id }) => {
                   setFinished({ ...finished, [line.row]: id })
                   setEditedRow(null)
