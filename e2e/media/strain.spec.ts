@@ -14,7 +14,7 @@ test('neither a restart of the server, a frozen page nor a flip interrupts the c
     /Reconnecting…|Connecting…|Connection lost|You are in the right place|“Odette” is waiting/
   const shown = await Promise.all([doctor, guest].map((party) => watchFor(party, interruption)))
 
-  // The guest comes back first, to a room that lists nobody else.
+  // The guest comes back first.
   const letDoctorBack = await cutOff(doctor.page, '/call/tickets')
   await clinic.restart(async () => {
     await guest.page.waitForTimeout(3000)
@@ -23,7 +23,7 @@ test('neither a restart of the server, a frozen page nor a flip interrupts the c
     await expect(text(doctor.page, /^Muted$/)).toBeVisible()
     await button(guest.page, 'Unmute').click()
   })
-  const seated = () => seatsOf(clinic.server.services, visit.actId).length
+  const seated = async () => (await seatsOf(clinic.db, visit.actId)).filter(({ lineId }) => lineId).length
   await expect.poll(seated).toBe(1)
   await expectExchange(doctor, guest)
   letDoctorBack()

@@ -9,6 +9,7 @@ import { directory } from './008-directory'
 import { patientImports } from './009-patient-imports'
 import { clinicalLoop } from './010-clinical-loop'
 import { accessLog } from './011-exports'
+import { sharedCalls } from './012-shared-calls'
 
 /** Run in the order of their names. A released migration is never edited. */
 export const MIGRATIONS: Record<string, string> = {
@@ -23,4 +24,5 @@ export const MIGRATIONS: Record<string, string> = {
   '009-patient-imports': patientImports,
   '010-clinical-loop': clinicalLoop,
   '011-exports': accessLog,
+  '012-shared-calls': sharedCalls,
 }

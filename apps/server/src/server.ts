@@ -1,7 +1,10 @@
 import type { AddressInfo } from 'node:net'
+import { setTimeout as sleep } from 'node:timers/promises'
+import { SECOND } from '@telemed/domain/time'
 import type { Feature } from '#core/feature'
 import { createApp } from '#core/http/app'
 import type { Console } from '#core/http/mount'
+import { createMetrics } from '#core/metrics'
 import { mailSweep, oldFailuresSweep } from '#core/outbox'
 import { createHub } from '#core/realtime/hub'
 import { socketSweep } from '#core/realtime/socket'
@@ -112,8 +115,10 @@ async function serveFrom(engine: Engine, options: ServerOptions): Promise<Server
     mailer: createMailer(config, clock, log),
     pushTransport: options.pushTransport ?? fetch,
     hub: await createHub(engine.bus, log),
+    metrics: createMetrics(),
+    isDraining: false,
     origin: () => config.publicUrl ?? `http://localhost:${port}`,
-    nudge: (name) => void (sweeps && sweeper.run(name)),
+    nudge: (name) => sweeper.nudge(name),
   }
   const sweeper = createSweeper(services, [
     ...features.flatMap((feature) => feature.sweeps ?? []),
@@ -122,6 +127,8 @@ async function serveFrom(engine: Engine, options: ServerOptions): Promise<Server
     oldFailuresSweep,
     ...engine.chores,
   ])
+
+  for (const feature of features) feature.start?.(services)
 
   const now = clock.now()
   const console: Console = {
@@ -152,6 +159,8 @@ async function serveFrom(engine: Engine, options: ServerOptions): Promise<Server
     consoleToken: console.token,
     sweep: () => sweeper.run(),
     async close() {
+      services.isDraining = true
+      if (sweeps && config.drainSeconds > 0) await sleep(config.drainSeconds * SECOND)
       const cut = setTimeout(() => {
         app.server.closeAllConnections()
         for (const socket of app.websocketServer.clients) socket.terminate()
@@ -159,7 +168,7 @@ async function serveFrom(engine: Engine, options: ServerOptions): Promise<Server
       await app.close()
       clearTimeout(cut)
       await Promise.all([sweeper.stop(), services.inspector.close()])
-      await services.hub.flush()
+      await services.hub.close()
       await engine.close()
     },
   }

@@ -19,8 +19,10 @@ export const UNREACHABLE: Failure = {
 }
 
 /** Whether the same request may succeed if it is simply sent again. */
-export function isPassing({ code }: Pick<Failure, 'code'>): boolean {
-  return code === 'unreachable' || code === 'server_error' || code === 'too_fast'
+export function isPassing({ code }: { code: string }): boolean {
+  return /^(unreachable|too_fast|server_error|database_unavailable|store_unavailable|storage_full)$/.test(
+    code,
+  )
 }
 
 export class RequestFailed extends Error {

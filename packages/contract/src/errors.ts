@@ -84,6 +84,12 @@ export const ERRORS = {
   locked: [429, 'Too many failed attempts. Try again in 15 minutes or reset your password.'],
   too_fast: [429, 'Too many requests. Try again later.'],
   server_error: [500, 'The server failed. The request can be repeated.'],
+  database_unavailable: [503, 'The database is unavailable. The request can be repeated.'],
+  store_unavailable: [503, 'The document store is unavailable. The request can be repeated.'],
+  storage_full: [
+    507,
+    'The server has no room left. The request can be repeated once its operator has made some.',
+  ],
 } as const satisfies Record<string, readonly [number, string]> & Record<Refusal, unknown>
 
 export type ErrorCode = keyof typeof ERRORS

@@ -8,6 +8,18 @@ export const useFailureTexts = defineTexts<Record<FailureCode, string>>({
     'Le serveur est injoignable. Vérifiez votre connexion.',
   ],
   server_error: ['The server had a problem.', 'Le serveur a rencontré un problème.'],
+  database_unavailable: [
+    'The service is unavailable for the moment.',
+    'Le service est momentanément indisponible.',
+  ],
+  store_unavailable: [
+    'Documents are unavailable for the moment.',
+    'Les documents sont momentanément indisponibles.',
+  ],
+  storage_full: [
+    'The server has no room left. Tell its operator.',
+    'Le serveur n’a plus d’espace libre. Prévenez son administrateur.',
+  ],
   invalid: ['Some of the information is not valid.', 'Certaines informations ne sont pas valides.'],
   file_empty: ['The file is empty.', 'Le fichier est vide.'],
   file_damaged: ['The file is damaged or incomplete.', 'Le fichier est endommagé ou incomplet.'],

@@ -1,5 +1,6 @@
 import { getSystemErrorMap } from 'node:util'
 import { RequestFailed } from '@telemed/client/result'
+import { DatabaseUnavailable } from '#platform/database/database'
 import { StoreUnavailable } from '#platform/files/file-store'
 import { StartupError } from '#platform/startup-error'
 import type { Server } from '../server'
@@ -11,7 +12,8 @@ export function fail(error: unknown): never {
 }
 
 function inPlainWords(error: unknown): string | undefined {
-  if (error instanceof StartupError || error instanceof StoreUnavailable) return error.message
+  if ([StartupError, StoreUnavailable, DatabaseUnavailable].some((kind) => error instanceof kind))
+    return (error as Error).message
   if (error instanceof RequestFailed) return error.failure.message
 
   const { errno = 0, path, syscall } = error as NodeJS.ErrnoException

@@ -9,4 +9,6 @@ export interface Feature {
   /** Sockets of its own, by path. Anyone may open one, so it checks its callers itself. */
   sockets?: Record<string, (services: Services, socket: WebSocket) => void>
   sweeps?: Sweep[]
+  /** Runs once, before the server listens. */
+  start?(services: Services): void
 }

@@ -5,6 +5,7 @@ import type { DocumentStore } from '#platform/files/encrypted-store'
 import type { Inspector } from '#platform/files/inspector'
 import type { Log } from '#platform/log'
 import type { Mailer } from '#platform/mailer'
+import type { Metrics } from './metrics'
 import type { Hub } from './realtime/hub'
 
 export interface Services {
@@ -18,6 +19,9 @@ export interface Services {
   /** The way to Expo's and the browsers' push services. */
   pushTransport(url: string, init: RequestInit): Promise<Response>
   hub: Hub
+  metrics: Metrics
+  /** It was told to stop, and still serves while the load balancer turns away from it. */
+  isDraining: boolean
   /** Where links point. It never comes from a request's Host header. */
   origin(): string
   /** Runs a sweep now, without waiting for it. */

@@ -27,6 +27,10 @@ export interface Config {
   phoneApps: PhoneApps
   /** How many reverse proxies stand in front, and so how much of X-Forwarded-For to believe. */
   proxies: number
+  /** How long a server that was told to stop goes on serving, while it says that it is not ready. */
+  drainSeconds: number
+  /** Without it, only a server that has no public URL gives its metrics. */
+  metricsToken: string | null
   logLevel: string
 }
 
@@ -73,9 +77,15 @@ export function readConfig(flags: Flags, environment: Environment, { serving = f
     turn: faults.note(() => relay(env)),
     phoneApps: faults.note(() => readPhoneApps(env)) ?? { ios: null, android: null },
     proxies: faults.note(() => wholeNumber('TELEMED_PROXIES', env.TELEMED_PROXIES || '0', 9)) ?? 0,
+    drainSeconds:
+      faults.note(() => wholeNumber('TELEMED_DRAIN_SECONDS', env.TELEMED_DRAIN_SECONDS || '0', 300)) ?? 0,
+    metricsToken: env.TELEMED_METRICS_TOKEN || null,
     logLevel: env.TELEMED_LOG || 'info',
   }
 
+  if (config.metricsToken && !/^\S{16,}$/.test(config.metricsToken)) {
+    faults.add('TELEMED_METRICS_TOKEN must have at least 16 characters, and no space.')
+  }
   if (!LOG_LEVELS.includes(config.logLevel)) {
     faults.add(`TELEMED_LOG must be one of ${LOG_LEVELS.join(', ')}.`)
   }

@@ -67,8 +67,9 @@ export function openRoomLine(options: RoomLineOptions): RoomLine {
   }
 
   function refused(because: RoomEnding): void {
-    // A restart of the server voids the tokens that it gave out.
-    if (because === 'link_expired' || because === 'server_error' || options.mayPass(because)) reconnectLater()
+    // A crash of the database voids the tokens that were given out.
+    if (because === 'link_expired' || isPassing({ code: because }) || options.mayPass(because))
+      reconnectLater()
     else options.onEnded(because)
   }
 

@@ -19,6 +19,7 @@ import { checkOrigin, sessionOf } from './caller'
 import { answerError } from './errors'
 import { commonHeaders } from './headers'
 import { type Console, mountRoute } from './mount'
+import { serveProbes } from './probes'
 import { serveWebApp } from './web-app'
 
 export async function createApp(
@@ -32,6 +33,8 @@ export async function createApp(
     // Long enough for 20 MB on a poor mobile link.
     requestTimeout: 15 * MINUTE,
     exposeHeadRoutes: false,
+    // What still arrives on an open connection during a stop is answered, and the connection then closed.
+    return503OnClosing: false,
     frameworkErrors: (error, request, reply) => answerError(log, error, request, reply),
   })
   app.decorateRequest('session', null).decorateRequest('guest', null)
@@ -47,13 +50,14 @@ export async function createApp(
     checkOrigin(config, request)
   })
   parseBodies(app)
+  serveProbes(app, services)
 
   const routes = features.flatMap((feature) => feature.routes)
   for (const [path, serve] of features.flatMap(({ sockets = {} }) => Object.entries(sockets))) {
     app.get(path, { websocket: true }, (socket) => serve(services, socket))
   }
   for (const route of routes) mountRoute(app, services, console, route)
-  app.get('/healthz', { exposeHeadRoute: true }, async () => ({ ok: true }))
+
   app.get('/api/openapi.json', async () => openApiDocument(api, VERSION))
   const calls = socketRoutes(routes)
   app.get<{ Querystring: { account?: string } }>(

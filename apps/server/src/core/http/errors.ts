@@ -2,6 +2,7 @@ import { ERRORS, type ErrorCode } from '@telemed/contract/errors'
 import { MAX_DOCUMENT_BYTES } from '@telemed/domain/documents/file-rules'
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify'
 import type { Log } from '#platform/log'
+import { refusalOf } from '../failures'
 import { Refused } from '../refusal'
 
 /** A client that is still sending cannot read its refusal, so a body up to this size is read and dropped. */
@@ -21,9 +22,8 @@ export function answerError(
   request: FastifyRequest,
   reply: FastifyReply,
 ): void {
-  const { body } = error instanceof Refused ? error : toRefusal(error, request)
-  if (body.code === 'server_error')
-    log.error({ err: error, route: request.routeOptions.url }, 'A request failed')
+  const cause = error instanceof Refused ? error : (asBadRequest(error, request) ?? error)
+  const { body } = refusalOf(log, cause, { route: request.routeOptions.url })
 
   if (Number(request.headers['content-length'] ?? 0) <= MAX_DRAINED_BYTES) reply.removeHeader('connection')
   else reply.header('connection', 'close')
@@ -31,10 +31,10 @@ export function answerError(
   reply.status(ERRORS[body.code][0]).type('application/json').send(body)
 }
 
-function toRefusal({ code, statusCode = 500 }: FastifyError, request: FastifyRequest): Refused {
+function asBadRequest({ code, statusCode = 500 }: FastifyError, request: FastifyRequest): Refused | null {
   const tooLarge: ErrorCode =
     request.routeOptions.bodyLimit === MAX_DOCUMENT_BYTES ? 'file_too_large' : 'too_large'
   if (statusCode === 413) return new Refused(tooLarge)
   if (statusCode === 415) return new Refused('not_json')
-  return statusCode < 500 ? new Refused('invalid', BAD_REQUESTS[code]) : new Refused('server_error')
+  return statusCode < 500 ? new Refused('invalid', BAD_REQUESTS[code]) : null
 }

@@ -1,9 +1,8 @@
-import { randomUUID } from 'node:crypto'
 import { CLOSE_CODES, type ServerFrame } from '@telemed/contract/socket'
-import { batched } from '#platform/batched'
 import type { Bus } from '#platform/database/database'
 import type { Log } from '#platform/log'
 import type { Session } from '../sessions'
+import { openRelay } from './relay'
 
 export type Publication =
   /** Other servers are sent ids alone, so a frame with content names the hint that stands for it. */
@@ -11,29 +10,36 @@ export type Publication =
   /** Closes the sockets of an account, or of some of its sessions. */
   | { revoke: string; sessionIds?: string[] }
 
+/** What servers say to each other, and to no socket. */
+interface Word {
+  topic: string
+  content: unknown
+}
+
 export interface Connection {
   session: Session
   send(text: string): void
   close(code: number): void
 }
 
-/** The open sockets of this process, and the way to those of the others. */
+/** The open sockets of this process, and the way to the other processes. */
 export interface Hub {
   /** Returns the function that takes the connection out again. */
   add(connection: Connection): () => void
   connections(): Connection[]
   publish(publication: Publication): void
+  /** At most once: what matters must also follow from the database. */
+  tellOthers(topic: string, content: unknown): void
+  /** A topic has one listener. */
+  subscribe<Content>(topic: string, listener: (content: Content) => void): void
   /** Resolves when the other processes have been told all that was published. */
   flush(): Promise<void>
+  close(): Promise<void>
 }
 
-/** A NOTIFY carries under 8,000 bytes. Ids and kinds are ASCII, so a character is a byte. */
-const BYTES_A_MESSAGE = 7900
-const IDS_A_MESSAGE = 150
-
 export async function createHub(bus: Bus | null, log: Log): Promise<Hub> {
-  const self = randomUUID()
   const byAccount = new Map<string, Set<Connection>>()
+  const listeners = new Map<string, (content: never) => void>()
   const connections = (): Connection[] => [...byAccount.values()].flatMap((own) => [...own])
 
   function audience(to: string[] | 'operators' | 'everyone'): Connection[] {
@@ -52,22 +58,15 @@ export async function createHub(bus: Bus | null, log: Log): Promise<Hub> {
     }
   }
 
-  const relay = batched<Publication[], void>(async (batch) => {
-    const messages = pack(self, batch.flat())
-    if (messages.length > 0)
-      await bus?.send(messages).catch((err) => log.warn({ err }, 'Could not relay changes'))
-    return []
-  })
-
-  await bus?.listen(
-    (message) => {
-      const [sender, ...lines] = message.split('\n')
-      if (sender !== self) for (const line of lines) deliver(JSON.parse(line))
-    },
-    () => {
-      for (const { close } of connections()) close(CLOSE_CODES.resync)
-    },
-  )
+  const relay =
+    bus &&
+    (await openRelay<Publication | Word>(bus, log, {
+      onItem: (item) =>
+        'topic' in item ? listeners.get(item.topic)?.(item.content as never) : deliver(item),
+      onGap() {
+        for (const { close } of connections()) close(CLOSE_CODES.resync)
+      },
+    }))
 
   return {
     connections,
@@ -81,33 +80,15 @@ export async function createHub(bus: Bus | null, log: Log): Promise<Hub> {
     },
     publish(publication) {
       deliver(publication)
-      if (bus) void relay(inSmallParts(publication))
+      relay?.send(
+        'revoke' in publication
+          ? publication
+          : { to: publication.to, frame: publication.relayAs ?? publication.frame },
+      )
     },
-    flush: () => relay([]),
+    tellOthers: (topic, content) => relay?.send({ topic, content }),
+    subscribe: (topic, listener) => void listeners.set(topic, listener),
+    flush: async () => relay?.flush(),
+    close: async () => relay?.close(),
   }
-}
-
-/** A message is its sender, then one publication a line. */
-function pack(sender: string, publications: Publication[]): string[] {
-  const messages: string[] = []
-  for (const publication of publications) {
-    const line = `\n${JSON.stringify(publication)}`
-    const last = messages.at(-1)
-    if (last && last.length + line.length <= BYTES_A_MESSAGE) messages[messages.length - 1] += line
-    else messages.push(sender + line)
-  }
-  return messages
-}
-
-function inSmallParts(publication: Publication): Publication[] {
-  const slices = (ids: string[]): string[][] =>
-    Array.from({ length: Math.ceil(ids.length / IDS_A_MESSAGE) }, (_, part) =>
-      ids.slice(part * IDS_A_MESSAGE, (part + 1) * IDS_A_MESSAGE),
-    )
-  if ('revoke' in publication) {
-    const { sessionIds } = publication
-    return sessionIds ? slices(sessionIds).map((ids) => ({ ...publication, sessionIds: ids })) : [publication]
-  }
-  const { to, frame, relayAs = frame } = publication
-  return (Array.isArray(to) ? slices(to) : [to]).map((part) => ({ to: part, frame: relayAs }))
 }

@@ -1,6 +1,7 @@
 import { api, namedEndpoints } from '@telemed/contract/api'
 import type { CallFrame, ServerFrame } from '@telemed/contract/socket'
 
+import { refusalOf } from '../failures'
 import { Refused, valid } from '../refusal'
 import type { Exchange, Route } from '../route'
 import type { Services } from '../services'
@@ -29,8 +30,9 @@ export async function answerCall(
   session: Session,
   frame: CallFrame,
 ): Promise<ServerFrame> {
+  const route = routes.get(frame.call)
+  const call = route ? frame.call : 'unknown'
   try {
-    const route = routes.get(frame.call)
     if (!route) throw new Refused('invalid', 'There is no such call.')
     const { callers, input: schema } = route.endpoint
     if (callers !== 'anyone' && callers !== 'guest') admit(session, callers)
@@ -38,17 +40,12 @@ export async function answerCall(
       throw new Refused('invalid', 'The input must be an object.')
     const input = valid(schema, frame.input)
 
-    return {
-      type: 'result',
-      id: frame.id,
-      value: await route.handle(services, { session, guest: null }, input, NO_EXCHANGE),
-    }
+    const value = await route.handle(services, { session, guest: null }, input, NO_EXCHANGE)
+    services.metrics.socketCalls.inc({ call, outcome: 'ok' })
+    return { type: 'result', id: frame.id, value }
   } catch (err) {
-    if (!(err instanceof Refused)) services.log.error({ err, call: frame.call }, 'A call failed')
-    return {
-      type: 'error',
-      id: frame.id,
-      error: (err instanceof Refused ? err : new Refused('server_error')).body,
-    }
+    const { body } = refusalOf(services.log, err, { route: call })
+    services.metrics.socketCalls.inc({ call, outcome: body.code })
+    return { type: 'error', id: frame.id, error: body }
   }
 }

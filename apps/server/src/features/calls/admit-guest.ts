@@ -4,35 +4,39 @@ import { audit } from '@telemed/domain/decision'
 import { lockAct } from '#core/access/acts'
 import { GUEST_ID } from '#core/access/guests'
 import { Refused } from '#core/refusal'
-import { staged } from '#core/route'
+import { command } from '#core/route'
 import { announceAct } from '#features/acts/apply-decision'
 import { loadInvitation } from '#features/acts/consultations/invitation'
 import { lastMessageSeq } from './call-messages'
 import { seatsOf } from './room/seats'
 
 /** Admits the very device whose name the professional read, and never one that has taken its place since. */
-export const admitGuest = staged(calls.admit, (ctx, { actId, partyId }) =>
-  ctx.transaction(async (tx) => {
-    const { act } = await lockAct(tx, actId)
-    const closed = whyClosed(act, tx.now)
-    if (closed) throw new Refused(closed)
-    const seats = seatsOf(ctx.services, actId)
-    if (!seats.some(({ holder }) => holder.session?.accountId === tx.me))
-      throw new Refused('not_started', 'Join the call first.')
+export const admitGuest = command(calls.admit, async (tx, { actId, partyId }) => {
+  const { act } = await lockAct(tx, actId)
+  const closed = whyClosed(act, tx.now)
+  if (closed) throw new Refused(closed)
+  const seats = await seatsOf(tx.db, actId)
+  if (!seats.some(({ holder }) => holder.accountId === tx.me))
+    throw new Refused('not_started', 'Join the call first.')
 
-    const invitation = await loadInvitation(tx, actId)
-    const waiting = seats.find(({ id, holder }) => id === partyId && holder.key === invitation.deviceHash)
-    if (!waiting) throw new Refused('guest_gone')
-    if (invitation.admittedAfterSeq !== null) return {}
+  const invitation = await loadInvitation(tx, actId)
+  const waiting = seats.find((seat) => seat.partyId === partyId && seat.holder.key === invitation.deviceHash)
+  if (!waiting) throw new Refused('guest_gone')
+  if (invitation.admittedAfterSeq !== null) return {}
 
-    const admittedAfterSeq = await lastMessageSeq(tx, actId)
-    await tx.db
-      .updateTable('invitations')
-      .set({ admittedAfterSeq, waitingUntil: null })
-      .where('actId', '=', actId)
-      .execute()
-    await announceAct(tx, act, [audit('guest_admitted')])
-    await announceAct({ ...tx, me: GUEST_ID }, act, [audit('joined')])
-    return {}
-  }),
-)
+  const admittedAfterSeq = await lastMessageSeq(tx, actId)
+  await tx.db
+    .updateTable('invitations')
+    .set({ admittedAfterSeq, waitingUntil: null })
+    .where('actId', '=', actId)
+    .execute()
+  await tx.db
+    .updateTable('callSeats')
+    .set({ admitted: true })
+    .where('actId', '=', actId)
+    .where('partyId', '=', partyId)
+    .execute()
+  await announceAct(tx, act, [audit('guest_admitted')])
+  await announceAct({ ...tx, me: GUEST_ID }, act, [audit('joined')])
+  return {}
+})

@@ -7,6 +7,7 @@ import { guestContent, guestMessages, guestPreview, guestSend, guestUpload } fro
 import { reportIncident } from './report-incident'
 import { serveRoomSocket } from './room/socket'
 import { roomsSweep } from './room/sweep'
+import { tidySweep } from './room/tidy-sweep'
 import { guestTicket, professionalTicket } from './tickets'
 
 export const callsFeature: Feature = {
@@ -28,5 +29,5 @@ export const callsFeature: Feature = {
     guestPreview,
   ],
   sockets: { [ROOM_SOCKET_PATH]: serveRoomSocket },
-  sweeps: [roomsSweep],
+  sweeps: [roomsSweep, tidySweep],
 }

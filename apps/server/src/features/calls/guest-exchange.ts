@@ -14,14 +14,14 @@ const asAuthor = ({ invitation }: Visit) => ({ authorId: null, authorName: invit
 
 export const guestMessages = staged(guest.messages, (ctx) =>
   ctx.transaction(async (tx) => {
-    const { act, afterSeq } = await lockAdmittedVisit(tx, ctx.services)
+    const { act, afterSeq } = await lockAdmittedVisit(tx)
     return { items: await readMessages(tx, act.id, afterSeq), next: null }
   }),
 )
 
 export const guestSend = staged(guest.send, (ctx, { id, body }) =>
   ctx.transaction(async (tx) => {
-    const visit = await lockAdmittedVisit(tx, ctx.services)
+    const visit = await lockAdmittedVisit(tx)
     await postMessage(tx, visit.act, { id, ...asAuthor(visit), body, documentId: null })
     return {}
   }),
@@ -29,10 +29,10 @@ export const guestSend = staged(guest.send, (ctx, { id, body }) =>
 
 /** The document goes into the patient's file and onto the act, under the requester's care. */
 export const guestUpload = staged(guest.upload, async (ctx, { documentId, name }) => {
-  const { requesterId, patientId } = (await ctx.transaction((tx) => lockAdmittedVisit(tx, ctx.services))).act
+  const { requesterId, patientId } = (await ctx.transaction((tx) => lockAdmittedVisit(tx))).act
 
   async function decide(tx: Tx & AsGuest) {
-    const visit = await lockAdmittedVisit(tx, ctx.services)
+    const visit = await lockAdmittedVisit(tx)
     const attachment = {
       patientId,
       attachedIds: await attachedDocumentIds(tx, visit.act.id),
@@ -60,7 +60,7 @@ export const guestUpload = staged(guest.upload, async (ctx, { documentId, name }
 function readShared(endpoint: typeof guest.content, part: 'original' | 'preview'): Route {
   return staged(endpoint, async (ctx, { documentId }): Promise<Download> => {
     const document = await ctx.transaction(async (tx) => {
-      const { act, afterSeq } = await lockAdmittedVisit(tx, ctx.services)
+      const { act, afterSeq } = await lockAdmittedVisit(tx)
       const shared = await tx.db
         .selectFrom('callMessages')
         .innerJoin('documents', 'documents.id', 'callMessages.documentId')

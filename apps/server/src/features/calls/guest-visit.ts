@@ -3,7 +3,6 @@ import { whyCodeIsVoid } from '@telemed/domain/consultations/invitation'
 import type { ActRow } from '#core/access/acts'
 import type { Guest } from '#core/access/guests'
 import { Refused } from '#core/refusal'
-import type { Services } from '#core/services'
 import type { Reader } from '#core/transaction'
 import { type InvitationRow, loadInvitation } from '#features/acts/consultations/invitation'
 import { seatsOf } from './room/seats'
@@ -36,14 +35,13 @@ export async function lockOwnVisit(tx: Reader & { guest: Guest }): Promise<Visit
  */
 export async function lockAdmittedVisit(
   tx: Reader & { guest: Guest },
-  services: Services,
 ): Promise<Visit & { afterSeq: number }> {
   const visit = await lockOwnVisit(tx)
   const closed = whyClosed(visit.act, tx.now)
   if (closed) throw new Refused(closed)
   const afterSeq = visit.invitation.admittedAfterSeq
   if (afterSeq === null) throw new Refused('not_admitted')
-  const over = seatsOf(services, visit.act.id).length === 0 && whyCodeIsVoid(visit.act, tx.now)
-  if (over) throw new Refused(over)
+  const over = whyCodeIsVoid(visit.act, tx.now)
+  if (over && (await seatsOf(tx.db, visit.act.id)).length === 0) throw new Refused(over)
   return { ...visit, afterSeq }
 }

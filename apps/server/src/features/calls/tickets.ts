@@ -10,44 +10,46 @@ import { lockAct } from '#core/access/acts'
 import { enforceLimit, type RateLimit } from '#core/rate-limit'
 import { allowed, Refused } from '#core/refusal'
 import { staged } from '#core/route'
-import { perServer, type Services } from '#core/services'
+import type { Services } from '#core/services'
 import { signingIdentity } from '#features/acts/signature'
 import type { Config } from '#platform/config'
+import type { Holder } from '#platform/database/tables/consultations'
 import { newToken, sha256 } from '#platform/secrets'
 import { lockOwnVisit } from './guest-visit'
-import { type Holder, seatsOf } from './room/seats'
+import { isProfessional, seatsOf } from './room/seats'
 
 const TOKEN_LIFETIME_MS = 2 * MINUTE
 /** Each reconnection brings new credentials. */
 const RELAY_LIFETIME_MS = 2 * HOUR
 const TICKETS_BY_DEVICE: RateLimit = { name: 'ticket', most: 120, perMs: MINUTE }
 
-/** In the order in which they run out. A restart voids them, and clients simply ask again. */
-const issued = perServer(() => new Map<string, { actId: string; holder: Holder; expiresAt: Instant }>())
-
-function issueTicket(services: Services, actId: string, holder: Holder): Ticket {
-  const now = services.clock.now()
-  const tickets = issued(services)
-  for (const [old, { expiresAt }] of tickets) {
-    if (expiresAt > now) break
-    tickets.delete(old)
-  }
-  const token = newToken()
-  tickets.set(token, { actId, holder, expiresAt: after(now, TOKEN_LIFETIME_MS) })
-  return { roomName: actId, token, iceServers: relaysFor(services.config, holder, now) }
+async function issueTicket({ db, clock, config }: Services, actId: string, holder: Holder): Promise<Ticket> {
+  const [token, now] = [newToken(), clock.now()]
+  await db
+    .insertInto('callTickets')
+    .values({ tokenHash: sha256(token), actId, holder, expiresAt: after(now, TOKEN_LIFETIME_MS) })
+    .execute()
+  return { roomName: actId, token, iceServers: relaysFor(config, holder.key, now) }
 }
 
-/** Whose token this is. It works once. */
-export function redeemTicket(services: Services, roomName: string, token: string): Holder | null {
-  const ticket = issued(services).get(token)
-  issued(services).delete(token)
-  return ticket?.actId === roomName && services.clock.now() < ticket.expiresAt ? ticket.holder : null
+/** Whose token this is. It works once, on any server. */
+export async function redeemTicket(
+  { db, clock }: Services,
+  roomName: string,
+  token: string,
+): Promise<Holder | null> {
+  const ticket = await db
+    .deleteFrom('callTickets')
+    .where('tokenHash', '=', sha256(token))
+    .returningAll()
+    .executeTakeFirst()
+  return ticket?.actId === roomName && clock.now() < ticket.expiresAt ? ticket.holder : null
 }
 
 /** coturn's `use-auth-secret`: the user name says when it runs out, and the password signs that. */
-function relaysFor({ turn }: Config, holder: Holder, now: Instant): Ticket['iceServers'] {
+export function relaysFor({ turn }: Config, holderKey: string, now: Instant): Ticket['iceServers'] {
   if (!turn) return []
-  const username = `${Math.floor((Date.parse(now) + RELAY_LIFETIME_MS) / 1000)}:${sha256(holder.key).slice(0, 16)}`
+  const username = `${Math.floor((Date.parse(now) + RELAY_LIFETIME_MS) / 1000)}:${sha256(holderKey).slice(0, 16)}`
   return [
     {
       urls: turn.urls,
@@ -64,7 +66,7 @@ export const professionalTicket = staged(calls.ticket, async (ctx, { actId }) =>
     const { act, actor } = await lockAct(tx, actId)
     allowed(joinCall(act, actor, tx.now))
     const role = actor.role === 'nurse' ? 'nurse' : 'requester'
-    return { key: tx.session.id, session: tx.session, role, name: displayName(await signingIdentity(tx)) }
+    return { key: tx.session.id, accountId: tx.me, role, name: displayName(await signingIdentity(tx)) }
   })
   return issueTicket(ctx.services, actId, holder)
 })
@@ -73,13 +75,13 @@ export const guestTicket = staged(guest.ticket, async (ctx) => {
   await enforceLimit(ctx, TICKETS_BY_DEVICE, ctx.guest.deviceHash)
   const { act, invitation } = await ctx.transaction(lockOwnVisit)
   const wasAdmitted = invitation.admittedAfterSeq !== null
-  const isProfessionalPresent = seatsOf(ctx.services, act.id).some(({ holder }) => holder.session)
+  const isProfessionalPresent = (await seatsOf(ctx.db, act.id)).some(isProfessional)
   const refusal = whyNotEnter(act, { boundTo: 'this device', wasAdmitted, isProfessionalPresent }, ctx.now)
   if (refusal) throw new Refused(refusal)
 
   return issueTicket(ctx.services, act.id, {
     key: ctx.guest.deviceHash,
-    session: null,
+    accountId: null,
     role: 'guest',
     name: invitation.guestName ?? '',
   })

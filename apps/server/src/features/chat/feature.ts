@@ -1,4 +1,5 @@
 import type { Feature } from '#core/feature'
+import { shareAllowances } from './allowance'
 import { createConversation } from './create-conversation'
 import { getConversation } from './get-conversation'
 import { listConversations, listUnread } from './list-conversations'
@@ -8,6 +9,7 @@ import { searchMessages } from './search-messages'
 import { sendMessage } from './send-message'
 
 export const chatFeature: Feature = {
+  start: shareAllowances,
   routes: [
     createConversation,
     listConversations,

@@ -86,7 +86,7 @@ test('a refused or failing message fails alone, and no text reaches the log', as
   expect((await heard()).map(({ message }) => [message.seq, message.body])).toEqual(
     upTo(3).map((n) => [n, `Zorglub ${n}`]),
   )
-  expect(clinic.logLines.join()).toContain('A call failed')
+  expect(clinic.logLines.join()).toContain('A request failed')
   expect(clinic.logLines.join()).not.toMatch(/zorglub/i)
 })
 

@@ -1,15 +1,13 @@
-import { chat, MESSAGE_RATE, type MessageView } from '@telemed/contract/chat'
+import { chat, type MessageView } from '@telemed/contract/chat'
 import { invalid, Refused } from '#core/refusal'
 import { staged } from '#core/route'
 import { perServer } from '#core/services'
 import { transact } from '#core/transaction'
 import { batched } from '#platform/batched'
-import { tokenBucket } from '#platform/token-bucket'
+import { maySend } from './allowance'
 import { type Posting, storeMessages } from './store-messages'
 
 type Outcome = MessageView | Error
-
-const allowances = perServer(() => new Map<string, () => boolean>())
 
 /** Everyone's sends share one transaction, and so one commit. */
 const storeTogether = perServer((services) => {
@@ -30,9 +28,7 @@ export const sendMessage = staged(
   chat.send,
   async ({ services, me, now }, { id, conversationId, body, documentId = null, writtenAt }) => {
     if (!body && !documentId) throw invalid({ body: { code: 'required' } })
-    const mayPass = allowances(services).get(me) ?? tokenBucket(services.clock, MESSAGE_RATE)
-    allowances(services).set(me, mayPass)
-    if (!mayPass()) throw new Refused('too_fast')
+    if (!maySend(services, me)) throw new Refused('too_fast')
 
     const outcome = await storeTogether(services)({
       id,

@@ -52,6 +52,26 @@ export function createDatabase(pool: pg.Pool): Database {
   })
 }
 
+/** The database is down, unreachable, overloaded or full. The same request may succeed later. */
+export class DatabaseUnavailable extends Error {
+  override readonly name = 'DatabaseUnavailable'
+  /** PostgreSQL's or the system's own code. */
+  readonly reason: string
+
+  constructor(cause: Error & { code?: string }) {
+    super(`The database is unavailable (${cause.code ?? cause.message}).`, { cause })
+    this.reason = cause.code ?? 'no_connection'
+  }
+}
+
+/** Connection, resources, shutdown, input and output, and a standby that cannot write. */
+const OUTAGE_CODES = /^(08(?!P01)|53|57P|58|25006)/
+
+function isOutage(error: Error): boolean {
+  // The driver reports a lost connection as a plain Error, and a value that it cannot send as a TypeError.
+  return error instanceof pg.DatabaseError ? OUTAGE_CODES.test(error.code ?? '') : error.constructor === Error
+}
+
 /** Names each statement after its text, so that a connection parses and plans it once. */
 function preparing(pool: pg.Pool): PostgresPool {
   const names = new Map<string, string>()
@@ -61,9 +81,15 @@ function preparing(pool: pg.Pool): PostgresPool {
   }
   return {
     async connect() {
-      const client = await pool.connect()
+      const client = await pool.connect().catch((error) => {
+        throw new DatabaseUnavailable(error)
+      })
       const query = (text: string, values: unknown[]) =>
-        values.length > 0 ? client.query({ name: nameOf(text), text, values }) : client.query(text)
+        (values.length > 0 ? client.query({ name: nameOf(text), text, values }) : client.query(text)).catch(
+          (error) => {
+            throw isOutage(error) ? new DatabaseUnavailable(error) : error
+          },
+        )
       return { query, release: () => client.release() } as unknown as PostgresPoolClient
     },
     end: () => pool.end(),

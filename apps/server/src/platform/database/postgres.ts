@@ -4,10 +4,15 @@ import type { Log } from '../log'
 import { StartupError } from '../startup-error'
 import { type Bus, createDatabase, createPool, type Engine } from './database'
 
-const CHANNEL = 'telemed'
+const CHANNEL = 'telemed_relay'
 
 export async function openPostgres(connectionString: string, log: Log): Promise<Engine> {
-  const config = { connectionString, connectionTimeoutMillis: 10 * SECOND }
+  const config = {
+    connectionString,
+    connectionTimeoutMillis: 10 * SECOND,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10 * SECOND,
+  }
   const pool = createPool({ ...config, max: 16, idleTimeoutMillis: 0 })
   // Without these listeners, a connection that the database drops would end the process.
   pool.on('error', (err) => log.warn({ err }, 'Lost a database connection'))
@@ -31,7 +36,7 @@ function notifyBus(pool: pg.Pool, config: pg.ClientConfig, log: Log): Bus & { cl
   let closed = false
 
   const listen: Bus['listen'] = async (onMessage, onGap) => {
-    const client = new pg.Client({ ...config, keepAlive: true })
+    const client = new pg.Client(config)
     listener = client
     client.on('notification', ({ payload }) => payload && onMessage(payload))
     client.on('error', (err) => log.warn({ err }, 'Lost the connection that listens for changes'))

@@ -1,95 +1,93 @@
-import { MAX_PARTIES, type Party, type RoomEnding, type RoomServerFrame } from '@telemed/contract/room'
+/**
+ * Who is in which call, in the database, so that any server can take any party. Silence is measured by the
+ * database's own clock: all servers agree on it, and moving the demo's must not drop a call.
+ */
+import { MAX_PARTIES, type RoomEnding, SEAT_KEPT_MS } from '@telemed/contract/room'
+import { type RawBuilder, type Selectable, sql } from 'kysely'
 import { GUEST_ID } from '#core/access/guests'
 import { recordAudit } from '#core/audit'
-import { perServer, type Services } from '#core/services'
-import type { Session } from '#core/sessions'
+import type { Services } from '#core/services'
 import { ROOMS_SWEEP } from '#core/sweeps'
-import { transact } from '#core/transaction'
+import { type Tx, transact } from '#core/transaction'
+import type { Database } from '#platform/database/database'
+import { isAmong } from '#platform/database/sql'
+import type { Tables } from '#platform/database/tables'
+import type { Holder } from '#platform/database/tables/consultations'
 
-/** One person on one device. */
-export interface Holder extends Pick<Party, 'role' | 'name'> {
-  /** A professional's session id, or the hash of a guest's device. */
-  key: string
-  session: Session | null
+export type Seat = Omit<Selectable<Tables['callSeats']>, 'heardAt'> & { silentMs: number }
+type Ending = NonNullable<Seat['ended']>
+
+export const SILENT_MS: RawBuilder<number> = sql`(extract(epoch from now() - heard_at) * 1000)::float8`
+
+/** In the order of arrival, with those who have gone. */
+export function readSeats(db: Database, actIds: string[]): Promise<Seat[]> {
+  return db
+    .selectFrom('callSeats')
+    .select(['actId', 'partyId', 'seq', 'holder', 'admitted', 'lineId', 'ended', SILENT_MS.as('silentMs')])
+    .where(isAmong('actId', actIds))
+    .orderBy('seq')
+    .execute()
 }
 
-export interface Line {
-  send(frame: RoomServerFrame): void
-  close(): void
+export async function seatsOf(db: Database, actId: string): Promise<Seat[]> {
+  return (await readSeats(db, [actId])).filter(({ ended, silentMs }) => !ended && silentMs <= SEAT_KEPT_MS)
 }
 
-export interface Seat {
-  id: string
-  holder: Holder
-  /** Null while its socket is down. */
-  line: Line | null
-  /** By the machine's own clock: moving the demo's must not drop a call. */
-  heardAt: number
-  admitted: boolean
-  /** The last room frame that it was sent. */
-  told: string
+export function isProfessional({ holder }: Pick<Seat, 'holder'>): boolean {
+  return holder.accountId !== null
 }
 
-interface LiveRoom {
-  seats: Map<string, Seat>
-  /** Parties who were announced as gone, and whom the others have therefore hung up on. */
-  gone: Set<string>
-}
-
-/** Who is in which call lives in this process. What must last (admission, status, the trail) is in the database. */
-export const liveRooms = perServer(() => new Map<string, LiveRoom>())
-
-export function seatsOf(services: Services, actId: string): Seat[] {
-  return [...(liveRooms(services).get(actId)?.seats.values() ?? [])]
-}
-
-export function whyNoSeat(
-  services: Services,
-  actId: string,
-  partyId: string,
-  holder: Holder,
-): RoomEnding | null {
-  const others = seatsOf(services, actId).filter((seat) => seat.holder.key !== holder.key)
-  if (liveRooms(services).get(actId)?.gone.has(partyId)) return 'lost'
-  if (others.some(({ id }) => id === partyId)) return 'id_conflict'
-  return holder.session && others.filter((seat) => seat.holder.session).length >= MAX_PARTIES - 1
+export function whyNoSeat(seats: Seat[], partyId: string, holder: Holder): RoomEnding | null {
+  const present = seats.filter(({ ended }) => !ended)
+  const others = present.filter((seat) => seat.holder.key !== holder.key)
+  // The others have hung up on a party that was announced as gone.
+  if (present.length > 0 && seats.some((seat) => seat.ended && seat.partyId === partyId)) return 'lost'
+  if (others.some((seat) => seat.partyId === partyId)) return 'id_conflict'
+  return isProfessional({ holder }) && others.filter(isProfessional).length >= MAX_PARTIES - 1
     ? 'room_full'
     : null
 }
 
-export function takeSeat(
-  services: Services,
-  actId: string,
-  { id: partyId, holder, admitted, line }: Pick<Seat, 'id' | 'holder' | 'admitted'> & { line: Line },
-): Seat {
-  const room = liveRooms(services).get(actId) ?? { seats: new Map(), gone: new Set() }
-  liveRooms(services).set(actId, room)
-  for (const seat of seatsOf(services, actId)) {
-    if (seat.id === partyId) seat.line?.close()
-    else if (seat.holder.key === holder.key) vacate(services, actId, seat, 'replaced')
-  }
-
-  // Whoever was put out while this party's socket was down must not go on hearing them.
-  if (room.seats.has(partyId)) for (const id of room.gone) line.send({ type: 'left', partyId: id })
-  const seat: Seat = { id: partyId, holder, line, heardAt: Date.now(), admitted, told: '' }
-  room.seats.set(partyId, seat)
-  services.nudge(ROOMS_SWEEP)
-  return seat
+/** Under the act's lock. A party that comes back keeps its place, on a new line. */
+export async function takeSeat(
+  tx: Tx,
+  seat: Pick<Seat, 'actId' | 'partyId' | 'holder' | 'admitted' | 'lineId'>,
+): Promise<void> {
+  const { admitted, lineId, holder } = seat
+  await tx.db
+    .insertInto('callSeats')
+    .values(seat)
+    .onConflict((conflict) =>
+      conflict
+        .columns(['actId', 'partyId'])
+        .doUpdateSet({ holder, admitted, lineId, ended: null, heardAt: sql`now()` }),
+    )
+    .execute()
 }
 
-/** Takes a party out, and has the others hang up on them: media does not pass through the server. */
-export function vacate(services: Services, actId: string, seat: Seat, because: RoomEnding | null): void {
-  const room = liveRooms(services).get(actId)
-  if (room?.seats.get(seat.id) !== seat) return
-  room.seats.delete(seat.id)
-  room.gone.add(seat.id)
-  if (because) seat.line?.send({ type: 'ended', because })
-  seat.line?.close()
-  for (const other of room.seats.values()) other.line?.send({ type: 'left', partyId: seat.id })
+/** Takes a party out, once. The others are then told to hang up on them: media does not pass through the server. */
+export async function endSeat(
+  tx: Tx,
+  { actId, partyId }: Pick<Seat, 'actId' | 'partyId'>,
+  because: Ending,
+): Promise<void> {
+  const seat = await tx.db
+    .updateTable('callSeats')
+    .set({ ended: because, heardAt: sql`now()` })
+    .where('actId', '=', actId)
+    .where('partyId', '=', partyId)
+    .where('ended', 'is', null)
+    .returning(['holder', 'admitted'])
+    .executeTakeFirst()
+  if (seat) tx.nudge(ROOMS_SWEEP)
+  if (seat?.admitted)
+    await recordAudit({ ...tx, me: seat.holder.accountId ?? GUEST_ID }, [{ action: 'left', actId }])
+}
 
-  services.nudge(ROOMS_SWEEP)
-  if (!seat.admitted) return
-  transact(services, { me: seat.holder.session?.accountId ?? GUEST_ID }, (tx) =>
-    recordAudit(tx, [{ action: 'left', actId }]),
-  ).catch((err) => services.log.error({ err }, 'Could not record that someone left a call'))
+export function vacate(
+  services: Services,
+  seat: Pick<Seat, 'actId' | 'partyId'>,
+  because: Ending,
+): Promise<void> {
+  return transact(services, { me: null }, (tx) => endSeat(tx, seat, because))
 }

@@ -1,63 +1,97 @@
-import {
-  type Party,
-  ROOM_BEAT_MS,
-  ROOM_SILENCE_LIMIT_MS,
-  type RoomEnding,
-  SEAT_KEPT_MS,
-} from '@telemed/contract/room'
+import { ROOM_BEAT_MS, ROOM_SILENCE_LIMIT_MS, type RoomEnding, SEAT_KEPT_MS } from '@telemed/contract/room'
 import { SHARED_IDLE_MS } from '@telemed/domain/accounts/session'
 import { whyClosed } from '@telemed/domain/acts/act'
 import { after, type Instant, MINUTE } from '@telemed/domain/time'
 import { sql } from 'kysely'
 import type { ActRow } from '#core/access/acts'
-import type { Services } from '#core/services'
+import { perServer, type Services } from '#core/services'
 import { liveSessions } from '#core/sessions'
 import { ROOMS_SWEEP, type Sweep } from '#core/sweeps'
 import { hint, transact } from '#core/transaction'
 import type { InvitationRow } from '#features/acts/consultations/invitation'
 import { isAmong } from '#platform/database/sql'
-import { liveRooms, type Seat, seatsOf, vacate } from './seats'
+import { isAway, type Line, linesOf, localLines, tell } from './lines'
+import { isProfessional, readSeats, type Seat, vacate } from './seats'
 
 type Facts = ActRow & InvitationRow & { lastMessageSeq: number }
 
+/** Since when this server has reached the database without a break. */
+const watch = perServer(() => ({ since: Date.now(), lastAt: Date.now() }))
+
 /**
- * Brings each live room into line with the database, and tells its parties what changed. Every change to an
- * act nudges it, so closing, admitting and reissuing need no events of their own.
+ * Brings the rooms that have a party on this server into line with the database, and tells those parties what
+ * changed. Every change to an act or a seat nudges it on every server, so closing, admitting and reissuing need no
+ * events of their own.
  */
 export const roomsSweep: Sweep = {
   name: ROOMS_SWEEP,
   everyMs: ROOM_BEAT_MS,
+  runsEverywhere: true,
   async run(services) {
-    const actIds = [...liveRooms(services).keys()]
-    if (actIds.length === 0) return
-
-    // Only seats taken before the reading are judged by it.
-    const seats = new Map(actIds.map((actId) => [actId, seatsOf(services, actId)]))
-    const everySeat = [...seats.values()].flat()
-    for (const seat of everySeat) beat(seat)
-    const [facts, standing] = await Promise.all([
-      readFacts(services, actIds),
-      prolongSessions(services, everySeat),
-    ])
-
-    for (const act of facts) {
-      for (const seat of seats.get(act.id) ?? []) {
-        const ending = whyEnded(seat, act, standing, services.clock.now())
-        if (ending) vacate(services, act.id, seat, ending)
-        else if (!seat.holder.session) seat.admitted = act.admittedAfterSeq !== null
-      }
-      tellParties(seatsOf(services, act.id), act.lastMessageSeq)
+    const rooms = localLines(services)
+    const actIds = [...rooms.keys()]
+    // Only lines that were there before the reading are judged by it.
+    const lines = new Map(actIds.map((actId) => [actId, linesOf(services, actId)]))
+    if (actIds.length > 0) {
+      await recordLines(services, [...lines.values()].flat())
+      await settleRooms(services, lines)
     }
-    for (const act of facts) await noteWaiting(services, act)
+    watchedMs(services)
+    for (const actId of actIds) if (rooms.get(actId)?.size === 0) rooms.delete(actId)
   },
 }
 
-function beat(seat: Seat): void {
-  const silentMs = Date.now() - seat.heardAt
-  if (silentMs > ROOM_SILENCE_LIMIT_MS) {
-    seat.line?.close()
-    seat.line = null
-  } else if (silentMs > ROOM_BEAT_MS / 2) seat.line?.send({ type: 'beat' })
+/** While no server could listen, nobody's silence counts. */
+function watchedMs(services: Services): number {
+  const [state, now] = [watch(services), Date.now()]
+  if (now - state.lastAt > ROOM_SILENCE_LIMIT_MS) state.since = now
+  state.lastAt = now
+  return now - state.since
+}
+
+/** Writes down when each party was last heard, and whose socket has closed. */
+async function recordLines(services: Services, lines: Line[]): Promise<void> {
+  const closed = lines.filter(({ isOpen }) => !isOpen)
+  const heard = lines.map(({ id, actId, isOpen, heardAt }) => ({
+    id,
+    actId,
+    isOpen,
+    ms: Date.now() - heardAt,
+  }))
+  for (const line of closed) if (line.hasLeft) await vacate(services, line, 'left')
+
+  const heardAt = sql`now() - line.ms * interval '1 millisecond'`
+  await sql`update call_seats set heard_at = ${heardAt}, line_id = case when line."isOpen" then line.id end
+    from json_to_recordset(${JSON.stringify(heard)}) as line(id uuid, "actId" uuid, "isOpen" boolean, ms integer)
+    where act_id = line."actId" and line_id = line.id and ended is null
+      and (not line."isOpen" or heard_at < ${heardAt} - interval '1 second')`.execute(services.db)
+
+  for (const line of closed) localLines(services).get(line.actId)?.delete(line)
+  if (closed.length > 0) services.nudge(ROOMS_SWEEP)
+}
+
+async function settleRooms(services: Services, lines: Map<string, Line[]>): Promise<void> {
+  const actIds = [...lines.keys()]
+  // The seats first, so that each is judged by facts at least as new as itself.
+  const everySeat = await readSeats(services.db, actIds)
+  const [facts, standing] = await Promise.all([
+    readFacts(services, actIds),
+    prolongSessions(services, everySeat),
+  ])
+  const mayBeLost = watchedMs(services) > SEAT_KEPT_MS
+  const rooms = new Map<string, Seat[]>(actIds.map((actId) => [actId, []]))
+  for (const seat of everySeat) rooms.get(seat.actId)?.push(seat)
+
+  for (const act of facts) {
+    const seats = rooms.get(act.id) ?? []
+    for (const seat of seats.filter(({ ended }) => !ended)) {
+      const isLost = mayBeLost && seat.silentMs > SEAT_KEPT_MS
+      seat.ended = whyEnded(seat, act, standing, services.clock.now()) ?? (isLost ? 'lost' : null)
+      if (seat.ended) await vacate(services, seat, seat.ended)
+    }
+    for (const line of lines.get(act.id) ?? []) if (line.isOpen) tell(line, seats, act.lastMessageSeq)
+  }
+  for (const act of facts) await noteWaiting(services, act, rooms.get(act.id) ?? [])
 }
 
 function readFacts({ db }: Services, actIds: string[]): Promise<Facts[]> {
@@ -77,7 +111,7 @@ function readFacts({ db }: Services, actIds: string[]): Promise<Facts[]> {
 /** Nobody is signed out for idleness during a call. Returns the sessions that still stand. */
 async function prolongSessions({ db, clock, config }: Services, seats: Seat[]): Promise<Set<string>> {
   const now = clock.now()
-  const ids = seats.flatMap(({ holder }) => holder.session?.id ?? [])
+  const ids = seats.filter((seat) => !seat.ended && isProfessional(seat)).map(({ holder }) => holder.key)
   const live = await liveSessions({ db, now }, ids, config)
 
   const expiresAt = after(now, SHARED_IDLE_MS)
@@ -87,51 +121,31 @@ async function prolongSessions({ db, clock, config }: Services, seats: Seat[]): 
   return new Set(live.map(({ id }) => id))
 }
 
-function whyEnded(
-  { holder, heardAt }: Seat,
-  act: Facts,
-  standing: Set<string>,
-  now: Instant,
-): RoomEnding | null {
+function whyEnded(seat: Seat, act: Facts, standing: Set<string>, now: Instant): RoomEnding | null {
   const closed = act.status === 'cancelled' ? 'act_cancelled' : whyClosed(act, now)
   if (closed) return closed
-  if (Date.now() - heardAt > SEAT_KEPT_MS) return 'lost'
-  if (holder.session) return standing.has(holder.key) ? null : 'signed_out'
-  return holder.key === act.deviceHash ? null : 'code_replaced'
-}
-
-function tellParties(seats: Seat[], lastMessageSeq: number): void {
-  const parties = seats.map(
-    ({ id, holder: { role, name }, admitted, line }): Party => ({ id, role, name, admitted, away: !line }),
-  )
-  for (const seat of seats) {
-    const room = { parties, lastMessageSeq: seat.admitted ? lastMessageSeq : 0 }
-    const told = JSON.stringify(room)
-    if (told !== seat.told) seat.line?.send({ type: 'room', room })
-    seat.told = told
-  }
+  if (isProfessional(seat)) return standing.has(seat.holder.key) ? null : 'signed_out'
+  return seat.holder.key === act.deviceHash ? null : 'code_replaced'
 }
 
 /** "Patient is waiting" is written with an end, so that a crash cannot leave it standing. */
-async function noteWaiting(services: Services, act: Facts): Promise<void> {
-  const seats = seatsOf(services, act.id)
-  const isAttended = seats.some(({ holder }) => holder.session)
+async function noteWaiting(services: Services, act: Facts, everySeat: Seat[]): Promise<void> {
+  const seats = everySeat.filter(({ ended }) => !ended)
+  const isAttended = seats.some(isProfessional)
   const isWaiting = seats.some(
-    ({ holder, line, admitted }) => !holder.session && line && !(admitted && isAttended),
+    (seat) => !isProfessional(seat) && !isAway(seat) && !(seat.admitted && isAttended),
   )
   const now = services.clock.now()
   const wasWaiting = act.waitingUntil !== null && act.waitingUntil > now
   const needsRenewal = isWaiting && (act.waitingUntil ?? now) < after(now, MINUTE / 2)
+  if (isWaiting === wasWaiting && !needsRenewal) return
 
-  if (isWaiting !== wasWaiting || needsRenewal) {
-    await transact(services, { me: null }, async (tx) => {
-      await tx.db
-        .updateTable('invitations')
-        .set({ waitingUntil: isWaiting ? after(now, MINUTE) : null })
-        .where('actId', '=', act.id)
-        .execute()
-      if (isWaiting !== wasWaiting) hint(tx, [act.requesterId, act.nurseId], { kind: 'act', id: act.id })
-    })
-  }
-  if (seats.length === 0 && seatsOf(services, act.id).length === 0) liveRooms(services).delete(act.id)
+  await transact(services, { me: null }, async (tx) => {
+    await tx.db
+      .updateTable('invitations')
+      .set({ waitingUntil: isWaiting ? after(now, MINUTE) : null })
+      .where('actId', '=', act.id)
+      .execute()
+    if (isWaiting !== wasWaiting) hint(tx, [act.requesterId, act.nurseId], { kind: 'act', id: act.id })
+  })
 }

@@ -1,0 +1,98 @@
+import { randomUUID } from 'node:crypto'
+import { SECOND } from '@telemed/domain/time'
+import { batched } from '#platform/batched'
+import type { Bus } from '#platform/database/database'
+import type { Log } from '#platform/log'
+
+/** Carries items to the other processes, in order, or says that some may have been lost. */
+export interface Relay<Item> {
+  send(item: Item): void
+  /** Resolves when all that was sent has gone. */
+  flush(): Promise<void>
+  close(): Promise<void>
+}
+
+interface Receiver<Item> {
+  onItem(item: Item): void
+  onGap(): void
+}
+
+/** A NOTIFY carries under 8,000 bytes. */
+const BYTES_A_PIECE = 7900
+const BEAT_MS = 2 * SECOND
+const SILENCE_LIMIT_MS = 10 * SECOND
+
+interface Peer {
+  /** The number of its last piece. */
+  count: number
+  heardAt: number
+  unfinished: string
+}
+
+/**
+ * A batch is JSON in ASCII, cut into numbered pieces, which one transaction delivers together. A process can die
+ * between a commit and its news, so each one beats, and one that goes silent without a goodbye counts as a gap.
+ */
+export async function openRelay<Item>(
+  bus: Bus,
+  log: Log,
+  { onItem, onGap }: Receiver<Item>,
+): Promise<Relay<Item>> {
+  const self = randomUUID()
+  const peers = new Map<string, Peer>()
+  let count = 0
+
+  async function post(items: Item[], lastMark: 'end' | 'bye'): Promise<void> {
+    const text = JSON.stringify(items).replace(/[\u0080-\uffff]/g, escaped)
+    const pieces: string[] = []
+    for (let at = 0; at < text.length; at += BYTES_A_PIECE) {
+      const mark = at + BYTES_A_PIECE < text.length ? 'more' : lastMark
+      pieces.push(`${self} ${++count} ${mark}\n${text.slice(at, at + BYTES_A_PIECE)}`)
+    }
+    await bus.send(pieces).catch((err) => items.length > 0 && log.warn({ err }, 'Could not relay changes'))
+  }
+  const postTogether = batched<Item[], void>((batch) => post(batch.flat(), 'end').then(() => []))
+
+  await bus.listen((piece) => {
+    const cut = piece.indexOf('\n')
+    const [sender = '', number, mark] = piece.slice(0, cut).split(' ')
+    if (sender === self) return
+
+    const known = peers.get(sender)
+    const text = (known?.unfinished ?? '') + piece.slice(cut + 1)
+    if (mark === 'bye') peers.delete(sender)
+    else
+      peers.set(sender, {
+        count: Number(number),
+        heardAt: Date.now(),
+        unfinished: mark === 'more' ? text : '',
+      })
+    if (known && Number(number) !== known.count + 1) onGap()
+    if (mark !== 'more') for (const item of JSON.parse(text)) onItem(item)
+  }, onGap)
+
+  const beats = setInterval(() => {
+    void postTogether([])
+    for (const [id, { heardAt }] of peers) {
+      if (Date.now() - heardAt <= SILENCE_LIMIT_MS) continue
+      peers.delete(id)
+      log.warn('Another server went silent, so clients are told to catch up')
+      onGap()
+    }
+  }, BEAT_MS).unref()
+  await postTogether([])
+
+  return {
+    send: (item) => void postTogether([item]),
+    flush: () => postTogether([]),
+    async close() {
+      clearInterval(beats)
+      await postTogether([])
+      await post([], 'bye')
+    },
+  }
+}
+
+function escaped(character: string): string {
+  return `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}`
+}
