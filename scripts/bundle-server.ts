@@ -11,6 +11,7 @@ export async function bundleServer(): Promise<void> {
       telemed: 'src/cli/main.ts',
       'embedded-worker': 'src/platform/database/embedded-worker.ts',
       'import-worker': 'src/features/patients/import/worker.ts',
+      'letter-worker': 'src/features/exports/pdf/letter-worker.ts',
       'inspector-worker': 'src/platform/files/inspector-worker.ts',
     },
     outdir: 'dist',

@@ -18,6 +18,7 @@ import { directoryFeature } from '#features/directory/feature'
 import { documentsFeature } from '#features/documents/feature'
 import { draftsFeature } from '#features/drafts/feature'
 import { expertsFeature } from '#features/experts/feature'
+import { exportsFeature } from '#features/exports/feature'
 import { homeFeature } from '#features/home/feature'
 import { instanceFeature } from '#features/instance/feature'
 import { networksFeature } from '#features/networks/feature'
@@ -50,6 +51,7 @@ const FEATURES: Feature[] = [
   actsFeature,
   callsFeature,
   directoryFeature,
+  exportsFeature,
   homeFeature,
   operatorFeature,
   pushesFeature,

@@ -9,6 +9,7 @@ import { documents } from './documents'
 import { drafts } from './drafts'
 import { type Endpoint, endpoint } from './endpoint'
 import { experts } from './experts'
+import { records } from './exports'
 import { guest } from './guest'
 import { networks } from './networks'
 import { notifications } from './notifications'
@@ -50,6 +51,7 @@ export const api = {
   patientImports,
   documents,
   acts,
+  records,
   drafts,
   networks,
   chat,

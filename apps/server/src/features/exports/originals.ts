@@ -1,0 +1,64 @@
+import { createHash } from 'node:crypto'
+import type { ActView } from '@telemed/contract/acts'
+import type { DocumentSummary } from '@telemed/contract/documents'
+import type { SelectQueryBuilder } from 'kysely'
+import { visibleDocuments } from '#core/access/documents'
+import type { ViewerContext } from '#core/access/viewer'
+import { Refused } from '#core/refusal'
+import type { Services } from '#core/services'
+import { selectSummaries } from '#features/documents/present'
+import { isAmong } from '#platform/database/sql'
+import type { Tables } from '#platform/database/tables'
+import { StoreUnavailable } from '#platform/files/file-store'
+
+export interface Original extends DocumentSummary {
+  sha256: string
+  storagePath: string
+}
+
+function selectOriginals(ctx: ViewerContext): SelectQueryBuilder<Tables, 'documents', Original> {
+  return selectSummaries(visibleDocuments(ctx.db, ctx))
+    .select(['sha256', 'storagePath'])
+    .orderBy('documents.uploadedAt')
+    .orderBy('documents.id')
+}
+
+export async function originalsOfAct(ctx: ViewerContext, { documents }: ActView): Promise<Original[]> {
+  const ids = documents.map(({ id }) => id)
+  const originals = await selectOriginals(ctx).where(isAmong('documents.id', ids)).execute()
+  return originals.sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id))
+}
+
+/** What a colleague filed under the patient and never shared is not among them. */
+export function originalsOfPatient(ctx: ViewerContext, patientId: string): Promise<Original[]> {
+  return selectOriginals(ctx).where('patientId', '=', patientId).execute()
+}
+
+function unreadable({ log }: Services, { id }: Original, err: unknown): unknown {
+  if (err instanceof StoreUnavailable) return err
+  log.error({ err, documentId: id }, 'A stored document is missing or damaged')
+  return new Refused('document_unreadable', `Document ${id} is missing or damaged. Restore it from a backup.`)
+}
+
+/** Finds a missing file while a refusal can still be sent. Damage further in shows only on reading. */
+export async function checkReadable(services: Services, originals: Original[]): Promise<void> {
+  for (const original of originals) {
+    const chunks = readWhole(services, original)
+    await chunks.next()
+    await chunks.return()
+  }
+}
+
+/** Ends well only if the bytes are those that were uploaded. */
+export async function* readWhole(services: Services, original: Original): AsyncGenerator<Uint8Array, void> {
+  try {
+    const hash = createHash('sha256')
+    for await (const chunk of await services.files.get(original.storagePath)) {
+      hash.update(chunk)
+      yield chunk
+    }
+    if (hash.digest('hex') !== original.sha256) throw new Error('Its hash is not that of the upload.')
+  } catch (error) {
+    throw unreadable(services, original, error)
+  }
+}
