@@ -1,4 +1,5 @@
 import { ACT_TYPES } from '@telemed/domain/acts/act'
+import { spacedInsuranceNumber } from '@telemed/domain/patients/naming'
 import Pencil from 'lucide-react-native/icons/pencil'
 import type { ReactElement } from 'react'
 import { client } from '@/data/client'
@@ -9,9 +10,9 @@ import { NoActOffline } from '@/features/acts/offline-notice'
 import { useActTexts } from '@/features/acts/texts'
 import { DocumentRow } from '@/features/documents/document-row'
 import { Uploader } from '@/features/documents/uploader'
+import { FileExports } from '@/features/exports/lazy-records'
 import { FileActions } from '@/features/patients/file-actions'
 import { usePatientTexts } from '@/features/patients/texts'
-import { spacedInsuranceNumber } from '@/features/patients/typed-patient'
 import { Button, IconButton } from '@/ui/button'
 import { Notice } from '@/ui/notice'
 import { Divider, Facts, Section } from '@/ui/section'
@@ -90,6 +91,7 @@ export function PatientScreen({ route }: ScreenProps<'Patient'>): ReactElement {
             <Uploader patientId={patientId} />
           </Section>
           <Divider />
+          <FileExports patient={patient} />
           <FileActions patient={patient} onDeleted={go.toStart} />
         </>
       )}

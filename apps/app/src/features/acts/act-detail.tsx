@@ -1,5 +1,6 @@
 import type { ActView } from '@telemed/contract/acts'
 import type { ReactElement } from 'react'
+import { ActExports } from '@/features/exports/lazy-records'
 import { Notice } from '@/ui/notice'
 import { Section } from '@/ui/section'
 import { Text } from '@/ui/text'
@@ -50,6 +51,7 @@ export function ActDetail({
       </Section>
       {inquiries}
       {writings}
+      <ActExports act={act} />
       <ActDocuments act={act} onOpen={onOpenDocument} onCompare={onCompare} />
       <Participants act={act} />
       {!isCandidate && <AuditTrail act={act} />}

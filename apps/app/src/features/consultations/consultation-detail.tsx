@@ -8,6 +8,7 @@ import { Declines } from '@/features/acts/network-request'
 import { Participants } from '@/features/acts/participants'
 import { useActTexts } from '@/features/acts/texts'
 import { useWritings } from '@/features/acts/use-writings'
+import { ActExports } from '@/features/exports/lazy-records'
 import { Notice } from '@/ui/notice'
 import { Section } from '@/ui/section'
 import { Text } from '@/ui/text'
@@ -49,6 +50,7 @@ export function ConsultationDetail({
       <Invitation act={act} />
       {isOpen && act.role === 'requester' && <Closing act={act} />}
       {writings}
+      <ActExports act={act} />
       <Measurements act={act} />
       <ActDocuments act={act} onOpen={onOpenDocument} onCompare={onCompare} />
       <Incidents incidents={act.incidents} />

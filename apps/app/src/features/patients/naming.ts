@@ -21,10 +21,7 @@ const useTexts = defineTexts({
   ],
 })
 
-/** The surname in capitals comes first, as on a wristband. */
-export function patientName({ firstName, lastName }: Pick<PatientSummary, 'firstName' | 'lastName'>): string {
-  return `${lastName.toUpperCase()} ${firstName}`
-}
+export { patientName } from '@telemed/domain/patients/naming'
 
 export function useAge(): (patient: Pick<PatientSummary, 'birthDate'>) => string {
   const texts = useTexts()

@@ -1,4 +1,5 @@
 import { parseCalendarDate } from '@telemed/domain/calendar-date'
+import { spacedInsuranceNumber } from '@telemed/domain/patients/naming'
 import { SEXES, type Sex } from '@telemed/domain/patients/patient'
 
 /** A patient as the form holds them. */
@@ -13,11 +14,6 @@ export interface TypedPatient {
 }
 
 export type PartlyKnown = { [Name in keyof TypedPatient]?: string | null | undefined }
-
-/** In the groups of the insurance card. */
-export function spacedInsuranceNumber(number: string): string {
-  return number.replace(/^(.)(..)(..)(..)(...)(...)(..)$/, '$1 $2 $3 $4 $5 $6 $7')
-}
 
 export function toTyped(patient: PartlyKnown | undefined): TypedPatient {
   return {
