@@ -11,8 +11,8 @@ interface Series {
   /** One for each label. Null where there is nothing to measure. */
   values: (number | null)[]
   color: keyof Colors
-  /** Drawn as an outline, so that neighbours differ by more than their colour. */
-  isHollow?: boolean
+  /** A pale inside, so that neighbours differ by more than their hue. */
+  fill?: keyof Colors
   /** For a series whose colour is a status. */
   icon?: Glyph
 }
@@ -45,11 +45,11 @@ export function ColumnChart({ labels, series, description, format, isSideBySide 
   const columns = labels.map((_, at) => series.map(({ values }) => values[at] ?? 0))
   const scale = scaleFor(Math.max(...(isSideBySide ? columns.flat() : columns.map(sum))))
   const top = scale[0] as number
-  const paint = ({ color, isHollow }: Series): ViewStyle => ({
+  const paint = ({ color, fill = color }: Series): ViewStyle => ({
     borderRadius: 2,
     borderWidth: 1.5,
     borderColor: colors[color],
-    backgroundColor: isHollow ? colors.surface : colors[color],
+    backgroundColor: colors[fill],
   })
 
   return (

@@ -67,7 +67,7 @@ function figuresOf(periods: ActivityView[], texts: ReturnType<typeof useTexts>):
       format,
       series: [
         { ...of('expertise'), color: 'primary' },
-        { ...of('teleconsultation'), color: 'primary', isHollow: true },
+        { ...of('teleconsultation'), color: 'primary', fill: 'primarySoft' },
         { ...of('assisted'), color: 'border' },
       ],
     },
@@ -77,9 +77,9 @@ function figuresOf(periods: ActivityView[], texts: ReturnType<typeof useTexts>):
       format,
       series: [
         { ...of('answered'), color: 'success', icon: CircleCheck },
-        { ...of('declined'), color: 'warning', icon: CircleX, isHollow: true },
+        { ...of('declined'), color: 'warning', fill: 'warningSoft', icon: CircleX },
         { ...of('expired'), color: 'danger', icon: TimerOff },
-        { name: texts.other, values: others, color: 'muted', isHollow: true },
+        { name: texts.other, values: others, color: 'border', fill: 'surface' },
       ],
     },
     {
@@ -89,7 +89,7 @@ function figuresOf(periods: ActivityView[], texts: ReturnType<typeof useTexts>):
       isSideBySide: true,
       series: [
         { ...hours('urgent'), color: 'primary' },
-        { ...hours('routine'), color: 'primary', isHollow: true },
+        { ...hours('routine'), color: 'primary', fill: 'primarySoft' },
       ],
     },
   ]

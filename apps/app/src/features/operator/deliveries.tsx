@@ -35,17 +35,27 @@ const useTexts = defineTexts({
   browserPush: ['Browser notification', 'Notification de navigateur'],
   to: [(kind: string, who: string) => `${kind} to ${who}`, (kind, who) => `${kind} pour ${who}`],
   patient: ['a patient', 'un patient'],
-  queued: [(moment: string) => `Queued ${moment}`, (moment) => `Créé : ${moment}`],
+  queued: [(moment: string) => `Queued ${moment}`, (moment) => `Créé\u00a0: ${moment}`],
   attempts: [
     (n: number) => (n === 1 ? '1 attempt' : `${n} attempts`),
     (n) => `${n} tentative${n > 1 ? 's' : ''}`,
   ],
-  nextTry: [(moment: string) => `next ${moment}`, (moment) => `prochaine : ${moment}`],
+  nextTry: [(moment: string) => `next ${moment}`, (moment) => `prochaine\u00a0: ${moment}`],
   trying: ['its turn has come', 'envoi imminent'],
   untried: ['Not tried yet', 'Pas encore tenté'],
+  unreachable: ['Cannot reach the service', 'Service injoignable'],
+  credentials: ['Sign-in refused', 'Identifiants refusés'],
+  refused: ['Refused by the mail server', 'Refusé par le serveur de messagerie'],
   retry: ['Try again', 'Réessayer'],
   retryAll: ['Try all again', 'Tout réessayer'],
 })
+
+/** The usual codes of Node and of the mailer, in words. Any other is shown as it is. */
+const CAUSES = [
+  [/^(ESOCKET|ECONN|ETIMEDOUT|EDNS|ENOTFOUND|EAI_AGAIN|TimeoutError)/, 'unreachable'],
+  [/^EAUTH$/, 'credentials'],
+  [/^(SMTP |EENVELOPE|EMESSAGE)/, 'refused'],
+] as const
 
 export function Deliveries({ group }: { group: (typeof DELIVERY_GROUPS)[number] }): ReactElement {
   const texts = useTexts()
@@ -86,6 +96,7 @@ function DeliveryRow({ delivery, onRetry }: { delivery: DeliveryView; onRetry():
   const format = useFormat()
   const now = useNow()
   const { kind, recipient, isForPatient, failure, attempts, createdAt, nextTryAt } = delivery
+  const cause = CAUSES.find(([codes]) => codes.test(failure ?? ''))?.[1]
   const who = isForPatient ? texts.patient : recipient
   const next = nextTryAt && (nextTryAt > now ? texts.nextTry(format.moment(nextTryAt, now)) : texts.trying)
   return (
@@ -100,7 +111,7 @@ function DeliveryRow({ delivery, onRetry }: { delivery: DeliveryView; onRetry():
         <Badge
           tone={nextTryAt ? 'warning' : 'danger'}
           icon={TriangleAlert}
-          label={failure ?? texts.untried}
+          label={dotted(cause && texts[cause], failure ?? texts.untried)}
         />
       </Stack>
       {nextTryAt && failure ? <Button label={texts.retry} onPress={onRetry} /> : null}

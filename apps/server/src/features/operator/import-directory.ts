@@ -9,6 +9,8 @@ import { oldDirectorySweep } from './old-directory-sweep'
 
 type ImportRow = Selectable<Tables['directoryImports']>
 
+const PARTS_BEFORE_PLANNING = 4
+
 function lockImports({ db }: Tx) {
   return db.selectFrom('directoryImports').selectAll().orderBy('id').forUpdate()
 }
@@ -37,6 +39,8 @@ export const addDirectoryPart = command(operator.addDirectoryPart, async (tx, { 
       split_part(line, '|', 4), split_part(line, '|', 5)
     from unnest(string_to_array(${lines}, chr(10))) line
     on conflict do nothing`.execute(tx.db)
+  // A look-up that was planned while the table was empty would otherwise go on reading all of it.
+  if (part === PARTS_BEFORE_PLANNING) await sql`analyze directory_entries`.execute(tx.db)
   const entries = loading.entries + Number(numAffectedRows)
   await tx.db
     .updateTable('directoryImports')
