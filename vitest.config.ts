@@ -5,6 +5,8 @@ const UNIT = ['{packages,apps/app,scripts,bench}/**/*.test.ts', 'apps/server/**/
 
 const CLUSTER = ['apps/server/**/*.cluster.test.ts']
 
+const PHONES = ['scripts/**/*.phones.test.ts']
+
 const server = (engine: string, exclude: string[] = []) => ({
   test: {
     name: engine,
@@ -22,7 +24,15 @@ export default defineConfig({
   test: {
     maxWorkers: Math.min(availableParallelism(), 8),
     projects: [
-      { test: { name: 'unit', include: UNIT, testTimeout: 60_000 } },
+      {
+        test: {
+          name: 'unit',
+          include: UNIT,
+          exclude: [...configDefaults.exclude, ...PHONES],
+          testTimeout: 60_000,
+        },
+      },
+      { test: { name: 'phones', include: PHONES, testTimeout: 600_000 } },
       server('embedded', ['**/*.postgres.test.ts']),
       server('postgres', ['**/*.embedded.test.ts']),
       {

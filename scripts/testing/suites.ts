@@ -1,7 +1,7 @@
 import type { JSONReport } from '@playwright/test/reporter'
 import type { JsonTestResults } from 'vitest/reporters'
 import { needChromium, needCoturn, needPostgres, needSeaweedFs } from './needs'
-import { check, inTemporaryFolder, reported, type Suite, succeeds, type Tally } from './suite'
+import { check, reported, type Suite, succeeds, type Tally } from './suite'
 
 /** Vitest's JSON report follows Jest's. */
 function tallyOf(report: JsonTestResults): Tally {
@@ -35,17 +35,6 @@ function playwright(project: string): Promise<Tally> {
       passed: stats.expected,
       failed: stats.unexpected + stats.flaky,
       skipped: stats.skipped,
-    }),
-  )
-}
-
-function exportPhoneBundles(): Promise<Tally> {
-  // Hermes's compiler has no build for Linux on Arm.
-  const bytecode = process.platform === 'linux' && process.arch !== 'x64' ? ['--no-bytecode'] : []
-  return inTemporaryFolder((folder) =>
-    check('expo', ['export', '-p', 'ios', '-p', 'android', '--output-dir', folder, ...bytecode], {
-      cwd: 'apps/app',
-      env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
     }),
   )
 }
@@ -105,7 +94,7 @@ export const SUITES: Suite[] = [
   },
   {
     name: 'phones',
-    about: 'the iOS and Android bundles, which take a minute or two',
-    run: exportPhoneBundles,
+    about: 'the iOS and Android bundles and native projects, which take a minute or two',
+    run: () => vitest('phones'),
   },
 ]

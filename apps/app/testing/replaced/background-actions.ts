@@ -1,9 +1,7 @@
-import { beforeEach } from '@jest/globals'
-import type { Permission, PermissionsAndroid } from 'react-native'
 import type Service from 'react-native-background-actions'
 import type { BackgroundTaskOptions } from 'react-native-background-actions'
 import { allowed } from '../permissions'
-import { replaceNativeModule, replacePackage } from '../replace'
+import { replacePackage } from '../replace'
 import { system } from './react-native'
 
 /** Android's foreground service. */
@@ -33,18 +31,3 @@ replacePackage<{ default: Pick<typeof Service, 'start' | 'stop'> }>('react-nativ
     },
   }
 })
-
-/** What was asked of Android through React Native itself, and granted. */
-export const granted = new Set<Permission>()
-beforeEach(() => granted.clear())
-
-replaceNativeModule<{
-  checkPermission: (typeof PermissionsAndroid)['check']
-  requestPermission: (typeof PermissionsAndroid)['request']
-}>('PermissionsAndroid', () => ({
-  checkPermission: async (permission) => granted.has(permission),
-  async requestPermission(permission) {
-    granted.add(permission)
-    return 'granted'
-  },
-}))

@@ -11,7 +11,7 @@ export type ServerProblem = AddressProblem | 'unreachable' | 'notTelemed'
 
 const ANSWER_MS = 8 * SECOND
 const GOODBYE_MS = 3 * SECOND
-const MAY_BE_PLAIN = __DEV__ || process.env.EXPO_PUBLIC_LAN_DEMO === '1'
+const MAY_BE_PLAIN = __DEV__ || process.env.EXPO_PUBLIC_LAN_DEMO?.trim() === '1'
 
 /** Moves to the server at a typed address, once it has answered as Telemed. Until then nothing changes. */
 export async function chooseServer(typed: string): Promise<ServerProblem | null> {
