@@ -27,7 +27,7 @@ test('a list is previewed, corrected and imported, and a row that was left out i
   await pick(page, 'list.csv', csv('Surname;Called;DOB;Sex', ...rows, ...others))
   await expect(text(page, /No column was recognised as “First name”/)).toBeVisible()
   await button(page, /^Called/).click()
-  await choose(dialog(page), 'First name')
+  await choose(dialog(page), /^First name/)
 
   await expect(text(page, /whether the day or the month comes first/)).toBeVisible()
   await expect(button(page, 'Import')).toBeDisabled()
@@ -45,7 +45,7 @@ test('a list is previewed, corrected and imported, and a row that was left out i
   await expect(text(page, 'The sex is not given.')).toBeVisible()
   await button(page, 'Finish').click()
   await expect(field(page, 'Birth date')).toHaveValue('01/02/2003')
-  await choose(page, 'Male')
+  await choose(page, /^Male/)
   await button(page, 'Save').click()
   await expect(button(page, 'Open file')).toBeVisible()
   await button(page, 'Done').click()

@@ -6,6 +6,7 @@ import { usePatientTexts } from '@/features/patients/texts'
 import { Button, IconButton } from '@/ui/button'
 import { SearchField } from '@/ui/field'
 import { Page } from '@/ui/page'
+import { Inline, Stack } from '@/ui/stack'
 import { useWidth } from '@/ui/width'
 import { HeaderActions } from './header-actions'
 import { go, useIsOpen } from './routes'
@@ -24,7 +25,6 @@ export function PatientsScreen(): ReactElement {
       actions={
         <>
           <HeaderActions />
-          <IconButton icon={FileUp} label={texts.importShort} onPress={importList} />
           <IconButton
             filled={useWidth() === 'phone'}
             icon={UserPlus}
@@ -33,7 +33,14 @@ export function PatientsScreen(): ReactElement {
           />
         </>
       }
-      pinned={<SearchField label={texts.search} value={q} onChange={setQ} />}
+      pinned={
+        <Inline gap={4}>
+          <Stack fill>
+            <SearchField label={texts.search} value={q} onChange={setQ} />
+          </Stack>
+          <IconButton icon={FileUp} label={texts.importShort} onPress={importList} />
+        </Inline>
+      }
     >
       <PatientList
         q={q}

@@ -96,9 +96,11 @@ function settle(
   return isDisputed ? { order: null, basis: 'mixed' } : { order, basis: 'dates' }
 }
 
+const real = (date: string | null): CalendarDate | null => (date && isCalendarDate(date) ? date : null)
+
 function meaningsOf(cell: Cell, now: Instant, dayZero: number | null): Meanings {
   const only = (form: Meanings['form'], date: string | null): Meanings => {
-    const day = date && isCalendarDate(date) ? date : null
+    const day = real(date)
     return { form, dmy: day, mdy: day }
   }
   const whole = textOf(cell)
@@ -122,14 +124,20 @@ function meaningsOf(cell: Cell, now: Instant, dayZero: number | null): Meanings 
   if (!year) return only('plain', parseCalendarDate(spaced))
 
   const [, first, second] = start.match(/^(\d\d?)[ /.-]+(\d\d?)[ /.-]+$/) ?? []
-  const inYear = (dayAndMonth: string): CalendarDate | null => {
-    if (year.length === 4) return parseCalendarDate(`${dayAndMonth} ${year}`)
-    const recent = parseCalendarDate(`${dayAndMonth} 20${year}`)
-    return recent && !isInTheFuture(recent, now) ? recent : parseCalendarDate(`${dayAndMonth} 19${year}`)
+  const inYear = (dateIn: (fullYear: string) => CalendarDate | null): CalendarDate | null => {
+    if (year.length === 4) return dateIn(year)
+    const recent = dateIn(`20${year}`)
+    return recent && !isInTheFuture(recent, now) ? recent : dateIn(`19${year}`)
   }
-  const meanings: Meanings = first
-    ? { form: 'figures', dmy: inYear(`${first} ${second}`), mdy: inYear(`${second} ${first}`) }
-    : only('plain', inYear(start))
+  const inOrder = (day: string, month: string): CalendarDate | null =>
+    inYear((fullYear) => real(`${fullYear}-${month.padStart(2, '0')}-${day.padStart(2, '0')}`))
+  const meanings: Meanings =
+    first && second
+      ? { form: 'figures', dmy: inOrder(first, second), mdy: inOrder(second, first) }
+      : only(
+          'plain',
+          inYear((fullYear) => parseCalendarDate(`${start} ${fullYear}`)),
+        )
   const couldBeOlder = (date: CalendarDate | null | undefined): boolean =>
     !!date?.startsWith('20') && yearsBetween(`19${date.slice(2)}`, now.slice(0, 10)) <= OLDEST
   const isOpen = year.length === 2 && (couldBeOlder(meanings.dmy) || couldBeOlder(meanings.mdy))

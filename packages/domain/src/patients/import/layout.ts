@@ -84,6 +84,8 @@ const isLabel = (text: string): boolean => FOOTER.test(fold(text))
 function isNobody(cells: Cell[], header: Cell[], { birthDate = -1, firstName = -1 }: Mapping): boolean {
   const born = textOf(cells[birthDate])
   if (born && born === textOf(header[birthDate])) return true
+  if (/^\d+([/.-]\d+){2}$/.test(born)) return false
+
   const name = textOf(cells[firstName])
   const isNamed = /\p{L}/u.test(name) && !isLabel(name)
   const isDated = /\d\D+\d+\D+\d|\d{5}|\p{L}\W+\d/u.test(born) && !isLabel(born)

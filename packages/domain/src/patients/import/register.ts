@@ -1,4 +1,4 @@
-import { fold } from '../../fold'
+import { foldedWords } from '../../fold'
 import { isLikelyDuplicate, type PatientIdentity } from '../patient'
 
 /** Someone already there: a patient's file, or an earlier row of the list. */
@@ -15,11 +15,12 @@ export interface Match {
   known: Known
 }
 
-const joined = (name: string): string => fold(name).replaceAll(' ', '')
-
 /** One person's, whatever the accents, the case, and the order of the two names. */
-export function identityOf({ firstName, lastName, birthDate }: PatientIdentity): string {
-  return `${birthDate} ${[joined(firstName), joined(lastName)].sort().join(' ')}`
+export function identityOf(
+  { firstName, lastName, birthDate }: PatientIdentity,
+  wordsOf = foldedWords,
+): string {
+  return `${birthDate} ${[wordsOf(firstName).join(''), wordsOf(lastName).join('')].sort().join(' ')}`
 }
 
 /**
@@ -28,41 +29,53 @@ export function identityOf({ firstName, lastName, birthDate }: PatientIdentity):
  */
 export class Register {
   private readonly byKey = new Map<string, Known>()
+  private readonly imported = new Map<string, Known>()
+  private readonly folded = new Map<string, string[]>()
 
   constructor(private readonly keyOf: (identity: string) => string) {}
 
   add(known: Known): void {
-    const keys = [identityOf(known), known.importKey, byNumber(known), byName(known, known.firstName)]
+    if (known.importKey) this.imported.set(known.importKey, known)
+    const keys = [identityOf(known, this.wordsOf), this.byNumber(known), this.byName(known, known.firstName)]
     for (const key of keys) if (key && !this.byKey.has(key)) this.byKey.set(key, known)
   }
 
   find(patient: PatientIdentity, birthName: string): Match | null {
-    const identity = identityOf(patient)
-    const imported = this.byKey.get(this.keyOf(identity))
-    if (imported?.id && identityOf(imported) !== identity) return { kind: 'same', known: imported }
+    const identity = identityOf(patient, this.wordsOf)
+    const namesake = this.byKey.get(identity)
+    const renamed = !namesake && this.imported.size > 0 && this.imported.get(this.keyOf(identity))
+    if (renamed) return { kind: 'same', known: renamed }
 
     const named =
-      this.byKey.get(identity) ??
-      (birthName ? this.byKey.get(identityOf({ ...patient, lastName: birthName })) : undefined)
+      namesake ?? (birthName && this.byKey.get(identityOf({ ...patient, lastName: birthName }, this.wordsOf)))
     if (named) return { kind: contradicts(named, patient) ? 'namesake' : 'same', known: named }
 
-    const numbered = this.byKey.get(byNumber(patient) ?? '')
+    const numbered = this.byKey.get(this.byNumber(patient) ?? '')
     if (numbered) return { kind: 'same', known: numbered }
 
     const similar = [patient.firstName, patient.lastName]
-      .map((name) => this.byKey.get(byName(patient, name)))
+      .map((name) => this.byKey.get(this.byName(patient, name)))
       .find((known) => known && isLikelyDuplicate(known, patient))
     return similar ? { kind: 'similar', known: similar } : null
   }
-}
 
-/** With the first name and the birth date, a number finds someone whose surname has changed. */
-function byNumber({ healthInsuranceNumber, firstName, birthDate }: PatientIdentity): string | null {
-  return healthInsuranceNumber && `${birthDate}#${healthInsuranceNumber} ${joined(firstName)}`
-}
+  /** Each name is asked for several times, and many recur. */
+  private readonly wordsOf = (name: string): string[] => {
+    const words = this.folded.get(name) ?? foldedWords(name)
+    this.folded.set(name, words)
+    return words
+  }
 
-function byName({ birthDate }: PatientIdentity, name: string): string {
-  return `${birthDate}~${fold(name).split(' ')[0]}`
+  /** With the first name and the birth date, a number finds someone whose surname has changed. */
+  private byNumber({ healthInsuranceNumber, firstName, birthDate }: PatientIdentity): string | null {
+    return (
+      healthInsuranceNumber && `${birthDate}#${healthInsuranceNumber} ${this.wordsOf(firstName).join('')}`
+    )
+  }
+
+  private byName({ birthDate }: PatientIdentity, name: string): string {
+    return `${birthDate}~${this.wordsOf(name)[0]}`
+  }
 }
 
 function contradicts(a: PatientIdentity, b: PatientIdentity): boolean {

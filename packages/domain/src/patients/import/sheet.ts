@@ -16,13 +16,21 @@ export const MAX_TITLE_ROWS = 50
 export const MAX_LIST_COLUMNS = 256
 export const MAX_UNZIPPED_BYTES = 150 * 1024 * 1024
 
+/** Most cells are one word that needs no tidying. */
+const TIDY = /^[\wÀ-ÿ@./+-]+$/
 const NOTHING = /^([-–—?./]*|n\/a|N\/A|#N\/A|NA|NC|NULL|null|NaN|nan|None)$/
 
 /** What a cell says, without what programs wrap it in to keep it as text: `="0612…"` or `'0612…`. */
 export function textOf(cell: Cell): string {
   if (cell === null || cell === undefined || cell === '') return ''
   if (cell instanceof Date) return cell.toJSON()?.slice(0, 10) ?? '#'
-  const text = String(cell)
+  const raw = String(cell)
+  const text = TIDY.test(raw) ? raw : tidied(raw)
+  return NOTHING.test(text) ? '' : text
+}
+
+function tidied(text: string): string {
+  return text
     .normalize('NFC')
     .replace(/[\0\u00ad\u200b\u2060\ufeff]/g, '')
     .replace(/[０-９]/g, (figure) => figure.normalize('NFKC'))
@@ -30,7 +38,6 @@ export function textOf(cell: Cell): string {
     .trim()
     .replace(/^=?"([^"]*)"$|^'([+\d].*)$/, '$1$2')
     .trim()
-  return NOTHING.test(text) ? '' : text
 }
 
 /** 0 is A, and 26 is AA. */

@@ -25,8 +25,10 @@ const code = (text: string): string => text.replace(/[.,]0+$/, '')
 export function sexReader(column: string[]): (text: string) => Sex | undefined {
   const written = new Set(column.map(code))
   const readsCodes = written.has('2') || !written.has('0')
-  return (text) =>
+  const read = (text: string): Sex | undefined =>
     WORDS.get(fold(text)) ?? sexOfTitle(text) ?? (readsCodes ? CODES.get(code(text)) : undefined)
+  const sexes = new Map([...new Set(column)].map((text) => [text, read(text)]))
+  return (text) => sexes.get(text)
 }
 
 const THOUSANDS = /^[1-9]\d{0,2}([ ,.'’]\d{3}){2,}$/

@@ -49,6 +49,7 @@ function ChosenList({
       texts.rows(counts.rows),
       counts.duplicates > 0 && texts.duplicates(counts.duplicates),
       counts.leftOut > 0 && texts.leftOut(counts.leftOut),
+      counts.warned > 0 && texts.warned(counts.warned),
       counts.ignored > 0 && texts.ignored(counts.ignored),
     )
 

@@ -98,7 +98,7 @@ export function Rows({
       )}
       <List>
         {[...lines.values()].slice(0, shown).map((line) => (
-          <Stack key={line.row} padding={12}>
+          <Stack key={line.row} padding={16}>
             <Inline wrap gap={4}>
               <Stack gap={0} style={{ flexGrow: 1, flexShrink: 1, flexBasis: 200 }}>
                 <Text strong>{dotted(texts.row(line.row), line.name)}</Text>

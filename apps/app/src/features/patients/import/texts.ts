@@ -46,6 +46,7 @@ export const useImportTexts = defineTexts({
   rows: counted('# row', '# rows', '# ligne', '# lignes'),
   duplicates: counted('# duplicate', '# duplicates', '# doublon', '# doublons'),
   leftOut: counted('# left out', '# left out', '# écartée', '# écartées'),
+  warned: counted('# to check', '# to check', '# à vérifier', '# à vérifier'),
   ignored: counted(
     '# total or footer ignored',
     '# totals or footers ignored',
