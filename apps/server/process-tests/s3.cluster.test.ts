@@ -3,6 +3,7 @@ import { readdir } from 'node:fs/promises'
 import { Readable } from 'node:stream'
 import { buffer } from 'node:stream/consumers'
 import { must } from '@telemed/client/result'
+import { generateIdentity } from 'age-encryption'
 import { expect, onTestFinished, test } from 'vitest'
 import { FileMissing, StoreUnavailable } from '#platform/files/file-store'
 import { readS3Settings } from '#platform/files/s3-settings'
@@ -10,7 +11,7 @@ import { openS3Store } from '#platform/files/s3-store'
 import { checkedClient } from '#testing/checked-client'
 import { openClinic } from '#testing/clinic'
 import { pdf } from '#testing/files'
-import { newPlace, refusal, serve } from '#testing/process'
+import { newFolder, newPlace, refusal, serve, telemed } from '#testing/process'
 import { freshBucket, ownSeaweedFs } from '#testing/s3'
 
 test('two servers share documents through S3, encrypted, with no folder in common', async () => {
@@ -35,6 +36,23 @@ test('two servers share documents through S3, encrypted, with no folder in commo
   const remembered = /documents are in s3:\/\/test-.*\/telemed\/\. Set S3_URL/
   expect(await refusal(place, { env: { TELEMED_DOCUMENT_KEY } })).toMatch(remembered)
   expect(await refusal(place, { env: { ...env, S3_URL: `${env.S3_URL}2` } })).toMatch(remembered)
+})
+
+test('rekey and verify work on S3 from a machine that has no data folder', async () => {
+  const env = await freshBucket()
+  const newKey = await generateIdentity()
+  const clinic = await openClinic('postgres', env)
+  onTestFinished(clinic.close)
+  await clinic.document(await clinic.professional('gp'), null, pdf())
+  await clinic.restart(async () => {
+    env.TELEMED_DOCUMENT_KEY += `,${newKey}`
+  })
+  const elsewhere = { dataDir: await newFolder(), databaseUrl: clinic.storage.databaseUrl }
+
+  expect((await telemed(elsewhere, ['rekey'], { env })).stdout).toMatch(/^Moved 1 files/)
+
+  const verified = await telemed(elsewhere, ['verify'], { env: { ...env, TELEMED_DOCUMENT_KEY: newKey } })
+  expect(verified).toMatchObject({ code: 0, stdout: 'All 1 documents are intact.\n' })
 })
 
 test('a store that refuses is not remembered, and one that is remembered cannot be hidden by S3_URL', async () => {

@@ -1,3 +1,4 @@
+import { execFileSync } from 'node:child_process'
 import { existsSync } from 'node:fs'
 import { copyFile, mkdir, readdir, readFile, rm, writeFile } from 'node:fs/promises'
 import { join } from 'node:path'
@@ -12,8 +13,9 @@ import { StoreUnavailable } from '#platform/files/file-store'
 import { alterFile, configOf, linkTo, safe } from '#testing/backups'
 import { openClinic } from '#testing/clinic'
 import { jpeg, pdf } from '#testing/files'
-import { newPlace, telemed } from '#testing/process'
+import { launch, newPlace, telemed } from '#testing/process'
 import { engine, expect, test } from '#testing/test'
+import { offerConsole } from '../cli/console'
 import { readArchive, writeArchive } from './archive'
 import { backUp } from './back-up'
 import { openInstance } from './instance'
@@ -84,6 +86,30 @@ test('a backup that fails on the way leaves no file', async ({ clinic }) => {
 
   await expect(failing).rejects.toThrow(StoreUnavailable)
   expect(await readdir(folder)).toEqual(['backups.key'])
+})
+
+test('a backup that is killed leaves only a draft that is refused, and holds nothing back', async ({
+  clinic,
+}) => {
+  const [gp] = await clinic.verified('gp')
+  const { id: documentId } = await clinic.document(gp, null, pdf())
+  const { folder, file, identity, recipient } = await safe()
+  // Reading a named pipe waits for ever, which holds the backup at this file.
+  const onDisk = join(clinic.storage.dataDir, 'documents/unfiled', documentId)
+  await rm(onDisk)
+  execFileSync('mkfifo', [onDisk])
+  await offerConsole(clinic.server)
+  const drafts = async () => (await readdir(folder)).filter((name) => name.endsWith('.part'))
+
+  const killed = launch(clinic.storage, ['backup', file, '--to', recipient])
+  await expect.poll(drafts, { timeout: 90_000 }).toHaveLength(1)
+  await killed.stop('SIGKILL')
+
+  expect(existsSync(file)).toBe(false)
+  const draft = join(folder, (await drafts())[0])
+  await expect(openBackup(draft, decrypterWith([identity]))).rejects.toThrow(/cut short|its start is damaged/)
+  await must(gp.documents.remove({ documentId }))
+  await expect.poll(() => clinic.server.sweep().then(() => existsSync(onDisk))).toBe(false)
 })
 
 test('a backup that is cut, altered, newer or under another key is refused by name', async ({ clinic }) => {
