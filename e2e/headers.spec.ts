@@ -17,7 +17,11 @@ test('pages run under a strict policy, their files may be cached, and data may n
     })
     expect(headers['content-security-policy']).not.toMatch(/'unsafe-|\*/)
     const [, script] = (await (await fetch(clinic.url + path)).text()).match(/<script[^>]* src="([^"]+)"/)
-    expect((await headersOf(script))['cache-control']).toBe('max-age=31536000, immutable')
+    // A worker, such as that of pdf.js, runs under the policy of its own file.
+    expect(await headersOf(script)).toMatchObject({
+      'cache-control': 'max-age=31536000, immutable',
+      'content-security-policy': expect.stringContaining("script-src 'self' 'wasm-unsafe-eval';"),
+    })
 
     // Not through `visit`, which fails a test at the first breach.
     const page = await browser.newPage()

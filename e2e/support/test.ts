@@ -35,7 +35,7 @@ export const test = base.extend<{ clinic: Clinic; visit: Visit }>({
         ])
       }
       context.on('weberror', (thrown) => errors.push(thrown.error()))
-      // The browser itself logs each breach, also those of frames and workers.
+      // The browser itself logs each breach, those of frames included.
       context.on('console', (message) => {
         if (/Content.Security.Policy|Permissions.Policy/i.test(message.text()))
           errors.push(new Error(message.text()))
