@@ -13,6 +13,8 @@ export interface PushContent {
 
 const base64url = (length: number) => matching(line(length + 2, length), /^[\w-]+=*$/, 'bad_character')
 
+const choicesView = view.shape({ muted: view.listOf(view.oneOf(TOPICS)) })
+
 export const pushes = {
   webKey: endpoint({
     method: 'GET',
@@ -48,7 +50,7 @@ export const pushes = {
     summary: 'The topics that you have turned off',
     callers: 'verified',
     input: object({}),
-    output: view.shape({ muted: view.listOf(view.oneOf(TOPICS)) }),
+    output: choicesView,
   }),
   chooseTopic: endpoint({
     method: 'PUT',
@@ -56,6 +58,6 @@ export const pushes = {
     summary: 'Turn a topic on or off, on all your devices',
     callers: 'verified',
     input: object({ topic: choice(TOPICS), wanted: flag }),
-    output: view.done,
+    output: choicesView,
   }),
 }

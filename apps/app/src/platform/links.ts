@@ -27,7 +27,7 @@ void Linking.getInitialURL().then(open)
 Linking.addEventListener('url', ({ url }) => open(url))
 
 /** Follows a link of our own server, also when it is the same as the last. */
-function openLink(path: string): void {
+export function openLink(path: string): void {
   if (path === openedLink.get()) closeLink()
   openedLink.set(path)
 }

@@ -1,24 +1,50 @@
 /**
  * Lets the web app start without a network. It stores the files of one build, listed at export, and
- * nothing that it sees go by: no answer of the API, and no address that was visited.
+ * nothing that it sees go by: no answer of the API, and no address that was visited. It also shows pushes.
  */
+import type { PushContent } from '@telemed/contract/pushes'
+
 declare const BUILD_ID: string
 declare const BUILD_FILES: string[]
 
 interface WorkerEvent {
-  request: Request
   waitUntil(work: Promise<unknown>): void
-  respondWith(response: Promise<Response>): void
+}
+
+interface WorkerEvents {
+  install: object
+  activate: object
+  fetch: { request: Request; respondWith(response: Promise<Response>): void }
+  push: { data: { json(): PushContent } | null }
+  notificationclick: { notification: Notification }
+  pushsubscriptionchange: Record<'oldSubscription' | 'newSubscription', PushSubscription | null | undefined>
+}
+
+interface Tab {
+  url: string
+  focused: boolean
+  focus(): Promise<unknown>
+  postMessage(message: Pick<PushContent, 'path'>): void
 }
 
 /** The types of a worker cannot be loaded beside those of a page. */
 declare const self: {
-  addEventListener(type: 'install' | 'activate' | 'fetch', listener: (event: WorkerEvent) => void): void
+  addEventListener<Type extends keyof WorkerEvents>(
+    type: Type,
+    listener: (event: WorkerEvent & WorkerEvents[Type]) => void,
+  ): void
+  registration: ServiceWorkerRegistration
   skipWaiting(): Promise<void>
-  clients: { claim(): Promise<void> }
+  clients: {
+    claim(): Promise<void>
+    /** The tab that had the focus last comes first. */
+    matchAll(options: { type: 'window'; includeUncontrolled: true }): Promise<Tab[]>
+    openWindow(path: string): Promise<unknown>
+  }
 }
 
 const PAGE = '/index.html'
+const GUEST_PAGE = /^\/join\/?$/i
 const PAGE_WAIT_MS = 4000
 /** A tab that was open during an update still asks for the scripts of the build before. */
 const BUILDS_KEPT = 2
@@ -53,6 +79,47 @@ async function file(request: Request): Promise<Response> {
   return (await caches.match(request, { ignoreVary: true })) ?? fetch(request)
 }
 
+async function appTabs(): Promise<Tab[]> {
+  const tabs = await self.clients.matchAll({ type: 'window', includeUncontrolled: true })
+  return tabs.filter(({ url }) => !GUEST_PAGE.test(new URL(url).pathname))
+}
+
+/** Safari ends a subscription whose pushes show nothing, so one about the page in front still shows, silently. */
+async function show({ title, path }: PushContent): Promise<void> {
+  const silent = (await appTabs()).some(({ focused, url }) => focused && url.endsWith(path))
+  // A later push about the same page takes the place of the earlier one.
+  const options = { body: title, tag: path, renotify: true, silent, icon: '/icon.svg' }
+  await self.registration.showNotification('Telemed', options)
+}
+
+/** A tab that is open moves by itself, since loading the page anew would end a call. */
+async function open(path: string): Promise<unknown> {
+  const [tab] = await appTabs()
+  if (!tab) return self.clients.openWindow(path)
+  tab.postMessage({ path })
+  return tab.focus()
+}
+
+/** Should this fail, the app registers again when it is next opened. */
+async function renew({
+  oldSubscription,
+  newSubscription,
+}: WorkerEvents['pushsubscriptionchange']): Promise<void> {
+  const subscription =
+    newSubscription ??
+    (oldSubscription && (await self.registration.pushManager.subscribe(oldSubscription.options)))
+  if (!subscription) return
+  const { endpoint, keys } = subscription.toJSON()
+  const body = JSON.stringify({ endpoint, ...keys })
+  await fetch('/api/pushes/browser', { method: 'PUT', headers: { 'content-type': 'application/json' }, body })
+}
+
+self.addEventListener('push', (event) => event.data && event.waitUntil(show(event.data.json())))
+self.addEventListener('notificationclick', (event) => {
+  event.notification.close()
+  event.waitUntil(open(event.notification.tag))
+})
+self.addEventListener('pushsubscriptionchange', (event) => event.waitUntil(renew(event)))
 self.addEventListener('install', (event) => event.waitUntil(install()))
 self.addEventListener('activate', (event) => event.waitUntil(activate()))
 self.addEventListener('fetch', (event) => {
@@ -60,9 +127,7 @@ self.addEventListener('fetch', (event) => {
   const { pathname, origin } = new URL(request.url)
   if (request.method !== 'GET' || origin !== location.origin || /^\/(api\/|healthz)/.test(pathname)) return
   // The guest has a page of their own, for which the stored one must never stand in.
-  if (/^\/join\/?$/i.test(pathname)) return
+  if (GUEST_PAGE.test(pathname)) return
   if (request.mode === 'navigate') event.respondWith(page(request))
   else if (pathname.startsWith('/_expo/') || BUILD_FILES.includes(pathname)) event.respondWith(file(request))
 })
-
-export {}

@@ -27,6 +27,7 @@ export type Twins = [
   Twin<typeof import('./pdf-view'), typeof import('./pdf-view.web')>,
   Twin<typeof import('./pinch-area'), typeof import('./pinch-area.web')>,
   Twin<typeof import('./picker'), typeof import('./picker.web')>,
+  Twin<typeof import('./push'), typeof import('./push.web')>,
   Twin<typeof import('./remote-image'), typeof import('./remote-image.web')>,
   Twin<typeof import('./storage'), typeof import('./storage.web')>,
   Twin<typeof import('./timeline'), typeof import('./timeline.web')>,

@@ -9,6 +9,7 @@ import { useActTexts } from '@/features/acts/texts'
 import { useHome } from '@/features/acts/use-home'
 import { UnreadChats, useUnreadCount } from '@/features/chat/unread-chats'
 import { NextCall, nextCall } from '@/features/consultations/next-call'
+import { HomePushBanner } from '@/features/notifications/lazy-parts'
 import { Button, IconButton } from '@/ui/button'
 import { useFormat } from '@/ui/format'
 import { defineTexts } from '@/ui/language'
@@ -53,6 +54,7 @@ export function HomeScreen(): ReactElement {
         </>
       }
     >
+      <HomePushBanner hasWork={!!(todo.value?.length || waiting.value?.length || unreadCount)} />
       {unloaded && <Loaded reading={{ ...unloaded, retry: () => [todo.retry(), waiting.retry()] }} />}
       {todo.value?.length === 0 && waiting.value?.length === 0 && unreadCount === 0 && (
         <Empty icon={CircleCheckBig} title={texts.empty} />

@@ -2,6 +2,7 @@ import { displayName } from '@telemed/domain/accounts/professional'
 import type { ReactElement } from 'react'
 import { AccountSettings } from '@/features/accounts/account-settings'
 import { ExpertSettings } from '@/features/experts/expert-settings'
+import { PushSettings } from '@/features/notifications/lazy-parts'
 import { IdentitySection } from '@/features/profile/identity-section'
 import { PracticeSettings } from '@/features/profile/practice-settings'
 import { StandingNotices } from '@/features/profile/standing-notices'
@@ -22,6 +23,7 @@ export function ProfileScreen(): ReactElement {
         <>
           <PracticeSettings {...changes} />
           {changes.shown.status === 'verified' && <ExpertSettings />}
+          {changes.shown.status === 'verified' && <PushSettings />}
           <Divider />
           <IdentitySection />
           <Divider />

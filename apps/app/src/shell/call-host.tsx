@@ -1,12 +1,19 @@
 import { type ReactElement, type ReactNode, useEffect } from 'react'
 import { Keyboard, View } from 'react-native'
 import { useSignedIn } from '@/data/session'
-import { currentCall } from '@/features/call/current-call'
+import { currentCall, setMinimised } from '@/features/call/current-call'
 import { sendIncidents } from '@/features/call/incidents'
 import { LazyCall } from '@/features/call/lazy-call'
+import { openedLink } from '@/platform/links'
 import { useStore } from '@/platform/store'
 import { go } from '@/screens/routes'
 import { Underlay } from '@/ui/layer'
+
+/** The page of a link or a notification would otherwise open out of sight, behind the call. */
+function makeWayForLink(): void {
+  const [link, call] = [openedLink.get(), currentCall.get()]
+  if (call && link !== '/' && !link.includes(call.act.id)) setMinimised(true)
+}
 
 /** Holds the call above the navigator, so that no page's coming or going ends it. The session's end does. */
 export function CallHost({ children }: { children: ReactNode }): ReactElement {
@@ -14,6 +21,7 @@ export function CallHost({ children }: { children: ReactNode }): ReactElement {
   const call = useStore(currentCall)
   const isCovered = !!call && !call.isMinimised
   useEffect(() => () => currentCall.set(null), [])
+  useEffect(() => openedLink.subscribe(makeWayForLink), [])
   useEffect(() => void sendIncidents(vault), [vault])
   useEffect(() => void (isCovered && Keyboard.dismiss()), [isCovered])
 

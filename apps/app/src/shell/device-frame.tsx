@@ -17,6 +17,7 @@ import { RefreshContext } from '@/ui/page'
 import { useColors } from '@/ui/tokens'
 // Clears what a crash left in the cache, whether or not a document is opened this time.
 import '@/platform/scratch'
+import './phone-pushes'
 
 async function refreshShown(): Promise<void> {
   if (isOffline.get()) await probeServer()

@@ -5,9 +5,11 @@ import { useLive } from '@/data/live'
 import { useSignedIn } from '@/data/session'
 import { useKeepAlive } from '@/data/use-keep-alive'
 import { LazySecurity } from '@/features/accounts/lazy-security'
+import { PushKeeper } from '@/features/notifications/lazy-parts'
 import { keepAppFiles } from '@/platform/network'
 import { prefetchConversation } from '@/screens/conversation-screen'
 import { ProfileScreen, ProfileSetupScreen } from '@/screens/profile-screen'
+import { currentParams } from '@/screens/routes'
 import { ConfirmHost } from '@/ui/dialog'
 import { CallHost } from './call-host'
 import { OfflineBanner } from './offline-banner'
@@ -43,6 +45,7 @@ function AtWork(props: WorkplaceProps): ReactElement {
   return (
     <>
       <OfflineBanner />
+      <PushKeeper page={currentParams} />
       <ByStanding {...props} />
     </>
   )

@@ -1,0 +1,3 @@
+export { PushKeeper } from './keeper'
+export { HomePushBanner } from './notices'
+export { PushSettings } from './settings'
