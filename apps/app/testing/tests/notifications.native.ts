@@ -49,19 +49,15 @@ test('the offer comes with the first act, and a tap opens it: in front, from beh
   // News of the page in front is not announced.
   expect(await receive({ to: expoToken(), channelId: 'other', data: { path: `/acts/${actId}` } })).toBe(false)
 
+  const earlier = jest.spyOn(Date, 'now').mockReturnValue(Date.now() - 6 * MINUTE)
   setAppState('background')
+  earlier.mockRestore()
   const lockedActId = await ask('Caron')
   await receive((await sent())[0])
-  const [wall, uptime] = [Date.now.bind(Date), performance.now.bind(performance)]
-  const clocks = [
-    jest.spyOn(Date, 'now').mockImplementation(() => wall() + 6 * MINUTE),
-    jest.spyOn(performance, 'now').mockImplementation(() => uptime() + 6 * MINUTE),
-  ]
   owner.answer = 'user_cancel'
   tapNotification()
   await eventually(() => expect(owner.prompts).toHaveLength(1))
   await button('Unlock')
-  for (const clock of clocks) clock.mockRestore()
   await clinic.advance(0)
   expect(await clinic.auditActions(lockedActId)).toEqual(['created'])
   owner.answer = 'success'
