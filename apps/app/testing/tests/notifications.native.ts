@@ -65,9 +65,7 @@ test('the offer comes with the first act, and a tap opens it: in front, from beh
   await heading('CARON Louis')
 
   await closeApp()
-  const { id: conversationId } = await must(
-    gp.chat.createConversation({ professionalId: ana.id }),
-  )
+  const { id: conversationId } = await must(gp.chat.createConversation({ professionalId: ana.id }))
   await must(gp.chat.send({ id: randomUUID(), conversationId, body: 'Are you there?' }))
   await receive((await sent())[0], { isRunning: false })
   tapNotification()
