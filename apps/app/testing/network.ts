@@ -63,13 +63,12 @@ export function exchange(outgoing: Outgoing): { answer: Promise<Incoming>; cance
   const answer = new Promise<Incoming>((resolve, reject) => {
     let sent: ReturnType<typeof request> | undefined
     const connection: Connection = {
-      drop() {
-        connections.delete(connection)
-        sent?.destroy()
-      },
+      // Left to end by itself, so that the server finishes its work before it is closed.
+      drop: () => void connections.delete(connection),
       fail() {
         if (connections.has(connection)) reject(new Error('The network connection was lost.'))
         connection.drop()
+        sent?.destroy()
       },
     }
     connections.add(connection)

@@ -23,7 +23,10 @@ export async function launchApp(link: string | null = null): Promise<void> {
 
 /** Ends the app, with its timers and connections. */
 export async function closeApp(): Promise<void> {
-  await cleanupAsync()
-  dropConnections()
-  stopTimers()
+  try {
+    await cleanupAsync()
+  } finally {
+    dropConnections()
+    stopTimers()
+  }
 }

@@ -18,18 +18,19 @@ export function replaceFile<Exports extends object>(name: string, file: string, 
   replacePackage<Exports>(join(dirname(host.require.resolve(`${name}/package.json`)), file), make)
 }
 
-const installers: (() => void)[] = []
+const nativeModules = new Map<string, () => unknown>()
 
 /** Replaces an entry of React Native's `NativeModules`, under which the library's own JavaScript runs. */
 export function replaceNativeModule<Module>(name: string, make: () => Module): void {
-  const forEvents = { addListener() {}, removeListeners() {} }
-  installers.push(() =>
-    Object.defineProperty(NativeModules, name, { configurable: true, value: { ...forEvents, ...make() } }),
-  )
+  if (nativeModules.has(name)) throw new Error(`Two files replace the native module ${name}`)
+  nativeModules.set(name, make)
 }
 
 export function installNativeModules(): void {
-  for (const install of installers) install()
+  for (const [name, make] of nativeModules) {
+    const value = Object.assign({ addListener() {}, removeListeners() {} }, make())
+    Object.defineProperty(NativeModules, name, { configurable: true, value })
+  }
 }
 
 /** Sends an event from the native side to the app that is running. */

@@ -18,10 +18,7 @@ beforeEach(async () => {
   process.env.EXPO_PUBLIC_SERVER_URL = clinic.url
 })
 
-afterEach(async () => {
-  await closeApp()
-  await clinic.close()
-})
+afterEach(() => closeApp().finally(() => clinic.close()))
 
 /** Starts the app, signs in through its form, and waits for Home. */
 export async function launchAs({ email }: Clinics.Member) {

@@ -2,7 +2,6 @@ import { readdirSync } from 'node:fs'
 import { join } from 'node:path'
 import { format } from 'node:util'
 import { afterEach, beforeEach, jest } from '@jest/globals'
-import { configure } from '@testing-library/react-native'
 import { resembleHermes } from './hermes'
 import { closeApp } from './phone'
 
@@ -16,7 +15,6 @@ for (const file of readdirSync(join(__dirname, 'replaced')))
   jest.requireActual(join(__dirname, 'replaced', file))
 
 resembleHermes()
-configure({ asyncUtilTimeout: 15_000 })
 
 const complaints = new Set<string>()
 console.error = (...parts) => {
@@ -24,7 +22,10 @@ console.error = (...parts) => {
   if (!String(parts[0]).includes('act(...)')) complaints.add(format(...parts))
 }
 
-beforeEach(() => complaints.clear())
+beforeEach(() => {
+  complaints.clear()
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false })
+})
 
 afterEach(async () => {
   await closeApp()

@@ -1,22 +1,41 @@
+import { setTimeout as pause } from 'node:timers/promises'
 import { jest } from '@jest/globals'
-import { screen, userEvent, waitFor, within } from '@testing-library/react-native'
+import { screen, userEvent, within } from '@testing-library/react-native'
 import type { ReactTestInstance } from 'react-test-renderer'
 import { checkViews, layOut, openModals } from './views'
 
 type Name = string | RegExp
 
-/** Tries until it holds. A failure lists what the screen says, in place of its whole tree. */
-export function eventually<Value>(check: () => Value): Promise<Value> {
-  function onTimeout(error: Error): Error {
-    const message = `${error.message.replace(/\n\n.{0,6}<[\s\S]*/, '')}\n\nOn screen: ${onScreen().join(' | ')}`
-    return Object.assign(error, { stack: error.stack?.replace(error.message, () => message), message })
+const PAUSE_MS = 50
+/** Patience is counted in tries, since Babel can hold the thread for many seconds when a screen first loads. */
+const TRIES = 300
+
+/** Tries until it holds. A failure lists what the screen says. */
+export async function eventually<Value>(check: () => Value): Promise<Awaited<Value>> {
+  const failure = new Error()
+  for (let tries = 1; ; tries++) {
+    try {
+      checkViews()
+      layOut()
+      return await check()
+    } catch (error) {
+      if (tries < TRIES) await pause(PAUSE_MS)
+      else {
+        const [reason] = String(error).split(/\n\n.{0,6}</)
+        const message = `${reason}\n\nOn screen: ${onScreen().join(' | ')}`
+        throw Object.assign(failure, { message, stack: `${message}\n${failure.stack}` })
+      }
+    }
   }
-  function attempt(): Value {
-    checkViews()
-    layOut()
-    return check()
-  }
-  return waitFor(attempt, { interval: 25, onTimeout })
+}
+
+/** The library's own `getBy…` prints the whole tree at every miss, which is most of what a wait would cost. */
+function only(what: string, find: () => ReactTestInstance[]): Promise<ReactTestInstance> {
+  return eventually(() => {
+    const [first, ...others] = find()
+    if (!first || others.length > 0) throw new Error(`Found ${first ? 'more than one' : 'no'} ${what}`)
+    return first
+  })
 }
 
 function onScreen(): string[] {
@@ -33,11 +52,11 @@ export function inFront(): ReturnType<typeof within> {
 }
 
 /** Each of these waits for exactly one match. */
-export const role = (kind: string, name: Name) => eventually(() => inFront().getByRole(kind, { name }))
+export const role = (kind: string, name: Name) => only(`${kind} ${name}`, () => inFront().queryAllByRole(kind, { name }))
 export const button = (name: Name) => role('button', name)
 export const heading = (name: Name) => role('heading', name)
-export const field = (label: Name) => eventually(() => inFront().getByLabelText(label))
-export const text = (shown: Name) => eventually(() => inFront().getByText(shown))
+export const field = (label: Name) => only(`field ${label}`, () => inFront().queryAllByLabelText(label))
+export const text = (shown: Name) => only(`text ${shown}`, () => inFront().queryAllByText(shown))
 
 export const isShown = (shown: Name): boolean => inFront().queryAllByText(shown).length > 0
 
@@ -55,7 +74,8 @@ export function wordsOf(element: ReactTestInstance | string): string {
 
 /** Waits until the control is enabled, then taps it. */
 export async function press(name: Name, kind = 'button'): Promise<void> {
-  await userEvent.press(await eventually(() => inFront().getByRole(kind, { name, disabled: false })))
+  const enabled = () => inFront().queryAllByRole(kind, { name, disabled: false })
+  await userEvent.press(await only(`enabled ${kind} ${name}`, enabled))
 }
 
 export async function fill(label: Name, value: string): Promise<void> {

@@ -43,6 +43,9 @@ abstract class Entry {
   }
   validatePath(): void {
     if (!this.given.startsWith('file://')) throw codedError('ERR_INVALID_ARGUMENT', 'URI is not absolute')
+    // Android reads the address with `java.net.URI`.
+    if (PLATFORM === 'android' && /[ "<>[\\\]^`{|}]/.test(this.given))
+      throw codedError('ERR_UNEXPECTED', 'Illegal character in path')
   }
   delete(): void {
     if (!this.exists) throw codedError('ERR_UNABLE_TO_DELETE', 'path does not exist')

@@ -56,6 +56,13 @@ replaceNativeModule('DeviceEventManager', () => ({
   invokeDefaultBackPressHandler: () => setAppState('background'),
 }))
 
+replaceNativeModule('PlatformConstants', () => ({
+  getConstants: () => ({
+    reactNativeVersion: { major: 1000, minor: 0, patch: 0 },
+    ...(PLATFORM === 'ios' ? { osVersion: '18.0', interfaceIdiom: 'phone' } : { Version: 35, Release: '15' }),
+  }),
+}))
+
 replaceNativeModule('DeviceInfo', () => ({
   getConstants: () => ({ Dimensions: { window: system.window, screen: system.window } }),
 }))

@@ -9,7 +9,7 @@ import { willChoose } from '../replaced/pickers'
 import { setAppState } from '../replaced/react-native'
 import { sharing } from '../replaced/sharing'
 import { clinic, launchAs, server } from '../server'
-import { button, eventually, field, fill, gone, inFront, isShown, press, text, wordsOf } from '../steps'
+import { button, eventually, field, fill, gone, heading, inFront, isShown, press, text, wordsOf } from '../steps'
 
 const MB = 1024 * 1024
 
@@ -37,22 +37,46 @@ test('check 9: a 25 MB PDF and a ZIP are both rejected with reasons, and nothing
 
   // Good files go, which also shows that an upload would have been seen.
   const ecg = server.pdf({ pages: 3 })
-  await choose('Add files', 'Électro.pdf', ecg)
-  await button(/^Électro\.pdf$/)
+  await choose('Add files', 'Électro [1].pdf', ecg)
+  await button('Électro [1].pdf')
   await choose('Take a photo', 'shot.jpg', await server.jpeg())
   await eventually(async () => {
     const { documents } = await must(gp.acts.get({ actId }))
-    expect(documents).toMatchObject([{ name: 'Électro.pdf' }, { mimeType: 'image/jpeg' }])
+    expect(documents).toMatchObject([{ name: 'Électro [1].pdf' }, { mimeType: 'image/jpeg' }])
   })
   expect(uploads()).toHaveLength(2)
   await eventually(() => expect([...disk.keys()]).toEqual([]))
 
-  await press(/^Électro\.pdf$/)
+  await press('Électro [1].pdf')
   await text(/1 (of|\/) 3/)
   await press('Export')
   await press('Export')
   await eventually(() => expect(sharing.files).toMatchObject([{ type: 'application/pdf' }]))
   expect(ecg.equals(sharing.files[0].bytes)).toBe(true)
+})
+
+test('an upload that fails out of sight is put to the person, also over an open dialog', async () => {
+  const [gp, expert] = await clinic.verified('gp', 'expert')
+  const { actId } = await clinic.expertise({ from: gp, to: expert })
+  await launchAs(gp)
+  await press(/^BERNARD Louis/)
+  let cutUpload: (() => void) | undefined
+  network.beforeSending = async ({ method }) =>
+    method === 'PUT' && !cutUpload && new Promise((_, reject) => {
+ cutUpload = reject
+})
+  await choose('Gallery', 'Wound.png', await server.png())
+  await button('Cancel Wound.png')
+  await press('Back')
+  await press('Messages')
+  await press(/^New conversation$/)
+  await heading('New conversation')
+
+  cutUpload()
+  await heading('Upload failed')
+  await press('Retry')
+  await heading('New conversation')
+  await eventually(async () => expect((await must(gp.acts.get({ actId }))).documents).toHaveLength(1))
 })
 
 test('check 10: two messages written in airplane mode are queued, then go in order and turn to sent', async () => {
