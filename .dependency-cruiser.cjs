@@ -1,5 +1,6 @@
 const SERVER = 'apps/server/src'
 const APP = 'apps/app/src'
+const NATIVE_TESTS = 'apps/app/testing'
 
 const anyOf = (names) => `(${names.join('|')})`
 
@@ -54,8 +55,14 @@ module.exports = {
     forbid(
       'apps-apart',
       'What the server and the app share lives in a package.',
-      { path: '^apps/([^/]+)/' },
+      { path: '^apps/([^/]+)/', pathNot: `^${NATIVE_TESTS}/` },
       { path: '^apps/', pathNot: '^apps/$1/' },
+    ),
+    forbid(
+      'native-tests-stand-outside',
+      'Each launch loads the app afresh and the server runs in another realm, so an import would be a stray copy.',
+      { path: `^${NATIVE_TESTS}/` },
+      { path: `^(${APP}|apps/server)/`, dependencyTypesNot: ['type-only', 'type-import'] },
     ),
     forbid(
       'server-without-client',
@@ -89,7 +96,7 @@ module.exports = {
     ),
   ],
   options: {
-    doNotFollow: { path: 'node_modules/|\\.test\\.tsx?$|/(testing|process-tests)/' },
+    doNotFollow: { path: 'node_modules/|\\.test\\.tsx?$|(?<!^apps/app)/(testing|process-tests)/' },
     exclude: { path: '^apps/[^/]+/(dist|bin|public|android|ios|\\.expo)/' },
     tsPreCompilationDeps: true,
     webpackConfig: { fileName: `${__dirname}/scripts/testing/app-alias.cjs` },

@@ -13,7 +13,7 @@ const INPUTS = [
   'scripts/export-web.ts',
   'scripts/bundle-guest.ts',
 ]
-const NOT_INPUTS = /\/(node_modules|\.expo|\.DS_Store)$|^apps\/app\/(dist|android|ios)$|\.test\.tsx?$/
+const NOT_INPUTS = /\/(node_modules|\.expo|\.DS_Store)$|^apps\/app\/(dist|android|ios|testing)$|\.test\.tsx?$/
 
 const PAGE = join(ROOT, 'apps/server/dist/web/index.html')
 const STAMP = join(ROOT, 'apps/server/dist/web.hash')

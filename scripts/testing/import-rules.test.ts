@@ -29,6 +29,9 @@ const IMPORTS = [
   [`${APP}/ui`, `${APP}/data`, 'app-layers'],
   [`${APP}/features/acts`, `${APP}/screens`, 'app-layers'],
   [`${APP}/data`, `${SERVER}/core`, 'apps-apart'],
+  ['apps/app/testing', 'packages/client', null],
+  ['apps/app/testing', `${APP}/data`, 'native-tests-stand-outside'],
+  [`${APP}/data`, 'apps/app/testing', 'no-test-code-in-the-product'],
 ]
 
 test('the import rules refuse what points the wrong way, and nothing else', () =>

@@ -52,7 +52,8 @@ export function inFront(): ReturnType<typeof within> {
 }
 
 /** Each of these waits for exactly one match. */
-export const role = (kind: string, name: Name) => only(`${kind} ${name}`, () => inFront().queryAllByRole(kind, { name }))
+export const role = (kind: string, name: Name) =>
+  only(`${kind} ${name}`, () => inFront().queryAllByRole(kind, { name }))
 export const button = (name: Name) => role('button', name)
 export const heading = (name: Name) => role('heading', name)
 export const field = (label: Name) => only(`field ${label}`, () => inFront().queryAllByLabelText(label))

@@ -9,7 +9,19 @@ import { willChoose } from '../replaced/pickers'
 import { setAppState } from '../replaced/react-native'
 import { sharing } from '../replaced/sharing'
 import { clinic, launchAs, server } from '../server'
-import { button, eventually, field, fill, gone, heading, inFront, isShown, press, text, wordsOf } from '../steps'
+import {
+  button,
+  eventually,
+  field,
+  fill,
+  gone,
+  heading,
+  inFront,
+  isShown,
+  press,
+  text,
+  wordsOf,
+} from '../steps'
 
 const MB = 1024 * 1024
 
@@ -62,9 +74,11 @@ test('an upload that fails out of sight is put to the person, also over an open 
   await press(/^BERNARD Louis/)
   let cutUpload: (() => void) | undefined
   network.beforeSending = async ({ method }) =>
-    method === 'PUT' && !cutUpload && new Promise((_, reject) => {
- cutUpload = reject
-})
+    method === 'PUT' &&
+    !cutUpload &&
+    new Promise((_, reject) => {
+      cutUpload = reject
+    })
   await choose('Gallery', 'Wound.png', await server.png())
   await button('Cancel Wound.png')
   await press('Back')
