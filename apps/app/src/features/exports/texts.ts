@@ -17,8 +17,8 @@ export const useExportTexts = defineTexts({
   export: ['Export', 'Exporter'],
   exportFile: ['Export the file', 'Exporter le dossier'],
   archiveHolds: [
-    'One ZIP archive with a summary, every act and every document.',
-    'Une archive ZIP avec une synthèse, tous les actes et tous les documents.',
+    'One ZIP with a summary, every act and every document.',
+    'Un fichier ZIP avec une synthèse, tous les actes et tous les documents.',
   ],
   offline: ['Exporting needs a connection.', 'Il faut une connexion pour exporter.'],
   exporting: ['Preparing the export…', 'Préparation de l’export…'],

@@ -11,6 +11,9 @@ import { isAmong } from '#platform/database/sql'
 import type { Tables } from '#platform/database/tables'
 import { StoreUnavailable } from '#platform/files/file-store'
 
+/** A distant store answers slowly, and the client waits only so long for an answer to begin. */
+const PEEKS_AT_ONCE = 8
+
 export interface Original extends DocumentSummary {
   sha256: string
   storagePath: string
@@ -42,11 +45,13 @@ function unreadable({ log }: Services, { id }: Original, err: unknown): unknown 
 
 /** Finds a missing file while a refusal can still be sent. Damage further in shows only on reading. */
 export async function checkReadable(services: Services, originals: Original[]): Promise<void> {
-  for (const original of originals) {
+  async function peek(original: Original): Promise<void> {
     const chunks = readWhole(services, original)
     await chunks.next()
     await chunks.return()
   }
+  for (let at = 0; at < originals.length; at += PEEKS_AT_ONCE)
+    await Promise.all(originals.slice(at, at + PEEKS_AT_ONCE).map(peek))
 }
 
 /** Ends well only if the bytes are those that were uploaded. */
