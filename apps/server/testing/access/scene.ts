@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto'
 import { must } from '@telemed/client/result'
 import { transact } from '#core/transaction'
 import { issueLink } from '#features/accounts/links'
-import type { Clinic, Member } from '../clinic'
+import { type Clinic, type Member, QUESTION } from '../clinic'
 import { consultation, guestDevice } from '../consultations'
 import { png } from '../files'
 
@@ -46,7 +46,7 @@ export async function buildScene(clinic: Clinic) {
   await must(requester.chat.send({ conversationId, id: randomUUID(), body: 'About Zorglub', documentId }))
   await must(requester.networks.removeMember({ networkId, professionalId: decliner.id }))
 
-  const secrets = ['Zorglub', 'zorglub@patient.test', 'Rash.png', patient.id, actId, conversationId]
+  const secrets = ['Zorglub', QUESTION, 'zorglub@patient.test', 'Rash.png', patient.id, actId, conversationId]
   return {
     clinic,
     callers,
