@@ -25,7 +25,7 @@ const FEATURES = [
   ['networks'],
   ['acts'],
   ['calls'],
-  ['directory', 'home', 'pushes', 'operator', 'exports'],
+  ['directory', 'home', 'pushes', 'operator', 'exports', 'billing'],
 ]
 
 const forbid = (name, comment, from, to) => ({ name, comment, severity: 'error', from, to })

@@ -10,6 +10,7 @@ import { patientImports } from './009-patient-imports'
 import { clinicalLoop } from './010-clinical-loop'
 import { accessLog } from './011-exports'
 import { sharedCalls } from './012-shared-calls'
+import { billing } from './013-billing'
 
 /** Run in the order of their names. A released migration is never edited. */
 export const MIGRATIONS: Record<string, string> = {
@@ -25,4 +26,5 @@ export const MIGRATIONS: Record<string, string> = {
   '010-clinical-loop': clinicalLoop,
   '011-exports': accessLog,
   '012-shared-calls': sharedCalls,
+  '013-billing': billing,
 }

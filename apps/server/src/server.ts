@@ -12,6 +12,7 @@ import type { Services } from '#core/services'
 import { createSweeper } from '#core/sweeps'
 import { accountsFeature } from '#features/accounts/feature'
 import { actsFeature } from '#features/acts/feature'
+import { billingFeature } from '#features/billing/feature'
 import { callsFeature } from '#features/calls/feature'
 import { chatFeature } from '#features/chat/feature'
 import { directoryFeature } from '#features/directory/feature'
@@ -53,6 +54,7 @@ const FEATURES: Feature[] = [
   directoryFeature,
   exportsFeature,
   homeFeature,
+  billingFeature,
   operatorFeature,
   pushesFeature,
 ]

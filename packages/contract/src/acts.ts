@@ -3,7 +3,6 @@ import { isWithin, MEASURES, type Measure, SCALES } from '@telemed/domain/consul
 import { DURATIONS_MIN } from '@telemed/domain/consultations/schedule'
 import { MAX_DOCUMENTS_PER_ACT } from '@telemed/domain/documents/file-rules'
 import { LANGUAGES } from '@telemed/domain/language'
-import { isTimeZone } from '@telemed/domain/time-zone'
 import { type InferType, type ObjectSchema, type ObjectShape, object } from 'yup'
 import { actSummaryView, actView } from './act-views'
 import { endpoint } from './endpoint'
@@ -23,6 +22,7 @@ import {
   setOf,
   text,
   ticked,
+  timeZone,
 } from './fields'
 import { phone } from './patients'
 import * as view from './view'
@@ -59,7 +59,7 @@ export const consultationInput = object({
   ...contact,
   nurseId: optional(id),
   /** Of the invitation. By default Europe/Paris, and the requester's language. */
-  timeZone: optional(line(60).test(rule({ code: 'not_a_choice' }, isTimeZone))),
+  timeZone,
   language: choice(LANGUAGES).optional(),
   documentIds: documentIds.optional(),
 })

@@ -1,6 +1,7 @@
 import { object } from 'yup'
 import { accounts, sessions } from './accounts'
 import { acts, home } from './acts'
+import { billing } from './billing'
 import { cache } from './cache'
 import { calls } from './calls'
 import { chat } from './chat'
@@ -57,6 +58,7 @@ export const api = {
   chat,
   calls,
   guest,
+  billing,
   cache,
   home,
   notifications,

@@ -1,10 +1,9 @@
 import { ACT_TYPES } from '@telemed/domain/acts/act'
 import { LANGUAGES } from '@telemed/domain/language'
 import { ACCESS_ACTIONS } from '@telemed/domain/records'
-import { isTimeZone } from '@telemed/domain/time-zone'
 import { type InferType, object } from 'yup'
 import { endpoint } from './endpoint'
-import { choice, cursor, id, line, optional, rule } from './fields'
+import { choice, cursor, id, optional, timeZone } from './fields'
 import { personView } from './people'
 import * as view from './view'
 
@@ -22,7 +21,6 @@ const accessView = view.shape({
 export type AccessView = InferType<typeof accessView>
 
 const language = optional(choice(LANGUAGES))
-const timeZone = optional(line(60).test(rule({ code: 'not_a_choice' }, isTimeZone)))
 
 export const records = {
   pdf: endpoint({

@@ -1,5 +1,6 @@
 /** The kinds of field that inputs are made of. None of them casts: a number is not a text, nor "true" a flag. */
 import { isCalendarDate } from '@telemed/domain/calendar-date'
+import { isTimeZone } from '@telemed/domain/time-zone'
 import {
   type ArraySchema,
   array,
@@ -156,3 +157,8 @@ export const cursor: StringSchema<string | null | undefined> = optional(verbatim
 
 /** An id that a client makes when someone opens something. Reads that repeat it are one "viewed" in the audit trail. */
 export const opening: StringSchema<string | null | undefined> = optional(id)
+
+/** Such as Indian/Reunion. Left out, it is Europe/Paris. */
+export const timeZone: StringSchema<string | null | undefined> = optional(
+  line(60).test(rule({ code: 'not_a_choice' }, isTimeZone)),
+)

@@ -1,9 +1,20 @@
 import { PERIOD_LENGTHS } from '@telemed/domain/periods'
-import { isTimeZone } from '@telemed/domain/time-zone'
 import { object } from 'yup'
 import { linkToken, newPassword } from './accounts'
 import { endpoint } from './endpoint'
-import { choice, cursor, email, flag, id, integer, line, matching, optional, rule, verbatim } from './fields'
+import {
+  choice,
+  cursor,
+  email,
+  flag,
+  id,
+  integer,
+  line,
+  matching,
+  optional,
+  timeZone,
+  verbatim,
+} from './fields'
 import {
   activityView,
   deliveryView,
@@ -131,7 +142,7 @@ export const operator = {
     callers: 'operator',
     input: object({
       period: choice(PERIOD_LENGTHS),
-      timeZone: optional(line(60).test(rule({ code: 'not_a_choice' }, isTimeZone))),
+      timeZone,
     }),
     output: view.shape({ periods: view.listOf(activityView) }),
   }),

@@ -72,3 +72,5 @@ export type AuditAction =
   | 'patient_restored'
   | 'patient_deleted'
   | 'file_exported'
+  | 'activity_exported'
+  | 'tariff_set'

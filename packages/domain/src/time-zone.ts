@@ -1,3 +1,6 @@
+/** For a caller who names none. */
+export const USUAL_TIME_ZONE = 'Europe/Paris'
+
 export function isTimeZone(name: string): boolean {
   try {
     return Boolean(new Intl.DateTimeFormat('en', { timeZone: name }))

@@ -15,6 +15,7 @@ import { useFormat } from '@/ui/format'
 import { defineTexts } from '@/ui/language'
 import { Page } from '@/ui/page'
 import { Section } from '@/ui/section'
+import { Inline } from '@/ui/stack'
 import { Empty, Loaded, PagedList } from '@/ui/states'
 import { useWidth } from '@/ui/width'
 import { HeaderActions } from './header-actions'
@@ -73,7 +74,10 @@ export function HomeScreen(): ReactElement {
         isSelected={isOpen}
         onPick={(conversationId) => go.to('Conversation', { conversationId })}
       />
-      <Button look="quiet" label={actTexts.allActs} onPress={() => go.to('Acts')} />
+      <Inline wrap justify="center">
+        <Button look="quiet" label={actTexts.allActs} onPress={() => go.to('Acts')} />
+        <Button look="quiet" label={actTexts.activity} onPress={() => go.to('Activity')} />
+      </Inline>
     </Page>
   )
 }

@@ -6,6 +6,7 @@ import { createStore, useStore } from '@/platform/store'
 export type Routes = {
   Act: { actId: string }
   Acts: undefined
+  Activity: undefined
   NewAct: undefined
   Compare: { actId: string }
   /** `again` is the act whose question and documents it starts from. */

@@ -31,6 +31,7 @@ const NetworksScreen = lazyScreen(async () => (await networkScreens()).NetworksS
 const NetworkScreen = lazyScreen(async () => (await networkScreens()).NetworkScreen)
 const NewNetworkScreen = lazyScreen(async () => (await networkScreens()).NewNetworkScreen)
 
+const ActivityScreen = lazyScreen(async () => (await import('@/screens/activity-screen')).ActivityScreen)
 const CompareScreen = lazyScreen(async () => (await import('@/screens/compare-screen')).CompareScreen)
 const ImportPatientsScreen = lazyScreen(
   async () => (await import('@/screens/import-patients-screen')).ImportPatientsScreen,
@@ -78,6 +79,7 @@ export const PAGES: {
 } = {
   Act: { tab: 'home', path: 'acts/:actId', screen: ActScreen },
   Compare: { tab: 'home', path: 'acts/:actId/compare', screen: CompareScreen },
+  Activity: { tab: 'home', path: 'activity', screen: ActivityScreen },
   Acts: { tab: 'home', path: 'acts', screen: ActsScreen },
   NewAct: { tab: 'home', path: 'new-act', screen: NewActScreen },
   NewExpertise: { tab: 'home', path: 'new-act/expertise/:patientId', screen: NewExpertiseScreen },

@@ -32,7 +32,7 @@ const LINE = {
 
 function Wording({ label, hint }: { label: string; hint?: string | undefined }): ReactElement {
   return (
-    <Stack gap={0} fill>
+    <Stack gap={0} style={{ flexGrow: 1, flexShrink: 1, minWidth: 0 }}>
       <Text>{label}</Text>
       {hint ? (
         <Text size="small" color="muted">
@@ -50,13 +50,24 @@ export function Checkbox({
   onChange,
   problem,
   ref,
-}: ControlProps<boolean | undefined>): ReactElement {
+  fullLabel,
+}: ControlProps<boolean | undefined> & {
+  /** For screen readers, where a list repeats the same label. It starts with that label. */
+  fullLabel?: string
+}): ReactElement {
   const { primary, border, danger, surface } = useColors()
   const edge = problem ? danger : border
   const box = { backgroundColor: value ? primary : surface, borderColor: value ? primary : edge }
   return (
     <Stack gap={0}>
-      <Touchable ref={ref} role="checkbox" aria-checked={value} onPress={() => onChange(!value)} style={LINE}>
+      <Touchable
+        ref={ref}
+        role="checkbox"
+        aria-label={fullLabel}
+        aria-checked={value}
+        onPress={() => onChange(!value)}
+        style={LINE}
+      >
         <Stack
           align="center"
           justify="center"

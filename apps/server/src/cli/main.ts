@@ -8,6 +8,7 @@ import { keyCommand } from './key'
 import { fail } from './lifecycle'
 import { professionalsCommand } from './professionals'
 import { serveCommand } from './serve'
+import { tariffsCommand } from './tariffs'
 
 await new Command('telemed')
   .description('Telemedicine and care coordination for health professionals')
@@ -17,6 +18,7 @@ await new Command('telemed')
   .addCommand(professionalsCommand())
   .addCommand(importDirectoryCommand())
   .addCommand(importPatientsCommand())
+  .addCommand(tariffsCommand())
   .addCommand(backupCommand())
   .addCommand(restoreCommand())
   .addCommand(verifyCommand())

@@ -52,6 +52,7 @@ export const useActTexts = defineTexts({
   askOpinion: ['Ask for an opinion', 'Demander un avis'],
   patientFile: ['Patient file', 'Dossier du patient'],
   allActs: ['All acts', 'Tous les actes'],
+  activity: ['Activity and billing', 'Activité et facturation'],
   noActs: ['No acts yet', 'Aucun acte pour l’instant'],
   type: ['Type', 'Type'],
   expertise: ['Tele-expertise', 'Téléexpertise'],

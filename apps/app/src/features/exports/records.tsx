@@ -1,23 +1,44 @@
 import type { PatientSummary } from '@telemed/contract/patients'
+import { RECORD_TYPES, type RecordType, recordName } from '@telemed/domain/records'
 import Braces from 'lucide-react-native/icons/braces'
 import Download from 'lucide-react-native/icons/download'
 import FileText from 'lucide-react-native/icons/file-text'
 import type { ReactElement } from 'react'
+import { client } from '@/data/client'
+import { deviceTimeZone } from '@/features/consultations/wall-time'
 import { Button } from '@/ui/button'
+import { useLanguage } from '@/ui/language'
 import { Disclosure, Section } from '@/ui/section'
 import { Inline, Stack } from '@/ui/stack'
 import { AccessLog } from './access-log'
 import { useExportTexts } from './texts'
-import { useExport } from './use-export'
+import { type Export, useExport } from './use-export'
+
+/** `id` is the act's, or the patient's for an archive. */
+function useRecord(patient: PatientSummary, id: string): (type: RecordType) => Export {
+  const texts = useExportTexts()
+  const language = useLanguage()
+  const requests: Record<RecordType, Export['request']> = {
+    archive: () => client.records.archive({ patientId: id, language, timeZone: deviceTimeZone() }),
+    pdf: () => client.records.pdf({ actId: id, language, timeZone: deviceTimeZone() }),
+    fhir: () => client.records.fhir({ actId: id, language }),
+  }
+  return (type) => ({
+    title: texts[`${type}Title`],
+    file: { name: recordName(type, patient, id), mimeType: RECORD_TYPES[type].mimeType },
+    request: requests[type],
+  })
+}
 
 export function ActRecords({ actId, patient }: { actId: string; patient: PatientSummary }): ReactElement {
   const texts = useExportTexts()
-  const { start, isOffline, status } = useExport(patient, actId, texts.formats)
+  const { start, isOffline, status } = useExport(texts.formats)
+  const record = useRecord(patient, actId)
   return (
     <Section title={texts.section}>
       <Inline wrap>
-        <Button icon={FileText} label="PDF" disabled={isOffline} onPress={() => start('pdf')} />
-        <Button icon={Braces} label="FHIR" disabled={isOffline} onPress={() => start('fhir')} />
+        <Button icon={FileText} label="PDF" disabled={isOffline} onPress={() => start(record('pdf'))} />
+        <Button icon={Braces} label="FHIR" disabled={isOffline} onPress={() => start(record('fhir'))} />
       </Inline>
       {status}
     </Section>
@@ -26,7 +47,8 @@ export function ActRecords({ actId, patient }: { actId: string; patient: Patient
 
 export function FileRecords({ patient }: { patient: PatientSummary }): ReactElement {
   const texts = useExportTexts()
-  const { start, isOffline, status } = useExport(patient, patient.id, texts.archiveHolds)
+  const { start, isOffline, status } = useExport(texts.archiveHolds)
+  const record = useRecord(patient, patient.id)
   return (
     <>
       <Disclosure title={texts.accessLog} summary="">
@@ -38,7 +60,7 @@ export function FileRecords({ patient }: { patient: PatientSummary }): ReactElem
             icon={Download}
             label={texts.exportFile}
             disabled={isOffline}
-            onPress={() => start('archive')}
+            onPress={() => start(record('archive'))}
           />
         </Inline>
         {status}

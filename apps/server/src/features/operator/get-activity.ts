@@ -2,6 +2,7 @@ import { operator } from '@telemed/contract/operator'
 import type { ActivityView } from '@telemed/contract/operator-views'
 import type { Urgency } from '@telemed/domain/acts/act'
 import { latestPeriods, type Period } from '@telemed/domain/periods'
+import { USUAL_TIME_ZONE } from '@telemed/domain/time-zone'
 import { type RawBuilder, sql } from 'kysely'
 import { query } from '#core/route'
 import type { Database } from '#platform/database/database'
@@ -39,7 +40,7 @@ async function activityIn(db: Database, { firstDay, from, until }: Period): Prom
 export const getActivity = query(operator.activity, async ({ db, now }, { period, timeZone }) => {
   const periods: ActivityView[] = []
   // One period at a time, so that the embedded database's one connection serves others in between.
-  for (const one of latestPeriods(period, PERIODS, now, timeZone ?? 'Europe/Paris')) {
+  for (const one of latestPeriods(period, PERIODS, now, timeZone ?? USUAL_TIME_ZONE)) {
     periods.push(await activityIn(db, one))
   }
   return { periods }

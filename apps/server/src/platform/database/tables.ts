@@ -1,5 +1,6 @@
 import type { AccountTables } from './tables/accounts'
 import type { ActTables } from './tables/acts'
+import type { BillingTables } from './tables/billing'
 import type { ChatTables } from './tables/chat'
 import type { ConsultationTables } from './tables/consultations'
 import type { DeliveryTables } from './tables/deliveries'
@@ -13,5 +14,6 @@ export interface Tables
     DirectoryTables,
     PatientTables,
     ActTables,
+    BillingTables,
     ChatTables,
     ConsultationTables {}

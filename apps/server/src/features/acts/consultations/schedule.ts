@@ -1,5 +1,6 @@
 import { type ActView, acts, type consultationInput } from '@telemed/contract/acts'
 import { reschedule as decideToMove, scheduleConsultation } from '@telemed/domain/consultations/schedule'
+import { USUAL_TIME_ZONE } from '@telemed/domain/time-zone'
 import type { InferType } from 'yup'
 import { lockAct } from '#core/access/acts'
 import { lockPatient } from '#core/access/patients'
@@ -44,7 +45,7 @@ export async function schedule(
       const { timeZone, language = account.language } = input
       await issueInvitation(tx, act, {
         ...contact,
-        timeZone: timeZone ?? 'Europe/Paris',
+        timeZone: timeZone ?? USUAL_TIME_ZONE,
         language,
         issue: 0,
       })
