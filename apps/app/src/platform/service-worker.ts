@@ -45,6 +45,7 @@ declare const self: {
 
 const PAGE = '/index.html'
 const GUEST_PAGE = /^\/join\/?$/i
+const SERVER_PATH = /^\/(api\/|healthz)/
 const PAGE_WAIT_MS = 4000
 /** A tab that was open during an update still asks for the scripts of the build before. */
 const BUILDS_KEPT = 2
@@ -81,7 +82,9 @@ async function file(request: Request): Promise<Response> {
 
 async function appTabs(): Promise<Tab[]> {
   const tabs = await self.clients.matchAll({ type: 'window', includeUncontrolled: true })
-  return tabs.filter(({ url }) => !GUEST_PAGE.test(new URL(url).pathname))
+  return tabs.filter(
+    ({ url }) => ![GUEST_PAGE, SERVER_PATH].some((other) => other.test(new URL(url).pathname)),
+  )
 }
 
 /** Safari ends a subscription whose pushes show nothing, so one about the page in front still shows, silently. */
@@ -125,7 +128,7 @@ self.addEventListener('activate', (event) => event.waitUntil(activate()))
 self.addEventListener('fetch', (event) => {
   const { request } = event
   const { pathname, origin } = new URL(request.url)
-  if (request.method !== 'GET' || origin !== location.origin || /^\/(api\/|healthz)/.test(pathname)) return
+  if (request.method !== 'GET' || origin !== location.origin || SERVER_PATH.test(pathname)) return
   // The guest has a page of their own, for which the stored one must never stand in.
   if (GUEST_PAGE.test(pathname)) return
   if (request.mode === 'navigate') event.respondWith(page(request))
