@@ -18,9 +18,11 @@ function project(platform) {
     setupFilesAfterEnv: [join(__dirname, 'setup.ts')],
     cacheDirectory: join(ROOT, 'node_modules/.cache/jest'),
     transform: { ...preset.transform, [SCRIPTS]: ['babel-jest', babel] },
-    transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
-      pattern.replace('(?!(', '(?!(escape-goat|'),
-    ),
+    transformIgnorePatterns: [
+      ...preset.transformIgnorePatterns.map((pattern) => pattern.replace('(?!(', '(?!(escape-goat|')),
+      // Already compiled.
+      '/node_modules/react-native-(svg|screens|webrtc|safe-area-context)/lib/commonjs/',
+    ],
     moduleNameMapper: {
       ...preset.moduleNameMapper,
       '^@/(.*)': '<rootDir>/apps/app/src/$1',
