@@ -7,11 +7,13 @@ const CLUSTER = ['apps/server/**/*.cluster.test.ts']
 
 const PHONES = ['scripts/**/*.phones.test.ts']
 
+const INSTALL = ['apps/server/**/*.install.test.ts']
+
 const server = (engine: string, exclude: string[] = []) => ({
   test: {
     name: engine,
     include: ['apps/server/**/*.test.ts'],
-    exclude: [...configDefaults.exclude, ...UNIT, ...CLUSTER, ...exclude],
+    exclude: [...configDefaults.exclude, ...UNIT, ...CLUSTER, ...INSTALL, ...exclude],
     globalSetup: `scripts/testing/${engine}-setup.ts`,
     env: { TELEMED_TEST_ENGINE: engine },
     testTimeout: 120_000,
@@ -33,6 +35,7 @@ export default defineConfig({
         },
       },
       { test: { name: 'phones', include: PHONES, testTimeout: 600_000 } },
+      { test: { name: 'install', include: INSTALL, testTimeout: 1_200_000 } },
       server('embedded', ['**/*.postgres.test.ts']),
       server('postgres', ['**/*.embedded.test.ts']),
       {
