@@ -10,6 +10,8 @@ const TEST_SOUND_MS = 3000
  * measures only what it sends, so the track is sent to a second connection on this device, which stays silent.
  */
 export function watchLoudness(track: MediaStreamTrack, onLoudness: (loudness: number) => void): () => void {
+  // Held throughout, since on iOS the end of the test sound would otherwise close the audio session under the meter.
+  const release = holdLoudspeaker()
   const near = rtc.createConnection({})
   const far = rtc.createConnection({})
   const ignore = (): void => {}
@@ -39,6 +41,7 @@ export function watchLoudness(track: MediaStreamTrack, onLoudness: (loudness: nu
     clearInterval(timer)
     near.close()
     far.close()
+    release()
   }
 }
 

@@ -54,6 +54,7 @@ test.each([
   ['http://192.168.1.20:4400', false, 'insecure'],
   ['192.168.1.20:4400', false, ['https://192.168.1.20:4400']],
   ['192.168.1.20:4400', true, ['https://192.168.1.20:4400', 'http://192.168.1.20:4400']],
+  ['https://192.168.1.20:4400', true, ['https://192.168.1.20:4400']],
   ['http://localhost:4400', true, ['http://localhost:4400']],
 ])('%j, where plain HTTP is allowed: %s', (typed, mayBePlain, expected) =>
   expect(originsToTry(typed, mayBePlain)).toEqual(expected),

@@ -29,7 +29,8 @@ export function originsToTry(typed: string, mayBePlain: boolean): string[] | Add
   if (typed.trim() === '') return 'empty'
   const address = readAddress(typed)
   if (!address) return 'malformed'
-  const plain = mayBePlain && isPrivateHost(address.host) ? [`http://${address.host}`] : []
+  const plain =
+    mayBePlain && address.scheme !== 'https' && isPrivateHost(address.host) ? [`http://${address.host}`] : []
   if (address.scheme === 'http') return plain.length > 0 ? plain : 'insecure'
   return [`https://${address.host}`, ...plain]
 }
