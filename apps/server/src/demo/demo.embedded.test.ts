@@ -173,6 +173,7 @@ describe('the demo', { timeout: 180_000 }, () => {
       .toMatchObject([
         { to: 'nurse@demo.test', text: expect.stringContaining(server.services.origin()) },
         { to: 'aicha.benali@demo.test', text: expect.stringContaining(server.guestLink) },
+        { to: 'cardio@demo.test', subject: 'An urgent request is waiting for you' },
       ])
   })
 
