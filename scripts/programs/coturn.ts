@@ -23,7 +23,10 @@ export interface Relay {
 export const findCoturn = (): string | undefined => findOnPath('turnserver')
 
 /** A throwaway coturn with the configuration that we ship. It listens on loopback, and relays from there. */
-export async function startCoturn(again?: Pick<Relay, 'port' | 'secret'>): Promise<Relay> {
+export async function startCoturn(
+  again?: Pick<Relay, 'port' | 'secret'>,
+  flags: string[] = [],
+): Promise<Relay> {
   const program = findCoturn()
   if (!program) throw new Error('coturn is not installed: no turnserver was found.')
 
@@ -38,6 +41,7 @@ export async function startCoturn(again?: Pick<Relay, 'port' | 'secret'>): Promi
     `--allowed-peer-ip=${LOOPBACK}`,
     `--pidfile=${join(folder, 'pid')}`,
     `--userdb=${join(folder, 'users')}`,
+    ...flags,
   ]
   const server = spawn(program, ['-c', COTURN_CONFIGURATION, ...overrides], { cwd: folder })
   const exited = once(server, 'exit')

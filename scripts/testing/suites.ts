@@ -76,7 +76,7 @@ export const SUITES: Suite[] = [
   {
     name: 'cluster',
     about: 'several servers, S3 and backups',
-    needs: async () => (await needPostgres()) ?? (await needSeaweedFs()),
+    needs: async () => (await needPostgres()) ?? (await needSeaweedFs()) ?? (await needCoturn()),
     run: () => vitest('cluster'),
   },
   { name: 'native', about: 'the phone app under Jest, as iOS and as Android', run: jest },

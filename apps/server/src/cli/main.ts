@@ -2,6 +2,7 @@ import { Command } from 'commander'
 import { VERSION } from '#platform/installation'
 import { backupCommand, rekeyCommand, restoreCommand, verifyCommand } from './backups'
 import { demoCommand } from './demo'
+import { doctorCommand } from './doctor'
 import { importDirectoryCommand } from './import-directory'
 import { importPatientsCommand } from './import-patients'
 import { keyCommand } from './key'
@@ -15,6 +16,7 @@ await new Command('telemed')
   .version(VERSION)
   .addCommand(serveCommand())
   .addCommand(demoCommand())
+  .addCommand(doctorCommand())
   .addCommand(professionalsCommand())
   .addCommand(importDirectoryCommand())
   .addCommand(importPatientsCommand())

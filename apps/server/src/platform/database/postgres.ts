@@ -5,6 +5,8 @@ import { StartupError } from '../startup-error'
 import { type Bus, createDatabase, createPool, type Engine } from './database'
 
 const CHANNEL = 'telemed_relay'
+export const LISTEN = `listen ${CHANNEL}`
+export const POOL_SIZE = 16
 
 export async function openPostgres(connectionString: string, log: Log): Promise<Engine> {
   const config = {
@@ -13,7 +15,7 @@ export async function openPostgres(connectionString: string, log: Log): Promise<
     keepAlive: true,
     keepAliveInitialDelayMillis: 10 * SECOND,
   }
-  const pool = createPool({ ...config, max: 16, idleTimeoutMillis: 0 })
+  const pool = createPool({ ...config, max: POOL_SIZE, idleTimeoutMillis: 0 })
   // Without these listeners, a connection that the database drops would end the process.
   pool.on('error', (err) => log.warn({ err }, 'Lost a database connection'))
   pool.on('connect', (client) => client.on('error', () => {}))
@@ -44,7 +46,7 @@ function notifyBus(pool: pg.Pool, config: pg.ClientConfig, log: Log): Bus & { cl
       if (!closed) retry = setTimeout(() => listen(onMessage, onGap).then(onGap, () => {}), SECOND)
     })
     await client.connect()
-    await client.query(`listen ${CHANNEL}`)
+    await client.query(LISTEN)
   }
 
   return {

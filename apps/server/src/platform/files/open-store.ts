@@ -47,8 +47,9 @@ export async function openDocumentStore(config: Config, db: Database): Promise<D
 export async function tryStore(store: FileStore): Promise<void> {
   const path = `incoming/${randomUUID()}`
   await store.put(path, Readable.from([Buffer.from(path)]))
-  await buffer(await store.get(path))
+  const read = await buffer(await store.get(path))
   await store.remove(path)
+  if (read.toString() !== path) throw new StoreUnavailable('it gave back other bytes')
 }
 
 /** A forgotten or mistyped S3_URL would hide every document, and scatter the new ones. */
