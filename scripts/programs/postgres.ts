@@ -1,4 +1,4 @@
-import { execFile, execFileSync, spawn } from 'node:child_process'
+import { type ChildProcess, execFile, execFileSync, spawn } from 'node:child_process'
 import { randomUUID } from 'node:crypto'
 import { once } from 'node:events'
 import { chownSync, existsSync, mkdtempSync, readdirSync, realpathSync, rmSync, writeFileSync } from 'node:fs'
@@ -11,6 +11,10 @@ import { freePort } from './free-port'
 export interface Cluster {
   /** A superuser's connection to the database `postgres`. */
   url: string
+  /** Ends it, and keeps its data. After a crash, the next start has to replay the log. */
+  halt(how: 'cleanly' | 'crash'): Promise<void>
+  /** Starts it again, on the same port and data. */
+  start(): Promise<void>
   stop(): Promise<void>
 }
 
@@ -63,42 +67,48 @@ export async function startPostgres({ fsync = false } = {}): Promise<Cluster> {
       'max_connections=300',
       `fsync=${fsync ? 'on' : 'off'}`,
     ]
-    const server = spawn(
-      join(programs, 'postgres'),
-      ['-D', 'data', ...settings.flatMap((one) => ['-c', one])],
-      {
-        ...options,
-        stdio: ['ignore', 'ignore', 'pipe'],
-      },
-    )
-    const exited = once(server, 'exit')
-    // SIGQUIT is PostgreSQL's immediate shutdown.
+    let server: ChildProcess | undefined
+    let exited: Promise<unknown> = Promise.resolve()
+    // SIGQUIT is PostgreSQL's immediate shutdown, and SIGINT its fast one.
     const abandon = (): void => {
-      server.kill('SIGQUIT')
+      server?.kill('SIGQUIT')
       remove()
     }
     process.once('exit', abandon)
 
-    let log = ''
-    await new Promise<void>((resolve, reject) => {
-      server.stderr.on('data', function collect(chunk) {
-        log += chunk
-        if (!log.includes('ready to accept connections')) return
-        server.stderr.off('data', collect)
-        resolve()
-      })
-      exited.then(() => reject(new Error(`PostgreSQL did not start:\n${log}`)), reject)
-    })
-
-    return {
+    const cluster: Cluster = {
       url: `postgres://postgres:${password}@127.0.0.1:${port}/postgres`,
+      start() {
+        const args = ['-D', 'data', ...settings.flatMap((one) => ['-c', one])]
+        const started = spawn(join(programs, 'postgres'), args, {
+          ...options,
+          stdio: ['ignore', 'ignore', 'pipe'],
+        })
+        server = started
+        exited = once(started, 'exit')
+        let log = ''
+        return new Promise((resolve, reject) => {
+          started.stderr.on('data', function collect(chunk) {
+            log += chunk
+            if (!log.includes('ready to accept connections')) return
+            started.stderr.off('data', collect)
+            resolve()
+          })
+          exited.then(() => reject(new Error(`PostgreSQL did not start:\n${log}`)), reject)
+        })
+      },
+      async halt(how) {
+        server?.kill(how === 'crash' ? 'SIGQUIT' : 'SIGINT')
+        await exited
+      },
       async stop() {
         process.off('exit', abandon)
-        server.kill('SIGQUIT')
-        await exited
+        await cluster.halt('crash')
         remove()
       },
     }
+    await cluster.start()
+    return cluster
   } catch (error) {
     remove()
     throw error

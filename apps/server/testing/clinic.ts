@@ -48,9 +48,19 @@ export function registration(fields = {}) {
 
 const passwordHash = hashPassword(PASSWORD)
 
+/** Real processes that serve this storage at `url`. The clinic's own server then only seeds people and reads rows. */
+interface Elsewhere {
+  url: string
+  storage: Awaited<ReturnType<typeof freshStorage>>
+}
+
 /** A real server on a new database, with a clock that tests can move, and short ways to people it. */
-export async function openClinic(engine: EngineName = 'embedded', env: Record<string, string> = {}) {
-  const storage = await freshStorage(engine)
+export async function openClinic(
+  engine: EngineName = 'embedded',
+  env: Record<string, string> = {},
+  elsewhere?: Elsewhere,
+) {
+  const storage = elsewhere?.storage ?? (await freshStorage(engine))
   const clock = movableClock()
   const pushes = pushStandIns()
   const logLines: string[] = []
@@ -65,13 +75,14 @@ export async function openClinic(engine: EngineName = 'embedded', env: Record<st
       config: readConfig({ data: storage.dataDir, port }, { DATABASE_URL: storage.databaseUrl, ...env }),
       clock,
       log,
+      sweeps: !elsewhere,
       pushTransport: pushes.transport,
       onFatal: (error) => {
         throw error
       },
     })
   let server = await start('0')
-  const { url } = server
+  const { url } = elsewhere ?? server
   const sockets: { close(): void }[] = []
 
   async function member(name: string, profile: SeededProfile | null): Promise<Member> {
