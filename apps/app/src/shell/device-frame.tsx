@@ -4,10 +4,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { isOffline, probeServer } from '@/data/offline'
 import { refresh } from '@/data/query-client'
 import { checkSession, sessionState } from '@/data/session'
+import { currentCall } from '@/features/call/current-call'
 import { lock } from '@/features/lock/lock'
 import { LockPage } from '@/features/lock/lock-page'
 import { FirstServerPage, ForeignLinkDialog, ServerBar } from '@/features/server/server-choice'
-import { foreignLink, openedLink } from '@/platform/links'
+import { closeLink, foreignLink, openedLink } from '@/platform/links'
 import { hideFromSwitcher } from '@/platform/owner-check'
 import { IS_SERVER_FIXED, serverAddress } from '@/platform/server-address'
 import { useStore } from '@/platform/store'
@@ -18,6 +19,21 @@ import { useColors } from '@/ui/tokens'
 // Clears what a crash left in the cache, whether or not a document is opened this time.
 import '@/platform/scratch'
 import './phone-pushes'
+
+/** These pages take the place of the whole app, which would hang up a call, so their link waits for its end. */
+const REPLACES_APP = /^\/(join|reset|confirm|setup)/
+let waitingLink: string | null = null
+openedLink.subscribe(() => {
+  if (!currentCall.get() || !REPLACES_APP.test(openedLink.get())) return
+  waitingLink = openedLink.get()
+  closeLink()
+})
+currentCall.subscribe(() => {
+  if (currentCall.get()) return
+  // A call also ends with a change of server, whose successor must not get the link.
+  if (waitingLink && sessionState.get().phase === 'signedIn') openedLink.set(waitingLink)
+  waitingLink = null
+})
 
 async function refreshShown(): Promise<void> {
   if (isOffline.get()) await probeServer()

@@ -168,6 +168,7 @@ test('a call goes on behind other apps and behind the lock, and gives everything
   // By the uptime alone, since the call engine would take a leap of the date for a silence.
   owner.answer = 'user_cancel'
   leaveFor(5 * MINUTE, { byWall: 0 })
+  openLink('telemed://join')
   setAppState('active')
   await prompted(1)
   await text(/^Your call goes on/)
@@ -183,6 +184,8 @@ test('a call goes on behind other apps and behind the lock, and gives everything
 
   await press('Leave')
   await eventually(() => expect([audio.route, service.running]).toEqual(['earpiece', null]))
+  // The link that came during the call has waited.
+  await field('Your code')
 })
 
 test('a guest is never locked, and is no way past the lock of the phone’s owner', async () => {
