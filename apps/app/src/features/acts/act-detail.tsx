@@ -30,6 +30,7 @@ export function ActDetail({
   const texts = useActTexts()
   const { writings, startWriting } = useWritings(act)
   const { inquiries, startAsking } = useInquiries(act)
+  const isToReply = act.role === 'requester' && act.inquiry === 'asked' && act.report === null
   const isCandidate = act.role === 'candidate'
 
   return (
@@ -42,6 +43,7 @@ export function ActDetail({
         onLeft={onLeft}
       />
       <FollowUp act={act} />
+      {isToReply && inquiries}
       <Declines act={act} />
       {!act.patient && (
         <Notice tone="muted" text={isCandidate ? texts.identityOnAcceptance : texts.identityWithdrawn} />
@@ -49,7 +51,7 @@ export function ActDetail({
       <Section title={texts.question}>
         <Text selectable>{act.question}</Text>
       </Section>
-      {inquiries}
+      {!isToReply && inquiries}
       {writings}
       <ActExports act={act} />
       <ActDocuments act={act} onOpen={onOpenDocument} onCompare={onCompare} />

@@ -8,7 +8,6 @@ import { useNow } from '@/data/clock'
 import { patientName } from '@/features/patients/naming'
 import { dotted, useFormat } from '@/ui/format'
 import { Row, type RowProps } from '@/ui/list'
-import { ActBadge } from './act-badge'
 import { CourseBadge } from './course-badge'
 import { useOutline } from './network-request'
 import { useActTexts } from './texts'
@@ -47,12 +46,7 @@ export function ActRow({ act, context, ...row }: ActRowProps): ReactElement {
       icon={ACT_ICONS[act.type]}
       title={name ?? outline?.patient ?? texts[act.type]}
       subtitle={act.type === 'expertise' ? request : consultation}
-      trailing={
-        <>
-          <CourseBadge act={act} />
-          <ActBadge act={act} />
-        </>
-      }
+      trailing={<CourseBadge act={act} />}
     />
   )
 }

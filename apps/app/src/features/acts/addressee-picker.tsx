@@ -24,18 +24,22 @@ export interface Addressee {
   network: NetworkSummary | AdviceLineView | null
 }
 
-interface AddresseePickerProps extends Pick<InputProps, 'ref'> {
+interface SearchProps extends Pick<InputProps, 'ref'> {
+  askedBefore: string | null | undefined
+}
+
+interface AddresseePickerProps extends SearchProps {
   value: Addressee
   onChange(addressee: Addressee): void
 }
 
 type OnPick = (chosen: Partial<Addressee>) => void
 
-export function AddresseePicker({ value, onChange, ref }: AddresseePickerProps): ReactElement {
+export function AddresseePicker({ value, onChange, ...search }: AddresseePickerProps): ReactElement {
   const common = useCommonTexts()
   const choose: OnPick = (chosen) => onChange({ expert: null, network: null, ...chosen })
   const { expert, network } = value
-  if (!expert && !network) return <Search ref={ref} onPick={choose} />
+  if (!expert && !network) return <Search {...search} onPick={choose} />
 
   const action = <Button look="quiet" label={common.change} onPress={() => choose({})} />
   return (
@@ -47,7 +51,7 @@ export function AddresseePicker({ value, onChange, ref }: AddresseePickerProps):
 }
 
 /** Searches for nobody until something is typed, so that the rest of the form stays in view. */
-function Search({ onPick, ref }: { onPick: OnPick } & Pick<InputProps, 'ref'>): ReactElement {
+function Search({ onPick, ref, askedBefore }: SearchProps & { onPick: OnPick }): ReactElement {
   const [typed, setTyped] = useState('')
   const q = typed.trim()
   const networks = useOwnNetworks(q)
@@ -57,7 +61,7 @@ function Search({ onPick, ref }: { onPick: OnPick } & Pick<InputProps, 'ref'>): 
       {q ? (
         <Results q={q} networks={networks} onPick={onPick} />
       ) : (
-        <Suggestions networks={networks} onPick={onPick} />
+        <Suggestions networks={networks} askedBefore={askedBefore} onPick={onPick} />
       )}
     </Stack>
   )
@@ -79,10 +83,12 @@ interface OfferProps {
 }
 
 /** The available contacts whom one asked last, and one's networks. */
-function Suggestions({ networks, onPick }: OfferProps): ReactElement | null {
+function Suggestions({ networks, askedBefore, onPick }: OfferProps & SearchProps): ReactElement | null {
   const available = usePages(client.directory.search, { experts: true, contacts: true }).value ?? []
   const askedIds = new Set(usePages(client.acts.list, {}).value?.map(({ expert }) => expert?.id))
-  const experts = [...askedIds].flatMap((askedId) => available.filter(({ id }) => id === askedId))
+  const experts = [...askedIds].flatMap((askedId) =>
+    available.filter(({ id }) => id === askedId && id !== askedBefore),
+  )
   if (networks.length + experts.length === 0) return null
   return (
     <List>

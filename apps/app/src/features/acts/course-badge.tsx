@@ -7,12 +7,14 @@ import MessageCircleReply from 'lucide-react-native/icons/message-circle-reply'
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
 import type { ReactElement } from 'react'
 import { useNow } from '@/data/clock'
-import { Badge } from '@/ui/badge'
+import { Badge, type BadgeProps } from '@/ui/badge'
 import { localDate } from '@/ui/format'
+import { Inline } from '@/ui/stack'
+import { ActBadge } from './act-badge'
 import { useAdviceTexts, useConclusionTexts } from './advice-texts'
 
-/** Why an act is on someone's list, when its status does not say. */
-export function CourseBadge({ act }: { act: ActSummary }): ReactElement | null {
+/** Why an act is on someone's list, which its status does not always say. */
+export function CourseBadge({ act }: { act: ActSummary }): ReactElement {
   const texts = useAdviceTexts()
   const conclusions = useConclusionTexts()
   const now = useNow()
@@ -23,14 +25,18 @@ export function CourseBadge({ act }: { act: ActSummary }): ReactElement | null {
     return <Badge tone="danger" icon={TriangleAlert} label={conclusions.urgent} />
   if (isRequester && isFollowUpDue(act, localDate(now)))
     return <Badge tone="warning" icon={CalendarClock} label={texts.followUpDue} />
-  if (!AWAITING_ANSWER.includes(status) || !act.inquiry) return null
-  if (act.inquiry === 'asked')
-    return (
-      <Badge
-        tone={isRequester ? 'warning' : 'muted'}
-        icon={MessageCircleQuestion}
-        label={isRequester ? texts.toReply : texts.asked}
-      />
-    )
-  return isRequester ? null : <Badge tone="info" icon={MessageCircleReply} label={texts.replied} />
+
+  const inquiries: Record<string, BadgeProps> = {
+    'requester.asked': { tone: 'warning', icon: MessageCircleQuestion, label: texts.toReply },
+    'expert.asked': { tone: 'muted', icon: MessageCircleQuestion, label: texts.asked },
+    'expert.replied': { tone: 'info', icon: MessageCircleReply, label: texts.replied },
+  }
+  const inquiry = AWAITING_ANSWER.includes(status) && inquiries[`${act.role}.${act.inquiry}`]
+  if (!inquiry) return <ActBadge act={act} />
+  return (
+    <Inline wrap gap={4} style={{ flexShrink: 1 }}>
+      <Badge {...inquiry} />
+      <ActBadge act={act} />
+    </Inline>
+  )
 }

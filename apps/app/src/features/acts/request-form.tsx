@@ -52,6 +52,8 @@ export const blankRequest = (): Request => ({
 
 export interface RequestFormProps {
   patientId: string
+  /** The expert whom an earlier request went to in vain, and who is not suggested. */
+  askedBefore?: string | null
   onSent(actId: string): void
   onOpenDocument(documentId: string): void
 }
@@ -76,6 +78,7 @@ export function DraftedRequest({
 function Fields({
   draft,
   patientId,
+  askedBefore,
   onSent,
   onOpenDocument,
 }: RequestFormProps & { draft: Draft<Request> }): ReactElement {
@@ -119,7 +122,12 @@ function Fields({
   return (
     <Stack gap={24}>
       <Section title={texts.expertOrNetwork}>
-        <AddresseePicker ref={expertField.ref} value={{ expert, network }} onChange={choose} />
+        <AddresseePicker
+          ref={expertField.ref}
+          value={{ expert, network }}
+          onChange={choose}
+          askedBefore={askedBefore}
+        />
         <Problem problem={expertField.problem} />
         <AddresseeNotes expert={expert} network={network} urgency={urgency} />
       </Section>

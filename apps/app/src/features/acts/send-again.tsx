@@ -36,6 +36,7 @@ export function SendAgainForm({
         <DraftedRequest
           {...props}
           draftKey={draftKeys.again(actId)}
+          askedBefore={earlier.expertId}
           blank={() => carriedOver(earlier)}
           onSent={(sentId) => {
             void client.acts.dismiss({ actId })

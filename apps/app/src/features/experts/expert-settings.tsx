@@ -83,7 +83,7 @@ function Templates(): ReactElement {
             key={template.id}
             icon={FileText}
             title={template.title}
-            subtitle={template.body}
+            subtitle={template.body.replace(/\s+/g, ' ')}
             onPress={() => setEdited(template)}
           />
         )}

@@ -55,7 +55,9 @@ function Templates({ onPick }: Pick<TemplatePickerProps, 'onPick'>): ReactElemen
       pages={usePages(client.experts.templates, {})}
       empty={<Text color="muted">{texts.noTemplates}</Text>}
     >
-      {({ id, title, body }) => <Row key={id} title={title} subtitle={body} onPress={() => onPick(body)} />}
+      {({ id, title, body }) => (
+        <Row key={id} title={title} subtitle={body.replace(/\s+/g, ' ')} onPress={() => onPick(body)} />
+      )}
     </PagedList>
   )
 }
