@@ -49,12 +49,15 @@ async function run(suite: Suite): Promise<void> {
 }
 
 const light = chosen.filter((suite) => suite.oneCore)
-await Promise.all(
-  Array.from({ length: availableParallelism() }, async () => {
+const background: Promise<void>[] = []
+await Promise.all([
+  ...chosen.map((suite) => suite.backgroundAfter?.().then(() => void background.push(run(suite)))),
+  ...Array.from({ length: availableParallelism() }, async () => {
     for (let suite = light.shift(); suite; suite = light.shift()) await run(suite)
   }),
-)
-for (const suite of chosen) if (!suite.oneCore) await run(suite)
+])
+for (const suite of chosen) if (!suite.oneCore && !suite.backgroundAfter) await run(suite)
+await Promise.all(background)
 
 console.log(['', ...chosen.map((suite) => summary.get(suite)), '', describe(total)].join('\n'))
 process.exitCode = total.failed > 0 ? 1 : 0

@@ -14,8 +14,10 @@ export interface Tally {
 export interface Suite {
   name: string
   about: string
-  /** It runs beside others. Any other suite has the machine to itself. */
+  /** It runs first, beside others like it. */
   oneCore?: boolean
+  /** For a long suite on one core: once this is done, it runs beside all that follow. */
+  backgroundAfter?(): Promise<unknown>
   /** Installs what is missing where it can. Otherwise it returns how to enable the suite. */
   needs?(): Promise<string | undefined>
   run(): Promise<Tally>

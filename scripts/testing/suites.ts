@@ -79,6 +79,13 @@ export const SUITES: Suite[] = [
     needs: async () => (await needPostgres()) ?? (await needSeaweedFs()) ?? (await needCoturn()),
     run: () => vitest('cluster'),
   },
+  {
+    name: 'install',
+    about: 'the tarball and an install from git, which take a few minutes beside the other suites',
+    // Packing builds in the checkout, which must then find nothing to change under the other suites.
+    backgroundAfter: () => succeeds('tsx', ['scripts/build.ts'], { quiet: true }),
+    run: () => vitest('install'),
+  },
   { name: 'native', about: 'the phone app under Jest, as iOS and as Android', run: jest },
   {
     name: 'browser',
