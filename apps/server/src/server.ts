@@ -37,6 +37,7 @@ import { createInspector } from '#platform/files/inspector'
 import { openDocumentStore } from '#platform/files/open-store'
 import type { Log } from '#platform/log'
 import { createMailer } from '#platform/mailer'
+import { openMonitor } from '#platform/monitor'
 import { newToken } from '#platform/secrets'
 import { StartupError } from '#platform/startup-error'
 
@@ -113,6 +114,7 @@ async function serveFrom(engine: Engine, options: ServerOptions): Promise<Server
     config,
     clock,
     log,
+    monitor: await openMonitor(config.monitoring, clock, log),
     db: engine.db,
     files: await openDocumentStore(config, engine.db),
     inspector: createInspector(),
@@ -172,7 +174,7 @@ async function serveFrom(engine: Engine, options: ServerOptions): Promise<Server
       await app.close()
       clearTimeout(cut)
       await Promise.all([sweeper.stop(), services.inspector.close()])
-      await services.hub.close()
+      await Promise.all([services.hub.close(), services.monitor.close()])
       await engine.close()
     },
   }

@@ -64,7 +64,7 @@ export async function openClinic(
   const clock = movableClock()
   const pushes = pushStandIns()
   const logLines: string[] = []
-  const log = createLog('info', {
+  const log = createLog(env.TELEMED_LOG ?? 'info', {
     write(line) {
       logLines.push(line)
       if (JSON.parse(line).level >= 50) console.error(line)

@@ -34,6 +34,8 @@ export const instance = {
       /** Its password is random, and its controls need a sign-in. */ demoOnNetwork: view.flag,
       version: view.text,
       /** Without a relay, calls only work inside one network. */ hasRelay: view.flag,
+      /** Where the apps report their crashes, if anywhere. */
+      monitoring: view.shape({ apiKey: view.text, notifyUrl: view.text, releaseStage: view.text }).nullable(),
     }),
   }),
 }

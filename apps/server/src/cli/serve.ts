@@ -6,7 +6,7 @@ import { createLog } from '#platform/log'
 import { mailFolder } from '#platform/mailer'
 import { startServer } from '../server'
 import { offerConsole } from './console'
-import { fail, stopOnSignals } from './lifecycle'
+import { endOnCrash, failWhileServing, stopOnSignals } from './lifecycle'
 
 export function serveCommand(): Command {
   return new Command('serve')
@@ -26,8 +26,9 @@ async function serve(flags: Flags): Promise<void> {
     config,
     clock: systemClock,
     log: createLog(config.logLevel),
-    onFatal: fail,
+    onFatal: failWhileServing,
   })
+  endOnCrash(server)
   stopOnSignals(server)
   await offerConsole(server)
   const setupLink = await issueSetupLink(server.services)

@@ -1,8 +1,8 @@
 import type { ErrorCode } from '@telemed/contract/errors'
 import { DatabaseUnavailable } from '#platform/database/database'
 import { StoreUnavailable } from '#platform/files/file-store'
-import type { Log } from '#platform/log'
 import { Refused } from './refusal'
+import type { Services } from './services'
 
 /** The system's codes for a full disk, PostgreSQL's, and those of S3-compatible stores. */
 const FULL = ['ENOSPC', 'EDQUOT', 'EFBIG', '53100', 'XMinioStorageFull', 'QuotaExceeded']
@@ -14,10 +14,16 @@ function codeOf(error: unknown): ErrorCode {
 }
 
 /** What the caller is told of an error. One that is not the caller's doing is logged, with `place`. */
-export function refusalOf(log: Log, err: unknown, place: { route: string | undefined }): Refused {
+export function refusalOf(
+  { log, monitor }: Services,
+  err: unknown,
+  place: { route: string | undefined },
+): Refused {
   if (err instanceof Refused) return err
   const code = codeOf(err)
-  if (code === 'server_error') log.error({ err, ...place }, 'A request failed')
-  else log.warn({ code, reason: (err as StoreUnavailable).reason, ...place }, 'A request met an outage')
+  if (code === 'server_error') {
+    log.error({ err, ...place }, 'A request failed')
+    monitor.report({ thrown: err, unhandled: false, context: place.route })
+  } else log.warn({ code, reason: (err as StoreUnavailable).reason, ...place }, 'A request met an outage')
   return new Refused(code)
 }

@@ -5,6 +5,7 @@ import type { DocumentStore } from '#platform/files/encrypted-store'
 import type { Inspector } from '#platform/files/inspector'
 import type { Log } from '#platform/log'
 import type { Mailer } from '#platform/mailer'
+import type { Monitor } from '#platform/monitor'
 import type { Metrics } from './metrics'
 import type { Hub } from './realtime/hub'
 
@@ -12,6 +13,7 @@ export interface Services {
   config: Config
   clock: Clock
   log: Log
+  monitor: Monitor
   db: Database
   files: DocumentStore
   inspector: Inspector

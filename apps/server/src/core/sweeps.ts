@@ -40,6 +40,8 @@ export function createSweeper(services: Services, sweeps: Sweep[]): Sweeper {
           { err, sweep: sweep.name },
           'A sweep failed',
         )
+        if (err instanceof DatabaseUnavailable) return
+        services.monitor.report({ thrown: err, unhandled: false, context: `sweep ${sweep.name}` })
       })
       return []
     }),

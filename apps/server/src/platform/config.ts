@@ -1,7 +1,9 @@
 import { resolve } from 'node:path'
+import type { Monitoring } from '@telemed/domain/monitoring/report'
 import { deploymentFaults } from './deployment'
 import { type KeySettings, readKeySettings } from './files/key-settings'
 import { readS3Settings, type S3Settings } from './files/s3-settings'
+import { readMonitoring } from './monitor-settings'
 import { type PhoneApps, readPhoneApps } from './phone-apps'
 import { Faults, StartupError } from './startup-error'
 
@@ -25,6 +27,8 @@ export interface Config {
   /** The coturn that relays calls between networks. */
   turn: { urls: string[]; secret: string } | null
   phoneApps: PhoneApps
+  /** Without it, no crash is reported, by the server or by its apps. */
+  monitoring: Monitoring | null
   /** How many reverse proxies stand in front, and so how much of X-Forwarded-For to believe. */
   proxies: number
   /** How long a server that was told to stop goes on serving, while it says that it is not ready. */
@@ -76,6 +80,7 @@ export function readConfig(flags: Flags, environment: Environment, { serving = f
     s3: faults.note(() => readS3Settings(env)),
     turn: faults.note(() => relay(env)),
     phoneApps: faults.note(() => readPhoneApps(env)) ?? { ios: null, android: null },
+    monitoring: faults.note(() => readMonitoring(env, url(env, 'BUGSNAG_NOTIFY_URL', ['https:', 'http:']))),
     proxies: faults.note(() => wholeNumber('TELEMED_PROXIES', env.TELEMED_PROXIES || '0', 9)) ?? 0,
     drainSeconds:
       faults.note(() => wholeNumber('TELEMED_DRAIN_SECONDS', env.TELEMED_DRAIN_SECONDS || '0', 300)) ?? 0,
@@ -100,6 +105,10 @@ export function readConfig(flags: Flags, environment: Environment, { serving = f
   }
   if (publicUrl?.startsWith('http:') && !isLoopback(new URL(publicUrl).hostname)) {
     faults.add('TELEMED_PUBLIC_URL must start with https://, or passwords would travel in clear.')
+  }
+  const notifyUrl = config.monitoring && new URL(config.monitoring.notifyUrl)
+  if (notifyUrl?.protocol === 'http:' && !isLoopback(notifyUrl.hostname)) {
+    faults.add('BUGSNAG_NOTIFY_URL must start with https://, or browsers and phones would refuse it.')
   }
   if (serving) faults.add(...deploymentFaults({ env, ...config }))
   faults.throwIfAny()

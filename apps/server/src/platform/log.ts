@@ -1,3 +1,4 @@
+import { faultsOf } from '@telemed/domain/monitoring/faults'
 import { type DestinationStream, type Logger, pino } from 'pino'
 
 export type Log = Logger
@@ -10,8 +11,12 @@ export function createLog(level: string, destination?: DestinationStream): Log {
 }
 
 /** An error's message and detail can quote a row or an address, so only its kind and place are logged. */
-function describe(error: Error & { code?: string; constraint?: string; syscall?: string }): object {
-  const { name, code, constraint, syscall, stack, message } = error
-  const frames = stack?.slice(stack.indexOf(message) + message.length).split('\n') ?? []
-  return { name, code, constraint, syscall, at: frames.filter((frame) => /^\s+at /.test(frame)).slice(0, 8) }
+function describe(thrown: unknown): object {
+  const [{ errorClass, frames }] = faultsOf(thrown)
+  const at = frames
+    .slice(0, 8)
+    .map(({ file, lineNumber, columnNumber }) => `${file}:${lineNumber}:${columnNumber}`)
+  if (!(thrown instanceof Error)) return { name: errorClass, at }
+  const { code, constraint, syscall } = thrown as NodeJS.ErrnoException & { constraint?: string }
+  return { name: errorClass, code, constraint, syscall, at }
 }

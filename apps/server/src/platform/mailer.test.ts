@@ -1,45 +1,22 @@
-import { once } from 'node:events'
 import { existsSync } from 'node:fs'
-import { text } from 'node:stream/consumers'
 import { must } from '@telemed/client/result'
 import { DAY, MINUTE } from '@telemed/domain/time'
-import { SMTPServer } from 'smtp-server'
 import { expect, onTestFinished, test } from 'vitest'
 import { openClinic } from '#testing/clinic'
+import { type SmtpRefusals, smtpStandIn } from '#testing/stand-ins/smtp'
 import { engine } from '#testing/test'
 import { mailFolder } from './mailer'
 
 /** Asks for a reset mail, through a local relay that first answers with these codes. */
-async function sendThrough(refusals: { signIn?: number[]; recipient?: number[] }) {
-  const relay = { connections: 0, received: [] }
-  const answer = (step) => {
-    const responseCode = refusals[step]?.shift()
-    return responseCode ? Object.assign(new Error('Refused'), { responseCode }) : null
-  }
-  const smtp = new SMTPServer({
-    allowInsecureAuth: true,
-    disableReverseLookup: true,
-    disabledCommands: ['STARTTLS'],
-    onAuth({ username, password }, _session, done) {
-      relay.connections++
-      done(answer('signIn'), { user: `${username} ${password}` })
-    },
-    onRcptTo: (_address, _session, done) => done(answer('recipient')),
-    async onData(stream, { user, envelope }, done) {
-      const to = envelope.rcptTo.map(({ address }) => address)
-      relay.received.push({ user, from: envelope.mailFrom.address, to, message: await text(stream) })
-      done()
-    },
-  })
-  const listening = smtp.listen(0, '127.0.0.1')
-  await once(listening, 'listening')
+async function sendThrough(refusals: SmtpRefusals) {
+  const relay = await smtpStandIn(refusals)
   const clinic = await openClinic(engine, {
-    SMTP_URL: `smtp://relay:p%40ss%23@127.0.0.1:${listening.address().port}`,
+    SMTP_URL: relay.url,
     MAIL_FROM: 'Clinique <telemed@example.test>',
   })
   onTestFinished(async () => {
     await clinic.close()
-    await new Promise((resolve) => smtp.close(resolve))
+    await relay.close()
   })
 
   const [ana] = await clinic.verified('ana')
@@ -65,6 +42,7 @@ test('with SMTP_URL a mail is delivered once, and not written to the folder', as
 
 test.for([
   ['a 4xx', { recipient: [451, 451] }],
+  ['a 4xx to the message itself', { message: [452, 421] }],
   ["a refusal of the server's own password", { signIn: [535, 535] }],
 ])('after %s the mail is tried again until it goes', async ([, refusals]) => {
   const { clinic, relay } = await sendThrough(refusals)
@@ -76,11 +54,14 @@ test.for([
   expect(relay.received).toHaveLength(1)
 })
 
-test('after a 5xx the mail is given up, and the log has the code but not the address', async () => {
-  const { clinic, relay, ana } = await sendThrough({ recipient: [550] })
-  await clinic.advance(DAY)
+test.for(['recipient', 'message'])(
+  'after a 5xx to the %s the mail is given up, and the log has the code but not the address',
+  async (step) => {
+    const { clinic, relay, ana } = await sendThrough({ [step]: [550] })
+    await clinic.advance(DAY)
 
-  expect(relay).toMatchObject({ connections: 1, received: [] })
-  expect(clinic.logLines.join()).toContain('SMTP 550')
-  expect(clinic.logLines.join()).not.toContain(ana.email)
-})
+    expect(relay).toMatchObject({ connections: 1, received: [] })
+    expect(clinic.logLines.join()).toContain('SMTP 550')
+    expect(clinic.logLines.join()).not.toContain(ana.email)
+  },
+)

@@ -48,15 +48,19 @@ export function onLoopback(answer: (request: Received) => Reply) {
     return server
   }
 
+  async function address() {
+    listening ??= listen()
+    return `http://127.0.0.1:${((await listening).address() as AddressInfo).port}`
+  }
+
   return {
+    address,
     /** Everything that arrived, refused or not. */
     requests,
     /** Each of these befalls one of the next requests. */
     next: (...next: Mishap[]) => void mishaps.push(...next),
     async fetch(url: string, init: RequestInit) {
-      listening ??= listen()
-      const { port } = (await listening).address() as AddressInfo
-      return fetch(`http://127.0.0.1:${port}/${url.replace(/^https:\/\//, '')}`, init)
+      return fetch(`${await address()}/${url.replace(/^https:\/\//, '')}`, init)
     },
     async close() {
       ;(await listening)?.close().closeAllConnections()

@@ -27,7 +27,7 @@ export async function createApp(
   console: Console,
   features: Feature[],
 ): Promise<FastifyInstance> {
-  const { config, clock, log } = services
+  const { config, clock } = services
   const app = fastify({
     trustProxy: (_address, hop) => hop < config.proxies,
     // Long enough for 20 MB on a poor mobile link.
@@ -35,10 +35,10 @@ export async function createApp(
     exposeHeadRoutes: false,
     // What still arrives on an open connection during a stop is answered, and the connection then closed.
     return503OnClosing: false,
-    frameworkErrors: (error, request, reply) => answerError(log, error, request, reply),
+    frameworkErrors: (error, request, reply) => answerError(services, error, request, reply),
   })
   app.decorateRequest('session', null).decorateRequest('guest', null)
-  app.setErrorHandler<FastifyError>((error, request, reply) => answerError(log, error, request, reply))
+  app.setErrorHandler<FastifyError>((error, request, reply) => answerError(services, error, request, reply))
   await app.register(fastifyCookie, { hook: false })
   await app.register(fastifyWebsocket, {
     options: { maxPayload: MAX_FRAME_BYTES },

@@ -1,9 +1,9 @@
 import { ERRORS, type ErrorCode } from '@telemed/contract/errors'
 import { MAX_DOCUMENT_BYTES } from '@telemed/domain/documents/file-rules'
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify'
-import type { Log } from '#platform/log'
 import { refusalOf } from '../failures'
 import { Refused } from '../refusal'
+import type { Services } from '../services'
 
 /** A client that is still sending cannot read its refusal, so a body up to this size is read and dropped. */
 const MAX_DRAINED_BYTES = 10 * MAX_DOCUMENT_BYTES
@@ -17,13 +17,13 @@ const BAD_REQUESTS: Record<string, string> = {
 }
 
 export function answerError(
-  log: Log,
+  services: Services,
   error: FastifyError | Refused,
   request: FastifyRequest,
   reply: FastifyReply,
 ): void {
   const cause = error instanceof Refused ? error : (asBadRequest(error, request) ?? error)
-  const { body } = refusalOf(log, cause, { route: request.routeOptions.url })
+  const { body } = refusalOf(services, cause, { route: request.routeOptions.url })
 
   if (Number(request.headers['content-length'] ?? 0) <= MAX_DRAINED_BYTES) reply.removeHeader('connection')
   else reply.header('connection', 'close')

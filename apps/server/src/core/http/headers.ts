@@ -23,8 +23,8 @@ export function commonHeaders(config: Config): Headers {
 }
 
 /** Every host that a page may send anything to. `'self'` covers the sockets. */
-function connectSources(_config: Config): string[] {
-  return ["'self'"]
+function connectSources({ monitoring }: Config): string[] {
+  return ["'self'", ...(monitoring ? [new URL(monitoring.notifyUrl).origin] : [])]
 }
 
 const FEATURES_USED = ['autoplay', 'camera', 'fullscreen', 'microphone', 'screen-wake-lock']

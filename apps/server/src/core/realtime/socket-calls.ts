@@ -44,7 +44,7 @@ export async function answerCall(
     services.metrics.socketCalls.inc({ call, outcome: 'ok' })
     return { type: 'result', id: frame.id, value }
   } catch (err) {
-    const { body } = refusalOf(services.log, err, { route: call })
+    const { body } = refusalOf(services, err, { route: call })
     services.metrics.socketCalls.inc({ call, outcome: body.code })
     return { type: 'error', id: frame.id, error: body }
   }

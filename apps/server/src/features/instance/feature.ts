@@ -8,6 +8,7 @@ const getInstance = query(instance.get, async ({ services }) => ({
   demoOnNetwork: services.config.demo && services.config.publicUrl !== null,
   version: VERSION,
   hasRelay: services.config.turn !== null,
+  monitoring: services.config.monitoring,
 }))
 
 export const instanceFeature: Feature = { routes: [getInstance] }

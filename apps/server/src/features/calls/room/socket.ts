@@ -44,7 +44,7 @@ export function serveRoomSocket(services: Services, socket: WebSocket): void {
   async function enter(frame: RawFrame): Promise<void> {
     hasAsked = true
     const because = await join(frame).catch(
-      (error) => refusalOf(services.log, error, { route: 'room' }).body.code,
+      (error) => refusalOf(services, error, { route: 'room' }).body.code,
     )
     if (!because) return
     send({ type: 'ended', because })
