@@ -23,6 +23,7 @@ export async function exportWeb(): Promise<void> {
   await writeServiceWorker(draft)
   await copyPdfjs(draft)
   await bundleGuest(draft)
+  await bundleMonitor(draft)
   await compressScripts(draft)
   await rm(target, { recursive: true, force: true })
   await mkdir(dirname(target), { recursive: true })
@@ -48,6 +49,18 @@ async function writeServiceWorker(folder: string): Promise<void> {
       BUILD_ID: JSON.stringify(`telemed-${hash.digest('hex').slice(0, 16)}`),
       BUILD_FILES: JSON.stringify(paths.map((path) => `/${relative(folder, path).replaceAll(sep, '/')}`)),
     },
+  })
+}
+
+/** Bugsnag's SDK. It is written after the service worker's list, so that only a page with a crash to report fetches it. */
+async function bundleMonitor(folder: string): Promise<void> {
+  await build({
+    entryPoints: [join(app, 'src/platform/monitor-script.ts')],
+    outfile: join(folder, 'monitor.js'),
+    bundle: true,
+    minify: true,
+    format: 'esm',
+    target: ['safari15.4', 'chrome93', 'firefox95'],
   })
 }
 

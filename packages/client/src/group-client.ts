@@ -10,7 +10,7 @@ export interface ClientOptions {
   credentials?: () => Credentials
   /** Hears the server's clock, on every answer. */
   onTime?: (now: Instant) => void
-  onFailure?: (failure: Failure) => void
+  onFailure?: (failure: Failure, endpoint: Endpoint) => void
 }
 
 type Answer<E extends Endpoint> = Promise<Result<E['output'] extends 'file' ? Response : Output<E>>>
@@ -42,7 +42,7 @@ function createCall(options: ClientOptions, endpoint: Endpoint): unknown {
 
   const call = async (input: Record<string, unknown> = {}, file?: BodyInit): Promise<Result<unknown>> => {
     const result = await send(options, endpoint, request(input), file)
-    if (!result.ok) options.onFailure?.(result)
+    if (!result.ok) options.onFailure?.(result, endpoint)
     return result
   }
   return Object.assign(call, { endpoint, request })

@@ -1,6 +1,7 @@
 import { type Client, createClient } from '@telemed/client/client'
 import type { Credentials } from '@telemed/client/request'
 import type { FailureCode } from '@telemed/client/result'
+import { leaveCrumb } from '@/platform/monitor-trail'
 import { serverAddress } from '@/platform/server-address'
 import { readToken } from '@/platform/storage'
 import { createStore, type Store } from '@/platform/store'
@@ -24,7 +25,8 @@ export const client: Client = createClient({
   },
   credentials: credentials.get,
   onTime: learnServerTime,
-  onFailure({ code }) {
+  onFailure({ code }, { method, path }) {
+    leaveCrumb(`request ${method} ${path} ${code}`)
     if (STANDING_CODES.includes(code)) doubtSession()
     if (code === 'unreachable') void probeServer()
   },

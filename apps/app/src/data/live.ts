@@ -9,6 +9,7 @@ import {
 import type { ServerFrame } from '@telemed/contract/socket'
 import { useEffect } from 'react'
 import { onWake } from '@/platform/device'
+import { leaveCrumb } from '@/platform/monitor-trail'
 import { serverAddress } from '@/platform/server-address'
 import { createStore, type Store } from '@/platform/store'
 import { credentials } from './client'
@@ -50,6 +51,7 @@ export function useLive(): void {
       },
       onState(state) {
         socketState.set(state)
+        leaveCrumb(`socket ${state}`)
         // A browser is not told why a socket was refused, and anything may have changed while it was down.
         if (state !== 'connecting') void checkSession()
         if (state === 'open') void refresh()

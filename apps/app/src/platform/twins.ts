@@ -4,6 +4,7 @@ type Twin<Native, Web extends Native> = [Native, Web]
 export type Twins = [
   Twin<typeof import('./rtc'), typeof import('./rtc.web')>,
   Twin<typeof import('./media-view'), typeof import('./media-view.web')>,
+  Twin<typeof import('./monitor'), typeof import('./monitor.web')>,
   Twin<typeof import('./page-exit'), typeof import('./page-exit.web')>,
   Twin<typeof import('./permissions'), typeof import('./permissions.web')>,
   Twin<typeof import('./back'), typeof import('./back.web')>,

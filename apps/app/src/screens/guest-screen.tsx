@@ -4,6 +4,7 @@ import { useDeviceInCall } from '@/features/call/use-device-in-call'
 import { CallPage } from '@/features/guest/call/call-page'
 import { CheckPage, PermissionPage } from '@/features/guest/check-page'
 import { CodePage } from '@/features/guest/code-page'
+import { CrashPage } from '@/features/guest/crash-page'
 import { CancelPage, EarlyPage } from '@/features/guest/early-page'
 import { EndingPage } from '@/features/guest/ending-page'
 import { HelpPage } from '@/features/guest/help-page'
@@ -11,8 +12,10 @@ import { createJourney, type StepProps } from '@/features/guest/journey'
 import { LeavePage, WaitingPage } from '@/features/guest/waiting-page'
 import { closeGuestPage } from '@/platform/guest-door'
 import { openedLink } from '@/platform/links'
+import { leaveCrumb } from '@/platform/monitor-trail'
 import { useStore } from '@/platform/store'
 import { useBack } from '@/platform/use-back'
+import { Boundary } from '@/ui/boundary'
 import { ForcedTheme } from '@/ui/tokens'
 
 /** Everything that a patient sees, on the web and in the phone app. */
@@ -21,7 +24,9 @@ export default function GuestScreen(): ReactElement {
   const link = readCode(useStore(openedLink).split('#')[1]?.replaceAll('%20', '') ?? '')
   return (
     <ForcedTheme value="light">
-      <Pages key={link} link={link} />
+      <Boundary key={link} fallback={(retry) => <CrashPage retry={retry} />}>
+        <Pages link={link} />
+      </Boundary>
     </ForcedTheme>
   )
 }
@@ -30,11 +35,13 @@ function Pages({ link }: { link: string }): ReactElement {
   const [journey] = useState(() => createJourney(link))
   useEffect(() => journey.start(), [journey])
   const { visit, ending } = useStore(journey)
+  const step = visit?.step ?? 'code'
+  useEffect(() => leaveCrumb(`screen guest.${step}`), [step])
 
   if (ending) return <EndingPage journey={journey} ending={ending} />
   if (visit?.step === 'goodbye') return <EndingPage journey={journey} ending="goodbye" />
   if (visit?.step === 'room') return <Room journey={journey} visit={visit} />
-  return <Step key={visit?.step ?? 'code'} journey={journey} visit={visit} />
+  return <Step key={step} journey={journey} visit={visit} />
 }
 
 /** Admission replaces whichever page is open, so that the call starts by itself. */

@@ -10,12 +10,13 @@ import { storeQueries } from '@/data/stored-queries'
 import { DemoBanner } from '@/features/demo/demo-banner'
 import { recallForm } from '@/features/guest/memory'
 import { openGuestPage } from '@/platform/guest-door'
-import { openedLink } from '@/platform/links'
+import { closeLink, openedLink } from '@/platform/links'
 import { serverAddress } from '@/platform/server-address'
 import { useStore } from '@/platform/store'
 import type { MailedLink } from '@/screens/link-screen'
 import { Spinner } from '@/ui/states'
 import { useColors } from '@/ui/tokens'
+import { CrashGuard } from './crash-guard'
 import { DeviceFrame } from './device-frame'
 import { EntranceNavigator } from './entrance-navigator'
 import { Workplace } from './workplace'
@@ -56,6 +57,13 @@ else {
 // A patient whose phone closed the app comes back to their appointment.
 if (GuestApp && recallForm()) openGuestPage()
 
+function startAtHome(): void {
+  closeLink()
+  headFor('/')
+  // React remembers a script that failed to load, and only a new page forgets it.
+  if (process.env.EXPO_OS === 'web') location.reload()
+}
+
 export function App(): ReactElement {
   return (
     <SafeAreaProvider>
@@ -81,10 +89,12 @@ function Frame(): ReactElement {
         paddingRight: right,
       }}
     >
-      <DemoBanner />
-      <Suspense fallback={<Spinner />}>
-        <Stage />
-      </Suspense>
+      <CrashGuard onHome={startAtHome}>
+        <DemoBanner />
+        <Suspense fallback={<Spinner />}>
+          <Stage />
+        </Suspense>
+      </CrashGuard>
     </View>
   )
 }

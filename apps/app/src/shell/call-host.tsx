@@ -8,6 +8,7 @@ import { openedLink } from '@/platform/links'
 import { useStore } from '@/platform/store'
 import { go } from '@/screens/routes'
 import { Underlay } from '@/ui/layer'
+import { CrashGuard } from './crash-guard'
 
 /** The page of a link or a notification would otherwise open out of sight, behind the call. */
 function makeWayForLink(): void {
@@ -28,7 +29,9 @@ export function CallHost({ children }: { children: ReactNode }): ReactElement {
   return (
     <View style={{ flex: 1 }}>
       {call && (
-        <LazyCall key={call.act.id} {...call} onOpenAct={() => go.to('Act', { actId: call.act.id })} />
+        <CrashGuard key={call.act.id} onHome={() => currentCall.set(null)}>
+          <LazyCall {...call} onOpenAct={() => go.to('Act', { actId: call.act.id })} />
+        </CrashGuard>
       )}
       <Underlay isShown={!isCovered}>{children}</Underlay>
     </View>

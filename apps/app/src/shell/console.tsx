@@ -21,6 +21,7 @@ import {
 import { NavigationBar, NavigationItem, useBarLayout } from '@/ui/navigation-bar'
 import { Stack } from '@/ui/stack'
 import { Text } from '@/ui/text'
+import { CrashGuard } from './crash-guard'
 import { NavigationRoot } from './navigation-root'
 
 const Tab = createBottomTabNavigator()
@@ -46,9 +47,9 @@ export default function Console(props: { startAt: string; onMove(path: string): 
         backBehavior="fullHistory"
         tabBar={(bar) => <SectionBar {...bar} />}
         screenOptions={{ headerShown: false, ...layout }}
-        screenLayout={({ children }) => (
+        screenLayout={({ children, navigation }) => (
           <View role="main" style={{ flex: 1 }}>
-            {children}
+            <CrashGuard onHome={() => navigation.navigate('people')}>{children}</CrashGuard>
           </View>
         )}
       >

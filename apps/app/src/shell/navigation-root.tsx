@@ -10,6 +10,7 @@ import {
 import { type ReactElement, type ReactNode, useEffect, useMemo, useState } from 'react'
 import { enableScreens } from 'react-native-screens'
 import { openedLink } from '@/platform/links'
+import { leaveCrumb } from '@/platform/monitor-trail'
 import { currentParams, go, navigation } from '@/screens/routes'
 import { useColors } from '@/ui/tokens'
 
@@ -61,6 +62,7 @@ export function NavigationRoot({ addresses, startAt, onMove, children }: Navigat
   )
 
   function noteMove(): void {
+    leaveCrumb(`screen ${navigation.getCurrentRoute()?.name}`)
     currentParams.set(navigation.getCurrentRoute()?.params)
     const state = navigation.getRootState()
     if (state) onMove?.(getPathFromState(state, addresses))

@@ -1,12 +1,18 @@
-import { useNavigationState, usePreventRemoveContext, useRoute } from '@react-navigation/native'
+import {
+  CommonActions,
+  useNavigationState,
+  usePreventRemoveContext,
+  useRoute,
+} from '@react-navigation/native'
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import { type ComponentType, createContext, type ReactElement, type ReactNode, useContext } from 'react'
 import { View } from 'react-native'
-import { go } from '@/screens/routes'
+import { go, navigation } from '@/screens/routes'
 import { BackContext } from '@/ui/page'
 import { Empty } from '@/ui/states'
 import { useColors } from '@/ui/tokens'
 import { useWidth } from '@/ui/width'
+import { CrashGuard } from './crash-guard'
 import { LIST_ROUTE, PAGES, TABS, type TabName, useTabTexts } from './site-map'
 
 const Stack = createNativeStackNavigator()
@@ -29,7 +35,9 @@ export function TabStack({ route }: { route: { name: string } }): ReactElement {
             role="complementary"
             style={{ width: width === 'rail' ? 320 : 380, borderRightWidth: 1, borderColor: divider }}
           >
-            <List />
+            <CrashGuard onHome={goHome}>
+              <List />
+            </CrashGuard>
           </View>
         )}
         <View role="main" style={{ flex: 1 }}>
@@ -46,6 +54,12 @@ export function TabStack({ route }: { route: { name: string } }): ReactElement {
       </View>
     </TabContext>
   )
+}
+
+/** Closes the page in front first, or its tab would come back to it. */
+function goHome(): void {
+  if ((navigation.getCurrentRoute()?.name as string) !== LIST_ROUTE) go.back()
+  navigation.dispatch(CommonActions.navigate('home', { screen: LIST_ROUTE, pop: true }))
 }
 
 function FirstPage(): ReactElement {
@@ -72,5 +86,9 @@ function StackedPage({ children }: { children: ReactNode }): ReactNode {
   )
 
   const hasBack = position > 0 && (isPhone || !followsList)
-  return <BackContext value={hasBack ? go.back : null}>{(isNearTop || holdsUnsaved) && children}</BackContext>
+  return (
+    <BackContext value={hasBack ? go.back : null}>
+      {(isNearTop || holdsUnsaved) && <CrashGuard onHome={goHome}>{children}</CrashGuard>}
+    </BackContext>
+  )
 }

@@ -18,7 +18,8 @@ beforeEach(() => {
   folders.add(CACHE).add(DOCUMENTS)
 })
 
-const pathOf = (uri: string): string => decodeURIComponent(uri.replace(/^file:\/\/|\/$/g, ''))
+const pathOf = (uri: string): string =>
+  posix.normalize(decodeURIComponent(uri.replace(/^file:\/\/|\/$/g, '')))
 export const readFile = (uri: string): Uint8Array | undefined => disk.get(pathOf(uri))
 
 /** A picker hands over a copy in the cache, under a random name. Returns its address. */
@@ -80,7 +81,7 @@ class FileSystemDirectory extends Entry implements Pick<Directory, 'uri' | 'exis
 
 class FileSystemFile
   extends Entry
-  implements Pick<File, 'uri' | 'exists' | 'size' | 'write' | 'open' | 'delete'>
+  implements Pick<File, 'uri' | 'exists' | 'size' | 'write' | 'text' | 'open' | 'delete'>
 {
   get uri(): string {
     return this.given
@@ -95,6 +96,11 @@ class FileSystemFile
     this.needParent()
     const bytes = typeof content === 'string' ? new TextEncoder().encode(content) : content
     disk.set(this.path, append ? new Uint8Array([...(disk.get(this.path) ?? []), ...bytes]) : bytes.slice())
+  }
+  async text(): Promise<string> {
+    const bytes = disk.get(this.path)
+    if (!bytes) throw codedError('ERR_UNABLE_TO_READ', 'No such file')
+    return new TextDecoder().decode(bytes)
   }
   open(): FileHandle {
     const bytes = disk.get(this.path)

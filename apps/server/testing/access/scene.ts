@@ -46,7 +46,15 @@ export async function buildScene(clinic: Clinic) {
   await must(requester.chat.send({ conversationId, id: randomUUID(), body: 'About Zorglub', documentId }))
   await must(requester.networks.removeMember({ networkId, professionalId: decliner.id }))
 
-  const secrets = ['Zorglub', QUESTION, 'zorglub@patient.test', 'Rash.png', patient.id, actId, conversationId]
+  const secrets = [
+    'Zorglub',
+    QUESTION,
+    'gribouille@patient.test',
+    'Rash.png',
+    patient.id,
+    actId,
+    conversationId,
+  ]
   return {
     clinic,
     callers,

@@ -13,6 +13,7 @@ import type { Failure } from '@telemed/client/result'
 import { createStore, type ReadonlyStore } from '@telemed/client/store'
 import type { Ticket } from '@telemed/contract/call-views'
 import { newId } from '@/platform/device'
+import { leaveCrumb } from '@/platform/monitor-trail'
 import { onPageExit } from '@/platform/page-exit'
 import { rtc } from '@/platform/rtc'
 import { serverAddress } from '@/platform/server-address'
@@ -40,6 +41,12 @@ export interface StayOptions {
 export function createStay({ newTicket, onDropped }: StayOptions): Stay {
   const media = createLocalMedia(rtc)
   const state = createStore<StayState>({ ...IDLE, refusal: null })
+  let phaseNoted = IDLE.phase
+  state.subscribe(() => {
+    if (phaseNoted === state.get().phase) return
+    phaseNoted = state.get().phase
+    leaveCrumb(`call ${phaseNoted}`)
+  })
   let call: CallService | null = null
   let attempt = 0
   let stopWatchingPage = (): void => {}

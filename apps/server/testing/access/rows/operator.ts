@@ -36,7 +36,7 @@ async function dueRequests({ clinic, actId }: Scene) {
 
 async function delayedInvitation({ clinic }: Scene) {
   await holdUpMail(clinic, {
-    to: 'zorglub@patient.test',
+    to: 'gribouille@patient.test',
     subject: 'Your video appointment',
     text: 'Dear Zorglub',
   })
