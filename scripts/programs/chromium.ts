@@ -14,6 +14,35 @@ const QUIET = [
   '--disable-sync',
 ]
 
+/**
+ * Each new window would start a process that draws the address bar's suggestions, and a spare one for the next site.
+ * Together they cost nearly as much as opening the app.
+ */
+const COSTLY_FEATURES = [
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxFullPopup',
+  'SpareRendererForSitePerProcess',
+]
+
+/** Chromium reads only the last `--disable-features`, so ours has to repeat Playwright's, which it does not export. */
+const OFF_IN_PLAYWRIGHT = [
+  'AimEnabled',
+  'AvoidCorsURLLoaderRestartOnRedirect',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsFirstBalancedModeAutoEnable',
+  'HttpsUpgrades',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+  'SuppressFullscreenFromUnfocusedView',
+  'ThirdPartyStoragePartitioning',
+]
+
 /** The CHROMIUM setting, else one that is installed, else Playwright's own. */
 export function findChromium(): string | undefined {
   const setting = process.env.CHROMIUM
@@ -29,5 +58,6 @@ export function findChromium(): string | undefined {
 
 /** For `chromium.launch()`, and for `launchOptions` in Playwright Test. */
 export function chromiumOptions(): { executablePath: string | undefined; args: string[] } {
-  return { executablePath: findChromium(), args: [...QUIET] }
+  const features = `--disable-features=${[...OFF_IN_PLAYWRIGHT, ...COSTLY_FEATURES].join(',')}`
+  return { executablePath: findChromium(), args: [...QUIET, features] }
 }
