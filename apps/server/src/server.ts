@@ -171,7 +171,10 @@ async function serveFrom(engine: Engine, options: ServerOptions): Promise<Server
         app.server.closeAllConnections()
         for (const socket of app.websocketServer.clients) socket.terminate()
       }, DRAIN_MS)
+      // Node closes idle connections once, and would wait for one whose request ends later.
+      const tidy = setInterval(() => app.server.closeIdleConnections(), SECOND / 10)
       await app.close()
+      clearInterval(tidy)
       clearTimeout(cut)
       await Promise.all([sweeper.stop(), services.inspector.close()])
       await Promise.all([services.hub.close(), services.monitor.close()])

@@ -6,7 +6,7 @@ import { SECOND } from '@telemed/domain/time'
 import { sql } from 'kysely'
 import pg from 'pg'
 import type { Link } from '#platform/database/link'
-import { LISTEN, POOL_SIZE } from '#platform/database/postgres'
+import { CHANNEL, POOL_SIZE } from '#platform/database/postgres'
 import { type Finding, failed, passed } from './finding'
 
 /** The pool, and the one that listens. */
@@ -35,7 +35,7 @@ export async function checkNotify(connectionString: string, { db }: Link): Promi
 /** Servers open connections as they need them, so each counts for the most that it may take. */
 export async function checkRoom({ db }: Link): Promise<Finding> {
   const { rows } = await sql<{ allowed: number; servers: number }>`
-    with clients as (select query, usename = current_user and datname = current_database() as ours
+    with clients as (select application_name, usename = current_user and datname = current_database() as ours
       from pg_stat_activity where datname is not null and usename is not null)
     select least(
         current_setting('max_connections')::int - current_setting('superuser_reserved_connections')::int
@@ -44,7 +44,7 @@ export async function checkRoom({ db }: Link): Promise<Finding> {
         (select nullif(rolconnlimit, -1) from pg_roles where rolname = current_user and not rolsuper),
         (select nullif(datconnlimit, -1) from pg_database where datname = current_database())
       ) as allowed,
-      (select count(*) from clients where ours and query = ${LISTEN}) as servers`.execute(db)
+      (select count(*) from clients where ours and application_name = ${CHANNEL}) as servers`.execute(db)
   const { allowed = 0, servers = 0 } = rows[0] ?? {}
   const room = Math.floor(allowed / CONNECTIONS_A_SERVER)
   const count = `${allowed} are allowed, and a server takes up to ${CONNECTIONS_A_SERVER}: room for ${room}, with ${servers} running.`

@@ -41,25 +41,28 @@ export async function openRelay<Item>(
   const self = randomUUID()
   const peers = new Map<string, Peer>()
   let count = 0
+  let lastMark: 'end' | 'bye' = 'end'
 
-  async function post(items: Item[], lastMark: 'end' | 'bye'): Promise<void> {
+  async function post(items: Item[]): Promise<void> {
     const text = JSON.stringify(items).replace(/[\u0080-\uffff]/g, escaped)
     const pieces: string[] = []
     for (let at = 0; at < text.length; at += BYTES_A_PIECE) {
       const mark = at + BYTES_A_PIECE < text.length ? 'more' : lastMark
       pieces.push(`${self} ${++count} ${mark}\n${text.slice(at, at + BYTES_A_PIECE)}`)
     }
-    await bus.send(pieces).catch((err) => items.length > 0 && log.warn({ err }, 'Could not relay changes'))
+    // The others tell what failed by the numbers that they miss.
+    await bus.send(pieces).catch((err) => log.debug({ err }, 'Could not relay changes'))
   }
-  const postTogether = batched<Item[], void>((batch) => post(batch.flat(), 'end').then(() => []))
+  const postTogether = batched<Item[], void>((batch) => post(batch.flat()).then(() => []))
 
-  await bus.listen((piece) => {
+  function receive(piece: string): void {
     const cut = piece.indexOf('\n')
     const [sender = '', number, mark] = piece.slice(0, cut).split(' ')
     if (sender === self) return
 
     const known = peers.get(sender)
-    const text = (known?.unfinished ?? '') + piece.slice(cut + 1)
+    const follows = known?.count === Number(number) - 1
+    const text = (follows ? known.unfinished : '') + piece.slice(cut + 1)
     if (mark === 'bye') peers.delete(sender)
     else
       peers.set(sender, {
@@ -67,8 +70,17 @@ export async function openRelay<Item>(
         heardAt: Date.now(),
         unfinished: mark === 'more' ? text : '',
       })
-    if (known && Number(number) !== known.count + 1) onGap()
+    if (known && !follows) onGap()
     if (mark !== 'more') for (const item of JSON.parse(text)) onItem(item)
+  }
+
+  await bus.listen((piece) => {
+    try {
+      receive(piece)
+    } catch (err) {
+      log.warn({ err }, "Could not read another server's news, so clients are told to catch up")
+      onGap()
+    }
   }, onGap)
 
   const beats = setInterval(() => {
@@ -86,9 +98,12 @@ export async function openRelay<Item>(
     send: (item) => void postTogether([item]),
     flush: () => postTogether([]),
     async close() {
+      // A goodbye says that all was told, so nothing may commit after it.
+      await bus.stopWriting()
       clearInterval(beats)
       await postTogether([])
-      await post([], 'bye')
+      lastMark = 'bye'
+      await postTogether([])
     },
   }
 }

@@ -75,7 +75,7 @@ test('a server that may have missed something makes its clients catch up', async
   const { closed } = await rawSocket(clinic, await clinic.professional('gp'))
 
   await sql`select pg_terminate_backend(pid) from pg_stat_activity
-    where datname = current_database() and query = 'listen telemed_relay'`.execute(clinic.db)
+    where datname = current_database() and application_name = 'telemed_relay'`.execute(clinic.db)
 
   expect(await closed).toBe(CLOSE_CODES.resync)
 })

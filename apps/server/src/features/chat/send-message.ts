@@ -4,6 +4,7 @@ import { staged } from '#core/route'
 import { perServer } from '#core/services'
 import { transact } from '#core/transaction'
 import { batched } from '#platform/batched'
+import { DatabaseUnavailable } from '#platform/database/database'
 import { maySend } from './allowance'
 import { type Posting, storeMessages } from './store-messages'
 
@@ -15,7 +16,7 @@ const storeTogether = perServer((services) => {
     transact(services, { me: null }, (tx) => storeMessages(tx, postings))
   return batched<Posting, Outcome>((postings) =>
     store(postings).catch(async (error) => {
-      if (postings.length === 1) return [error]
+      if (postings.length === 1 || error instanceof DatabaseUnavailable) return postings.map(() => error)
       // One person's message must not fail another's, so each gets a try of its own.
       const outcomes: Outcome[] = []
       for (const posting of postings) outcomes.push(...(await store([posting]).catch((own) => [own])))

@@ -17,6 +17,8 @@ export interface Bus {
   send(messages: string[]): Promise<void>
   /** `onGap` is called when messages may have been missed. */
   listen(onMessage: (message: string) => void, onGap: () => void): Promise<void>
+  /** Lets this process's transactions end, and no other begin. Messages can still be sent. */
+  stopWriting(): Promise<void>
 }
 
 /** The embedded engine and PostgreSQL, behind the same driver. */
@@ -64,8 +66,8 @@ export class DatabaseUnavailable extends Error {
   }
 }
 
-/** Connection, resources, shutdown, input and output, and a standby that cannot write. */
-const OUTAGE_CODES = /^(08(?!P01)|53|57P|58|25006)/
+/** Connection, resources, shutdown, input and output, a standby that cannot write, and a stalled transaction. */
+const OUTAGE_CODES = /^(08(?!P01)|53|57P|58|25006|25P03)/
 
 function isOutage(error: Error): boolean {
   // The driver reports a lost connection as a plain Error, and a value that it cannot send as a TypeError.

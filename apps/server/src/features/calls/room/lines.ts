@@ -19,6 +19,8 @@ export interface Line {
   gone: Set<string>
   /** Signals from a party on another server, which came before the news of that party. */
   early: Passed[]
+  /** Takes from what it may send through the database, to parties on other servers. */
+  mayRelay(characters: number): boolean
   send(frame: RoomServerFrame): void
   close(): void
 }
@@ -55,7 +57,8 @@ export function addLine(services: Services, line: Line): void {
 export function passSignal(services: Services, sender: Line, to: string, signal: Signal): void {
   if (!sender.told?.partyIds.includes(to)) return
   const passed = { actId: sender.actId, from: sender.partyId, to, signal }
-  if (!deliver(services, passed)) services.hub.tellOthers(SIGNALS, passed)
+  if (!deliver(services, passed) && sender.mayRelay(JSON.stringify(signal).length))
+    services.hub.tellOthers(SIGNALS, passed)
 }
 
 /** Says whether the addressee is on this server. */

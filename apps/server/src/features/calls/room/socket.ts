@@ -12,9 +12,13 @@ import { refusalOf } from '#core/failures'
 import { openLink, type RawFrame } from '#core/realtime/link'
 import type { Services } from '#core/services'
 import { ROOMS_SWEEP } from '#core/sweeps'
+import { type Rate, tokenBucket } from '#platform/token-bucket'
 import { redeemTicket } from '../tickets'
 import { joinRoom } from './join'
 import { addLine, type Line, passSignal } from './lines'
+
+/** In characters, of which an offer has some 10,000. Revocations take the same way, and must not wait behind a flood. */
+const RELAYED_SIGNALS: Rate = { burst: 500_000, perSecond: 50_000 }
 
 const isId = (value: unknown): value is string => uuid.isValidSync(value, { strict: true })
 
@@ -66,6 +70,7 @@ export function serveRoomSocket(services: Services, socket: WebSocket): void {
       send,
       close,
       early: [],
+      mayRelay: tokenBucket(services.clock, RELAYED_SIGNALS),
       heardAt: Date.now(),
       isOpen: socket.readyState === socket.OPEN,
     }

@@ -35,7 +35,9 @@ export const roomsSweep: Sweep = {
     if (actIds.length > 0) {
       await recordLines(services, [...lines.values()].flat())
       await settleRooms(services, lines)
-    }
+    } else if (Date.now() - watch(services).lastAt < ROOM_BEAT_MS / 2) return
+    // A server with no call must notice an outage too, or it would then give up the seats of the others' parties.
+    else await sql`select 1`.execute(services.db)
     watchedMs(services)
     for (const actId of actIds) if (rooms.get(actId)?.size === 0) rooms.delete(actId)
   },
