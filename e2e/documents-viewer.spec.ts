@@ -127,7 +127,7 @@ test('a PDF that cannot be read says so', async ({ page, view }) => {
 
 for (const [part, url] of [
   ['the document', '**/content?*'],
-  ['the viewer’s code', '**/viewer-*.js'],
+  ['the viewer’s code', '**/later-*.js'],
   ['pdf.js', '**/pdf.min.mjs*'],
   ['the worker of pdf.js', '**/pdf.worker.min.mjs*'],
 ]) {

@@ -12,7 +12,7 @@ test('a new build is used at once, and replaces the stored one only when it is w
   // Serves the real build under another name each time, as deployments would.
   const deployed = { name: 'one', isBroken: false, isDown: false }
   const proxy = createServer(async (request, response) => {
-    if (deployed.isDown || (deployed.isBroken && request.url.includes('network-screens')))
+    if (deployed.isDown || (deployed.isBroken && request.url.includes('/later-')))
       return response.writeHead(502).end()
     const answer = await fetch(clinic.url + request.url)
     const body = (await answer.text())

@@ -89,9 +89,7 @@ for (const [device, store] of Object.entries(DEVICES)) {
     const { cacheStorage } = await browserStores(page)
     const cached = cacheStorage.match(/^http:\/\/localhost\S+$/gm).map((url) => new URL(url).pathname)
     expect(cached).toContain('/index.html')
-    expect(
-      cached.filter((path) => !/^\/(_expo\/static\/|assets\/|[\w-]+\.(html|svg|css)$)/.test(path)),
-    ).toEqual([])
+    expect(cached.filter((path) => !/^\/(assets\/|[\w-]+\.(html|svg|css)$)/.test(path))).toEqual([])
 
     await button(page, 'Profile').click()
     await button(page, 'Sign out').click()

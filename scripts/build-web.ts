@@ -11,7 +11,7 @@ const INPUTS = [
   'package-lock.json',
   'tsconfig.base.json',
   'scripts/export-web.ts',
-  'scripts/bundle-guest.ts',
+  'scripts/bundle-web.ts',
 ]
 const NOT_INPUTS = /\/(node_modules|\.expo|\.DS_Store)$|^apps\/app\/(dist|android|ios|testing)$|\.test\.tsx?$/
 
@@ -23,12 +23,10 @@ export default async function buildWeb(): Promise<void> {
   const hash = contentHash(INPUTS, NOT_INPUTS)
   if (existsSync(PAGE) && existsSync(STAMP) && (await readFile(STAMP, 'utf8')) === hash) return
 
-  console.log('Building the web app, which takes a minute or two the first time…')
+  console.log('Building the web app…')
   const startedAt = performance.now()
-  const elapsed = (): string => `${Math.round((performance.now() - startedAt) / 1000)} s`
-  const progress = setInterval(() => console.log(`  still building (${elapsed()})`), 15_000)
   await rm(STAMP, { force: true })
-  await exportWeb().finally(() => clearInterval(progress))
+  await exportWeb()
   await writeFile(STAMP, hash)
-  console.log(`Built the web app in ${elapsed()}.`)
+  console.log(`Built the web app in ${Math.round((performance.now() - startedAt) / 1000)} s.`)
 }

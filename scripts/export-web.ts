@@ -1,4 +1,3 @@
-import { execFile } from 'node:child_process'
 import { createHash } from 'node:crypto'
 import { cp, mkdir, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises'
 import { createRequire } from 'node:module'
@@ -7,19 +6,17 @@ import { fileURLToPath } from 'node:url'
 import { promisify } from 'node:util'
 import { brotliCompress, gzip } from 'node:zlib'
 import { build } from 'esbuild'
-import { bundleGuest } from './bundle-guest'
+import { bundleApp, bundleGuest } from './bundle-web'
 
 const app = fileURLToPath(new URL('../apps/app', import.meta.url))
 const target = fileURLToPath(new URL('../apps/server/dist/web', import.meta.url))
-const expo = createRequire(join(app, 'package.json')).resolve('expo/bin/cli')
 
 /** Builds the web app where the server looks for it. It appears there whole, or not at all. */
 export async function exportWeb(): Promise<void> {
   const draft = join(app, 'dist')
-  await promisify(execFile)(process.execPath, [expo, 'export', '--platform', 'web', '--output-dir', draft], {
-    cwd: app,
-    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
-  })
+  await rm(draft, { recursive: true, force: true })
+  await cp(join(app, 'public'), draft, { recursive: true })
+  await bundleApp(draft)
   await writeServiceWorker(draft)
   await copyPdfjs(draft)
   await bundleGuest(draft)
@@ -36,7 +33,7 @@ export async function exportWeb(): Promise<void> {
  */
 async function writeServiceWorker(folder: string): Promise<void> {
   const paths = (await readdir(folder, { recursive: true, withFileTypes: true }))
-    .filter((entry) => entry.isFile() && entry.name !== 'metadata.json')
+    .filter((entry) => entry.isFile())
     .map((entry) => join(entry.parentPath, entry.name))
     .sort()
   const hash = createHash('sha256')

@@ -1,7 +1,7 @@
-import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake'
 import { useEffect, useId } from 'react'
 import { useStore } from './store'
 import { isAppVisible } from './visibility'
+import { holdScreenOn } from './wake-lock'
 
 /** A browser may refuse, as on a low battery, and the call goes on without. */
 const ignore = (): void => {}
@@ -12,8 +12,8 @@ export function useKeepAwake(isWanted = true): void {
   const isVisible = useStore(isAppVisible)
   useEffect(() => {
     if (!isWanted || !isVisible) return undefined
-    const held = activateKeepAwakeAsync(tag)
+    const held = holdScreenOn(tag)
     held.catch(ignore)
-    return () => void held.then(() => deactivateKeepAwake(tag)).catch(ignore)
+    return () => void held.then((letGo) => letGo()).catch(ignore)
   }, [tag, isWanted, isVisible])
 }

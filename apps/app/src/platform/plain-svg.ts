@@ -1,6 +1,6 @@
 /**
- * Stands for react-native-svg on the guest's web page, which draws icons and nothing else. A browser has
- * these elements itself, and the library would be a twentieth of the page's weight.
+ * Stands for react-native-svg on the web, where only icons and QR codes use it. A browser has these
+ * elements itself, and the library would be a twentieth of the guest's page.
  */
 export const Svg = 'svg'
 export const Circle = 'circle'

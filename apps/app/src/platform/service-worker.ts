@@ -46,6 +46,8 @@ declare const self: {
 const PAGE = '/index.html'
 const GUEST_PAGE = /^\/join\/?$/i
 const SERVER_PATH = /^\/(api\/|healthz)/
+/** Of this build and the one before, which in version 0.1.0 was under `_expo`. */
+const SCRIPT_PATH = /^\/(assets\/app|_expo)\//
 const PAGE_WAIT_MS = 4000
 /** A tab that was open during an update still asks for the scripts of the build before. */
 const BUILDS_KEPT = 2
@@ -132,5 +134,5 @@ self.addEventListener('fetch', (event) => {
   // The guest has a page of their own, for which the stored one must never stand in.
   if (GUEST_PAGE.test(pathname)) return
   if (request.mode === 'navigate') event.respondWith(page(request))
-  else if (pathname.startsWith('/_expo/') || BUILD_FILES.includes(pathname)) event.respondWith(file(request))
+  else if (SCRIPT_PATH.test(pathname) || BUILD_FILES.includes(pathname)) event.respondWith(file(request))
 })

@@ -33,5 +33,6 @@ export type Twins = [
   Twin<typeof import('./storage'), typeof import('./storage.web')>,
   Twin<typeof import('./timeline'), typeof import('./timeline.web')>,
   Twin<typeof import('./use-back'), typeof import('./use-back.web')>,
+  Twin<typeof import('./wake-lock'), typeof import('./wake-lock.web')>,
   Twin<typeof import('./wheel'), typeof import('./wheel.web')>,
 ]

@@ -8,7 +8,7 @@ import { ActDetail } from '@/features/acts/act-detail'
 import { UnsentOpinion, useOutline } from '@/features/acts/network-request'
 import { useActTexts } from '@/features/acts/texts'
 import { ActMessagesButton } from '@/features/chat/act-messages-button'
-import { LazyConsultationDetail } from '@/features/consultations/lazy-pages'
+import { ConsultationDetail } from '@/features/consultations/consultation-detail'
 import { patientName, usePatientLine } from '@/features/patients/naming'
 import { IconButton } from '@/ui/button'
 import { Page } from '@/ui/page'
@@ -73,12 +73,7 @@ export function ActScreen({ route }: ScreenProps<'Act'>): ReactElement {
               }
             />
           ) : (
-            <LazyConsultationDetail
-              key={actId}
-              act={loaded}
-              onOpenDocument={openDocument}
-              onCompare={compare}
-            />
+            <ConsultationDetail key={actId} act={loaded} onOpenDocument={openDocument} onCompare={compare} />
           )
         }
       </Loaded>

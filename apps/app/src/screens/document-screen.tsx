@@ -3,7 +3,7 @@ import type { ReactElement } from 'react'
 import { client } from '@/data/client'
 import { useRead } from '@/data/read'
 import { DocumentBar } from '@/features/documents/document-bar'
-import { LazyViewer } from '@/features/documents/lazy-viewer'
+import { Viewer } from '@/features/documents/viewer/viewer'
 import { patientName, usePatientLine } from '@/features/patients/naming'
 import { IconButton } from '@/ui/button'
 import { defineTexts } from '@/ui/language'
@@ -47,7 +47,7 @@ export function DocumentScreen({ route }: ScreenProps<'Document'>): ReactElement
       }
       pinned={<DocumentBar key={document.id} document={document} onDeleted={go.back} />}
     >
-      <LazyViewer document={document} />
+      <Viewer key={document.id} document={document} />
     </Page>
   )
 }

@@ -7,7 +7,7 @@ import { NoActOffline } from '@/features/acts/offline-notice'
 import { RequestForm, type RequestFormProps } from '@/features/acts/request-form'
 import { SendAgainForm } from '@/features/acts/send-again'
 import { useActTexts } from '@/features/acts/texts'
-import { LazyBookingForm } from '@/features/consultations/lazy-pages'
+import { BookingForm } from '@/features/consultations/booking-form'
 import { PatientForm } from '@/features/patients/patient-form'
 import { PatientList } from '@/features/patients/patient-list'
 import { usePatientTexts } from '@/features/patients/texts'
@@ -93,7 +93,7 @@ function BookingPage({ type, patientId }: { type: Booking['type']; patientId: st
   return (
     <PatientPage patientId={patientId} purpose={useActTexts()[type]}>
       {(patient) => (
-        <LazyBookingForm
+        <BookingForm
           key={patient.id}
           type={type}
           patient={patient}

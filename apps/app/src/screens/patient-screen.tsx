@@ -10,7 +10,7 @@ import { NoActOffline } from '@/features/acts/offline-notice'
 import { useActTexts } from '@/features/acts/texts'
 import { DocumentRow } from '@/features/documents/document-row'
 import { Uploader } from '@/features/documents/uploader'
-import { FileExports } from '@/features/exports/lazy-records'
+import { FileExports } from '@/features/exports/records'
 import { FileActions } from '@/features/patients/file-actions'
 import { usePatientTexts } from '@/features/patients/texts'
 import { Button, IconButton } from '@/ui/button'
@@ -91,7 +91,7 @@ export function PatientScreen({ route }: ScreenProps<'Patient'>): ReactElement {
             <Uploader patientId={patientId} />
           </Section>
           <Divider />
-          <FileExports patient={patient} />
+          <FileExports key={patient.id} patient={patient} />
           <FileActions patient={patient} onDeleted={go.toStart} />
         </>
       )}

@@ -1,6 +1,6 @@
 import { QueryClientProvider } from '@tanstack/react-query'
 import { StatusBar } from 'expo-status-bar'
-import { lazy, type ReactElement, Suspense } from 'react'
+import type { ReactElement } from 'react'
 import { View } from 'react-native'
 import { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-context'
 import { watchConnection } from '@/data/offline'
@@ -14,6 +14,7 @@ import { closeLink, openedLink } from '@/platform/links'
 import { serverAddress } from '@/platform/server-address'
 import { useStore } from '@/platform/store'
 import type { MailedLink } from '@/screens/link-screen'
+import { lazy } from '@/ui/lazy'
 import { Spinner } from '@/ui/states'
 import { useColors } from '@/ui/tokens'
 import { CrashGuard } from './crash-guard'
@@ -21,9 +22,10 @@ import { DeviceFrame } from './device-frame'
 import { EntranceNavigator } from './entrance-navigator'
 import { Workplace } from './workplace'
 
-const LinkScreen = lazy(() => import('@/screens/link-screen'))
+const LinkScreen = lazy(async () => (await import('@/screens/link-screen')).default)
 /** On the web the guest's page is an entry of its own, and the bundler drops this import. */
-const GuestApp = process.env.EXPO_OS === 'web' ? null : lazy(() => import('./guest-app'))
+const GuestApp =
+  process.env.EXPO_OS === 'web' ? null : lazy(async () => (await import('./guest-app')).default)
 
 /** Where to go after signing in: the link that was opened, or the page that a time-out closed. */
 let destination = openedLink.get()
@@ -60,7 +62,7 @@ if (GuestApp && recallForm()) openGuestPage()
 function startAtHome(): void {
   closeLink()
   headFor('/')
-  // React remembers a script that failed to load, and only a new page forgets it.
+  // A new page also brings the server's latest build.
   if (process.env.EXPO_OS === 'web') location.reload()
 }
 
@@ -91,9 +93,7 @@ function Frame(): ReactElement {
     >
       <CrashGuard onHome={startAtHome}>
         <DemoBanner />
-        <Suspense fallback={<Spinner />}>
-          <Stage />
-        </Suspense>
+        <Stage />
       </CrashGuard>
     </View>
   )

@@ -4,38 +4,42 @@ import House from 'lucide-react-native/icons/house'
 import MessageSquare from 'lucide-react-native/icons/message-square'
 import Network from 'lucide-react-native/icons/network'
 import type { ComponentType } from 'react'
-import { ActScreen } from '@/screens/act-screen'
-import { ActsScreen } from '@/screens/acts-screen'
-import { ConversationScreen } from '@/screens/conversation-screen'
-import { DocumentScreen } from '@/screens/document-screen'
 import { HomeScreen } from '@/screens/home-screen'
-import { InboxScreen } from '@/screens/inbox-screen'
-import { MessagesScreen } from '@/screens/messages-screen'
-import {
-  NewActScreen,
-  NewAssistedScreen,
-  NewExpertiseScreen,
-  NewTeleconsultationScreen,
-} from '@/screens/new-act-screens'
-import { EditPatientScreen, NewPatientScreen } from '@/screens/patient-form-screens'
-import { PatientScreen } from '@/screens/patient-screen'
-import { PatientsScreen } from '@/screens/patients-screen'
-import { ProfileScreen } from '@/screens/profile-screen'
 import type { Routes, ScreenProps } from '@/screens/routes'
 import type { Glyph } from '@/ui/icon'
 import { defineTexts } from '@/ui/language'
-import { lazyScreen } from './lazy-screen'
+import { lazy } from '@/ui/lazy'
 
-const networkScreens = () => import('@/screens/network-screens')
-const NetworksScreen = lazyScreen(async () => (await networkScreens()).NetworksScreen)
-const NetworkScreen = lazyScreen(async () => (await networkScreens()).NetworkScreen)
-const NewNetworkScreen = lazyScreen(async () => (await networkScreens()).NewNetworkScreen)
+/** Only Home comes with the app. */
+const LATER = {
+  Act: lazy(async () => (await import('@/screens/act-screen')).ActScreen),
+  Activity: lazy(async () => (await import('@/screens/activity-screen')).ActivityScreen),
+  Acts: lazy(async () => (await import('@/screens/acts-screen')).ActsScreen),
+  Compare: lazy(async () => (await import('@/screens/compare-screen')).CompareScreen),
+  Conversation: lazy(async () => (await import('@/screens/conversation-screen')).ConversationScreen),
+  Document: lazy(async () => (await import('@/screens/document-screen')).DocumentScreen),
+  EditPatient: lazy(async () => (await import('@/screens/patient-form-screens')).EditPatientScreen),
+  ImportPatients: lazy(async () => (await import('@/screens/import-patients-screen')).ImportPatientsScreen),
+  Inbox: lazy(async () => (await import('@/screens/inbox-screen')).InboxScreen),
+  Messages: lazy(async () => (await import('@/screens/messages-screen')).MessagesScreen),
+  Network: lazy(async () => (await import('@/screens/network-screens')).NetworkScreen),
+  Networks: lazy(async () => (await import('@/screens/network-screens')).NetworksScreen),
+  NewAct: lazy(async () => (await import('@/screens/new-act-screens')).NewActScreen),
+  NewAssisted: lazy(async () => (await import('@/screens/new-act-screens')).NewAssistedScreen),
+  NewExpertise: lazy(async () => (await import('@/screens/new-act-screens')).NewExpertiseScreen),
+  NewNetwork: lazy(async () => (await import('@/screens/network-screens')).NewNetworkScreen),
+  NewPatient: lazy(async () => (await import('@/screens/patient-form-screens')).NewPatientScreen),
+  NewTeleconsultation: lazy(
+    async () => (await import('@/screens/new-act-screens')).NewTeleconsultationScreen,
+  ),
+  Patient: lazy(async () => (await import('@/screens/patient-screen')).PatientScreen),
+  Patients: lazy(async () => (await import('@/screens/patients-screen')).PatientsScreen),
+  Profile: lazy(async () => (await import('@/screens/profile-screen')).ProfileScreen),
+}
 
-const ActivityScreen = lazyScreen(async () => (await import('@/screens/activity-screen')).ActivityScreen)
-const CompareScreen = lazyScreen(async () => (await import('@/screens/compare-screen')).CompareScreen)
-const ImportPatientsScreen = lazyScreen(
-  async () => (await import('@/screens/import-patients-screen')).ImportPatientsScreen,
-)
+export function prefetchPages(): void {
+  for (const page of Object.values(LATER)) page.prefetch()
+}
 
 export type TabName = 'home' | 'patients' | 'messages' | 'networks'
 
@@ -49,9 +53,9 @@ interface Tab {
 
 export const TABS: Record<TabName, Tab> = {
   home: { icon: House, path: '', list: HomeScreen, opens: 'Act' },
-  patients: { icon: Folder, path: 'patients', list: PatientsScreen, opens: 'Patient' },
-  messages: { icon: MessageSquare, path: 'messages', list: MessagesScreen, opens: 'Conversation' },
-  networks: { icon: Network, path: 'networks', list: NetworksScreen, opens: 'Network' },
+  patients: { icon: Folder, path: 'patients', list: LATER.Patients, opens: 'Patient' },
+  messages: { icon: MessageSquare, path: 'messages', list: LATER.Messages, opens: 'Conversation' },
+  networks: { icon: Network, path: 'networks', list: LATER.Networks, opens: 'Network' },
 }
 
 export const useTabTexts = defineTexts<Record<TabName, { label: string; invitation: string }>>({
@@ -77,28 +81,28 @@ export const useTabTexts = defineTexts<Record<TabName, { label: string; invitati
 export const PAGES: {
   [Name in keyof Routes]: { tab: TabName; path: string; screen: ComponentType<ScreenProps<Name>> }
 } = {
-  Act: { tab: 'home', path: 'acts/:actId', screen: ActScreen },
-  Compare: { tab: 'home', path: 'acts/:actId/compare', screen: CompareScreen },
-  Activity: { tab: 'home', path: 'activity', screen: ActivityScreen },
-  Acts: { tab: 'home', path: 'acts', screen: ActsScreen },
-  NewAct: { tab: 'home', path: 'new-act', screen: NewActScreen },
-  NewExpertise: { tab: 'home', path: 'new-act/expertise/:patientId', screen: NewExpertiseScreen },
+  Act: { tab: 'home', path: 'acts/:actId', screen: LATER.Act },
+  Compare: { tab: 'home', path: 'acts/:actId/compare', screen: LATER.Compare },
+  Activity: { tab: 'home', path: 'activity', screen: LATER.Activity },
+  Acts: { tab: 'home', path: 'acts', screen: LATER.Acts },
+  NewAct: { tab: 'home', path: 'new-act', screen: LATER.NewAct },
+  NewExpertise: { tab: 'home', path: 'new-act/expertise/:patientId', screen: LATER.NewExpertise },
   NewTeleconsultation: {
     tab: 'home',
     path: 'new-act/teleconsultation/:patientId',
-    screen: NewTeleconsultationScreen,
+    screen: LATER.NewTeleconsultation,
   },
-  NewAssisted: { tab: 'home', path: 'new-act/assisted/:patientId', screen: NewAssistedScreen },
-  Document: { tab: 'home', path: 'documents/:documentId', screen: DocumentScreen },
-  Inbox: { tab: 'home', path: 'notifications', screen: InboxScreen },
-  Profile: { tab: 'home', path: 'profile', screen: ProfileScreen },
-  Patient: { tab: 'patients', path: 'patients/:patientId', screen: PatientScreen },
-  NewPatient: { tab: 'patients', path: 'patients/new', screen: NewPatientScreen },
-  ImportPatients: { tab: 'patients', path: 'patients/import', screen: ImportPatientsScreen },
-  EditPatient: { tab: 'patients', path: 'patients/:patientId/edit', screen: EditPatientScreen },
-  Conversation: { tab: 'messages', path: 'conversations/:conversationId', screen: ConversationScreen },
-  Network: { tab: 'networks', path: 'networks/:networkId', screen: NetworkScreen },
-  NewNetwork: { tab: 'networks', path: 'networks/new', screen: NewNetworkScreen },
+  NewAssisted: { tab: 'home', path: 'new-act/assisted/:patientId', screen: LATER.NewAssisted },
+  Document: { tab: 'home', path: 'documents/:documentId', screen: LATER.Document },
+  Inbox: { tab: 'home', path: 'notifications', screen: LATER.Inbox },
+  Profile: { tab: 'home', path: 'profile', screen: LATER.Profile },
+  Patient: { tab: 'patients', path: 'patients/:patientId', screen: LATER.Patient },
+  NewPatient: { tab: 'patients', path: 'patients/new', screen: LATER.NewPatient },
+  ImportPatients: { tab: 'patients', path: 'patients/import', screen: LATER.ImportPatients },
+  EditPatient: { tab: 'patients', path: 'patients/:patientId/edit', screen: LATER.EditPatient },
+  Conversation: { tab: 'messages', path: 'conversations/:conversationId', screen: LATER.Conversation },
+  Network: { tab: 'networks', path: 'networks/:networkId', screen: LATER.Network },
+  NewNetwork: { tab: 'networks', path: 'networks/new', screen: LATER.NewNetwork },
 }
 
 export const LIST_ROUTE = 'List'

@@ -1,22 +1,32 @@
-import { lazy, type ReactElement, useEffect } from 'react'
+import { type ReactElement, useEffect } from 'react'
 import { useRunningChat } from '@/data/chat'
 import { saveDrafts } from '@/data/drafts'
 import { useLive } from '@/data/live'
 import { useSignedIn } from '@/data/session'
 import { useKeepAlive } from '@/data/use-keep-alive'
-import { LazySecurity } from '@/features/accounts/lazy-security'
-import { PushKeeper } from '@/features/notifications/lazy-parts'
+import { PushKeeper } from '@/features/notifications/keeper'
 import { keepAppFiles } from '@/platform/network'
-import { prefetchConversation } from '@/screens/conversation-screen'
-import { ProfileScreen, ProfileSetupScreen } from '@/screens/profile-screen'
 import { currentParams } from '@/screens/routes'
 import { ConfirmHost } from '@/ui/dialog'
+import { lazy } from '@/ui/lazy'
 import { CallHost } from './call-host'
 import { OfflineBanner } from './offline-banner'
 import { OfflineStore } from './offline-store'
+import { prefetchPages } from './site-map'
 import { Tabs } from './tabs'
+import { WhenIdle } from './when-idle'
 
-const Console = lazy(() => import('./console'))
+const Console = lazy(async () => (await import('./console')).default)
+const RequiredSetup = lazy(
+  async () => (await import('@/features/accounts/security/required-setup')).RequiredSetup,
+)
+const ProfileScreen = lazy(async () => (await import('@/screens/profile-screen')).ProfileScreen)
+const ProfileSetupScreen = lazy(async () => (await import('@/screens/profile-screen')).ProfileSetupScreen)
+
+function fetchTheRest(): void {
+  prefetchPages()
+  keepAppFiles()
+}
 
 interface WorkplaceProps {
   startAt: string
@@ -29,7 +39,7 @@ export function Workplace(props: WorkplaceProps): ReactElement {
   useKeepAlive()
   return (
     <>
-      {mustSetUpFactor ? <LazySecurity part="RequiredSetup" /> : <AtWork {...props} />}
+      {mustSetUpFactor ? <RequiredSetup /> : <AtWork {...props} />}
       <ConfirmHost />
     </>
   )
@@ -39,14 +49,13 @@ function AtWork(props: WorkplaceProps): ReactElement {
   const { vault } = useSignedIn()
   useRunningChat()
   useLive()
-  useEffect(prefetchConversation, [])
-  useEffect(keepAppFiles, [])
   useEffect(() => void saveDrafts(vault), [vault])
   return (
     <>
       <OfflineBanner />
       <PushKeeper page={currentParams} />
       <ByStanding {...props} />
+      <WhenIdle work={fetchTheRest} />
     </>
   )
 }

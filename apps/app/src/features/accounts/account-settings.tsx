@@ -11,7 +11,7 @@ import { FailureNotice, Notice } from '@/ui/notice'
 import { Divider, Facts, Section } from '@/ui/section'
 import { Inline, Stack } from '@/ui/stack'
 import { ChangePasswordDialog } from './change-password-dialog'
-import { LazySecurity } from './lazy-security'
+import { SecuritySettings } from './security/security'
 import { useAccountTexts } from './texts'
 import { useSignOut } from './use-sign-out'
 
@@ -58,7 +58,7 @@ export function AccountSettings(): ReactElement {
         )}
       </Section>
       <Divider />
-      <LazySecurity part="SecuritySettings" />
+      <SecuritySettings />
     </>
   )
 }

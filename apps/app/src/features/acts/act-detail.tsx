@@ -1,6 +1,6 @@
 import type { ActView } from '@telemed/contract/acts'
 import type { ReactElement } from 'react'
-import { ActExports } from '@/features/exports/lazy-records'
+import { ActExports } from '@/features/exports/records'
 import { Notice } from '@/ui/notice'
 import { Section } from '@/ui/section'
 import { Text } from '@/ui/text'

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react'
-import { useLoading } from '@/features/documents/use-loading'
 import { Button } from '@/ui/button'
 import { defineTexts } from '@/ui/language'
+import { lazy, type WaitingProps } from '@/ui/lazy'
 import { FailureNotice } from '@/ui/notice'
 import { Stack } from '@/ui/stack'
 import { Spinner } from '@/ui/states'
@@ -12,28 +12,23 @@ import { Frame } from './frame'
 
 const useTexts = defineTexts({ cannotStart: ['Cannot start call', 'Impossible de démarrer l’appel'] })
 
-const loadCall = async () => ({ ok: true, value: await import('./call') }) as const
+const Call = lazy(async () => (await import('./call')).Call, Starting)
 
-/** The call's code is fetched when the first call is joined. */
 export function LazyCall(props: CallProps): ReactElement {
-  const texts = useTexts()
-  const common = useCommonTexts()
-  const code = useLoading(loadCall)
   return (
     <Frame isMinimised={props.isMinimised}>
-      {code.value ? (
-        <code.value.Call {...props} />
-      ) : (
-        <Stack
-          fill
-          justify="center"
-          padding={24}
-          style={{ width: '100%', maxWidth: 440, alignSelf: 'center' }}
-        >
-          {code.failure ? <FailureNotice {...code} title={texts.cannotStart} /> : <Spinner />}
-          <Button label={common.cancel} onPress={() => currentCall.set(null)} />
-        </Stack>
-      )}
+      <Call {...props} />
     </Frame>
+  )
+}
+
+function Starting({ code }: WaitingProps): ReactElement {
+  const texts = useTexts()
+  const common = useCommonTexts()
+  return (
+    <Stack fill justify="center" padding={24} style={{ width: '100%', maxWidth: 440, alignSelf: 'center' }}>
+      {code.failure ? <FailureNotice {...code} title={texts.cannotStart} /> : <Spinner />}
+      <Button label={common.cancel} onPress={() => currentCall.set(null)} />
+    </Stack>
   )
 }

@@ -1,7 +1,7 @@
 import { PRINT_STYLE } from '@telemed/contract/print-style'
 import type { Language } from '@telemed/domain/language'
 import { htmlEscape } from 'escape-goat'
-
+import { renderSVG } from 'uqr'
 import type { usePatientWording } from './invitation-texts'
 
 export interface Appointment {
@@ -12,13 +12,11 @@ export interface Appointment {
 }
 
 /** One page in large type, for a patient who has no e-mail. */
-export async function invitationSheet(
+export function invitationSheet(
   { who, when, code, link }: Appointment,
   wording: ReturnType<typeof usePatientWording>,
   language: Language,
-): Promise<string> {
-  // Imported at the top by two lazy chunks, it would load with the app.
-  const { renderSVG } = await import('uqr')
+): string {
   const address = link.replace(/^https:\/\/|#.*$/g, '')
   const steps = htmlEscape`<!doctype html><html lang="${language}"><meta charset="utf-8"><title>${wording.title}</title>
     <h1>${wording.title}</h1>

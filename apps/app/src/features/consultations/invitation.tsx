@@ -105,7 +105,7 @@ function Card(issued: Issued): ReactElement {
           icon={Printer}
           label={texts.print}
           onPress={attempt(async () =>
-            printPage(await invitationSheet({ who, when, link, code: spacedCode(code) }, wording, language)),
+            printPage(invitationSheet({ who, when, link, code: spacedCode(code) }, wording, language)),
           )}
         />
         <Button look="quiet" label={texts.reissue} onPress={() => setReissuing(true)} />

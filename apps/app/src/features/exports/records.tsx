@@ -1,3 +1,4 @@
+import type { ActView } from '@telemed/contract/acts'
 import type { PatientSummary } from '@telemed/contract/patients'
 import { RECORD_TYPES, type RecordType, recordName } from '@telemed/domain/records'
 import Braces from 'lucide-react-native/icons/braces'
@@ -30,7 +31,12 @@ function useRecord(patient: PatientSummary, id: string): (type: RecordType) => E
   })
 }
 
-export function ActRecords({ actId, patient }: { actId: string; patient: PatientSummary }): ReactElement {
+/** Nothing until there is a signed report, for a reader who knows the patient. */
+export function ActExports({ act: { id, patient, signature } }: { act: ActView }): ReactElement | null {
+  return patient && signature && <ActRecords key={id} actId={id} patient={signature.patient} />
+}
+
+function ActRecords({ actId, patient }: { actId: string; patient: PatientSummary }): ReactElement {
   const texts = useExportTexts()
   const { start, isOffline, status } = useExport(texts.formats)
   const record = useRecord(patient, actId)
@@ -45,7 +51,7 @@ export function ActRecords({ actId, patient }: { actId: string; patient: Patient
   )
 }
 
-export function FileRecords({ patient }: { patient: PatientSummary }): ReactElement {
+export function FileExports({ patient }: { patient: PatientSummary }): ReactElement {
   const texts = useExportTexts()
   const { start, isOffline, status } = useExport(texts.archiveHolds)
   const record = useRecord(patient, patient.id)

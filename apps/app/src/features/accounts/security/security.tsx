@@ -3,8 +3,6 @@ import { Divider } from '@/ui/section'
 import { Devices } from './devices'
 import { FactorSettings } from './factor-settings'
 
-export { RequiredSetup } from './required-setup'
-
 export function SecuritySettings(): ReactElement {
   return (
     <>

@@ -6,7 +6,7 @@ import { ScrollView, View, type ViewStyle } from 'react-native'
 import type { Reading } from '@/data/read'
 import { Measurements } from '@/features/consultations/measurements'
 import { ReportDraft } from '@/features/consultations/report-draft'
-import { LazyViewer } from '@/features/documents/lazy-viewer'
+import { Viewer } from '@/features/documents/viewer/viewer'
 import { IconButton } from '@/ui/button'
 import { useFailureTexts } from '@/ui/failure-texts'
 import { Layer } from '@/ui/layer'
@@ -88,7 +88,7 @@ export function Panel({ panel, actId, reading }: PanelProps): ReactElement {
           {contents[name]}
         </Layer>
       ))}
-      {document && <LazyViewer document={document} />}
+      {document && <Viewer key={document.id} document={document} />}
     </View>
   )
 }

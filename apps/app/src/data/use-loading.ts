@@ -1,6 +1,6 @@
 import { type Result, UNREACHABLE } from '@telemed/client/result'
 import { useEffect, useState } from 'react'
-import type { Reading } from '@/data/read'
+import type { Reading } from './read'
 
 /** Loads something that must stay out of the query cache, and lets it go with the component. */
 export function useLoading<Value>(load: () => Promise<Result<Value>>): Reading<Value> {

@@ -1,3 +1,0 @@
-export { PushKeeper } from './keeper'
-export { HomePushBanner } from './notices'
-export { PushSettings } from './settings'
