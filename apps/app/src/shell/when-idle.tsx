@@ -10,7 +10,7 @@ export function WhenIdle({ work }: { work(): void }): null {
     // The count of the first render is from before the siblings' effects.
     if (isDone || reading > 0 || queryClient.isFetching() > 0) return
     setDone(true)
-    work()
+    setTimeout(work)
   }, [isDone, reading, work])
   return null
 }
