@@ -4,7 +4,6 @@ import { MAX_REPORTS, trail } from './monitor-trail'
 
 const held: Crash[] = []
 let count = 0
-let attempt = 0
 
 export function reportCrash(thrown: unknown, unhandled = false): void {
   if (count++ < MAX_REPORTS) held.push({ thrown, unhandled, crumbs: trail() })
@@ -17,12 +16,11 @@ async function sendHeld(): Promise<void> {
   try {
     const { monitoring, version } = await (await fetch('/api/instance')).json()
     if (!monitoring) return
-    const script = `${location.origin}/monitor.js?attempt=${attempt}`
+    const script = `${location.origin}/monitor.js`
     const { send }: typeof Reporter = await import(/* @metro-ignore */ script)
     send(monitoring, version, held.splice(0))
   } catch {
-    // They wait for the connection. A browser remembers a failed import, so the next needs another address.
-    attempt++
+    // They wait for the connection, or for the next crash.
   }
 }
 

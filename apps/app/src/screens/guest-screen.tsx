@@ -34,6 +34,15 @@ export default function GuestScreen(): ReactElement {
 function Pages({ link }: { link: string }): ReactElement {
   const [journey] = useState(() => createJourney(link))
   useEffect(() => journey.start(), [journey])
+  // The journey holds the seat in the room, and so outlives a page that crashes.
+  return (
+    <Boundary fallback={(retry) => <CrashPage journey={journey} retry={retry} />}>
+      <CurrentPage journey={journey} />
+    </Boundary>
+  )
+}
+
+function CurrentPage({ journey }: Pick<StepProps, 'journey'>): ReactElement {
   const { visit, ending } = useStore(journey)
   const step = visit?.step ?? 'code'
   useEffect(() => leaveCrumb(`screen guest.${step}`), [step])

@@ -9,11 +9,17 @@ import { useStore } from '@/platform/store'
 import { go } from '@/screens/routes'
 import { Underlay } from '@/ui/layer'
 import { CrashGuard } from './crash-guard'
+import { goHome } from './tab-stack'
 
 /** The page of a link or a notification would otherwise open out of sight, behind the call. */
 function makeWayForLink(): void {
   const [link, call] = [openedLink.get(), currentCall.get()]
   if (call && link !== '/' && !link.includes(call.act.id)) setMinimised(true)
+}
+
+function leaveCall(): void {
+  currentCall.set(null)
+  goHome()
 }
 
 /** Holds the call above the navigator, so that no page's coming or going ends it. The session's end does. */
@@ -29,7 +35,7 @@ export function CallHost({ children }: { children: ReactNode }): ReactElement {
   return (
     <View style={{ flex: 1 }}>
       {call && (
-        <CrashGuard key={call.act.id} onHome={() => currentCall.set(null)}>
+        <CrashGuard key={call.act.id} onHome={leaveCall}>
           <LazyCall {...call} onOpenAct={() => go.to('Act', { actId: call.act.id })} />
         </CrashGuard>
       )}

@@ -57,7 +57,7 @@ export function TabStack({ route }: { route: { name: string } }): ReactElement {
 }
 
 /** Closes the page in front first, or its tab would come back to it. */
-function goHome(): void {
+export function goHome(): void {
   if ((navigation.getCurrentRoute()?.name as string) !== LIST_ROUTE) go.back()
   navigation.dispatch(CommonActions.navigate('home', { screen: LIST_ROUTE, pop: true }))
 }

@@ -4,7 +4,12 @@ import { defineTexts } from './language'
 
 export const useCrashTexts = defineTexts({
   title: ['Something went wrong', 'Un problème est survenu'],
+  kept: [
+    'Your drafts and unsent messages are kept.',
+    'Vos brouillons et messages non envoyés sont conservés.',
+  ],
   tryAgain: ['Try again', 'Réessayer'],
+  home: ['Go to Home', 'Aller à l’accueil'],
 })
 
 interface BoundaryProps {

@@ -46,6 +46,8 @@ export interface Journey extends ReadonlyStore<JourneyState> {
   enter(): Promise<void>
   cancel(): Promise<Failure | null>
   leaveWaitingRoom(): Promise<void>
+  /** Asks the server about the appointment now. */
+  look(): Promise<void>
   tryAgain(): void
   enterAnotherCode(): void
 }
@@ -205,6 +207,7 @@ export function createJourney(link: string): Journey {
     stay,
     type,
     goTo,
+    look,
     leaveWaitingRoom,
     start() {
       isRunning = true
