@@ -56,6 +56,8 @@ export const consultationInput = object({
   patientId: id,
   ...slot,
   reason: optional(reason),
+  /** Another name for `reason`: the one that it has in the act's view. */
+  question: optional(reason),
   ...contact,
   nurseId: optional(id),
   /** Of the invitation. By default Europe/Paris, and the requester's language. */
@@ -93,15 +95,14 @@ export const acts = {
       'Send a request (`question`, `urgency`, `consent`, and `expertId` or `networkId`), ' +
       'or schedule a consultation (`scheduledAt`, `durationMin`, and `nurseId` if assisted)',
     callers: 'verified',
-    // Which fields are required follows from `type`: the handler applies that type's own schema.
     input: object({
-      ...expertiseInput.partial().fields,
       ...consultationInput.partial().fields,
+      ...expertiseInput.partial().fields,
       id,
       type: choice(ACT_TYPES),
       patientId: id,
     }) as unknown as ObjectSchema<NewAct>,
-    variants: [expertiseInput, consultationInput],
+    variants: { expertise: expertiseInput, teleconsultation: consultationInput, assisted: consultationInput },
     output: actView,
   }),
   list: endpoint({

@@ -1,4 +1,4 @@
-import type { InferType, Schema, SchemaDescription } from 'yup'
+import type { InferType, Schema } from 'yup'
 import type { InputSchema } from './validate'
 
 /**
@@ -9,10 +9,6 @@ import type { InputSchema } from './validate'
 export type Callers =
   'anyone' | 'guest' | 'anySession' | 'signedIn' | 'professional' | 'verified' | 'operator'
 
-export interface Describable {
-  describe(): SchemaDescription
-}
-
 export interface Endpoint {
   method: 'GET' | 'POST' | 'PUT' | 'DELETE'
   /** `:name` segments are fields of the input. The other fields are the query of a GET or DELETE, else the body. */
@@ -20,8 +16,8 @@ export interface Endpoint {
   summary: string
   callers: Callers
   input: InputSchema
-  /** The bodies that `input` stands for, when which fields are required depends on one of them. */
-  variants?: readonly Describable[]
+  /** The bodies that `input` stands for, by their `type`. `input` itself judges only a body of no known type. */
+  variants?: Record<string, InputSchema>
   /** The schema of a JSON answer, or `file` for bytes. */
   output: Schema | 'file'
   /** The body is a file, its name is in `X-File-Name`, and the other fields are in the query. */
@@ -37,6 +33,11 @@ export type Output<E extends Endpoint> = E['output'] extends Schema ? InferType<
 
 export function endpoint<const E extends Endpoint>(definition: E): E {
   return definition
+}
+
+export function schemaFor({ input, variants = {} }: Endpoint, { type }: { type?: unknown }): InputSchema {
+  const name = typeof type === 'string' ? type.trim().toLowerCase() : ''
+  return (Object.hasOwn(variants, name) && variants[name]) || input
 }
 
 export function pathFields({ path }: Endpoint): string[] {

@@ -5,7 +5,7 @@ import type {
   SchemaObjectDescription,
 } from 'yup'
 import { type EndpointGroups, namedEndpoints } from './api'
-import { type Describable, type Endpoint, HEADERS, hasJsonBody, pathFields } from './endpoint'
+import { type Endpoint, HEADERS, hasJsonBody, pathFields } from './endpoint'
 import { ERRORS } from './errors'
 
 type Json = Record<string, unknown>
@@ -35,7 +35,9 @@ export function openApiDocument(groups: EndpointGroups, version: string): Json {
 function operation(name: string, endpoint: Endpoint): Json {
   const inPath = pathFields(endpoint)
   const { fields } = endpoint.input.describe()
-  const bodies = endpoint.variants ?? [endpoint.input.omit(inPath as never[])]
+  const bodies = endpoint.variants
+    ? [...new Set(Object.values(endpoint.variants))]
+    : [endpoint.input.omit(inPath as never[])]
   const parameters = Object.entries(fields)
     .filter(([field]) => inPath.includes(field) || !hasJsonBody(endpoint))
     .map(([field, description]) => ({
@@ -65,7 +67,7 @@ function operation(name: string, endpoint: Endpoint): Json {
   }
 }
 
-function json(...alternatives: Describable[]): Json {
+function json(...alternatives: { describe(): SchemaDescription }[]): Json {
   const schemas = alternatives.map((schema) => jsonSchema(schema.describe()))
   return { 'application/json': { schema: schemas.length > 1 ? { oneOf: schemas } : schemas[0] } }
 }

@@ -1,6 +1,6 @@
 import type { Clock } from '#platform/clock'
 import type { Config } from '#platform/config'
-import type { Database } from '#platform/database/database'
+import type { PooledDatabase } from '#platform/database/kysely'
 import type { DocumentStore } from '#platform/files/encrypted-store'
 import type { Inspector } from '#platform/files/inspector'
 import type { Log } from '#platform/log'
@@ -14,7 +14,7 @@ export interface Services {
   clock: Clock
   log: Log
   monitor: Monitor
-  db: Database
+  db: PooledDatabase
   files: DocumentStore
   inspector: Inspector
   mailer: Mailer

@@ -28,7 +28,7 @@ export async function transact<Value, Who extends { me: string | null }>(
 ): Promise<Value> {
   const publications: Publication[] = []
   const sweeps = new Set<string>()
-  const value = await services.db.transaction().execute((db) =>
+  const value = await services.db.atomically((db) =>
     work({
       ...who,
       db,

@@ -1,4 +1,4 @@
-import { type Endpoint, HEADERS, hasJsonBody, MAX_JSON_BYTES } from '@telemed/contract/endpoint'
+import { type Endpoint, HEADERS, hasJsonBody, MAX_JSON_BYTES, schemaFor } from '@telemed/contract/endpoint'
 
 import { MAX_DOCUMENT_BYTES } from '@telemed/domain/documents/file-rules'
 import contentDisposition from 'content-disposition'
@@ -44,7 +44,8 @@ export function mountRoute(app: FastifyInstance, services: Services, console: Co
       request.session = isConsole ? console.session : admit(await sessionOf(services, request), callers)
     },
     async handler(request, reply) {
-      const input = valid(endpoint.input, rawInput(endpoint, request))
+      const raw = rawInput(endpoint, request)
+      const input = valid(schemaFor(endpoint, raw), raw)
       const exchange = exchangeOf(services.config, request, reply)
       const answer = await route.handle(services, request, input, exchange)
       return endpoint.output === 'file' ? sendFile(reply, answer as Download) : answer

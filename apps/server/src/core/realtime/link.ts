@@ -3,6 +3,7 @@ import type { WebSocket } from '@fastify/websocket'
 import { FRAME_RATE, MAX_UNREAD_BYTES, SERVER_SILENCE_LIMIT_MS } from '@telemed/contract/socket'
 import type { Clock } from '#platform/clock'
 import { tokenBucket } from '#platform/token-bucket'
+import { writeTogether } from '#platform/write-together'
 import { Refused } from '../refusal'
 
 const BYTES_A_WRITE = 16 * 1024
@@ -32,10 +33,7 @@ export function openLink(
     send(text) {
       // The client catches up from the tables when it returns, so nothing is lost by cutting it off.
       if (socket.bufferedAmount > MAX_UNREAD_BYTES) return socket.terminate()
-      if (wire && !wire.writableCorked) {
-        wire.cork()
-        process.nextTick(() => wire.uncork())
-      }
+      if (wire) writeTogether(wire)
       socket.send(text)
       if (wire && wire.writableLength > BYTES_A_WRITE) wire.uncork()
     },

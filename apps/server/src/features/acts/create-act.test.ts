@@ -2,8 +2,14 @@ import { randomUUID } from 'node:crypto'
 import { must } from '@telemed/client/result'
 import { HOUR, msBetween } from '@telemed/domain/time'
 import { outcome, QUESTION } from '#testing/clinic'
+import { consultation } from '#testing/consultations'
 import { pdf } from '#testing/files'
 import { expect, test } from '#testing/test'
+
+test('a consultation takes its reason under the name that its view gives it too', async ({ clinic }) => {
+  const { act } = await consultation(clinic, { from: await clinic.professional('gp'), question: 'Cough' })
+  expect(act.question).toBe('Cough')
+})
 
 async function form(clinic) {
   const [gp, ana] = await clinic.verified('gp', 'ana')

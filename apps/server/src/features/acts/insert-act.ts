@@ -14,6 +14,8 @@ type Details = Pick<
   'id' | 'patientId' | 'networkId' | 'question' | 'urgency' | 'durationMin' | 'consentAt'
 > & { fromOutside?: boolean }
 
+const UNTOUCHED = { fromOutside: false, signature: null, reminded: false, dismissed: false }
+
 const insertRow = prepared((db, act: Act & Details & { createdAt: string }) => {
   const { id, type, status, patientId, question, urgency, dueAt, durationMin, consentAt, createdAt } = act
   const { requesterId, expertId, networkId, fromOutside, nurseId, nurseStatus } = act
@@ -22,7 +24,7 @@ const insertRow = prepared((db, act: Act & Details & { createdAt: string }) => {
     .insertInto('acts')
     .values({ id, type, status, ...parties, question, urgency, dueAt, durationMin, consentAt, createdAt })
     .onConflict((conflict) => conflict.doNothing())
-    .returningAll()
+    .returning('id')
 })
 
 export interface NewAct {
@@ -38,13 +40,17 @@ export async function insertAct(
   tx: CommandContext,
   { decision, details, documentIds, asked, onInserted }: NewAct,
 ): Promise<ActView> {
-  const row = decision.ok && { fromOutside: false, ...details, ...decision.next, createdAt: tx.now }
-  const act = row && (await insertRow(tx.db, row))[0]
-  if (act) {
-    await announceAct(tx, act, decision.effects)
+  async function finish(act: ActRow): Promise<ActView> {
     await shareToAct(tx, act, [], documentIds)
     await onInserted?.(act)
     return presentAct(tx, act.id)
+  }
+
+  const act = decision.ok && { ...UNTOUCHED, ...details, ...decision.next, createdAt: tx.now }
+  if (act && (await insertRow(tx.db, act)).length > 0) {
+    // The effects are started first, and share their round trip with what follows.
+    const [, view] = await Promise.all([announceAct(tx, act, decision.effects), finish(act)])
+    return view
   }
 
   // A retry succeeds even if the rules would refuse the act by now.

@@ -2,6 +2,7 @@ import type { ActView, AuditEventView } from '@telemed/contract/acts'
 import type { ErrorCode } from '@telemed/contract/errors'
 import type { PersonView } from '@telemed/contract/people'
 import { isBystander, statusAt, whyClosed, whyNotExpert } from '@telemed/domain/acts/act'
+import type { Instant } from '@telemed/domain/time'
 import { type RawBuilder, sql } from 'kysely'
 import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres'
 import { hasDeclined, isHiddenMember, roleInAct, seesCase, visibleActs } from '#core/access/acts'
@@ -10,7 +11,7 @@ import type { Viewer, ViewerContext } from '#core/access/viewer'
 import { person } from '#core/people'
 import { Refused } from '#core/refusal'
 import { selectSummaries } from '#features/documents/present'
-import { prepared } from '#platform/database/prepared'
+import { preparedAsJson } from '#platform/database/prepared'
 import { instant } from '#platform/database/sql'
 import { NO_DETAILS, presentDetails } from './consultations/present-details'
 import { COURSE_COLUMNS, consultationColumns, networkColumns } from './present-summary'
@@ -20,10 +21,20 @@ export function namedTo(viewer: Pick<Viewer, 'me'>, idColumn: string): RawBuilde
   return sql`case when not ${isHiddenMember(viewer, idColumn)} then ${person(idColumn)} end`
 }
 
-const selectAct = prepared((db, viewer: Viewer & { actId: string }) =>
+const selectAct = preparedAsJson((db, viewer: Viewer & { actId: string }) =>
   visibleActs(db, viewer)
     .select(['id', 'type', 'status', 'urgency', 'question', 'requesterId', 'expertId', 'report', 'signature'])
-    .select(['createdAt', 'consentAt', 'dueAt', 'closedAt', 'closingReason', 'dismissed', 'patientId'])
+    .select([
+      'closingReason',
+      'dismissed',
+      'patientId',
+      instant('createdAt').as('createdAt'),
+      instant('dueAt').as('dueAt'),
+    ])
+    .select([
+      instant<Instant | null>('consentAt').as('consentAt'),
+      instant<Instant | null>('closedAt').as('closedAt'),
+    ])
     .select(['networkId', ...COURSE_COLUMNS, ...networkColumns(viewer)])
     .select(['durationMin', 'nurseId', 'nurseStatus', ...consultationColumns(viewer)])
     .select((eb) => [

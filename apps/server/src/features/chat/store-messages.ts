@@ -89,13 +89,17 @@ const insertMessages = prepared(
  */
 export async function storeMessages(tx: Tx, postings: Posting[]): Promise<(MessageView | Refused)[]> {
   const ids = [...new Set(postings.map(({ conversationId }) => conversationId))]
-  const conversations = new Map((await lockConversations(tx.db, { ids })).map((row) => [row.id, row]))
-  const membersOf = await loadMembers(
-    tx,
-    ids,
-    postings.map(({ authorId }) => authorId),
-  )
-  const earlier = await selectEarlier(tx.db, { ids: postings.map(({ id }) => id) })
+  // One round trip, in which the readings run once the locks are held.
+  const [locked, membersOf, earlier] = await Promise.all([
+    lockConversations(tx.db, { ids }),
+    loadMembers(
+      tx,
+      ids,
+      postings.map(({ authorId }) => authorId),
+    ),
+    selectEarlier(tx.db, { ids: postings.map(({ id }) => id) }),
+  ])
+  const conversations = new Map(locked.map((row) => [row.id, row]))
   const stored = new Map(earlier.map((message) => [message.conversationId + message.id, message]))
   const rows: object[] = []
   const audiences = new Map<string, Audience>()

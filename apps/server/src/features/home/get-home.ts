@@ -9,7 +9,7 @@ import type { Viewer } from '#core/access/viewer'
 import { type Position, pageOf, positionOf } from '#core/paging'
 import { query } from '#core/route'
 import { type Acts, presentSummary, selectSummaryPage } from '#features/acts/present-summary'
-import { prepared } from '#platform/database/prepared'
+import { preparedAsJson } from '#platform/database/prepared'
 import { isOneOf } from '#platform/database/sql'
 
 /** `until` is the end of the viewer's day. */
@@ -22,7 +22,7 @@ function needsAttention({ me, until }: Outlook): RawBuilder<boolean> {
 }
 
 function byDueTime(branchesFor: (viewer: Outlook) => ((acts: Acts) => Acts)[]) {
-  return prepared((db, values: Outlook & Position) => {
+  return preparedAsJson((db, values: Outlook & Position) => {
     const ordering = {
       column: 'dueAt',
       direction: 'asc',

@@ -1,9 +1,9 @@
-import { CamelCasePlugin, Kysely, PostgresDialect, type PostgresPool, type PostgresPoolClient } from 'kysely'
 import pg from 'pg'
+import { writeTogether } from '../write-together'
 import type { DoorAddress } from './embedded-door'
-import type { Tables } from './tables'
+import { type Connections, PooledDatabase } from './kysely'
 
-export type Database = Kysely<Tables>
+export type { Database } from './kysely'
 
 /** Upkeep that an engine needs done at intervals. */
 export interface Chore {
@@ -23,7 +23,7 @@ export interface Bus {
 
 /** The embedded engine and PostgreSQL, behind the same driver. */
 export interface Engine {
-  db: Database
+  db: PooledDatabase
   /** Null when no other process can open the database. */
   bus: Bus | null
   chores: Chore[]
@@ -44,14 +44,11 @@ const MAX_PREPARED_STATEMENTS = 500
 
 export function createPool(config: pg.PoolConfig): pg.Pool {
   const getTypeParser = (oid: number) => PARSERS[oid] ?? pg.types.getTypeParser(oid)
-  return new pg.Pool({ ...config, types: { getTypeParser } as pg.CustomTypesConfig })
+  return new pg.Pool({ ...config, pipeline: true, types: { getTypeParser } as pg.CustomTypesConfig })
 }
 
-export function createDatabase(pool: pg.Pool): Database {
-  return new Kysely({
-    dialect: new PostgresDialect({ pool: preparing(pool) }),
-    plugins: [new CamelCasePlugin()],
-  })
+export function createDatabase(pool: pg.Pool): PooledDatabase {
+  return new PooledDatabase(preparing(pool))
 }
 
 /** The database is down, unreachable, overloaded or full. The same request may succeed later. */
@@ -75,7 +72,7 @@ function isOutage(error: Error): boolean {
 }
 
 /** Names each statement after its text, so that a connection parses and plans it once. */
-function preparing(pool: pg.Pool): PostgresPool {
+function preparing(pool: pg.Pool): Connections {
   const names = new Map<string, string>()
   const nameOf = (text: string): string | undefined => {
     if (!names.has(text) && names.size < MAX_PREPARED_STATEMENTS) names.set(text, `s${names.size}`)
@@ -86,13 +83,17 @@ function preparing(pool: pg.Pool): PostgresPool {
       const client = await pool.connect().catch((error) => {
         throw new DatabaseUnavailable(error)
       })
-      const query = (text: string, values: unknown[]) =>
-        (values.length > 0 ? client.query({ name: nameOf(text), text, values }) : client.query(text)).catch(
-          (error) => {
+      return {
+        query(text, values) {
+          writeTogether(client.connection.stream)
+          const answer =
+            values.length > 0 ? client.query({ name: nameOf(text), text, values }) : client.query(text)
+          return answer.catch((error) => {
             throw isOutage(error) ? new DatabaseUnavailable(error) : error
-          },
-        )
-      return { query, release: () => client.release() } as unknown as PostgresPoolClient
+          })
+        },
+        release: () => client.release(),
+      }
     },
     end: () => pool.end(),
   }

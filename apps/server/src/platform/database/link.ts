@@ -1,10 +1,10 @@
 import { SECOND } from '@telemed/domain/time'
-import { CamelCasePlugin, Kysely, PostgresDialect, type PostgresPool } from 'kysely'
 import pg from 'pg'
 import type { Config } from '../config'
 import { StartupError } from '../startup-error'
 import { createPool, type Database } from './database'
 import { openEmbedded } from './embedded'
+import { type Connection, PooledDatabase } from './kysely'
 import { type Query, queryOn, type Statement } from './query'
 
 /** One connection, for a command that works on the whole database. Opening it migrates nothing. */
@@ -28,11 +28,7 @@ export function linkOver({ query: send, close }: Omit<Link, 'db'>): Link {
         : error
     })
   const client = { query: (text: string, values: unknown[]) => query({ text, values }), release() {} }
-  const pool = { connect: async () => client, end: close } as unknown as PostgresPool
-  const db: Database = new Kysely({
-    dialect: new PostgresDialect({ pool }),
-    plugins: [new CamelCasePlugin()],
-  })
+  const db = new PooledDatabase({ connect: async () => client as unknown as Connection, end: close })
   return { db, query, close }
 }
 

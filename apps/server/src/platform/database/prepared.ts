@@ -1,4 +1,4 @@
-import type { Compilable, CompiledQuery } from 'kysely'
+import { type Compilable, type CompiledQuery, type Expression, sql } from 'kysely'
 import type { Database } from './database'
 
 class Slot {
@@ -22,4 +22,17 @@ export function prepared<Values extends object, Row>(
     )
     return (await db.executeQuery<Row>({ ...compiled, parameters })).rows
   }
+}
+
+/**
+ * The same for wide rows, which come as one JSON value: the driver takes far longer over many columns than
+ * `JSON.parse` does. A timestamp must be selected with `instant`.
+ */
+export function preparedAsJson<Values extends object, Row>(
+  build: (db: Database, values: Values) => Expression<Row>,
+): (db: Database, values: Values) => Promise<Row[]> {
+  const select = prepared((db, values: Values) =>
+    db.selectNoFrom(sql<Row[] | null>`(select json_agg(found) from ${build(db, values)} found)`.as('rows')),
+  )
+  return async (db, values) => (await select(db, values))[0]?.rows ?? []
 }

@@ -2,7 +2,7 @@ import type { Instant } from '@telemed/domain/time'
 import { type RawBuilder, type SqlBool, sql } from 'kysely'
 
 /** A timestamp inside a JSON aggregate, written as the driver writes a column. */
-export function instant(column: string): RawBuilder<Instant> {
+export function instant<Value extends Instant | null = Instant>(column: string): RawBuilder<Value> {
   return sql`to_char(${sql.ref(column)} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`
 }
 

@@ -29,7 +29,7 @@ export async function schedule(
       id,
       patientId,
       networkId: null,
-      question: input.reason ?? '',
+      question: input.reason ?? input.question ?? '',
       urgency: null,
       durationMin,
       consentAt: null,
