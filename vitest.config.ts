@@ -16,6 +16,9 @@ const server = (engine: string, exclude: string[] = []) => ({
     exclude: [...configDefaults.exclude, ...UNIT, ...CLUSTER, ...INSTALL, ...exclude],
     globalSetup: `scripts/testing/${engine}-setup.ts`,
     env: { TELEMED_TEST_ENGINE: engine },
+    // Loading the server and compiling the embedded database cost more than most files' tests, so a worker does it once.
+    isolate: false,
+    setupFiles: 'scripts/testing/shared-modules-setup.ts',
     testTimeout: 120_000,
     hookTimeout: 120_000,
     expect: { poll: { timeout: 20_000 } },

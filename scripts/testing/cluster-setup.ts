@@ -9,5 +9,5 @@ export default async function setUp(): Promise<() => Promise<void>> {
   // Backups move between the two engines.
   await setUpEmbedded()
   const stopPostgres = await setUpPostgres()
-  return async () => void (await Promise.all([seaweed.stop(), stopPostgres?.()]))
+  return async () => void (await Promise.all([seaweed.stop(), stopPostgres()]))
 }

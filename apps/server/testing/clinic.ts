@@ -60,7 +60,7 @@ export async function openClinic(
   env: Record<string, string> = {},
   elsewhere?: Elsewhere,
 ) {
-  const storage = elsewhere?.storage ?? (await freshStorage(engine))
+  const storage = elsewhere?.storage ?? (await freshStorage(engine, { migrated: true }))
   const clock = movableClock()
   const pushes = pushStandIns()
   const logLines: string[] = []

@@ -1,11 +1,19 @@
 import { randomUUID } from 'node:crypto'
-import { existsSync } from 'node:fs'
-import { cp, mkdtemp, rm } from 'node:fs/promises'
+import { cp, mkdtemp, readFile, rm } from 'node:fs/promises'
+import { createRequire } from 'node:module'
 import { tmpdir } from 'node:os'
-import { join } from 'node:path'
+import { dirname, join } from 'node:path'
 import pg from 'pg'
 
 export type EngineName = 'embedded' | 'postgres'
+
+/** V8 gives every thread the code that it has compiled for the same bytes, for as long as someone holds it. */
+let compiledPglite: Promise<unknown> | undefined
+
+async function compilePglite() {
+  const folder = dirname(createRequire(import.meta.url).resolve('@electric-sql/pglite'))
+  return Reflect.get(globalThis, 'WebAssembly').compile(await readFile(join(folder, 'pglite.wasm')))
+}
 
 async function administer(statement: string) {
   const admin = new pg.Client(process.env.TELEMED_TEST_POSTGRES)
@@ -13,28 +21,29 @@ async function administer(statement: string) {
   await admin.query(statement).finally(() => admin.end())
 }
 
-/**
- * A new data folder and database. TELEMED_TEST_POSTGRES names a cluster that the test run started for itself;
- * DATABASE_URL is never read. TELEMED_TEST_TEMPLATE is an initialised embedded database, quicker copied than made.
- */
-export async function freshStorage(engine: EngineName) {
+/** TELEMED_TEST_POSTGRES names a cluster that the test run started for itself. DATABASE_URL is never read. */
+export async function freshDatabase(template?: string) {
+  if (!process.env.TELEMED_TEST_POSTGRES) throw new Error('No PostgreSQL was started for this test run.')
+  const name = `test_${randomUUID().replaceAll('-', '')}`
+  await administer(`create database ${name}${template ? ` template ${template}` : ''}`)
+  const url = new URL(process.env.TELEMED_TEST_POSTGRES)
+  url.pathname = name
+  return { name, url: url.href, drop: () => administer(`drop database if exists ${name} with (force)`) }
+}
+
+/** A new data folder and database. Where the run's set-up has left a template, it is copied, which is quicker. */
+export async function freshStorage(engine: EngineName, { migrated = false } = {}) {
+  const { env } = process
   const dataDir = await mkdtemp(join(tmpdir(), 'telemed-test-'))
   const removeFolder = () => rm(dataDir, { recursive: true, force: true })
   if (engine === 'embedded') {
-    const template = process.env.TELEMED_TEST_TEMPLATE
-    if (template && existsSync(template)) await cp(template, join(dataDir, 'database'), { recursive: true })
+    compiledPglite ??= compilePglite()
+    await compiledPglite
+    const template = migrated ? env.TELEMED_TEST_MIGRATED_FOLDER : env.TELEMED_TEST_EMPTY_FOLDER
+    if (template) await cp(template, join(dataDir, 'database'), { recursive: true })
     return { dataDir, databaseUrl: undefined, remove: removeFolder }
   }
 
-  if (!process.env.TELEMED_TEST_POSTGRES) throw new Error('No PostgreSQL was started for this test run.')
-  const name = `test_${randomUUID().replaceAll('-', '')}`
-  await administer(`create database ${name}`)
-  const url = new URL(process.env.TELEMED_TEST_POSTGRES)
-  url.pathname = name
-  return {
-    dataDir,
-    databaseUrl: url.href,
-    remove: async () =>
-      void (await Promise.all([removeFolder(), administer(`drop database if exists ${name} with (force)`)])),
-  }
+  const { url, drop } = await freshDatabase(migrated ? env.TELEMED_TEST_MIGRATED_DATABASE : undefined)
+  return { dataDir, databaseUrl: url, remove: async () => void (await Promise.all([removeFolder(), drop()])) }
 }
