@@ -1,6 +1,7 @@
 import { availableParallelism } from 'node:os'
 import { parseArgs } from 'node:util'
-import type { Suite, Tally } from './testing/suite'
+import { type Share, schedule } from './testing/schedule'
+import { type Suite, succeeds, type Tally } from './testing/suite'
 import { SUITES } from './testing/suites'
 
 const { values, positionals: names } = parseArgs({
@@ -23,10 +24,17 @@ function describe({ passed, failed, skipped }: Tally): string {
   return `${passed} passed, ${failed} failed${skipped > 0 ? `, ${skipped} skipped` : ''}`
 }
 
-async function attempt(suite: Suite): Promise<Tally & { note?: string }> {
+// One after the other, since two installs would fight over the package manager's lock.
+const lacks = new Map<Suite, Promise<string | undefined> | undefined>()
+for (const suite of chosen) {
+  lacks.set(suite, suite.needs?.())
+  await Promise.allSettled([lacks.get(suite)])
+}
+
+async function attempt(suite: Suite, share: Share): Promise<Tally & { note?: string }> {
   try {
-    const missing = await suite.needs?.()
-    if (!missing) return await suite.run()
+    const missing = await lacks.get(suite)
+    if (!missing) return await suite.run(share)
     const failed = values['no-skips'] ? 1 : 0
     return { passed: 0, failed, skipped: 1 - failed, note: missing }
   } catch (error) {
@@ -35,10 +43,10 @@ async function attempt(suite: Suite): Promise<Tally & { note?: string }> {
   }
 }
 
-async function run(suite: Suite): Promise<void> {
+async function run(suite: Suite, share: Share): Promise<void> {
   console.log(`▶ ${suite.name}: ${suite.about}`)
   const startedAt = performance.now()
-  const { note, ...tally } = await attempt(suite)
+  const { note, ...tally } = await attempt(suite, share)
   for (const key of ['passed', 'failed', 'skipped'] as const) total[key] += tally[key]
 
   const mark = tally.failed > 0 ? '✗' : note ? '–' : '✓'
@@ -48,16 +56,21 @@ async function run(suite: Suite): Promise<void> {
   console.log(line)
 }
 
-const light = chosen.filter((suite) => suite.oneCore)
-const background: Promise<void>[] = []
+const cores = availableParallelism()
 await Promise.all([
-  ...chosen.map((suite) => suite.backgroundAfter?.().then(() => void background.push(run(suite)))),
-  ...Array.from({ length: availableParallelism() }, async () => {
-    for (let suite = light.shift(); suite; suite = light.shift()) await run(suite)
-  }),
+  schedule(
+    chosen.filter(({ manner }) => manner === 'quick'),
+    cores,
+    run,
+  ),
+  // If it fails, so do the suites that use it, which each try again.
+  chosen.some(({ usesWebApp }) => usesWebApp) && succeeds('tsx', ['scripts/build.ts']),
 ])
-for (const suite of chosen) if (!suite.oneCore && !suite.backgroundAfter) await run(suite)
-await Promise.all(background)
+await schedule(
+  chosen.filter(({ manner }) => manner !== 'quick'),
+  cores,
+  run,
+)
 
 console.log(['', ...chosen.map((suite) => summary.get(suite)), '', describe(total)].join('\n'))
 process.exitCode = total.failed > 0 ? 1 : 0

@@ -1,9 +1,10 @@
 import { spawn } from 'node:child_process'
 import { once } from 'node:events'
 import { mkdtemp, readFile, rm } from 'node:fs/promises'
-import { tmpdir } from 'node:os'
+import { constants, setPriority, tmpdir } from 'node:os'
 import { delimiter, join } from 'node:path'
 import { ROOT } from '../root'
+import type { Manner, Share } from './schedule'
 
 export interface Tally {
   passed: number
@@ -14,13 +15,12 @@ export interface Tally {
 export interface Suite {
   name: string
   about: string
-  /** It runs first, beside others like it. */
-  oneCore?: boolean
-  /** For a long suite on one core: once this is done, it runs beside all that follow. */
-  backgroundAfter?(): Promise<unknown>
+  manner: Manner
+  /** The web app is then built before any server starts, since one would fail on half a build. */
+  usesWebApp?: boolean
   /** Installs what is missing where it can. Otherwise it returns how to enable the suite. */
   needs?(): Promise<string | undefined>
-  run(): Promise<Tally>
+  run(share: Share): Promise<Tally>
 }
 
 interface Options {
@@ -28,20 +28,23 @@ interface Options {
   env?: Record<string, string>
   /** Shows the output only after a failure, and then in one piece. */
   quiet?: boolean
+  /** Beside other suites, the output comes at the end and in one piece. */
+  share?: Share
 }
 
 export async function succeeds(program: string, args: string[], options: Options = {}): Promise<boolean> {
   const PATH = [join(ROOT, 'node_modules/.bin'), process.env.PATH].join(delimiter)
-  const output = options.quiet ? 'pipe' : 'inherit'
+  const output = options.quiet || options.share?.cores ? 'pipe' : 'inherit'
   const child = spawn(program, args, {
     cwd: join(ROOT, options.cwd ?? '.'),
     env: { ...process.env, PATH, ...options.env },
     stdio: ['ignore', output, output],
   })
+  if (options.share?.lowPriority && child.pid) setPriority(child.pid, constants.priority.PRIORITY_LOW)
   const chunks: Buffer[] = []
   for (const stream of [child.stdout, child.stderr]) stream?.on('data', (chunk) => chunks.push(chunk))
   const [code] = await once(child, 'close')
-  if (code !== 0) process.stdout.write(Buffer.concat(chunks))
+  if (code !== 0 || !options.quiet) process.stdout.write(Buffer.concat(chunks))
   return code === 0
 }
 

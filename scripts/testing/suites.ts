@@ -1,6 +1,7 @@
 import type { JSONReport } from '@playwright/test/reporter'
 import type { JsonTestResults } from 'vitest/reporters'
 import { needChromium, needCoturn, needPostgres, needSeaweedFs } from './needs'
+import type { Share } from './schedule'
 import { check, reported, type Suite, succeeds, type Tally } from './suite'
 
 /** Vitest's JSON report follows Jest's. */
@@ -12,25 +13,38 @@ function tallyOf(report: JsonTestResults): Tally {
   }
 }
 
-function vitest(project: string): Promise<Tally> {
-  const reporters = ['--reporter=dot', '--reporter=json']
-  return reported<JsonTestResults>(
-    (file) => succeeds('vitest', ['run', `--project=${project}`, ...reporters, `--outputFile.json=${file}`]),
-    tallyOf,
-  )
+/** Beside others, a suite has a worker for each of its cores. Alone, its own configuration decides. */
+function workers(flag: string, { cores }: Share, spare = 0): string[] {
+  return cores ? [`${flag}=${cores + spare}`] : []
 }
 
-function jest(): Promise<Tally> {
-  const config = '--config=apps/app/testing/jest.config.cjs'
-  return reported((file) => succeeds('jest', [config, '--json', `--outputFile=${file}`]), tallyOf)
+/** `spare` workers make up for those that wait for a disk, a process or a timer. */
+function vitest(project: string, share: Share, spare = 0): Promise<Tally> {
+  const args = [
+    'run',
+    `--project=${project}`,
+    '--reporter=dot',
+    '--reporter=json',
+    ...workers('--maxWorkers', share, spare),
+  ]
+  return reported((file) => succeeds('vitest', [...args, `--outputFile.json=${file}`], { share }), tallyOf)
 }
 
-function playwright(project: string): Promise<Tally> {
+function jest(share: Share): Promise<Tally> {
+  const args = ['--config=apps/app/testing/jest.config.cjs', '--json', ...workers('--maxWorkers', share)]
+  return reported((file) => succeeds('jest', [...args, `--outputFile=${file}`], { share }), tallyOf)
+}
+
+function playwright(project: string, share: Share): Promise<Tally> {
+  const args = [
+    'test',
+    `--project=${project}`,
+    '--forbid-only',
+    '--reporter=list,json',
+    ...workers('--workers', share),
+  ]
   return reported<JSONReport>(
-    (file) =>
-      succeeds('playwright', ['test', `--project=${project}`, '--forbid-only', '--reporter=list,json'], {
-        env: { PLAYWRIGHT_JSON_OUTPUT_FILE: file },
-      }),
+    (file) => succeeds('playwright', args, { share, env: { PLAYWRIGHT_JSON_OUTPUT_FILE: file } }),
     ({ stats }) => ({
       passed: stats.expected,
       failed: stats.unexpected + stats.flaky,
@@ -39,69 +53,93 @@ function playwright(project: string): Promise<Tally> {
   )
 }
 
+/** They start in this order, so the longest of each manner comes first. */
 export const SUITES: Suite[] = [
   {
     name: 'lint',
     about: 'Biome',
-    oneCore: true,
+    manner: 'quick',
     run: () => check('biome', ['check', '--error-on-warnings', '.']),
   },
   {
     name: 'types',
     about: 'the types of the packages, server and scripts',
-    oneCore: true,
+    manner: 'quick',
     run: () => check('tsc', ['-p', '.']),
   },
   {
     name: 'app-types',
     about: 'the types of the app',
-    oneCore: true,
+    manner: 'quick',
     run: () => check('tsc', ['-p', 'apps/app']),
   },
   {
     name: 'fake-types',
     about: 'that each replaced native module fits its library',
-    oneCore: true,
+    manner: 'quick',
     run: () => check('tsc', ['-p', 'apps/app/testing']),
   },
   {
     name: 'imports',
     about: 'the import rules',
-    oneCore: true,
+    manner: 'quick',
     run: () => check('depcruise', ['packages', 'apps']),
   },
-  { name: 'unit', about: 'tests that need no database', run: () => vitest('unit') },
-  { name: 'embedded', about: 'the server on the embedded database', run: () => vitest('embedded') },
-  { name: 'postgres', about: 'the server on PostgreSQL', needs: needPostgres, run: () => vitest('postgres') },
   {
-    name: 'cluster',
-    about: 'several servers, S3 and backups',
-    needs: async () => (await needPostgres()) ?? (await needSeaweedFs()) ?? (await needCoturn()),
-    run: () => vitest('cluster'),
-  },
-  {
-    name: 'install',
-    about: 'the tarball and an install from git, which take a few minutes beside the other suites',
-    // Packing builds in the checkout, which must then find nothing to change under the other suites.
-    backgroundAfter: () => succeeds('tsx', ['scripts/build.ts'], { quiet: true }),
-    run: () => vitest('install'),
-  },
-  { name: 'native', about: 'the phone app under Jest, as iOS and as Android', run: jest },
-  {
-    name: 'browser',
-    about: 'the web app in Chromium',
-    needs: needChromium,
-    run: () => playwright('browser'),
+    name: 'unit',
+    about: 'tests that need no database',
+    manner: 'quick',
+    run: (share) => vitest('unit', share, 1),
   },
   {
     name: 'media',
     about: 'calls between real browsers, which take four or five minutes',
+    manner: 'live',
+    usesWebApp: true,
     needs: async () => (await needChromium()) ?? (await needCoturn()),
-    run: () => playwright('media'),
+    run: (share) => playwright('media', share),
   },
+  {
+    name: 'install',
+    about: 'the tarball and an install from git, which take a few minutes',
+    manner: 'patient',
+    // Packing builds in the checkout, which must then find nothing to change under the other suites.
+    usesWebApp: true,
+    run: (share) => vitest('install', share),
+  },
+  { name: 'native', about: 'the phone app under Jest, as iOS and as Android', manner: 'steady', run: jest },
   {
     name: 'phones',
     about: 'the iOS and Android bundles and native projects, which take a minute or two',
-    run: () => vitest('phones'),
+    manner: 'patient',
+    run: (share) => vitest('phones', share),
+  },
+  {
+    name: 'browser',
+    about: 'the web app in Chromium',
+    manner: 'heavy',
+    usesWebApp: true,
+    needs: needChromium,
+    run: (share) => playwright('browser', share),
+  },
+  {
+    name: 'embedded',
+    about: 'the server on the embedded database',
+    manner: 'heavy',
+    run: (share) => vitest('embedded', share, 1),
+  },
+  {
+    name: 'cluster',
+    about: 'several servers, S3 and backups',
+    manner: 'heavy',
+    needs: async () => (await needPostgres()) ?? (await needSeaweedFs()) ?? (await needCoturn()),
+    run: (share) => vitest('cluster', share),
+  },
+  {
+    name: 'postgres',
+    about: 'the server on PostgreSQL',
+    manner: 'heavy',
+    needs: needPostgres,
+    run: (share) => vitest('postgres', share, 1),
   },
 ]

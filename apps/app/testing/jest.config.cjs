@@ -37,6 +37,8 @@ module.exports = {
   globalSetup: join(__dirname, 'global-setup.mjs'),
   globalTeardown: join(__dirname, 'global-teardown.mjs'),
   maxWorkers: Math.min(availableParallelism(), 4),
+  // Also keeps a single worker out of Jest's own process, which a test's leftover handle would hold open.
+  workerIdleMemoryLimit: '2GB',
   // The first test of a run also waits for Babel to go through the app and React Native.
   testTimeout: 300_000,
 }
