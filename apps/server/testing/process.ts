@@ -13,6 +13,8 @@ import { engine } from './test'
 
 const BIN = fileURLToPath(new URL('../bin/telemed.js', import.meta.url))
 const DISK_SPY = fileURLToPath(new URL('./disk-spy.cjs', import.meta.url))
+/** Optimising the embedded database's WebAssembly costs seconds, which so short a life never earns back. */
+const NODE = [process.execPath, '--liftoff-only']
 
 export interface Place {
   dataDir: string
@@ -45,7 +47,7 @@ export async function newFolder() {
 
 /** `place` is null for a command that takes no `--data`. */
 export function launch(place: Place | null, args: string[], { env, fileSizeLimit, diskSpy }: Options = {}) {
-  const command = [process.execPath, ...(diskSpy ? ['--require', DISK_SPY] : []), BIN, ...args]
+  const command = [...NODE, ...(diskSpy ? ['--require', DISK_SPY] : []), BIN, ...args]
   // A POSIX shell counts blocks of 512 bytes.
   const limit = fileSizeLimit ? `ulimit -f ${Math.ceil(fileSizeLimit / 512)} && ` : ''
   const child = spawn(
