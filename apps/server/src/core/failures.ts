@@ -2,6 +2,7 @@ import type { ErrorCode } from '@telemed/contract/errors'
 import { SECOND } from '@telemed/domain/time'
 import { DatabaseUnavailable } from '#platform/database/database'
 import { StoreUnavailable } from '#platform/files/file-store'
+import type { Log } from '#platform/log'
 import { Refused } from './refusal'
 import type { Services } from './services'
 
