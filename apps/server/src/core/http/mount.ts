@@ -9,6 +9,8 @@ import type { Download, Route } from '../route'
 import type { Services } from '../services'
 import { admit, type Session } from '../sessions'
 import { bearerToken, exchangeOf, sessionOf } from './caller'
+import { inSlicesIfLong } from './long-answer'
+import { queueUpload } from './upload-queue'
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -43,11 +45,15 @@ export function mountRoute(app: FastifyInstance, services: Services, console: Co
       const isConsole = (callers === 'operator' || endpoint.console) && bearerToken(request) === console.token
       request.session = isConsole ? console.session : admit(await sessionOf(services, request), callers)
     },
+    preParsing: endpoint.upload
+      ? [async (request, reply, body) => queueUpload(services, request, reply, body)]
+      : [],
     async handler(request, reply) {
       const raw = rawInput(endpoint, request)
       const input = valid(schemaFor(endpoint, raw), raw)
       const exchange = exchangeOf(services.config, request, reply)
       const answer = await route.handle(services, request, input, exchange)
+      if (endpoint.upload) return inSlicesIfLong(reply, answer as object)
       return endpoint.output === 'file' ? sendFile(reply, answer as Download) : answer
     },
   })
