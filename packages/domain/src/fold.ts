@@ -15,6 +15,8 @@ const MAX_SORT_KEY = 150
 
 /** The form in which texts are compared: lower case, no accents, words parted by one space. */
 export function fold(text: string): string {
+  // Most names are one plain word, and an import folds hundreds of thousands.
+  if (/^[A-Za-z\d]*$/.test(text)) return text.toLowerCase()
   return text
     .normalize('NFKD')
     .toLowerCase()
@@ -33,8 +35,9 @@ export function foldedWords(text: string): string[] {
  * piece, so that "dangelo" finds D’Angelo.
  */
 export function searchKey(...names: string[]): string {
-  const words = names.flatMap((name) => [...foldedWords(name), foldedWords(name).join('')])
-  return cut([...new Set(words)].map((word) => ` ${word}`).join(''), MAX_SEARCH_KEY)
+  const words = new Set<string>()
+  for (const parts of names.map(foldedWords)) for (const word of [...parts, parts.join('')]) words.add(word)
+  return cut(['', ...words].join(' '), MAX_SEARCH_KEY)
 }
 
 /** Orders people by last name, then first name. */

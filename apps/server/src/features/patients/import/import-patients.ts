@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto'
-import { setImmediate as yieldToOthers } from 'node:timers/promises'
 import { type ImportView, patientImports } from '@telemed/contract/patient-imports'
 import { after, DAY, type Instant } from '@telemed/domain/time'
 import { sql } from 'kysely'
@@ -9,6 +8,7 @@ import { hint } from '#core/transaction'
 import { prepared } from '#platform/database/prepared'
 import { explain } from './explain'
 import { holdOwner, ownerOf } from './owner'
+import { fromPieces, jsonOf } from './pieces'
 import { planImport } from './plan-import'
 
 type Listed = ImportView['patients'][number]
@@ -19,19 +19,17 @@ export const importPatients = staged(patientImports.run, async (ctx, input) => {
   const dryRun = input.dryRun === 'true' || input.dryRun === '1'
   const limit = Number(input.limit ?? Number.POSITIVE_INFINITY)
   const { columns, dateOrder, unknownSex } = input
-  const { preview, batches } = await planImport(ctx.services, ownerId, {
+  const plan = await planImport(ctx.services, ownerId, {
     bytes: ctx.exchange.file,
     choices: { columns, dateOrder, unknownSex, sheet: input.sheet ? Number(input.sheet) : null },
     limit,
     dryRun,
     now: ctx.now,
   })
-  const patients: Listed[] = []
-  if (dryRun) {
-    for (const batch of batches) patients.push(...JSON.parse(await yieldToOthers(batch)))
-    return { dryRun, patients, ...preview }
-  }
+  const preview: Preview = { ...plan.summary, problems: await fromPieces(plan.problems) }
+  if (dryRun) return { dryRun, patients: await fromPieces<Listed>(plan.patients), ...preview }
 
+  const patients: Listed[] = []
   const { counts } = preview
   const progress = {
     ownerId,
@@ -41,13 +39,25 @@ export const importPatients = staged(patientImports.run, async (ctx, input) => {
     startedAt: ctx.now,
   }
   const overtaken: Listed[] = []
-  for (const batch of batches) {
+  for (let piece = plan.patients.shift(); piece; piece = plan.patients.shift()) {
+    const batch = jsonOf(piece)
     const rows: Stored[] = JSON.parse(batch)
     const added = await ctx.transaction((tx) =>
       saveBatch(tx, batch, { ...progress, done: progress.done + rows.length }),
     )
     progress.done += rows.length
-    for (const { searchKey, sortKey, importKey, ...patient } of rows) {
+    for (const {
+      id,
+      row,
+      firstName,
+      lastName,
+      birthDate,
+      sex,
+      healthInsuranceNumber,
+      phone,
+      email,
+    } of rows) {
+      const patient = { id, row, firstName, lastName, birthDate, sex, healthInsuranceNumber, phone, email }
       if (!added.has(patient.id)) overtaken.push(patient)
       else if (patients.length < limit) patients.push(patient)
     }

@@ -21,9 +21,9 @@ const poolOf = perServer(
       filename: builtFile('import-worker.js'),
       minThreads: 0,
       maxThreads: 2,
-      idleTimeout: 10 * SECOND,
+      idleTimeout: SECOND,
       recordTiming: false,
-      resourceLimits: { maxOldGenerationSizeMb: 768 },
+      resourceLimits: { maxOldGenerationSizeMb: 768, maxYoungGenerationSizeMb: 12 },
     }),
 )
 

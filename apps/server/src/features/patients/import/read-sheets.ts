@@ -13,6 +13,7 @@ import { chardet } from 'jschardet'
 import Papa from 'papaparse'
 import readWorkbook from 'read-excel-file/universal'
 import { Refused } from '#core/refusal'
+import { sheetArea } from './sheet-area'
 
 /** What spreadsheets save. Offered any more, a detector takes a short French list for something else. */
 const ENCODINGS = ['utf-8', 'utf-8-sig', 'utf-16', 'utf-16-le', 'utf-16-be', 'cp1252']
@@ -22,6 +23,7 @@ const WORKBOOK = 'xl/workbook.xml'
 const DATE_1904 = /date1904=["'](1|true)["']/
 /** Excel pads a CSV with empty rows as far as its cells were formatted, and a sheet ends here. */
 const MAX_LINES = 2 ** 20 + 1
+const MAX_CELLS = (MAX_LIST_ROWS + MAX_TITLE_ROWS) * MAX_LIST_COLUMNS
 
 export async function readSheets(bytes: Buffer): Promise<Sheet[]> {
   if (bytes.length === 0) throw new Refused('file_empty')
@@ -45,20 +47,26 @@ function damaged(error: unknown): never {
   throw error instanceof Refused ? error : new Refused('file_damaged')
 }
 
-async function readXlsx(bytes: Buffer): Promise<Sheet[]> {
+/** Refuses a workbook that would outgrow its limits when read. Gives its settings. */
+function inspectWorkbook(bytes: Buffer): string {
   // No entry is given more room than it declares, here or by the reader.
   let declared = 0
-  const { [WORKBOOK]: workbook } = unzipSync(bytes, {
+  const parts = unzipSync(bytes, {
     filter({ name, originalSize }) {
       declared += originalSize
       if (declared > MAX_UNZIPPED_BYTES) throw new Refused('list_too_long')
-      return name === WORKBOOK
+      return name.endsWith('.xml')
     },
   })
-  if (!workbook) throw new Refused('list_type')
+  if (!parts[WORKBOOK]) throw new Refused('list_type')
+  const cells = Object.values(parts).reduce((sum, part) => sum + sheetArea(strFromU8(part)), 0)
+  if (cells > MAX_CELLS) throw new Refused('list_too_long')
+  return strFromU8(parts[WORKBOOK])
+}
 
+async function readXlsx(bytes: Buffer): Promise<Sheet[]> {
+  const settings = inspectWorkbook(bytes)
   // LibreOffice marks the 1904 system with "true". The reader knows "1" alone, and would be four years out.
-  const settings = strFromU8(workbook)
   const countsFrom1904 = DATE_1904.test(settings)
   const zip = countsFrom1904
     ? zipSync(

@@ -68,7 +68,16 @@ test('a file that is no list, or too large a one, is refused by its cause', asyn
   // In the zip's directory, the last entry becomes a deflated one of 200 MB.
   swollen.writeUInt16LE(8, swollen.lastIndexOf('PK\x01\x02') + 10)
   swollen.writeUInt32LE(2 ** 18 * 800, swollen.lastIndexOf('PK\x01\x02') + 24)
+  function withRow(row) {
+    const [parts, path] = [unzipSync(workbook), 'xl/worksheets/sheet1.xml']
+    const sheet = Buffer.from(parts[path]).toString().replace('</sheetData>', `${row}</sheetData>`)
+    return zipSync({ ...parts, [path]: strToU8(sheet) })
+  }
   const cases = [
+    [withRow('<row r="1048576"><c r="XFD1048576"><v>1</v></c></row>'), 'list_too_long'],
+    [withRow('<row r="1048576"><c r="XFD999"><v>1</v></c></row>'), 'list_too_long'],
+    [withRow('<row r="4000000000"/>'), 'list_too_long'],
+    [withRow('<row r="1048576"><c r="XFD1048576" s="0"/></row>'), 'read'],
     [savedList('list.xls'), 'list_is_xls'],
     [savedList('list.ods'), 'list_is_ods'],
     [savedList('locked.xlsx'), 'list_locked'],
