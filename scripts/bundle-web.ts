@@ -18,16 +18,19 @@ const importLater = (path) => imported ??= import(path + '#' + importFailures).c
 
 const retryImports: Plugin = {
   name: 'retry-imports',
+  intro: ({ isEntry }) => (isEntry ? RETRYING_IMPORT : ''),
   renderChunk: (code, { isEntry }) =>
-    isEntry ? `${RETRYING_IMPORT}\n${code.replaceAll(/\bimport\((?="\.\/later-)/g, 'importLater(')}` : null,
+    // No line moves, so a source map stays true.
+    isEntry ? { code: code.replaceAll(/\bimport\((?="\.\/later-)/g, 'importLater('), map: null } : null,
 }
 
 /**
  * Writes the app into `folder` as two scripts: all that the sign-in and Home need, and everything behind an
  * `import()`. Smaller pieces would compress worse, and cost more round trips.
  */
-export async function bundleApp(folder: string): Promise<void> {
+export async function bundleApp(folder: string, sourcemap: false | 'hidden' = false): Promise<void> {
   const script = await bundle('web.ts', {
+    sourcemap,
     dir: folder,
     entryFileNames: 'assets/app/first-[hash].js',
     chunkFileNames: 'assets/app/[name]-[hash].js',
@@ -39,8 +42,9 @@ export async function bundleApp(folder: string): Promise<void> {
   await writeFile(join(folder, 'index.html'), page.replace('</title>', `</title>\n    ${tag}`))
 }
 
-export async function bundleGuest(folder: string): Promise<void> {
+export async function bundleGuest(folder: string, sourcemap: false | 'hidden' = false): Promise<void> {
   const script = await bundle('guest.ts', {
+    sourcemap,
     dir: folder,
     entryFileNames: 'assets/guest-[hash].js',
     format: 'iife',

@@ -3,7 +3,7 @@ import { expect, test } from 'vitest'
 import { faultsOf } from './faults'
 import { reportOf } from './report'
 
-const WEB = 'https://care.example.org/_expo/static/js/web/index-0a1b.js'
+const WEB = 'https://care.example.org/assets/app/first-0a1b.js'
 const withStack = (message: string, stack: string) => Object.assign(new TypeError(message), { stack })
 const placesOf = (thrown: unknown) =>
   faultsOf(thrown)[0].frames.map((frame) => Object.values(frame).join(':'))
@@ -12,9 +12,9 @@ test.for([
   [
     'Chrome',
     `TypeError: no\n    at f (${WEB}:3:40)\n    at Array.map (<anonymous>)`,
-    '_expo/static/js/web/index-0a1b.js:3:40',
+    'assets/app/first-0a1b.js:3:40',
   ],
-  ['Firefox', `f/<@${WEB}:3:40\n`, '_expo/static/js/web/index-0a1b.js:3:40'],
+  ['Firefox', `f/<@${WEB}:3:40\n`, 'assets/app/first-0a1b.js:3:40'],
   [
     'Safari',
     'map@[native code]\nglobal code@https://a.test/assets/guest-X1.js:1:9',
