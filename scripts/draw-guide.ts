@@ -82,7 +82,7 @@ async function drawRequester(page: Page): Promise<void> {
   await list.saveAs(file)
   const [chooser] = await Promise.all([
     page.waitForEvent('filechooser'),
-    walk(page, '/patients', 'Import a list', 'Choose a file'),
+    walk(page, '/patients/import', 'Choose a file'),
   ])
   await chooser.setFiles(file)
   const mapping = await shoot(page, page.getByText(/rows ·/))

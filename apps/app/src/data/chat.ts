@@ -59,10 +59,12 @@ export function useChat(): Chat {
   return engineOf(useSignedIn()).chat
 }
 
-/** Sends and receives for as long as someone is signed in, whichever screen is in front. */
+/** Sends and receives for as long as a verified professional is signed in, whichever screen is in front. */
 export function useRunningChat(): void {
-  const { run } = engineOf(useSignedIn())
-  useEffect(run, [run])
+  const signedIn = useSignedIn()
+  const { run } = engineOf(signedIn)
+  const mayChat = signedIn.session.professional?.status === 'verified'
+  useEffect(() => (mayChat ? run() : undefined), [run, mayChat])
 }
 
 // On a shared browser, what is unsent dies with the tab.
