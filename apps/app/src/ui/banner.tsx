@@ -21,17 +21,19 @@ export function Banner({ tone, icon, title, text, action }: BannerProps): ReactE
       style={{ backgroundColor: useColors()[`${tone}Soft`], paddingLeft: 16, minHeight: 36 }}
     >
       <Icon glyph={icon} color={tone} size={16} />
-      <Text size="small" strong color={tone} style={{ flexShrink: 0 }}>
-        {title}
-      </Text>
-      <Text size="small" color={tone} numberOfLines={1} style={{ flex: 1 }}>
-        {text}
-      </Text>
+      <Inline fill wrap gap={0} style={{ columnGap: 8, paddingVertical: 2, paddingRight: action ? 0 : 16 }}>
+        <Text size="small" strong color={tone}>
+          {title}
+        </Text>
+        <Text size="small" color={tone}>
+          {text}
+        </Text>
+      </Inline>
       {action && (
         <Touchable
           ringInside
           onPress={action.onPress}
-          style={{ minHeight: 44, paddingHorizontal: 16, justifyContent: 'center' }}
+          style={{ minHeight: 44, maxWidth: '45%', paddingHorizontal: 16, justifyContent: 'center' }}
         >
           <Text size="small" strong color={tone} style={{ textDecorationLine: 'underline' }}>
             {action.label}

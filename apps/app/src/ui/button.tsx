@@ -24,6 +24,8 @@ export interface ButtonProps {
   isBusy?: boolean
   /** Say why beside it: a blocked action stays visible, with its reason. */
   disabled?: boolean
+  /** Of the label, where it is not the page's own. */
+  language?: string
 }
 
 export function Button({
@@ -33,6 +35,7 @@ export function Button({
   icon,
   isBusy = false,
   disabled = false,
+  language,
 }: ButtonProps): ReactElement {
   const colors = useColors()
   const { ink, fill, active, edge }: Look = LOOKS[look]
@@ -42,10 +45,12 @@ export function Button({
       onPress={() => isBusy || onPress()}
       disabled={disabled}
       aria-busy={isBusy}
+      accessibilityLanguage={language}
       activeStyle={{ backgroundColor: colors[active] }}
       style={{
         minHeight: TOUCH_TARGET,
         maxWidth: '100%',
+        flexShrink: 1,
         paddingHorizontal: look === 'quiet' ? 12 : 16,
         paddingVertical: 8,
         flexDirection: 'row',
@@ -64,7 +69,7 @@ export function Button({
       ) : (
         icon && <Icon glyph={icon} color={ink} />
       )}
-      <Text strong centered color={ink}>
+      <Text strong centered color={ink} language={language}>
         {label}
       </Text>
     </Touchable>

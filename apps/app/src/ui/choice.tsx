@@ -2,6 +2,7 @@ import type { FieldProblem } from '@telemed/contract/validate'
 import Check from 'lucide-react-native/icons/check'
 import type { ReactElement, Ref } from 'react'
 import { View } from 'react-native'
+import { groupStop, moveByArrow } from '@/platform/focus'
 import { Problem } from './field'
 import { Icon } from './icon'
 import { Inline, Stack } from './stack'
@@ -110,6 +111,8 @@ interface ChoiceProps<Value> extends Omit<ControlProps<NoInfer<Value> | undefine
   options: Option<Value>[]
   /** For a filter, whose options speak for themselves. */
   isLabelHidden?: boolean
+  /** Choosing closes what it is in, so the arrow keys only move, and Space chooses. */
+  isFinal?: boolean
 }
 
 /** One among a few, all in view. */
@@ -120,10 +123,13 @@ export function Choice<Value extends string | number>({
   onChange,
   problem,
   isLabelHidden,
+  isFinal = false,
   ref,
 }: ChoiceProps<Value>): ReactElement {
   const { primary, primarySoft, border, danger, surface } = useColors()
   const edge = problem ? danger : border
+  const stop = options.find((option) => option.value === value) ?? options[0]
+  const webOnly = { onKeyDown: (event: unknown) => moveByArrow(event, !isFinal) }
   return (
     <Stack gap={4}>
       {!isLabelHidden && (
@@ -131,13 +137,14 @@ export function Choice<Value extends string | number>({
           {label}
         </Text>
       )}
-      <Inline role="radiogroup" aria-label={label} wrap align="stretch">
-        {options.map((option, index) => {
+      <Inline role="radiogroup" aria-label={label} wrap align="stretch" {...webOnly}>
+        {options.map((option) => {
           const isChosen = option.value === value
           return (
             <Touchable
               key={option.value}
-              ref={index === 0 ? ref : undefined}
+              ref={option === stop ? ref : undefined}
+              {...groupStop(option === stop)}
               role="radio"
               aria-checked={isChosen}
               onPress={() => onChange(option.value)}

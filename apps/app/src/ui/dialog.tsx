@@ -1,14 +1,16 @@
-import { type ReactElement, type ReactNode, useContext, useEffect, useId, useState } from 'react'
-import { KeyboardAvoidingView, Modal, ScrollView } from 'react-native'
+import { type ReactElement, type ReactNode, useContext, useEffect, useId, useReducer, useState } from 'react'
+import { KeyboardAvoidingView, Modal } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { createStore, useStore } from '@/platform/store'
 import { Button } from './button'
 import { Coverable, CoverContext } from './cover'
 import { Notice } from './notice'
+import { Scroller } from './scroller'
 import { Inline, Stack } from './stack'
 import { Text } from './text'
 import { useCommonTexts } from './texts'
 import { RADIUS, useColors } from './tokens'
+import { CountTyped } from './typed'
 import { useWidth } from './width'
 
 interface DialogProps {
@@ -16,7 +18,7 @@ interface DialogProps {
   onClose(): void
   /** The wording of the button that closes it. */
   closeLabel?: string | undefined
-  /** Something was typed, so Escape and Back, which are easily pressed by mistake, warn before they close it. */
+  /** Escape and Back, which are easily pressed by mistake, then warn first. A changed field says so by itself. */
   hasUnsaved?: boolean
   /** The button that goes ahead. */
   action?: ReactNode
@@ -59,12 +61,15 @@ function Sheet({
   const common = useCommonTexts()
   const { scrim, surface } = useColors()
   const [isWarning, setWarning] = useState(false)
+  const [typedFields, countTyped] = useReducer((count: number, change: number) => count + change, 0)
+  const wouldLose = hasUnsaved || typedFields > 0
   const insets = useSafeAreaInsets()
   const isCovered = !!useContext(CoverContext)
   const isSheet = useWidth() === 'phone'
   const shape = isSheet
     ? { borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card, paddingBottom: insets.bottom }
     : { borderRadius: RADIUS.card, maxWidth: 520 }
+  const askToClose = (): unknown => isCovered || (wouldLose && !isWarning ? setWarning(true) : onClose())
   return (
     <Modal
       transparent
@@ -72,7 +77,7 @@ function Sheet({
       statusBarTranslucent
       navigationBarTranslucent
       supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={() => isCovered || (hasUnsaved && !isWarning ? setWarning(true) : onClose())}
+      onRequestClose={askToClose}
       aria-label={isCovered ? undefined : title}
     >
       <Coverable>
@@ -86,17 +91,18 @@ function Sheet({
             paddingTop: insets.top,
           }}
         >
-          <Stack gap={0} style={[shape, { width: '100%', maxHeight: '90%', backgroundColor: surface }]}>
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={{ padding: 24, paddingBottom: 8, gap: 16 }}
-            >
+          <Stack gap={0} onAccessibilityEscape={askToClose} style={[shape, { width: '100%', maxHeight: '90%', backgroundColor: surface }]}>
+            <Scroller contentContainerStyle={{ padding: 24, paddingBottom: 8, gap: 16 }}>
               <Text size="subheading" level={2}>
                 {title}
               </Text>
-              {children}
-              {isWarning && hasUnsaved && <Notice tone="warning" text={common.closingLoses} />}
-            </ScrollView>
+              <CountTyped value={countTyped}>{children}</CountTyped>
+            </Scroller>
+            {isWarning && wouldLose && (
+              <Stack style={{ paddingHorizontal: 24, paddingTop: 8 }}>
+                <Notice tone="warning" text={common.closingLoses} />
+              </Stack>
+            )}
             <Inline wrap justify="flex-end" padding={24} style={{ paddingTop: 16 }}>
               <Button label={closeLabel ?? (action ? common.cancel : common.close)} onPress={onClose} />
               {action}

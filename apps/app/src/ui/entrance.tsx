@@ -1,7 +1,10 @@
 import Activity from 'lucide-react-native/icons/activity'
-import type { ReactElement, ReactNode } from 'react'
+import { type ReactElement, type ReactNode, useEffect } from 'react'
 import { ScrollView, View } from 'react-native'
+import { nameWindow } from '@/platform/announce'
 import { KeyboardRoom } from '@/platform/keyboard-room'
+import { useArrival } from './arrival'
+import { useIsInFront } from './in-front'
 import { Button } from './button'
 import { Icon } from './icon'
 import { chooseLanguage, useLanguage } from './language'
@@ -35,6 +38,9 @@ export function Entrance({
   const isPhone = useWidth() === 'phone'
   const [other, otherName] =
     useLanguage() === 'en' ? (['fr', 'Français'] as const) : (['en', 'English'] as const)
+  const isInFront = useIsInFront()
+  const { heading, page } = useArrival(isInFront)
+  useEffect(() => void (isInFront && nameWindow(title)), [isInFront, title])
   const card = {
     padding: 32,
     borderWidth: 1,
@@ -53,16 +59,17 @@ export function Entrance({
         }}
       >
         <Stack
+          ref={page}
           role="main"
           gap={24}
           style={[{ width: '100%', maxWidth: 480, alignSelf: 'center' }, !isPhone && card]}
         >
-          <Inline justify="space-between">
+          <Inline wrap justify="space-between">
             <Logo />
-            <Button look="quiet" label={otherName} onPress={() => chooseLanguage(other)} />
+            <Button look="quiet" label={otherName} language={other} onPress={() => chooseLanguage(other)} />
           </Inline>
           <Stack gap={8}>
-            <Text size="title" level={1}>
+            <Text size="title" level={1} {...heading}>
               {title}
             </Text>
             {text ? <Text color="muted">{text}</Text> : null}

@@ -14,6 +14,7 @@ import { Inline, Stack } from './stack'
 import { Text } from './text'
 import { useCommonTexts } from './texts'
 import { RADIUS, TOUCH_TARGET, TYPE, useColors } from './tokens'
+import { useNoteTyped } from './typed'
 
 export function Problem({
   problem,
@@ -102,6 +103,10 @@ export function TextField({
 }: TextFieldProps): ReactElement {
   const common = useCommonTexts()
   const noteId = useId()
+  const optionalId = useId()
+  const note = useProblemText(problem) || hint
+  const describedBy = [isOptional && optionalId, note && noteId].filter(Boolean).join(' ')
+  useNoteTyped(input.value)
   const [isShown, setShown] = useState(false)
   const reveal = (
     <IconButton
@@ -114,7 +119,7 @@ export function TextField({
     <Stack gap={4}>
       <Text size="small" strong aria-hidden>
         {input.label}
-        {isOptional && <Text size="small" color="muted">{` (${common.optional})`}</Text>}
+        {isOptional && <Text size="small" color="muted" id={optionalId}>{` (${common.optional})`}</Text>}
       </Text>
       <Input
         {...(isSecret && {
@@ -123,7 +128,9 @@ export function TextField({
           autoCorrect: false,
           trailing: reveal,
         })}
-        {...{ 'aria-describedby': problem || hint ? noteId : undefined }}
+        {...{ 'aria-describedby': describedBy || undefined }}
+        // Phones know no `aria-describedby`.
+        accessibilityHint={[isOptional && common.optional, note].filter(Boolean).join('. ') || undefined}
         isWrong={problem !== undefined}
         {...input}
       />

@@ -1,8 +1,6 @@
 import { NavigationContext } from '@react-navigation/native'
-import { createContext, useCallback, useContext, useSyncExternalStore } from 'react'
-
-/** False around what stays mounted out of sight without the navigator's knowing, such as the pages under a call. */
-export const InView = createContext(true)
+import { useCallback, useContext, useSyncExternalStore } from 'react'
+import { InView } from './in-view'
 
 /** Whether the person is looking at this. It also works outside the navigator. */
 export function useIsInFront(): boolean {

@@ -1,6 +1,6 @@
 import { type ReactElement, type ReactNode, useContext } from 'react'
 import { View } from 'react-native'
-import { InView } from './in-front'
+import { InView } from './in-view'
 
 interface LayerProps {
   isShown: boolean

@@ -65,7 +65,7 @@ export function Row({
         <Stack gap={0} style={{ flexGrow: 1, flexShrink: 1, flexBasis: 140 }}>
           <Text strong>{title}</Text>
           {subtitle ? (
-            <Text size="small" color="muted" numberOfLines={2}>
+            <Text size="small" color="muted" numberOfLines={onPress && 2}>
               {subtitle}
             </Text>
           ) : null}

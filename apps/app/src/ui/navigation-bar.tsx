@@ -3,6 +3,8 @@ import { View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { Count } from './badge'
 import { type Glyph, Icon } from './icon'
+import { Scroller } from './scroller'
+import { SkipLink } from './skip-link'
 import { Inline, Stack } from './stack'
 import { Text } from './text'
 import { RADIUS, TOUCH_TARGET, useColors } from './tokens'
@@ -44,24 +46,19 @@ export function NavigationBar({ head, foot, children }: NavigationBarProps): Rea
 
   const isRail = width === 'rail'
   return (
-    <Stack
+    <View
       role="navigation"
-      padding={isRail ? 8 : 16}
-      style={{
-        width: isRail ? 88 : 232,
-        paddingTop: 16,
-        paddingBottom: Math.max(bottom, isRail ? 8 : 16),
-        backgroundColor: canvas,
-        borderRightWidth: 1,
-        borderColor: divider,
-      }}
+      style={{ width: isRail ? 88 : 232, backgroundColor: canvas, borderRightWidth: 1, borderColor: divider }}
     >
+    <Scroller contentContainerStyle={{ flexGrow: 1, gap: 16, padding: isRail ? 8 : 16, paddingTop: 16, paddingBottom: Math.max(bottom, isRail ? 8 : 16) }}>
+      <SkipLink />
       {head ? <Stack align={isRail ? 'center' : 'stretch'}>{head}</Stack> : null}
-      <Stack gap={4} fill>
+      <Stack gap={4} style={{ flexGrow: 1 }}>
         {children}
       </Stack>
       {!isRail && foot}
-    </Stack>
+    </Scroller>
+    </View>
   )
 }
 

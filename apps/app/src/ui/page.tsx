@@ -1,9 +1,13 @@
 import ArrowLeft from 'lucide-react-native/icons/arrow-left'
 import { createContext, type ReactElement, type ReactNode, useContext } from 'react'
-import { ScrollView, View } from 'react-native'
+import { View } from 'react-native'
 import { KeyboardRoom } from '@/platform/keyboard-room'
 import { usePullToRefresh } from '@/platform/pull-to-refresh'
+import { useArrival } from './arrival'
 import { IconButton } from './button'
+import { useIsInFront } from './in-front'
+import { InView } from './in-view'
+import { Scroller } from './scroller'
 import { Inline, Stack } from './stack'
 import { Text } from './text'
 import { useCommonTexts } from './texts'
@@ -30,7 +34,10 @@ interface PageProps {
   children?: ReactNode
 }
 
-/** The header never scrolls away, so the patient whom a page is about stays in view. */
+/**
+ * The header never scrolls away, so the patient whom a page is about stays in view. With large text or in a low
+ * window it leaves half of the room to the content, and scrolls by itself.
+ */
 export function Page({
   title,
   subtitle,
@@ -43,6 +50,8 @@ export function Page({
   const colors = useColors()
   const goBack = useContext(BackContext)
   const refreshControl = usePullToRefresh(useContext(RefreshContext), colors.primary)
+  const isInFront = useIsInFront()
+  const { heading, page } = useArrival(isInFront)
   const isList = kind === 'list'
   const margin = useWidth() === 'phone' || isList ? 16 : 32
   const column = {
@@ -54,7 +63,9 @@ export function Page({
 
   return (
     <KeyboardRoom style={{ backgroundColor: isList ? colors.canvas : colors.surface }}>
-      <View style={!isList && { borderBottomWidth: 1, borderColor: colors.divider }}>
+      <InView value={isInFront}>
+      <View ref={page} style={{ flex: 1 }}>
+      <Scroller bounces={false} scrollsToTop={false} style={[{ flexGrow: 0, flexShrink: 0, maxHeight: '50%' }, !isList && { borderBottomWidth: 1, borderColor: colors.divider }]}>
         <Stack gap={12} style={[column, { paddingTop: isList ? 16 : 12, paddingBottom: 12 }]}>
           <Inline gap={4} style={{ minHeight: 48 }}>
             {goBack && (
@@ -64,7 +75,7 @@ export function Page({
             )}
             <Inline fill wrap gap={4}>
               <Stack gap={0} style={{ flexGrow: 1, flexShrink: 1, flexBasis: isList ? 120 : 220 }}>
-                <Text size={isList ? 'title' : 'heading'} level={1} numberOfLines={3}>
+                <Text size={isList ? 'title' : 'heading'} level={1} {...heading}>
                   {title}
                 </Text>
                 {subtitle ? (
@@ -73,23 +84,25 @@ export function Page({
                   </Text>
                 ) : null}
               </Stack>
-              {actions ? <Inline gap={4}>{actions}</Inline> : null}
+              {actions ? <Inline wrap gap={4} style={{ flexShrink: 1 }}>{actions}</Inline> : null}
             </Inline>
           </Inline>
           {pinned}
         </Stack>
-      </View>
+      </Scroller>
       {kind === 'bare' ? (
         <View style={{ flex: 1 }}>{children}</View>
       ) : (
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
+        <Scroller
+          style={{ flex: 1 }}
           refreshControl={refreshControl}
           contentContainerStyle={[column, { gap: 24, paddingTop: isList ? 4 : 24, paddingBottom: 48 }]}
         >
           {children}
-        </ScrollView>
+        </Scroller>
       )}
+      </View>
+      </InView>
     </KeyboardRoom>
   )
 }

@@ -8,6 +8,7 @@ export function Progress({ label, value }: { label: string; value: number }): Re
   const percent = Math.floor(value * 100)
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}

@@ -26,7 +26,7 @@ const LOOKS = {
   open: { fill: 'primary', ink: 'onPrimary' },
 } as const
 
-/** An icon over its word. Several share a row equally. */
+/** An icon over its word. Several share a row, which wraps when their words need it. */
 export function RoundButton(props: RoundButtonProps): ReactElement {
   const { label, icon, onPress, look = 'plain', isPressed, disabled = false, count = 0, countLabel } = props
   const colors = useColors()
@@ -35,13 +35,14 @@ export function RoundButton(props: RoundButtonProps): ReactElement {
     <Touchable
       ringInside
       aria-label={count > 0 ? `${label}, ${countLabel}` : label}
-      {...{ 'aria-pressed': isPressed }}
+      aria-pressed={isPressed}
       disabled={disabled}
       onPress={onPress}
       activeStyle={{ backgroundColor: colors.surface }}
       style={{
-        flex: 1,
-        maxWidth: 96,
+        flexGrow: 1,
+        maxWidth: '100%',
+        paddingHorizontal: 2,
         alignItems: 'center',
         gap: 4,
         paddingVertical: 4,
@@ -64,7 +65,7 @@ export function RoundButton(props: RoundButtonProps): ReactElement {
           <Count value={count} />
         </View>
       </View>
-      <Text size="caption" centered maxFontSizeMultiplier={1.3}>
+      <Text size="caption" centered>
         {label}
       </Text>
     </Touchable>

@@ -1,8 +1,10 @@
-import type { ReactElement } from 'react'
+import type { ReactElement, Ref } from 'react'
 import { View, type ViewProps, type ViewStyle } from 'react-native'
+import { Live, liveRole } from './live'
 import type { Space } from './tokens'
 
 interface StackProps extends ViewProps {
+  ref?: Ref<View>
   gap?: Space
   padding?: Space
   align?: ViewStyle['alignItems']
@@ -14,7 +16,9 @@ interface StackProps extends ViewProps {
 /** Children one below the other. */
 export function Stack({ gap = 16, padding, align, justify, fill, style, ...rest }: StackProps): ReactElement {
   const layout: ViewStyle = { gap, padding, alignItems: align, justifyContent: justify }
-  return <View {...rest} style={[layout, fill && { flex: 1, minWidth: 0 }, style]} />
+  const view = <View {...rest} style={[layout, fill && { flex: 1, minWidth: 0 }, style]} />
+  const live = liveRole(rest.role)
+  return live ? <Live value={live}>{view}</Live> : view
 }
 
 /** Children side by side. */

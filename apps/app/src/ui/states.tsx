@@ -17,7 +17,7 @@ import { useColors } from './tokens'
 export function Spinner(): ReactElement {
   return (
     <Stack padding={24} align="center">
-      <ActivityIndicator aria-label={useCommonTexts().loading} color={useColors().primary} />
+      <ActivityIndicator accessible aria-label={useCommonTexts().loading} color={useColors().primary} />
     </Stack>
   )
 }
@@ -35,7 +35,7 @@ export function Empty({ icon, title, text, children }: EmptyProps): ReactElement
       <View style={{ padding: 16, borderRadius: 32, backgroundColor: useColors().sunken }}>
         <Icon glyph={icon} size={28} />
       </View>
-      <Stack gap={4}>
+      <Stack gap={4} style={{ maxWidth: '100%' }}>
         {title ? (
           <Text strong centered>
             {title}

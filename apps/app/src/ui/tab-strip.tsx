@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react'
 import { ScrollView } from 'react-native'
+import { groupStop, moveByArrow } from '@/platform/focus'
 import { Count } from './badge'
 import { Text } from './text'
 import { TOUCH_TARGET, useColors } from './tokens'
@@ -17,6 +18,7 @@ export function TabStrip<Name extends string>({ tabs, chosen, onChoose }: TabStr
     <ScrollView
       horizontal
       role="tablist"
+      {...{ onKeyDown: (event: unknown) => moveByArrow(event, true) }}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ flexGrow: 1 }}
     >
@@ -25,6 +27,7 @@ export function TabStrip<Name extends string>({ tabs, chosen, onChoose }: TabStr
           key={name}
           ringInside
           role="tab"
+          {...groupStop(name === (chosen ?? tabs[0]?.name))}
           aria-selected={name === chosen}
           onPress={() => onChoose(name)}
           style={{

@@ -1,6 +1,7 @@
-import type { ReactElement } from 'react'
+import { type ReactElement, useContext } from 'react'
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native'
 import { FONT_FAMILY } from '@/platform/device'
+import { Announcement, Live, liveRole } from './live'
 import { type Colors, TYPE, useColors } from './tokens'
 
 export interface TextProps extends NativeTextProps {
@@ -10,6 +11,8 @@ export interface TextProps extends NativeTextProps {
   centered?: boolean
   /** Makes it a heading of this level for screen readers. */
   level?: 1 | 2 | 3
+  /** Where it is not the page's own. */
+  language?: string | undefined
 }
 
 export function Text({
@@ -18,20 +21,27 @@ export function Text({
   strong,
   centered,
   level,
+  language,
   style,
+  children,
   ...rest
 }: TextProps): ReactElement {
+  const live = useContext(Live) ?? liveRole(rest.role)
   return (
     <NativeText
       {...(level && { role: 'heading', 'aria-level': level })}
+      {...(language && { lang: language, accessibilityLanguage: language })}
       {...rest}
       style={[
         TYPE[size],
-        { color: useColors()[color], fontFamily: FONT_FAMILY, flexShrink: 1 },
+        { color: useColors()[color], fontFamily: FONT_FAMILY, flexShrink: 1, maxWidth: '100%' },
         strong && { fontWeight: '600' },
         centered && { textAlign: 'center' },
         style,
       ]}
-    />
+    >
+      {children}
+      {live && <Announcement kind={live} text={children} />}
+    </NativeText>
   )
 }

@@ -9,6 +9,8 @@ interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'on
   activeStyle?: StyleProp<ViewStyle>
   /** Draws the focus ring inside, where a container would clip it. */
   ringInside?: boolean
+  'aria-current'?: boolean | 'page' | undefined
+  'aria-pressed'?: boolean | undefined
   ref?: Ref<View> | undefined
   children: ReactNode
 }
@@ -37,6 +39,8 @@ export function Touchable({
       {...rest}
       {...webOnly}
       role={role}
+      // Phones know neither of these two, and say "selected" instead.
+      accessibilityState={rest['aria-current'] || rest['aria-pressed'] ? { selected: true } : undefined}
       onPress={() => onPress()}
       style={({ pressed, hovered }: { pressed: boolean; hovered?: boolean }) => [
         style,

@@ -22,11 +22,13 @@ interface LargeButtonProps {
   look?: keyof typeof LOOKS
   icon?: Glyph | undefined
   isBusy?: boolean
+  /** Of the label, where it is not the page's own. */
+  language?: string
   style?: ViewStyle
 }
 
 export function LargeButton(props: LargeButtonProps): ReactElement {
-  const { label, onPress, look = 'outline', icon, isBusy = false, style } = props
+  const { label, onPress, look = 'outline', icon, isBusy = false, language, style } = props
   const colors = useColors()
   const { ink, fill, active, edge }: Look = LOOKS[look]
   const isLink = look === 'link'
@@ -34,6 +36,7 @@ export function LargeButton(props: LargeButtonProps): ReactElement {
     <Touchable
       onPress={() => isBusy || onPress()}
       aria-busy={isBusy}
+      accessibilityLanguage={language}
       activeStyle={{ backgroundColor: colors[active] }}
       style={[
         {
@@ -59,6 +62,7 @@ export function LargeButton(props: LargeButtonProps): ReactElement {
         icon && <Icon glyph={icon} color={ink} size={28} />
       )}
       <LargeText
+        language={language}
         strong={!isLink}
         centered={!isLink}
         color={ink}

@@ -32,6 +32,7 @@ export function LargeField({ label, hint, problem, onChange, style, ...rest }: F
       {hint ? <LargeText id={`${id}hint`}>{hint}</LargeText> : null}
       <TextInput
         aria-label={label}
+        accessibilityHint={problem ?? hint}
         onChangeText={onChange}
         {...webOnly}
         {...rest}

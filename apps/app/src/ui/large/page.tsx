@@ -1,5 +1,6 @@
 import { type ReactElement, type ReactNode, useEffect, useRef } from 'react'
 import { type Text as NativeText, ScrollView } from 'react-native'
+import { announce, nameWindow } from '@/platform/announce'
 import { chooseLanguage, useLanguage } from '../language'
 import { Inline, Stack } from '../stack'
 import { LargeButton } from './button'
@@ -9,20 +10,24 @@ interface LargePageProps {
   /** Such as "Step 1 of 3". */
   position?: string | undefined
   title: string
+  /** The window's title, where `title` names the patient. */
+  place?: string
   children?: ReactNode
 }
 
 /** One column, with the language switch. A new title is a new page: it starts at the top, and is read out. */
-export function LargePage({ position, title, children }: LargePageProps): ReactElement {
+export function LargePage({ position, title, place = title, children }: LargePageProps): ReactElement {
   const scroller = useRef<ScrollView>(null)
   const heading = useRef<NativeText>(null)
   const [other, otherName] =
     useLanguage() === 'en' ? (['fr', 'Français'] as const) : (['en', 'English'] as const)
 
   useEffect(() => {
-    if (title) heading.current?.focus()
+    heading.current?.focus()
+    announce(title, false)
     scroller.current?.scrollTo({ y: 0, animated: false })
   }, [title])
+  useEffect(() => nameWindow(place), [place])
 
   return (
     <ScrollView
@@ -33,7 +38,7 @@ export function LargePage({ position, title, children }: LargePageProps): ReactE
       <Stack role="main" gap={4} style={{ width: '100%', maxWidth: 560, alignSelf: 'center' }}>
         <Inline wrap justify="space-between">
           <LargeText color="muted">{position ?? 'Telemed'}</LargeText>
-          <LargeButton look="link" label={otherName} onPress={() => chooseLanguage(other)} />
+          <LargeButton look="link" label={otherName} language={other} onPress={() => chooseLanguage(other)} />
         </Inline>
         <Stack>
           <LargeText

@@ -62,6 +62,7 @@ export function LargeBar(props: {
   const percent = Math.round(props.value * 100)
   return (
     <View
+      accessible
       role={props.role}
       aria-label={props.label}
       aria-valuemin={0}
