@@ -93,7 +93,7 @@ test('the operator’s dialogs work by keyboard alone', async ({ clinic, visit }
   const page = await visit(await clinic.operator())
   await throughDialog(page, 'Verify', 'Verify')
   await expect(text(page, 'Nobody here')).toBeVisible()
-  await press(page, page.getByRole('radio', { name: 'Verified' }), 'Space')
+  await press(page, page.getByRole('radio', { name: 'To review' }), 'ArrowRight')
   await throughDialog(page, 'Suspend', 'Suspend')
   await expect.poll(async () => (await must(ana.sessions.current())).professional.status).toBe('suspended')
 })

@@ -31,8 +31,14 @@
       input:focus-visible {
         outline-offset: -3px;
       }
-      h1:focus-visible {
+      h1:focus-visible,
+      main:focus-visible {
         outline: none;
+      }
+      @media (prefers-reduced-motion: reduce) {
+        #root * {
+          animation: none;
+        }
       }
     </style>
   </head>

@@ -43,6 +43,14 @@
       [data-ring="inside"]:focus-visible {
         outline-offset: -2px;
       }
+      [data-ring="none"]:focus-visible {
+        outline: none;
+      }
+      @media (prefers-reduced-motion: reduce) {
+        html body [class] {
+          animation: none;
+        }
+      }
     </style>
   </head>
   <body>

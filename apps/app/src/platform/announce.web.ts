@@ -12,6 +12,8 @@ export function announce(words: string, isNewStatus: boolean): void {
   setTimeout(() => line.remove(), 5000)
 }
 
+const product = document.title
+
 export function nameWindow(place: string): void {
-  document.title = `${place} · Telemed`
+  document.title = `${place} · ${product}`
 }

@@ -7,6 +7,8 @@ export type Twins = [
   Twin<typeof import('./monitor'), typeof import('./monitor.web')>,
   Twin<typeof import('./page-exit'), typeof import('./page-exit.web')>,
   Twin<typeof import('./permissions'), typeof import('./permissions.web')>,
+  Twin<typeof import('./announce'), typeof import('./announce.web')>,
+  Twin<typeof import('./focus'), typeof import('./focus.web')>,
   Twin<typeof import('./back'), typeof import('./back.web')>,
   Twin<typeof import('./call-sound'), typeof import('./call-sound.web')>,
   Twin<typeof import('./keyboard-room'), typeof import('./keyboard-room.web')>,

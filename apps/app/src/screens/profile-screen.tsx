@@ -12,10 +12,13 @@ import { Button } from '@/ui/button'
 import { Entrance } from '@/ui/entrance'
 import { Page } from '@/ui/page'
 import { Divider } from '@/ui/section'
+import { useWindowName } from '@/ui/window-name'
 
 export function ProfileScreen(): ReactElement {
   const texts = useProfileTexts()
   const changes = useProfileChanges()
+  // Before verification it stands outside the navigator, which titles the other pages.
+  useWindowName(texts.profile)
   return (
     <Page title={texts.profile} subtitle={displayName(changes.shown)}>
       <StandingNotices />

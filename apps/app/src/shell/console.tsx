@@ -22,6 +22,7 @@ import { NavigationBar, NavigationItem, useBarLayout } from '@/ui/navigation-bar
 import { Stack } from '@/ui/stack'
 import { Text } from '@/ui/text'
 import { CrashGuard } from './crash-guard'
+import { useWindowName } from '@/ui/window-name'
 import { NavigationRoot } from './navigation-root'
 
 const Tab = createBottomTabNavigator()
@@ -47,10 +48,10 @@ export default function Console(props: { startAt: string; onMove(path: string): 
         backBehavior="fullHistory"
         tabBar={(bar) => <SectionBar {...bar} />}
         screenOptions={{ headerShown: false, ...layout }}
-        screenLayout={({ children, navigation }) => (
-          <View role="main" style={{ flex: 1 }}>
+        screenLayout={({ route, children, navigation }) => (
+          <Section name={route.name}>
             <CrashGuard onHome={() => navigation.navigate('people')}>{children}</CrashGuard>
-          </View>
+          </Section>
         )}
       >
         {Object.entries(SECTIONS).map(([name, { screen }]) => (
@@ -61,6 +62,15 @@ export default function Console(props: { startAt: string; onMove(path: string): 
   )
 }
 
+function Section({ name, children }: { name: string; children: ReactElement }): ReactElement {
+  useWindowName(useConsoleTexts()[name as keyof typeof SECTIONS])
+  return (
+    <View role="main" style={{ flex: 1 }}>
+      {children}
+    </View>
+  )
+}
+
 function SectionBar({ state, navigation }: BottomTabBarProps): ReactElement {
   const texts = useConsoleTexts()
   const { email } = useSignedIn().session
@@ -68,7 +78,7 @@ function SectionBar({ state, navigation }: BottomTabBarProps): ReactElement {
   const me = (
     <Stack gap={0} padding={12}>
       <Text strong>{texts.operator}</Text>
-      <Text size="small" color="muted" numberOfLines={1}>
+      <Text size="small" color="muted">
         {email}
       </Text>
     </Stack>

@@ -7,12 +7,15 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import { type ComponentType, createContext, type ReactElement, type ReactNode, useContext } from 'react'
 import { View } from 'react-native'
-import { go, navigation } from '@/screens/routes'
+import { useReducedMotion } from '@/platform/reduced-motion'
+import { go, navigation, type Routes } from '@/screens/routes'
 import { BackContext } from '@/ui/page'
 import { Empty } from '@/ui/states'
 import { useColors } from '@/ui/tokens'
 import { useWidth } from '@/ui/width'
 import { CrashGuard } from './crash-guard'
+import { useWindowName } from '@/ui/window-name'
+import { usePageTitles } from './page-titles'
 import { LIST_ROUTE, PAGES, TABS, type TabName, useTabTexts } from './site-map'
 
 const Stack = createNativeStackNavigator()
@@ -25,6 +28,7 @@ const MOUNTED_PAGES = 4
 export function TabStack({ route }: { route: { name: string } }): ReactElement {
   const tab = route.name as TabName
   const width = useWidth()
+  const isStill = useReducedMotion() || width !== 'phone'
   const { divider } = useColors()
   const { list: List } = TABS[tab]
   return (
@@ -42,7 +46,7 @@ export function TabStack({ route }: { route: { name: string } }): ReactElement {
         )}
         <View role="main" style={{ flex: 1 }}>
           <Stack.Navigator
-            screenOptions={{ headerShown: false, animation: width === 'phone' ? 'default' : 'none' }}
+            screenOptions={{ headerShown: false, animation: isStill ? 'none' : 'default' }}
             screenLayout={({ children }) => <StackedPage>{children}</StackedPage>}
           >
             <Stack.Screen name={LIST_ROUTE} component={FirstPage} />
@@ -76,7 +80,10 @@ function FirstPage(): ReactElement {
 
 function StackedPage({ children }: { children: ReactNode }): ReactNode {
   const { key, name } = useRoute()
-  const { opens } = TABS[useContext(TabContext)]
+  const tab = useContext(TabContext)
+  const { opens } = TABS[tab]
+  const { label } = useTabTexts()[tab]
+  useWindowName(usePageTitles()[name as keyof Routes] ?? label)
   const isPhone = useWidth() === 'phone'
   const position = useNavigationState(({ routes }) => routes.findIndex((route) => route.key === key))
   const isNearTop = useNavigationState(({ index }) => position === 0 || index - position < MOUNTED_PAGES)

@@ -4,6 +4,7 @@ import { saveDrafts } from '@/data/drafts'
 import { useLive } from '@/data/live'
 import { useSignedIn } from '@/data/session'
 import { useKeepAlive } from '@/data/use-keep-alive'
+import { TimeOutWarning } from '@/features/accounts/time-out-warning'
 import { PushKeeper } from '@/features/notifications/keeper'
 import { keepAppFiles } from '@/platform/network'
 import { currentParams } from '@/screens/routes'
@@ -41,6 +42,7 @@ export function Workplace(props: WorkplaceProps): ReactElement {
     <>
       {mustSetUpFactor ? <RequiredSetup /> : <AtWork {...props} />}
       <ConfirmHost />
+      <TimeOutWarning />
     </>
   )
 }

@@ -91,7 +91,11 @@ function Sheet({
             paddingTop: insets.top,
           }}
         >
-          <Stack gap={0} onAccessibilityEscape={askToClose} style={[shape, { width: '100%', maxHeight: '90%', backgroundColor: surface }]}>
+          <Stack
+            gap={0}
+            onAccessibilityEscape={askToClose}
+            style={[shape, { width: '100%', maxHeight: '90%', backgroundColor: surface }]}
+          >
             <Scroller contentContainerStyle={{ padding: 24, paddingBottom: 8, gap: 16 }}>
               <Text size="subheading" level={2}>
                 {title}

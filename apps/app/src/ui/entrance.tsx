@@ -1,17 +1,17 @@
 import Activity from 'lucide-react-native/icons/activity'
-import { type ReactElement, type ReactNode, useEffect } from 'react'
+import type { ReactElement, ReactNode } from 'react'
 import { ScrollView, View } from 'react-native'
-import { nameWindow } from '@/platform/announce'
 import { KeyboardRoom } from '@/platform/keyboard-room'
 import { useArrival } from './arrival'
-import { useIsInFront } from './in-front'
 import { Button } from './button'
 import { Icon } from './icon'
+import { useIsInFront } from './in-front'
 import { chooseLanguage, useLanguage } from './language'
 import { Inline, Stack } from './stack'
 import { Text } from './text'
 import { RADIUS, useColors } from './tokens'
 import { useWidth } from './width'
+import { useWindowName } from './window-name'
 
 export function Logo(): ReactElement {
   return (
@@ -38,9 +38,8 @@ export function Entrance({
   const isPhone = useWidth() === 'phone'
   const [other, otherName] =
     useLanguage() === 'en' ? (['fr', 'Français'] as const) : (['en', 'English'] as const)
-  const isInFront = useIsInFront()
-  const { heading, page } = useArrival(isInFront)
-  useEffect(() => void (isInFront && nameWindow(title)), [isInFront, title])
+  const { heading, page } = useArrival(useIsInFront())
+  useWindowName(title)
   const card = {
     padding: 32,
     borderWidth: 1,

@@ -50,14 +50,22 @@ export function NavigationBar({ head, foot, children }: NavigationBarProps): Rea
       role="navigation"
       style={{ width: isRail ? 88 : 232, backgroundColor: canvas, borderRightWidth: 1, borderColor: divider }}
     >
-    <Scroller contentContainerStyle={{ flexGrow: 1, gap: 16, padding: isRail ? 8 : 16, paddingTop: 16, paddingBottom: Math.max(bottom, isRail ? 8 : 16) }}>
-      <SkipLink />
-      {head ? <Stack align={isRail ? 'center' : 'stretch'}>{head}</Stack> : null}
-      <Stack gap={4} style={{ flexGrow: 1 }}>
-        {children}
-      </Stack>
-      {!isRail && foot}
-    </Scroller>
+      <Scroller
+        contentContainerStyle={{
+          flexGrow: 1,
+          gap: 16,
+          padding: isRail ? 8 : 16,
+          paddingTop: 16,
+          paddingBottom: Math.max(bottom, isRail ? 8 : 16),
+        }}
+      >
+        <SkipLink />
+        {head ? <Stack align={isRail ? 'center' : 'stretch'}>{head}</Stack> : null}
+        <Stack gap={4} style={{ flexGrow: 1 }}>
+          {children}
+        </Stack>
+        {!isRail && foot}
+      </Scroller>
     </View>
   )
 }

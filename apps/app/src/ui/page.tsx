@@ -64,44 +64,55 @@ export function Page({
   return (
     <KeyboardRoom style={{ backgroundColor: isList ? colors.canvas : colors.surface }}>
       <InView value={isInFront}>
-      <View ref={page} style={{ flex: 1 }}>
-      <Scroller bounces={false} scrollsToTop={false} style={[{ flexGrow: 0, flexShrink: 0, maxHeight: '50%' }, !isList && { borderBottomWidth: 1, borderColor: colors.divider }]}>
-        <Stack gap={12} style={[column, { paddingTop: isList ? 16 : 12, paddingBottom: 12 }]}>
-          <Inline gap={4} style={{ minHeight: 48 }}>
-            {goBack && (
-              <View style={{ marginLeft: -12 }}>
-                <IconButton icon={ArrowLeft} label={common.back} onPress={goBack} />
-              </View>
-            )}
-            <Inline fill wrap gap={4}>
-              <Stack gap={0} style={{ flexGrow: 1, flexShrink: 1, flexBasis: isList ? 120 : 220 }}>
-                <Text size={isList ? 'title' : 'heading'} level={1} {...heading}>
-                  {title}
-                </Text>
-                {subtitle ? (
-                  <Text size="small" color="muted">
-                    {subtitle}
-                  </Text>
-                ) : null}
-              </Stack>
-              {actions ? <Inline wrap gap={4} style={{ flexShrink: 1 }}>{actions}</Inline> : null}
-            </Inline>
-          </Inline>
-          {pinned}
-        </Stack>
-      </Scroller>
-      {kind === 'bare' ? (
-        <View style={{ flex: 1 }}>{children}</View>
-      ) : (
-        <Scroller
-          style={{ flex: 1 }}
-          refreshControl={refreshControl}
-          contentContainerStyle={[column, { gap: 24, paddingTop: isList ? 4 : 24, paddingBottom: 48 }]}
-        >
-          {children}
-        </Scroller>
-      )}
-      </View>
+        <View ref={page} style={{ flex: 1 }}>
+          <Scroller
+            bounces={false}
+            scrollsToTop={false}
+            style={[
+              { flexGrow: 0, flexShrink: 0, maxHeight: '50%' },
+              !isList && { borderBottomWidth: 1, borderColor: colors.divider },
+            ]}
+          >
+            <Stack gap={12} style={[column, { paddingTop: isList ? 16 : 12, paddingBottom: 12 }]}>
+              <Inline gap={4} style={{ minHeight: 48 }}>
+                {goBack && (
+                  <View style={{ marginLeft: -12 }}>
+                    <IconButton icon={ArrowLeft} label={common.back} onPress={goBack} />
+                  </View>
+                )}
+                <Inline fill wrap gap={4}>
+                  <Stack gap={0} style={{ flexGrow: 1, flexShrink: 1, flexBasis: isList ? 120 : 220 }}>
+                    <Text size={isList ? 'title' : 'heading'} level={1} {...heading}>
+                      {title}
+                    </Text>
+                    {subtitle ? (
+                      <Text size="small" color="muted">
+                        {subtitle}
+                      </Text>
+                    ) : null}
+                  </Stack>
+                  {actions ? (
+                    <Inline wrap gap={4} style={{ flexShrink: 1 }}>
+                      {actions}
+                    </Inline>
+                  ) : null}
+                </Inline>
+              </Inline>
+              {pinned}
+            </Stack>
+          </Scroller>
+          {kind === 'bare' ? (
+            <View style={{ flex: 1 }}>{children}</View>
+          ) : (
+            <Scroller
+              style={{ flex: 1 }}
+              refreshControl={refreshControl}
+              contentContainerStyle={[column, { gap: 24, paddingTop: isList ? 4 : 24, paddingBottom: 48 }]}
+            >
+              {children}
+            </Scroller>
+          )}
+        </View>
       </InView>
     </KeyboardRoom>
   )

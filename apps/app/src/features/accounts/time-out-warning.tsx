@@ -16,7 +16,8 @@ const useTexts = defineTexts({
   title: ['Your session is about to end', 'Votre session va prendre fin'],
   text: [
     (time: string) => `You will be signed out at ${time}. Drafts and unsent messages are kept for you.`,
-    (time: string) => `La déconnexion aura lieu à ${time}. Vos brouillons et messages non envoyés sont conservés.`,
+    (time: string) =>
+      `La déconnexion aura lieu à ${time}. Vos brouillons et messages non envoyés sont conservés.`,
   ],
   stay: ['Stay signed in', 'Prolonger la session'],
   atLimit: [

@@ -41,7 +41,7 @@ export function Activity({ onOpenAct }: { onOpenAct(actId: string): void }): Rea
     <>
       <Inline>
         <IconButton icon={ChevronLeft} label={texts.previous} onPress={() => setMonthsAgo(monthsAgo + 1)} />
-        <Stack fill aria-live="polite">
+        <Stack fill role="status">
           <Text size="subheading" level={2} centered>
             {firstDay.toLocaleDateString(language, { month: 'long', year: 'numeric', timeZone: 'UTC' })}
           </Text>

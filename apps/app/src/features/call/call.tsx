@@ -8,6 +8,7 @@ import { patientName } from '@/features/patients/naming'
 import { onBack } from '@/platform/back'
 import { KeyboardRoom } from '@/platform/keyboard-room'
 import { useStore } from '@/platform/store'
+import { confirm } from '@/ui/dialog'
 import { Layer } from '@/ui/layer'
 import { Stack } from '@/ui/stack'
 import { useWidth } from '@/ui/width'
@@ -17,6 +18,7 @@ import { DeviceNotices } from './device-notices'
 import { Ending } from './ending'
 import { Bar, Header } from './header'
 import { Panel } from './panel/panel'
+import { hasUnsentChat } from './panel/unsent'
 import { usePanel } from './panel/use-panel'
 import { Sounds } from './sounds'
 import { CallStage } from './stage'
@@ -48,7 +50,9 @@ export function Call({ act: joined, isMinimised, onOpenAct }: CallProps): ReactE
   const nameOf = ({ role, name }: Participant): string =>
     role === 'guest' ? t.bothNames(fileName, name) : name
 
-  function leave(): void {
+  async function leave(): Promise<void> {
+    const question = { title: t.unsentTitle, text: t.unsentText, confirmLabel: t.leave, cancelLabel: t.stay }
+    if (hasUnsentChat() && !(await confirm({ ...question, isDestructive: true }))) return
     stay.leave()
     currentCall.set(null)
     if (owesReport) onOpenAct()

@@ -48,7 +48,12 @@ export function Controls({ media, panel, hasStarted }: ControlsProps): ReactElem
   const hasReport = panel.panes.includes('report')
   const showsMeasurements = !isPhone || !hasReport || panel.unseen.measurements > 0
   return (
-    <Inline gap={0} justify="center" align="flex-start" style={{ paddingVertical: 8, paddingHorizontal: 4 }}>
+    <Inline
+      wrap
+      gap={0}
+      align="flex-start"
+      style={{ width: '100%', maxWidth: 680, alignSelf: 'center', paddingVertical: 8, paddingHorizontal: 4 }}
+    >
       <RoundButton
         icon={microphone.isOn && !microphone.problem ? Mic : MicOff}
         label={microphone.isOn ? t.mute : t.unmute}

@@ -10,13 +10,16 @@ import PhoneOff from 'lucide-react-native/icons/phone-off'
 import { type ReactElement, useEffect, useState } from 'react'
 import { patientName, useAge, usePatientLine } from '@/features/patients/naming'
 import { useStore } from '@/platform/store'
+import { useArrival } from '@/ui/arrival'
 import { Button, IconButton } from '@/ui/button'
 import { dotted } from '@/ui/format'
 import { Icon } from '@/ui/icon'
+import { useIsInFront } from '@/ui/in-front'
 import { Inline, Stack } from '@/ui/stack'
 import { Text } from '@/ui/text'
 import { TOUCH_TARGET } from '@/ui/tokens'
 import { Touchable } from '@/ui/touchable'
+import { useWindowName } from '@/ui/window-name'
 import { setMinimised } from './current-call'
 import { useStageTexts } from './stage-texts'
 import { useCallTexts } from './texts'
@@ -46,11 +49,14 @@ export function Header(props: HeaderProps): ReactElement {
   const age = useAge()
   const patientLine = usePatientLine()
   const elapsed = useElapsed(props)
+  const isInFront = useIsInFront()
+  const { heading, page } = useArrival(isInFront)
+  useWindowName(t.inCall)
   return (
-    <Inline gap={4} style={{ paddingVertical: 8, paddingLeft: 4, paddingRight: 12 }}>
+    <Inline ref={page} gap={4} style={{ paddingVertical: 8, paddingLeft: 4, paddingRight: 12 }}>
       <IconButton icon={Minimize2} label={t.minimise} onPress={() => setMinimised(true)} />
       <Stack fill gap={0}>
-        <Text strong level={1} numberOfLines={2}>
+        <Text strong level={1} {...heading}>
           {act.patient ? patientName(act.patient) : t.inCall}
         </Text>
         <Text size="small" color="muted" style={{ fontVariant: ['tabular-nums'] }}>
@@ -92,6 +98,7 @@ export function Bar(props: HeaderProps & { media: LocalMedia }): ReactElement {
             </Text>
             <Text
               size="caption"
+              role={news ? 'status' : undefined}
               strong={!!news}
               color={news ? 'warning' : 'primary'}
               style={{ fontVariant: ['tabular-nums'] }}

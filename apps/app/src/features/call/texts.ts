@@ -2,6 +2,12 @@ import { defineTexts } from '@/ui/language'
 
 export const useCallTexts = defineTexts({
   leave: ['Leave', 'Quitter'],
+  unsentTitle: ['Leave without sending your message?', 'Quitter sans envoyer votre message ?'],
+  unsentText: [
+    'What you wrote in the call’s chat has not been sent, and will be lost.',
+    'Ce que vous avez écrit dans les messages de l’appel n’a pas été envoyé et sera perdu.',
+  ],
+  stay: ['Stay', 'Rester'],
   minimise: ['Minimise', 'Réduire'],
   expand: ['Open the call', 'Agrandir l’appel'],
   inCall: ['In call', 'Appel en cours'],

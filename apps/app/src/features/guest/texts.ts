@@ -112,6 +112,7 @@ export const useGuestTexts = defineTexts({
     (name: string) => `You are in the right place, ${name}`,
     (name: string) => `Vous êtes au bon endroit, ${name}`,
   ],
+  waitingRoom: ['Waiting room', 'Salle d’attente'],
   arriving: ['Opening the waiting room…', 'Ouverture de la salle d’attente…'],
   returning: ['Going back into the call…', 'Retour dans l’appel…'],
   willJoin: [

@@ -25,6 +25,7 @@ export function WaitingPage(props: StepProps & { onHelp(): void; onLeave(): void
   return (
     <LargePage
       position={texts.step(3)}
+      place={texts.waitingRoom}
       title={isSeated ? texts.waiting(visit.firstName ?? '') : texts.arriving}
     >
       {phase === 'reconnecting' && <LargeNote tone="warning" text={reconnecting} />}

@@ -22,6 +22,7 @@ import { Loaded } from '@/ui/states'
 import { Text } from '@/ui/text'
 import { TOUCH_TARGET } from '@/ui/tokens'
 import { useCallTexts } from '../texts'
+import { useHoldUnsent } from './unsent'
 import { useOutbox } from './use-outbox'
 
 interface CallChatProps {
@@ -36,6 +37,7 @@ export function CallChat({ actId, messages, onRead }: CallChatProps): ReactEleme
   const outbox = useOutbox((message) => client.calls.send({ actId, ...message }))
   const items = messages.value?.items ?? []
   const unsent = outbox.messages.filter(({ id }) => !items.some((item) => item.id === id))
+  useHoldUnsent(unsent.some(({ state }) => state !== 'sent'))
 
   return (
     <Stack fill gap={8} padding={12} style={{ paddingTop: 0 }}>
@@ -109,6 +111,7 @@ function MessageBox({ onSend }: { onSend(body: string): void }): ReactElement {
   const input = useRef<TextInput>(null)
   const [typed, setTyped] = useState('')
   const body = typed.trim()
+  useHoldUnsent(body !== '')
   const isTooLong = body.length > MAX_MESSAGE_LENGTH
   useLayoutEffect(() => void (input.current && fitToText(input.current)))
 

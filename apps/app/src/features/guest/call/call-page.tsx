@@ -1,5 +1,6 @@
-import { type ReactElement, useState } from 'react'
+import { type ReactElement, useEffect, useRef, useState } from 'react'
 import { ScrollView, useWindowDimensions, View } from 'react-native'
+import { nameWindow } from '@/platform/announce'
 import { useStore } from '@/platform/store'
 import { useBack } from '@/platform/use-back'
 import { LargeButton } from '@/ui/large/button'
@@ -33,6 +34,11 @@ export function CallPage({ journey, visit }: StepProps): ReactElement {
   const uploads = useUploads(journey)
   // With no panel open it does nothing, since leaving the app by Back could end the call.
   useBack(() => setPanel(null))
+  const place = texts.title(visit.appointment.professionalName)
+  useEffect(() => nameWindow(place), [place])
+  const main = useRef<View>(null)
+  // biome-ignore lint/correctness/useExhaustiveDependencies: the button that changed the panel has gone, with the focus
+  useEffect(() => main.current?.focus(), [panel])
 
   return (
     <ScrollView
@@ -40,6 +46,8 @@ export function CallPage({ journey, visit }: StepProps): ReactElement {
       contentContainerStyle={panel ? { flex: 1 } : { flexGrow: 1 }}
     >
       <Stack
+        ref={main}
+        tabIndex={-1}
         role="main"
         gap={8}
         padding={8}

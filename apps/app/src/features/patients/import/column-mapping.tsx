@@ -63,6 +63,7 @@ export function ColumnMapping({ view, choices, onChoose }: ChoicesProps): ReactE
       {edited && (
         <Dialog title={dotted(nameOf(edited), edited.sample)} onClose={() => setEdited(null)}>
           <Choice<ListField | 'none'>
+            isFinal
             label={texts.holds}
             options={[
               ...LIST_FIELDS.map((value) => ({ value, label: fields[value] })),
