@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react'
-import { ScrollView } from 'react-native'
 import { groupStop, moveByArrow } from '@/platform/focus'
 import { Count } from './badge'
+import { Inline } from './stack'
 import { Text } from './text'
 import { TOUCH_TARGET, useColors } from './tokens'
 import { Touchable } from './touchable'
@@ -15,13 +15,7 @@ interface TabStripProps<Name> {
 export function TabStrip<Name extends string>({ tabs, chosen, onChoose }: TabStripProps<Name>): ReactElement {
   const { primary } = useColors()
   return (
-    <ScrollView
-      horizontal
-      role="tablist"
-      {...{ onKeyDown: (event: unknown) => moveByArrow(event, true) }}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={{ flexGrow: 1 }}
-    >
+    <Inline fill wrap gap={0} role="tablist" {...{ onKeyDown: (event: unknown) => moveByArrow(event, true) }}>
       {tabs.map(({ name, label, count }) => (
         <Touchable
           key={name}
@@ -37,7 +31,7 @@ export function TabStrip<Name extends string>({ tabs, chosen, onChoose }: TabStr
             justifyContent: 'center',
             gap: 4,
             minHeight: TOUCH_TARGET,
-            paddingHorizontal: 8,
+            paddingHorizontal: 4,
             borderBottomWidth: 2,
             borderColor: name === chosen ? primary : 'transparent',
           }}
@@ -48,6 +42,6 @@ export function TabStrip<Name extends string>({ tabs, chosen, onChoose }: TabStr
           <Count value={count} />
         </Touchable>
       ))}
-    </ScrollView>
+    </Inline>
   )
 }

@@ -37,7 +37,7 @@ export function CallPage({ journey, visit }: StepProps): ReactElement {
   const place = texts.title(visit.appointment.professionalName)
   useEffect(() => nameWindow(place), [place])
   const main = useRef<View>(null)
-  // biome-ignore lint/correctness/useExhaustiveDependencies: the button that changed the panel has gone, with the focus
+  // The button that changed the panel has gone, with the focus
   useEffect(() => main.current?.focus(), [panel])
 
   return (
