@@ -21,9 +21,18 @@ export async function caseload(clinic: Clinic) {
   const photo = await clinic.document(gp, patientId, await png(), 'IMG_20270104_093015_left_ankle.png')
   const earlier = await clinic.document(gp, patientId, await png(), 'June.png')
   const letter = await clinic.document(gp, patientId, pdf({ pages: 2 }), 'Discharge letter.pdf')
-  const network = await clinic.network({ owner: gp, members: [expert, nurse], name: 'Heart failure, Loire valley' })
+  const network = await clinic.network({
+    owner: gp,
+    members: [expert, nurse],
+    name: 'Heart failure, Loire valley',
+  })
 
-  const asked = await clinic.expertise({ from: gp, to: expert, patientId, documentIds: [photo.id, earlier.id] })
+  const asked = await clinic.expertise({
+    from: gp,
+    to: expert,
+    patientId,
+    documentIds: [photo.id, earlier.id],
+  })
   const answered = await clinic.expertise({ from: gp, to: expert, patientId })
   await must(expert.acts.answer({ actId: answered.actId, report: 'Start apixaban 5 mg twice a day.' }))
   const received = await clinic.expertise({ from: expert, to: gp })

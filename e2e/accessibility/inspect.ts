@@ -8,7 +8,10 @@ const source = (path: string) => readFileSync(`apps/app/src/${path}`, 'utf8')
 
 /** The pages and sections that a file of the shell declares, with their addresses. */
 const addressesIn = (file: string) =>
-  [...source(`shell/${file}`).matchAll(/^ {2}(\w+): \{[^}]*?path: '([^']*)'/gm)].map(([, name, path]) => [name, path])
+  [...source(`shell/${file}`).matchAll(/^ {2}(\w+): \{[^}]*?path: '([^']*)'/gm)].map(([, name, path]) => [
+    name,
+    path,
+  ])
 
 const ADDRESSES: Record<string, string> = Object.fromEntries([
   ...addressesIn('site-map.ts'),
@@ -86,6 +89,8 @@ export async function stop(page: Page, name: string): Promise<void> {
   await expect(page.getByRole('heading').first()).toBeVisible()
   await expect(page.getByRole('progressbar', { name: /^(Loading|Chargement)$/ })).toHaveCount(0)
   await expect(page, 'The title says where one is').toHaveTitle(/. · Telemed$/)
-  expect.soft(await page.title(), 'The title names no patient').not.toMatch(/Bernard|Louis|Odette|Rochefoucauld/i)
+  expect
+    .soft(await page.title(), 'The title names no patient')
+    .not.toMatch(/Bernard|Louis|Odette|Rochefoucauld/i)
   expect.soft(await faultsOf(page), name).toEqual([])
 }

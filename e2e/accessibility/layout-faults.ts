@@ -1,6 +1,7 @@
 /** Runs in the page. Lists what scrolls sideways, is clipped or is covered, in the dialog in front if there is one. */
 export function layoutFaults(): string[] {
-  const CONTROLS = 'button, a[href], input, textarea, [role=checkbox], [role=radio], [role=switch], [role=tab]'
+  const CONTROLS =
+    'button, a[href], input, textarea, [role=checkbox], [role=radio], [role=switch], [role=tab]'
   const root = [...document.querySelectorAll('[aria-modal]')].at(-1) ?? document.body
   const isSeen = (element: Element) =>
     element.checkVisibility({ opacityProperty: true, visibilityProperty: true })
@@ -20,7 +21,8 @@ export function layoutFaults(): string[] {
     const words = range.getBoundingClientRect()
     const own = element.getBoundingClientRect()
     // Letters stand out of their line a little, and a space may hang at its end.
-    const right = element.scrollWidth > element.clientWidth + 1 ? words.right : Math.min(words.right, own.right)
+    const right =
+      element.scrollWidth > element.clientWidth + 1 ? words.right : Math.min(words.right, own.right)
     const bottom = Math.max(own.bottom, words.bottom - 8)
     return new DOMRect(words.left, own.top, right - words.left, bottom - own.top)
   }

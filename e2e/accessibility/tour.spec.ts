@@ -62,7 +62,9 @@ test('the checks find each kind of planted fault', async ({ visit }) => {
     plant('button', '', 'height: 44px')
     plant('p', 'Pale by day', 'color: #ddd')
     plant('p', 'Dim by night', 'color: #333')
-    for (const words of ['a', 'b']) plant('button', words, 'position: absolute; top: 0; width: 9px; height: 9px; padding: 0').style.left = words === 'a' ? '0' : '10px'
+    for (const words of ['a', 'b'])
+      plant('button', words, 'position: absolute; top: 0; width: 9px; height: 9px; padding: 0').style.left =
+        words === 'a' ? '0' : '10px'
     plant('p', 'Cut when large', 'font-size: 16px; line-height: 24px; height: 24px; overflow: hidden')
     plant('div', '', 'overflow-x: auto').append(plant('p', 'Too wide', 'width: 340px'))
     plant('p', 'Under a sheet', 'height: 24px; margin: 0')
@@ -178,7 +180,10 @@ test('a GP’s patients, documents and new acts', async ({ clinic, visit }) => {
   await dialogs(page, 'From the patient’s file')
 
   await stopAt(page, 'ImportPatients', '/patients/import')
-  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), button(page, 'Choose a file').click()])
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    button(page, 'Choose a file').click(),
+  ])
   const buffer = csv(HEADER, 'Roux;Léa;04/05/1970;F', 'ROUX;LEA;04/05/1970;F', 'Petit;Sam;01/02/2003;')
   await chooser.setFiles({ name: 'patients.csv', mimeType: 'text/csv', buffer })
   await expect(text(page, /^3 rows/)).toBeVisible()
@@ -202,7 +207,14 @@ test('a GP’s messages, networks and profile', async ({ clinic, visit }) => {
   await open(page, '/profile')
   await page.getByRole('button', { expanded: false }).first().click()
   await stop(page, 'Profile')
-  await dialogs(page, /^Absence/, /^What a request should hold/, 'New template', 'Edit identity', 'Change password')
+  await dialogs(
+    page,
+    /^Absence/,
+    /^What a request should hold/,
+    'New template',
+    'Edit identity',
+    'Change password',
+  )
   await page.context().setOffline(true)
   await openTab(page, 'Patients')
   await expect(text(page, 'Offline').first()).toBeVisible()

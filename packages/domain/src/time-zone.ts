@@ -1,3 +1,5 @@
+import { withFirstOfMonth } from './french'
+
 /** For a caller who names none. */
 export const USUAL_TIME_ZONE = 'Europe/Paris'
 
@@ -20,7 +22,7 @@ function zoned(parts: Intl.DateTimeFormatOptions): Zoned {
     const zone = new Intl.DateTimeFormat(locale, { timeZoneName: 'long', timeZone })
       .formatToParts(date)
       .find(({ type }) => type === 'timeZoneName')
-    return `${moment} (${zone?.value ?? timeZone})`
+    return `${withFirstOfMonth(moment, locale)} (${zone?.value ?? timeZone})`
   }
 }
 

@@ -1,4 +1,5 @@
 import type { CalendarDate } from '@telemed/domain/calendar-date'
+import { withFirstOfMonth } from '@telemed/domain/french'
 import type { Language } from '@telemed/domain/language'
 import { DAY, HOUR, type Instant, MINUTE } from '@telemed/domain/time'
 import { useLanguage } from './language'
@@ -28,7 +29,7 @@ function createFormat(locale: string, units: { day: string; kB: string; MB: stri
     let format: Intl.DateTimeFormat | undefined
     return (text) => {
       format ??= new Intl.DateTimeFormat(locale, options)
-      return format.format(new Date(text))
+      return withFirstOfMonth(format.format(new Date(text)), locale)
     }
   }
   const clock = { hour: '2-digit', minute: '2-digit' } as const

@@ -1,3 +1,4 @@
+import { unbreakable } from '@telemed/domain/french'
 import { LANGUAGES, type Language } from '@telemed/domain/language'
 import { declareLanguage, deviceLanguages } from '@/platform/device'
 import { deviceShelf } from '@/platform/storage'
@@ -21,15 +22,29 @@ export function chooseLanguage(language: Language): void {
   current.set(language)
 }
 
+/** A text, or a list, record or function of texts, with the no-break spaces of French. */
+function typeset(text: unknown): unknown {
+  if (typeof text === 'string') return unbreakable(text)
+  if (typeof text === 'function') return (...values: unknown[]) => typeset(text(...values))
+  if (Array.isArray(text)) return text.map(typeset)
+  if (!text || typeof text !== 'object') return text
+  return Object.fromEntries(Object.entries(text).map(([name, part]) => [name, typeset(part)]))
+}
+
 /**
  * Declares texts as `[English, French]` and returns the hook that reads them. A text that varies is a
- * function. A missing translation is a type error.
+ * function. A missing translation is a type error. French is typed with plain spaces.
  */
 export function defineTexts<Texts>(
   pairs: { [Name in keyof Texts]: [Texts[Name], NoInfer<Texts[Name]>] },
 ): () => Texts {
   const column = (index: 0 | 1): Texts =>
     Object.fromEntries(Object.entries<unknown[]>(pairs).map(([name, pair]) => [name, pair[index]])) as Texts
-  const texts: Record<Language, Texts> = { en: column(0), fr: column(1) }
-  return () => texts[useLanguage()]
+  const english = column(0)
+  let french: Texts | undefined
+  return () => {
+    if (useLanguage() === 'en') return english
+    french ??= typeset(column(1)) as Texts
+    return french
+  }
 }

@@ -52,7 +52,7 @@ export const useAccountTexts = defineTexts({
   register: ['Create an account', 'Créer un compte'],
   registerIntro: [
     'The operator checks your professional ID before you can ask or answer.',
-    'L’opérateur vérifie votre numéro RPPS avant que vous puissiez solliciter ou répondre.',
+    'L’opérateur vérifie votre numéro RPPS avant que vous puissiez demander ou rendre un avis.',
   ],
   resetTitle: ['Choose a new password', 'Choisissez un nouveau mot de passe'],
   setPassword: ['Set password', 'Définir le mot de passe'],

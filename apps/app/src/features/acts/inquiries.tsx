@@ -32,7 +32,10 @@ const useTexts = defineTexts({
   ],
   sendQuestion: ['Send question', 'Envoyer la question'],
   reply: ['Your reply', 'Votre réponse'],
-  replyHint: ['Add any photo or result under Documents.', 'Ajoutez photos ou résultats sous Documents.'],
+  replyHint: [
+    'Add any photo or result under Documents.',
+    'Ajoutez les photos ou les résultats dans la rubrique Documents.',
+  ],
   sendReply: ['Send reply', 'Envoyer la réponse'],
   unsent: ['What you had written', 'Ce que vous aviez écrit'],
 })

@@ -1,6 +1,7 @@
 import type { ActView } from '@telemed/contract/acts'
 import { EXPERT_UNAVAILABLE, NOBODY_LEFT } from '@telemed/domain/acts/decline-expertise'
 import { CANCELLED_BY_PATIENT, NO_SHOW } from '@telemed/domain/consultations/invitation'
+import { de, à } from '@telemed/domain/french'
 import { defineTexts } from '@/ui/language'
 
 type Named = (name: string) => string
@@ -25,13 +26,13 @@ export const useHeadlineTexts = defineTexts<Record<string, Named>>({
   ],
   'expert.asked': [
     (name) => `You asked ${name} for more information`,
-    (name) => `Vous avez demandé des précisions à ${name}`,
+    (name) => `Vous avez demandé des précisions ${à(name)}`,
   ],
   'expert.answered': [
     (name) => `Your opinion was sent to ${name}`,
-    (name) => `Votre avis a été envoyé à ${name}`,
+    (name) => `Votre avis a été envoyé ${à(name)}`,
   ],
-  'expert.completed': [(name) => `${name} closed this act`, (name) => `${name} a clos cet acte`],
+  'expert.completed': [(name) => `${name} closed this act`, (name) => `${name} a clôturé cet acte`],
   'expert.declined': [() => 'You declined this request', () => 'Vous avez refusé cette demande'],
   'expert.cancelled': [
     (name) => `${name} cancelled this request`,
@@ -41,7 +42,7 @@ export const useHeadlineTexts = defineTexts<Record<string, Named>>({
     () => 'This request expired without an answer',
     () => 'Cette demande a expiré sans réponse',
   ],
-  'requester.requested': [(name) => `Waiting for ${name}`, (name) => `En attente de ${name}`],
+  'requester.requested': [(name) => `Waiting for ${name}`, (name) => `En attente ${de(name)}`],
   'requester.accepted': [
     (name) => `${name} accepted, and will answer`,
     (name) => `${name} a accepté, et va répondre`,
@@ -54,7 +55,7 @@ export const useHeadlineTexts = defineTexts<Record<string, Named>>({
     (name) => `${name} has answered. Close the act once you have read it.`,
     (name) => `${name} a répondu. Clôturez l’acte après lecture.`,
   ],
-  'requester.completed': [() => 'You closed this act', () => 'Vous avez clos cet acte'],
+  'requester.completed': [() => 'You closed this act', () => 'Vous avez clôturé cet acte'],
   'requester.declined': [
     (name) => `${name} declined this request`,
     (name) => `${name} a refusé cette demande`,

@@ -1,5 +1,6 @@
 import type { ActStatus } from '@telemed/domain/acts/act'
 import type { ActAuditAction } from '@telemed/domain/audit'
+import { à } from '@telemed/domain/french'
 import { defineTexts } from '@/ui/language'
 
 export const useStatusTexts = defineTexts<Record<ActStatus, string>>({
@@ -16,7 +17,7 @@ export const useStatusTexts = defineTexts<Record<ActStatus, string>>({
 
 export const useAuditTexts = defineTexts<Record<ActAuditAction, string>>({
   created: ['Created', 'Création'],
-  viewed: ['Viewed', 'Consultation'],
+  viewed: ['Viewed', 'Ouverture de l’acte'],
   accepted: ['Accepted', 'Acceptation'],
   declined: ['Declined', 'Refus'],
   information_requested: ['More information asked for', 'Demande de précisions'],
@@ -27,8 +28,8 @@ export const useAuditTexts = defineTexts<Record<ActAuditAction, string>>({
   completed: ['Closed', 'Clôture'],
   cancelled: ['Cancelled', 'Annulation'],
   expired: ['Expired', 'Expiration'],
-  rescheduled: ['Rescheduled', 'Report'],
-  nurse_invited: ['Nurse invited', 'Invitation d’un(e) infirmier(ère)'],
+  rescheduled: ['Rescheduled', 'Changement d’horaire'],
+  nurse_invited: ['Nurse invited', 'Invitation de l’IDE'],
   code_reissued: ['New code issued', 'Émission d’un nouveau code'],
   guest_arrived: ['Arrived and consented', 'Arrivée et consentement'],
   guest_admitted: ['Patient admitted', 'Admission du patient'],
@@ -39,7 +40,7 @@ export const useAuditTexts = defineTexts<Record<ActAuditAction, string>>({
   incident: ['Technical incident', 'Incident technique'],
   addendum_added: ['Addendum added', 'Ajout d’un addendum'],
   document_added: ['Document added', 'Ajout d’un document'],
-  document_viewed: ['Document viewed', 'Consultation d’un document'],
+  document_viewed: ['Document viewed', 'Ouverture d’un document'],
   pdf_exported: ['Exported as PDF', 'Export en PDF'],
   fhir_exported: ['Exported as FHIR', 'Export en FHIR'],
   exported_with_file: ['Exported with the patient’s file', 'Export avec le dossier du patient'],
@@ -58,12 +59,12 @@ export const useActTexts = defineTexts({
   expertise: ['Tele-expertise', 'Téléexpertise'],
   teleconsultation: ['Teleconsultation', 'Téléconsultation'],
   assisted: ['Assisted teleconsultation', 'Téléconsultation assistée'],
-  expertiseHint: ['Ask a colleague’s opinion', 'Demander l’avis d’un confrère'],
+  expertiseHint: ['Ask a colleague’s opinion', 'Demander l’avis d’un collègue'],
   teleconsultationHint: ['See a patient by video', 'Voir un patient en vidéo'],
-  assistedHint: ['With a nurse beside the patient', 'Avec un(e) infirmier(ère) à ses côtés'],
+  assistedHint: ['With a nurse beside the patient', 'Avec l’IDE à ses côtés'],
   teleconsultationInShort: ['Video', 'Vidéo'],
   assistedInShort: ['Assisted', 'Assistée'],
-  nurse: ['Nurse', 'Infirmier(ère)'],
+  nurse: ['Nurse', 'Infirmier ou infirmière'],
   thePatient: ['Patient', 'Patient'],
   aMember: ['A member of the network', 'Un membre du réseau'],
   compare: ['Compare images', 'Comparer des images'],
@@ -80,9 +81,9 @@ export const useActTexts = defineTexts({
   expertOrNetwork: ['Expert or network', 'Expert ou réseau'],
   network: ['Network', 'Réseau'],
   opinionFor: [(name: string) => `Opinion for ${name}`, (name: string) => `Avis pour ${name}`],
-  askedOf: [(name: string) => `Asked of ${name}`, (name: string) => `Demandé à ${name}`],
+  askedOf: [(name: string) => `Asked of ${name}`, (name: string) => `Demandé ${à(name)}`],
   urgency: ['Urgency', 'Degré d’urgence'],
-  routine: ['Routine', 'Standard'],
+  routine: ['Routine', 'Non urgent'],
   routineHint: ['within 7 days', 'sous 7 jours'],
   urgent: ['Urgent', 'Urgent'],
   urgentHint: ['within 24 hours', 'sous 24 heures'],
@@ -139,7 +140,7 @@ export const useReportTexts = defineTexts({
   addAddendum: ['Add an addendum', 'Ajouter un addendum'],
   cutShort: [
     'The act closed before you sent this. You can still send it as an addendum.',
-    'L’acte a été clos avant l’envoi de ce texte. Vous pouvez encore l’envoyer en addendum.',
+    'L’acte a été clôturé avant l’envoi de ce texte. Vous pouvez encore l’envoyer en addendum.',
   ],
   sendAnswer: ['Sign and send', 'Signer et envoyer'],
   sendAddendum: ['Sign addendum', 'Signer l’addendum'],

@@ -23,7 +23,7 @@ const useTexts = defineTexts({
   ],
   offline: [
     'You are offline. A call needs a connection.',
-    'Vous êtes hors ligne. Un appel demande une connexion.',
+    'Vous êtes hors ligne. Un appel nécessite une connexion.',
   ],
   otherCall: ['Leave your other call first.', 'Quittez d’abord votre autre appel.'],
 })

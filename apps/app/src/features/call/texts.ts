@@ -23,7 +23,7 @@ export const useCallTexts = defineTexts({
   share: ['Share', 'Partager'],
   chat: ['Chat', 'Messages'],
   documents: ['Documents', 'Documents'],
-  measurements: ['Vitals', 'Mesures'],
+  measurements: ['Vitals', 'Constantes'],
   report: ['Report', 'Compte rendu'],
   closePanel: ['Close the panel', 'Fermer le volet'],
   unseen: [(count: number) => `${count} new`, (count: number) => `${count} non lu${count > 1 ? 's' : ''}`],
@@ -32,11 +32,11 @@ export const useCallTexts = defineTexts({
   aloneAgain: ['Nobody else is in the call', 'Il n’y a plus personne dans l’appel'],
   aloneHelp: [
     'You will see here when the patient or a colleague arrives.',
-    'L’arrivée du patient ou d’un confrère s’affichera ici.',
+    'L’arrivée du patient ou d’un collègue s’affichera ici.',
   ],
   notAdmitted: [
     'The patient cannot see or hear you until you admit them.',
-    'Le patient ne vous voit et ne vous entend qu’une fois admis.',
+    'Le patient ne vous voit et ne vous entend qu’après son admission.',
   ],
   patientWaiting: ['Patient is waiting', 'Le patient attend'],
   isWaiting: [(typed: string) => `“${typed}” is waiting`, (typed: string) => `« ${typed} » attend`],
@@ -55,7 +55,7 @@ export const useCallTexts = defineTexts({
 
   cannotStart: ['Cannot start call', 'Impossible de démarrer l’appel'],
   ended: ['The call has ended', 'L’appel est terminé'],
-  rejoin: ['Rejoin', 'Rejoindre à nouveau'],
+  rejoin: ['Rejoin', 'Reprendre l’appel'],
   writeReport: ['Write the report', 'Rédiger le compte rendu'],
   lost: [
     'The connection was lost and did not come back within 30 seconds.',

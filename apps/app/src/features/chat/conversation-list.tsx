@@ -17,9 +17,9 @@ const useTexts = defineTexts({
   none: ['No conversations yet', 'Aucune conversation'],
   noneHelp: [
     'Write to any verified colleague. The channels of your networks appear here too.',
-    'Écrivez à tout confrère vérifié. Les fils de vos réseaux apparaissent aussi ici.',
+    'Écrivez à tout professionnel vérifié. Les canaux de vos réseaux apparaissent aussi ici.',
   ],
-  write: ['Write to a colleague', 'Écrire à un confrère'],
+  write: ['Write to a colleague', 'Écrire à un collègue'],
 })
 
 interface ConversationListProps {

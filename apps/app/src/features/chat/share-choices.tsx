@@ -2,6 +2,7 @@ import type { Result } from '@telemed/client/result'
 import type { ConversationView } from '@telemed/contract/chat'
 import type { DocumentView } from '@telemed/contract/documents'
 import { displayName } from '@telemed/domain/accounts/professional'
+import { à } from '@telemed/domain/french'
 import { type ReactElement, useState } from 'react'
 import { client } from '@/data/client'
 import { usePages } from '@/data/read'
@@ -22,15 +23,15 @@ import { fullConversationName, KIND_GLYPHS } from './naming'
 
 const useTexts = defineTexts({
   chats: ['Chats', 'Conversations'],
-  another: ['Another colleague', 'Un autre confrère'],
-  question: [(name: string) => `Send it to ${name}?`, (name: string) => `L’envoyer à ${name} ?`],
+  another: ['Another colleague', 'Un autre collègue'],
+  question: [(name: string) => `Send it to ${name}?`, (name: string) => `L’envoyer ${à(name)} ?`],
   readers: [
     (names: string) => `Who will read it: ${names}.`,
     (names: string) => `Qui pourra le lire : ${names}.`,
   ],
   laterMembers: ['anyone who joins the network later', 'toute personne qui rejoindra le réseau'],
   send: ['Send', 'Envoyer'],
-  sent: [(name: string) => `Sent to ${name}`, (name: string) => `Envoyé à ${name}`],
+  sent: [(name: string) => `Sent to ${name}`, (name: string) => `Envoyé ${à(name)}`],
   notShared: ['Not shared', 'Non partagé'],
 })
 

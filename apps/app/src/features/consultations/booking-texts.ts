@@ -17,7 +17,7 @@ export const useBookingTexts = defineTexts({
   beforeChange: ['Before the change', 'Avant le changement'],
   afterChange: ['After the change', 'Après le changement'],
   overlap: ['This overlaps another consultation', 'Ce créneau chevauche une autre consultation'],
-  nurse: ['Nurse', 'Infirmier(ère)'],
+  nurse: ['Nurse', 'Infirmier ou infirmière'],
   reason: ['Reason', 'Motif'],
   reasonHint: ['Not sent to the patient.', 'Non transmis au patient.'],
   email: ['Patient’s e-mail', 'E-mail du patient'],
@@ -38,6 +38,6 @@ export const useBookingTexts = defineTexts({
     'The old code stops working. You will have to give the patient the new one.',
     'L’ancien code ne fonctionnera plus. Vous devrez transmettre le nouveau au patient.',
   ],
-  nurseAgain: ['The nurse is asked to confirm again.', 'L’infirmier(ère) devra confirmer à nouveau.'],
-  chooseNurse: ['Choose another nurse', 'Choisir un(e) autre infirmier(ère)'],
+  nurseAgain: ['The nurse is asked to confirm again.', 'L’IDE devra confirmer à nouveau.'],
+  chooseNurse: ['Choose another nurse', 'Changer d’IDE'],
 })

@@ -12,7 +12,7 @@ import { FailureNotice, Notice } from '@/ui/notice'
 const useTexts = defineTexts({
   missing: [
     'A patient on the nurse’s device ticks no consent form. Ask them, and record it here.',
-    'Sur l’appareil de l’infirmier(ère), le patient ne coche aucun consentement. Demandez-le-lui, puis notez-le ici.',
+    'Sur l’appareil de l’IDE, le patient ne coche aucun consentement. Demandez-le-lui, puis notez-le ici.',
   ],
   record: ['The patient consents', 'Le patient consent'],
 })

@@ -22,7 +22,7 @@ export const useInvitationTexts = defineTexts({
   print: ['Print', 'Imprimer'],
   refused: [
     'This device refused. Select the link above and copy it.',
-    'Cet appareil a refusé. Sélectionnez le lien ci-dessus et copiez-le.',
+    'Impossible sur cet appareil. Sélectionnez le lien ci-dessus et copiez-le.',
   ],
   reissue: ['New code…', 'Nouveau code…'],
   reissueTitle: ['Issue a new code?', 'Émettre un nouveau code ?'],
@@ -39,7 +39,7 @@ export const usePatientWording = defineTexts({
     (who: string, when: string, link: string) =>
       `Your video appointment with ${who} is on ${when}. A few minutes before, open this link: ${link}`,
     (who: string, when: string, link: string) =>
-      `Votre rendez-vous vidéo avec ${who} a lieu le ${when}. Quelques minutes avant, ouvrez ce lien : ${link}`,
+      `Votre rendez-vous vidéo avec ${who} a lieu le ${when}. Quelques minutes avant, ouvrez le lien ${link}`,
   ],
   title: ['Your video appointment', 'Votre rendez-vous vidéo'],
   withWhom: [(who: string) => `with ${who}`, (who: string) => `avec ${who}`],

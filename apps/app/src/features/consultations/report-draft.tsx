@@ -14,7 +14,7 @@ import { Text } from '@/ui/text'
 const useTexts = defineTexts({
   isPrivate: [
     'Saved as you type. Only you can read it until it is signed.',
-    'Enregistré à la saisie. Personne d’autre ne le lit avant sa signature.',
+    'Enregistré au fil de la saisie. Personne d’autre ne le lit avant sa signature.',
   ],
 })
 

@@ -46,7 +46,7 @@ export const useSituationTexts = defineTexts<Record<string, Named>>({
 
 export const useConsultationTexts = defineTexts({
   reschedule: ['Reschedule…', 'Reporter…'],
-  changeNurse: ['Change nurse…', 'Changer d’infirmier(ère)…'],
+  changeNurse: ['Change nurse…', 'Changer d’IDE…'],
   withdraw: ['Withdraw…', 'Me désister…'],
   cancel: [
     {
@@ -78,7 +78,7 @@ export const useConsultationTexts = defineTexts({
     'Vous pourrez clôturer l’acte une fois l’appel commencé.',
   ],
   signAndClose: ['Sign and close', 'Signer et clôturer'],
-  inCall: ['Written in the call', 'Écrit pendant l’appel'],
+  inCall: ['Written in the call', 'Messages de l’appel'],
   messages: [
     (count: number) => `${count} message${count > 1 ? 's' : ''}`,
     (count: number) => `${count} message${count > 1 ? 's' : ''}`,

@@ -26,7 +26,7 @@ import { download } from './download'
 import { ShareDialog } from './share-dialog'
 
 const useTexts = defineTexts({
-  share: ['Share to an act or chat', 'Partager dans un acte ou une discussion'],
+  share: ['Share to an act or chat', 'Partager dans un acte ou une conversation'],
   details: ['Details', 'Détails'],
   export: ['Export', 'Exporter'],
   exportTitle: [(name: string) => `Export ${name}?`, (name: string) => `Exporter ${name} ?`],

@@ -1,4 +1,5 @@
 import { isPassing } from '@telemed/client/result'
+import { de } from '@telemed/domain/french'
 import FileUp from 'lucide-react-native/icons/file-up'
 import RotateCw from 'lucide-react-native/icons/rotate-cw'
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
@@ -23,7 +24,7 @@ const useTexts = defineTexts({
   saving: ['Saving…', 'Enregistrement…'],
   failed: ['Failed', 'Échec'],
   refused: ['Not added', 'Non ajouté'],
-  cancel: [(name: string) => `Cancel ${name}`, (name: string) => `Annuler l’envoi de ${name}`],
+  cancel: [(name: string) => `Cancel ${name}`, (name: string) => `Annuler l’envoi ${de(name)}`],
 })
 
 export function UploadRow({ upload, onRetry }: { upload: Upload; onRetry(): void }): ReactElement {

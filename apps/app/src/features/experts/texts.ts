@@ -6,7 +6,7 @@ import { defineTexts } from '@/ui/language'
 export const useExpertTexts = defineTexts({
   answersIn: [
     (time: string) => `Usually answers in ${time}`,
-    (time: string) => `Répond en général en ${time}`,
+    (time: string) => `Répond en général sous ${time}`,
   ],
   awayUntil: [(last: string) => `Away until ${last}`, (last: string) => `Absence jusqu’au ${last}`],
   awayFrom: [

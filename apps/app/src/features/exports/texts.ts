@@ -47,7 +47,10 @@ export const useAccessTexts = defineTexts<Record<AccessAction, (document: string
   viewed: [() => 'opened an act', () => 'a ouvert un acte'],
   joined: [() => 'joined a call', () => 'a rejoint un appel'],
   document_viewed: [(name) => `opened ${name}`, (name) => `a ouvert ${name}`],
-  document_shared: [(name) => `shared ${name} in a chat`, (name) => `a partagé ${name} dans une discussion`],
+  document_shared: [
+    (name) => `shared ${name} in a chat`,
+    (name) => `a partagé ${name} dans une conversation`,
+  ],
   document_exported: [(name) => `exported ${name}`, (name) => `a exporté ${name}`],
   pdf_exported: [() => 'exported an act as PDF', () => 'a exporté un acte en PDF'],
   fhir_exported: [() => 'exported an act as FHIR', () => 'a exporté un acte en FHIR'],

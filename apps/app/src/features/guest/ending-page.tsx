@@ -76,7 +76,7 @@ const useTexts = defineTexts<Record<Ending | 'goodbye', Wording>>({
     ],
     [
       'Ce code est utilisé sur un autre appareil',
-      'Continuez sur celui-ci, ou appuyez-y sur « Quitter la salle d’attente » et réessayez ici. Si ce n’est pas le vôtre, demandez un nouveau code au cabinet.',
+      'Continuez sur cet autre appareil, ou quittez-y la salle d’attente puis réessayez ici. Si ce n’est pas le vôtre, demandez un nouveau code au cabinet.',
       'Réessayer',
     ],
   ],
@@ -119,7 +119,7 @@ const useTexts = defineTexts<Record<Ending | 'goodbye', Wording>>({
       'Try again',
     ],
     [
-      'Impossible de lancer l’appel',
+      'Impossible de démarrer l’appel',
       'Vérifiez votre Wi-Fi ou vos données mobiles, puis réessayez. Si cela ne suffit pas, téléphonez au cabinet.',
       'Réessayer',
     ],

@@ -59,15 +59,15 @@ const useKindTexts = defineTexts<Record<NotificationKind, (name: string) => stri
   document_added: [(name) => `${name} added a document`, (name) => `${name} a ajouté un document`],
   nurse_invited: [
     (name) => `${name} asks you to assist a consultation`,
-    (name) => `${name} vous demande d’assister une consultation`,
+    (name) => `${name} demande votre assistance pour une consultation`,
   ],
   nurse_accepted: [
     (name) => `${name} will assist your consultation`,
-    (name) => `${name} assistera votre consultation`,
+    (name) => `${name} a confirmé sa présence auprès du patient`,
   ],
   nurse_declined: [
     () => 'The nurse cannot come: choose another',
-    () => 'L’infirmier(ère) ne peut pas venir : choisissez quelqu’un d’autre',
+    () => 'L’IDE ne peut pas venir : choisissez quelqu’un d’autre',
   ],
   nurse_replaced: [
     (name) => `${name} asked another nurse instead`,
@@ -75,7 +75,7 @@ const useKindTexts = defineTexts<Record<NotificationKind, (name: string) => stri
   ],
   consultation_rescheduled: [
     (name) => `${name} moved a consultation: please confirm again`,
-    (name) => `${name} a déplacé une consultation : merci de confirmer à nouveau`,
+    (name) => `${name} a reporté une consultation : merci de confirmer à nouveau`,
   ],
   consultation_reminder: [() => 'A consultation starts soon', () => 'Une consultation commence bientôt'],
   consultation_expired: [
@@ -88,10 +88,13 @@ const useKindTexts = defineTexts<Record<NotificationKind, (name: string) => stri
     () => 'Le patient a annulé une consultation',
   ],
   report_signed: [(name) => `${name} signed the report`, (name) => `${name} a signé le compte rendu`],
-  network_joined: [(name) => `${name} added you to a network`, (name) => `${name} vous a ajouté à un réseau`],
+  network_joined: [
+    (name) => `${name} added you to a network`,
+    (name) => `${name} vous a fait entrer dans un réseau`,
+  ],
   network_removed: [
     (name) => `${name} removed you from a network`,
-    (name) => `${name} vous a retiré d’un réseau`,
+    (name) => `${name} a mis fin à votre participation à un réseau`,
   ],
   network_handed_over: [
     (name) => `${name} handed a network to you`,

@@ -1,3 +1,4 @@
+import { à } from '@telemed/domain/french'
 import { defineTexts } from '@/ui/language'
 
 export const useNetworkTexts = defineTexts({
@@ -7,7 +8,7 @@ export const useNetworkTexts = defineTexts({
   empty: ['No networks yet', 'Aucun réseau pour l’instant'],
   emptyHelp: [
     'A network is a group of colleagues with a shared channel. You can ask all of them for an opinion at once.',
-    'Un réseau réunit des confrères autour d’un canal commun. Vous pouvez leur demander un avis à tous en une fois.',
+    'Un réseau réunit des collègues autour d’un canal commun. Vous pouvez leur demander un avis à tous en une fois.',
   ],
   start: ['Create a network', 'Créer un réseau'],
   create: ['Create network', 'Créer le réseau'],
@@ -20,7 +21,7 @@ export const useNetworkTexts = defineTexts({
   ],
   openChannel: ['Open channel', 'Ouvrir le canal'],
   notOpened: ['Could not open the conversation', 'Impossible d’ouvrir la conversation'],
-  writeTo: [(name: string) => `Write to ${name}`, (name: string) => `Écrire à ${name}`],
+  writeTo: [(name: string) => `Write to ${name}`, (name: string) => `Écrire ${à(name)}`],
   manage: [(name: string) => `Manage ${name}`, (name: string) => `Gérer ${name}`],
   owner: ['Owner', 'Responsable'],
   suspended: ['Suspended', 'Suspendu'],
@@ -28,7 +29,7 @@ export const useNetworkTexts = defineTexts({
   renameTitle: ['Rename the network', 'Renommer le réseau'],
 
   invite: ['Invite', 'Inviter'],
-  inviteTitle: ['Invite a colleague', 'Inviter un confrère'],
+  inviteTitle: ['Invite a colleague', 'Inviter un collègue'],
   addTitle: [(name: string) => `Add ${name}?`, (name: string) => `Ajouter ${name} ?`],
   addText: [
     'They join at once, and will read the whole history of the channel, with its documents.',
@@ -46,7 +47,7 @@ export const useNetworkTexts = defineTexts({
   handOver: ['Make owner', 'Confier le réseau'],
   handOverTitle: [
     (name: string) => `Make ${name} the owner?`,
-    (name: string) => `Confier le réseau à ${name} ?`,
+    (name: string) => `Confier le réseau ${à(name)} ?`,
   ],
   handOverText: [
     'Only they will be able to invite, remove and rename. You stay a member.',

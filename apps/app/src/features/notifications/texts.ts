@@ -80,7 +80,7 @@ export const useTopicTexts = defineTexts<Record<Topic, { label: string; hint?: s
   messages: [{ label: 'Messages' }, { label: 'Messages' }],
   other: [
     { label: 'Other news', hint: 'Documents, reports, networks and your account' },
-    { label: 'Autres nouvelles', hint: 'Documents, comptes rendus, réseaux et votre compte' },
+    { label: 'Autres informations', hint: 'Documents, comptes rendus, réseaux et votre compte' },
   ],
   urgent_mail: [
     { label: 'E-mail for an urgent request', hint: 'If you have not opened it after 30 minutes' },

@@ -27,7 +27,7 @@ const useTexts = defineTexts({
   month: ['Month', 'Mois'],
   acts: ['Acts by type', 'Actes par type'],
   actsNote: ['Counted when they are created.', 'Comptés à leur création.'],
-  expertise: ['Tele-expertise', 'Télé-expertise'],
+  expertise: ['Tele-expertise', 'Téléexpertise'],
   teleconsultation: ['Teleconsultation', 'Téléconsultation'],
   assisted: ['Assisted', 'Assistée'],
   outcomes: ['What became of requests', 'Issue des demandes'],

@@ -22,7 +22,7 @@ const useTexts = defineTexts({
   ],
   nothingWaits: [
     'No request, consultation or network depends on them.',
-    'Aucune demande, consultation ni réseau ne dépend d’elle.',
+    'Aucune demande, aucune consultation ni aucun réseau ne dépend d’elle.',
   ],
   forGood: ['Reinstating them does not undo any of this.', 'Rétablir le compte n’annulera rien de cela.'],
   requestsDeclined: [
@@ -31,8 +31,8 @@ const useTexts = defineTexts({
       'open requests are declined, and their requesters are told.',
     ),
     counted(
-      'demande en cours est refusée, et son auteur en est informé.',
-      'demandes en cours sont refusées, et leurs auteurs en sont informés.',
+      'demande en cours est refusée, et le requérant en est informé.',
+      'demandes en cours sont refusées, et les requérants en sont informés.',
     ),
   ],
   consultationsCancelled: [
@@ -51,8 +51,8 @@ const useTexts = defineTexts({
       'consultations lose their nurse, and their organisers are told.',
     ),
     counted(
-      'consultation perd son infirmier, et son organisateur en est informé.',
-      'consultations perdent leur infirmier, et leurs organisateurs en sont informés.',
+      'consultation perd son IDE, et le requérant en est informé.',
+      'consultations perdent leur IDE, et les requérants en sont informés.',
     ),
   ],
   networksPassedOn: [

@@ -16,7 +16,7 @@ export const useOperatorTexts = defineTexts({
   emailConfirmed: ['E-mail confirmed', 'E-mail confirmé'],
   emailUnconfirmed: ['E-mail not confirmed', 'E-mail non confirmé'],
   idFailsCheck: ['ID fails its check digit', 'Clé du RPPS incorrecte'],
-  asksToBecome: ['Asks to change to', 'Demande à devenir'],
+  asksToBecome: ['Asks to change to', 'Modification demandée'],
   verify: ['Verify', 'Vérifier'],
   suspend: ['Suspend', 'Suspendre'],
   reinstate: ['Reinstate', 'Rétablir'],
@@ -24,7 +24,7 @@ export const useOperatorTexts = defineTexts({
   rejectIdentity: ['Reject change', 'Refuser la modification'],
   verifyText: [
     'Make sure that this is really them, for example by calling their place of work. Once verified, they can ask and answer colleagues.',
-    'Assurez-vous qu’il s’agit bien de cette personne, par exemple en appelant son lieu d’exercice. Une fois vérifiée, elle pourra solliciter ses confrères et leur répondre.',
+    'Assurez-vous qu’il s’agit bien de cette personne, par exemple en appelant son lieu d’exercice. Une fois vérifiée, elle pourra solliciter ses collègues et leur répondre.',
   ],
 })
 

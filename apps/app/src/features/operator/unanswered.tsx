@@ -1,6 +1,7 @@
 import type { UNANSWERED_GROUPS } from '@telemed/contract/operator'
 import type { UnansweredView } from '@telemed/contract/operator-views'
 import { displayName } from '@telemed/domain/accounts/professional'
+import { de } from '@telemed/domain/french'
 import { msBetween } from '@telemed/domain/time'
 import CircleCheck from 'lucide-react-native/icons/circle-check'
 import Clock from 'lucide-react-native/icons/clock'
@@ -25,14 +26,14 @@ const useTexts = defineTexts({
   network: [(owner: string) => `A network led by ${owner}`, (owner) => `Un réseau animé par ${owner}`],
   asked: [
     (who: string, age: string) => `Asked by ${who}, ${age} ago`,
-    (who, age) => `Demande de ${who}, il y a ${age}`,
+    (who, age) => `Demande ${de(who)}, il y a ${age}`,
   ],
   left: [(time: string) => `${time} left`, (time) => `Reste ${time}`],
   expiredAt: [(moment: string) => `Expired ${moment}`, (moment) => `Expirée : ${moment}`],
   accepted: ['Accepted', 'Acceptée'],
   privacy: [
     'The patient and the question are never shown here. Write to the person who was asked, or tell the requester.',
-    'Ni le patient ni la question n’apparaissent ici. Écrivez à la personne sollicitée, ou prévenez le demandeur.',
+    'Ni le patient ni la question n’apparaissent ici. Écrivez à la personne sollicitée, ou prévenez le requérant.',
   ],
 })
 

@@ -17,7 +17,7 @@ const useTexts = defineTexts({
   ],
   born: [
     (date: string, _sex: string) => `born ${date}`,
-    (date: string, sex: string) => `${sex === 'f' ? 'née' : 'né'} le ${date}`,
+    (date: string, sex: string) => `${sex === 'f' ? 'née' : sex === 'm' ? 'né' : 'naissance'} le ${date}`,
   ],
 })
 

@@ -1,3 +1,4 @@
+import { de } from '@telemed/domain/french'
 import { defineTexts } from '@/ui/language'
 
 export const usePatientTexts = defineTexts({
@@ -9,7 +10,7 @@ export const usePatientTexts = defineTexts({
   noPatients: ['No patients yet', 'Aucun patient pour l’instant'],
   noPatientsHelp: [
     'A file is yours alone. Colleagues see only what an act shares.',
-    'Un dossier n’appartient qu’à vous. Vos confrères ne voient que ce qu’un acte partage.',
+    'Un dossier n’appartient qu’à vous. Vos collègues ne voient que ce qu’un acte partage.',
   ],
   searchedOffline: [
     'Only the files held on this device are searched.',
@@ -58,7 +59,7 @@ export const usePatientTexts = defineTexts({
   delete: ['Delete', 'Supprimer'],
   deleteTitle: [
     (name: string) => `Delete the file of ${name}?`,
-    (name: string) => `Supprimer le dossier de ${name} ?`,
+    (name: string) => `Supprimer le dossier ${de(name)} ?`,
   ],
   deleteText: [
     'Its documents are deleted with it. This cannot be undone.',

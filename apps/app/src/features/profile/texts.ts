@@ -2,7 +2,7 @@ import { defineTexts } from '@/ui/language'
 
 export const useProfessionTexts = defineTexts({
   physician: ['Physician', 'Médecin'],
-  nurse: ['Nurse', 'Infirmier(ère)'],
+  nurse: ['Nurse', 'Infirmier ou infirmière'],
   other: ['Other', 'Autre'],
 })
 
@@ -11,7 +11,7 @@ export const useProfileTexts = defineTexts({
   setupTitle: ['Profile setup', 'Configuration du profil'],
   setupIntro: [
     'Tell colleagues what they can ask you about. You can change this later.',
-    'Indiquez à vos confrères sur quoi vous solliciter. Vous pourrez le modifier plus tard.',
+    'Indiquez à vos collègues sur quoi vous solliciter. Vous pourrez le modifier plus tard.',
   ],
   finishSetup: ['Continue', 'Continuer'],
   firstName: ['First name', 'Prénom'],
@@ -35,7 +35,7 @@ export const useProfileTexts = defineTexts({
   searchCompetences: ['Search specialties and skills', 'Rechercher une spécialité ou compétence'],
   noCompetences: [
     'Colleagues find you by your competences.',
-    'Vos confrères vous trouvent grâce à vos compétences.',
+    'Vos collègues vous trouvent grâce à vos compétences.',
   ],
   noMatch: ['No specialty or skill matches.', 'Aucune spécialité ou compétence ne correspond.'],
   specialty: ['Specialty', 'Spécialité'],

@@ -16,7 +16,7 @@ const MAILS = {
     ],
     fr: (link) => [
       'Confirmez votre adresse e-mail',
-      'Bienvenue sur Telemed. Merci de confirmer que cette adresse est bien la vôtre :',
+      'Bienvenue sur Telemed. Merci de confirmer que cette adresse est bien la vôtre\u00a0:',
       link,
       'Le lien est valable 7 jours. Si vous n’avez pas créé de compte, ignorez ce message.',
     ],
@@ -30,16 +30,16 @@ const MAILS = {
     ],
     fr: (link) => [
       'Réinitialisez votre mot de passe Telemed',
-      'Choisissez un nouveau mot de passe ici :',
+      'Choisissez un nouveau mot de passe ici\u00a0:',
       link,
-      'Le lien est valable une fois, pendant 30 minutes. Si vous n’avez rien demandé, ignorez ce message : votre mot de passe reste inchangé.',
+      'Le lien est valable une fois, pendant 30 minutes. Si vous n’avez rien demandé, ignorez ce message\u00a0: votre mot de passe reste inchangé.',
     ],
   },
   verified: {
     en: (link) => ['Your Telemed account is verified', 'You can now ask and answer colleagues:', link],
     fr: (link) => [
       'Votre compte Telemed est vérifié',
-      'Vous pouvez maintenant solliciter vos confrères et leur répondre :',
+      'Vous pouvez maintenant solliciter vos collègues et leur répondre\u00a0:',
       link,
     ],
   },

@@ -15,9 +15,9 @@ const TEXTS: Record<Language, (link: string) => [subject: string, ...paragraphs:
   ],
   fr: (link) => [
     'Une demande urgente vous attend',
-    'Votre avis est demandé en urgence sur Telemed, et vous n’avez pas encore ouvert la demande :',
+    'Votre avis est demandé en urgence sur Telemed, et vous n’avez pas encore ouvert la demande\u00a0:',
     link,
-    'Elle expire 24 heures après son envoi. Si vous ne pouvez pas y répondre, merci de la refuser : elle pourra ainsi être adressée à quelqu’un d’autre.',
+    'Elle expire 24 heures après son envoi. Si vous ne pouvez pas y répondre, merci de la refuser\u00a0: elle pourra ainsi être adressée à quelqu’un d’autre.',
     'Vous pouvez désactiver ces e-mails dans votre profil, rubrique Notifications.',
   ],
 }

@@ -43,7 +43,7 @@ export const WORDINGS: Record<NotificationKind, Wording> = {
   nurse_declined: [
     'nurse_invitations',
     'The nurse cannot come: choose another',
-    'L’infirmier(ère) ne peut pas venir : choisissez quelqu’un d’autre',
+    'L’IDE ne peut pas venir\u00a0: choisissez quelqu’un d’autre',
   ],
   nurse_replaced: [
     'nurse_invitations',
@@ -53,13 +53,13 @@ export const WORDINGS: Record<NotificationKind, Wording> = {
   consultation_rescheduled: [
     'nurse_invitations',
     'A consultation was moved: please confirm again',
-    'Une consultation a été déplacée : merci de confirmer à nouveau',
+    'Une consultation a été reportée\u00a0: merci de confirmer à nouveau',
   ],
   consultation_reminder: ['reminders', 'A consultation starts soon', 'Une consultation commence bientôt'],
   consultation_expired: [
     'expiry',
     'A consultation expired: nobody joined',
-    'Une consultation a expiré : personne ne l’a rejointe',
+    'Une consultation a expiré\u00a0: personne ne l’a rejointe',
   ],
   patient_waiting: ['waiting_patient', 'A patient is waiting for you', 'Un patient vous attend'],
   patient_cancelled: [
@@ -88,7 +88,7 @@ export const WORDINGS: Record<NotificationKind, Wording> = {
 export const URGENT_REQUEST: Wording = [
   'requests',
   'Urgent: a colleague asks for your opinion',
-  'Urgent : votre avis est demandé',
+  'Urgent\u00a0: votre avis est demandé',
 ]
 
 export const NEW_MESSAGE: Wording = ['messages', 'New message', 'Nouveau message']

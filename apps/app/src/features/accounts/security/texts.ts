@@ -35,11 +35,11 @@ export const useSecurityTexts = defineTexts({
   keyTitle: ['Add Telemed to your app', 'Ajoutez Telemed à votre application'],
   scan: [
     'Scan this with your authenticator app, then enter the code that it shows.',
-    'Scannez ceci avec votre application d’authentification, puis saisissez le code qu’elle affiche.',
+    'Scannez ce QR code avec votre application d’authentification, puis saisissez le code qu’elle affiche.',
   ],
   openOrScan: [
     'Open your authenticator app here, or scan this from another phone. Then enter the code that it shows.',
-    'Ouvrez ici votre application d’authentification, ou scannez ceci avec un autre téléphone. Saisissez ensuite le code affiché.',
+    'Ouvrez ici votre application d’authentification, ou scannez ce QR code avec un autre téléphone. Saisissez ensuite le code affiché.',
   ],
   qrCode: ['QR code of the key', 'QR code de la clé'],
   openApp: ['Open the authenticator app', 'Ouvrir l’application'],

@@ -48,7 +48,7 @@ export const useThreadTexts = defineTexts({
   ],
   stillUploading: [
     'A document is not uploaded yet. Wait for it or remove it, then send.',
-    'Un document n’est pas encore téléversé. Attendez-le ou retirez-le, puis envoyez.',
+    'Un document est encore en cours de transfert. Attendez la fin ou retirez-le, puis envoyez.',
   ],
   noRoom: [
     'Not sent: this device has no room to store the message. Free some space and send it again.',

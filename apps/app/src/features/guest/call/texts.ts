@@ -1,3 +1,4 @@
+import { de } from '@telemed/domain/french'
 import { defineTexts } from '@/ui/language'
 
 export const useCallTexts = defineTexts({
@@ -15,7 +16,10 @@ export const useCallTexts = defineTexts({
   backToCall: ['Back to the call', 'Revenir à l’appel'],
   whatToDo: [(trouble: string) => `${trouble}. What to do`, (trouble: string) => `${trouble}. Que faire`],
 
-  unread: [(name: string) => `Read the message from ${name}`, (name: string) => `Lire le message de ${name}`],
+  unread: [
+    (name: string) => `Read the message from ${name}`,
+    (name: string) => `Lire le message ${de(name)}`,
+  ],
   noMessages: ['No messages yet.', 'Pas encore de message.'],
   you: ['You', 'Vous'],
   yourMessage: ['Your message', 'Votre message'],

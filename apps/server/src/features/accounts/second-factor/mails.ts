@@ -3,7 +3,7 @@ import type { Language } from '@telemed/domain/language'
 
 const IF_NOT_YOU: Record<Language, string> = {
   en: 'If you did not expect this, change your password and tell the operator of this service at once:',
-  fr: 'Si vous n’en êtes pas à l’origine, changez votre mot de passe et prévenez sans attendre l’opérateur de ce service :',
+  fr: 'Si vous n’en êtes pas à l’origine, changez votre mot de passe et prévenez sans attendre l’opérateur de ce service\u00a0:',
 }
 
 type Wording = [subject: string, text: string]

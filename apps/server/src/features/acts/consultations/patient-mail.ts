@@ -51,7 +51,7 @@ const WORDING: Record<Language, Wording> = {
       cancelled: (who, when) => `Votre rendez-vous vidéo avec ${who} du ${when} est annulé.`,
     },
     how: (link, code) =>
-      `Quelques minutes avant, ouvrez ce lien sur votre téléphone, tablette ou ordinateur :\n\n${link}\n\nSi un code vous est demandé, c’est ${code}. Le même lien permet de tester votre caméra, ou d’annuler.`,
+      `Quelques minutes avant, ouvrez ce lien sur votre téléphone, tablette ou ordinateur\u00a0:\n\n${link}\n\nSi un code vous est demandé, c’est ${code}. Le même lien permet de tester votre caméra, ou d’annuler.`,
   },
 }
 

@@ -1,5 +1,6 @@
 import type { Identity } from '@telemed/domain/accounts/professional'
 import type { CalendarDate } from '@telemed/domain/calendar-date'
+import { withFirstOfMonth } from '@telemed/domain/french'
 import type { Language } from '@telemed/domain/language'
 import type { Instant } from '@telemed/domain/time'
 import { person } from '#core/people'
@@ -34,13 +35,15 @@ export function createReader(
   const dates = new Intl.DateTimeFormat(locale, { ...day, timeZone: 'UTC' })
   const days = new Intl.DateTimeFormat(locale, { ...day, timeZone })
   const moments = new Intl.DateTimeFormat(locale, { ...day, ...clock, timeZone })
+  const write = (format: Intl.DateTimeFormat, when: string): string =>
+    withFirstOfMonth(format.format(new Date(when)), locale)
   return {
     ...known,
     timeZone: days.resolvedOptions().timeZone,
     words: WORDING[known.language],
-    date: (date) => dates.format(new Date(date)),
-    day: (instant) => days.format(new Date(instant)),
-    moment: (instant) => moments.format(new Date(instant)).replace(/ (GMT|UTC)(\+0$)?/, '\u00a0UTC'),
+    date: (date) => write(dates, date),
+    day: (instant) => write(days, instant),
+    moment: (instant) => write(moments, instant).replace(/ (GMT|UTC)(\+0$)?/, '\u00a0UTC'),
     number: (value) => value.toLocaleString(locale, { maximumFractionDigits: 20 }),
   }
 }

@@ -1,4 +1,5 @@
 import { MEASURES } from '@telemed/domain/consultations/measurements'
+import { de } from '@telemed/domain/french'
 import type { Language } from '@telemed/domain/language'
 
 /** A pressure is one reading, which goes by its first figure's name. */
@@ -133,9 +134,9 @@ const fr: Wording = {
     expired: 'Expirée',
   },
   roles: { requester: 'Requérant', expert: 'Expert', practitioner: 'Praticien', nurse: 'Auprès du patient' },
-  professions: { physician: 'Médecin', nurse: 'Infirmier(ère)', other: 'Professionnel de santé' },
+  professions: { physician: 'Médecin', nurse: 'Infirmier ou infirmière', other: 'Professionnel de santé' },
   sexes: { f: 'Femme', m: 'Homme', other: 'Autre sexe' },
-  urgencies: { routine: 'Standard', urgent: 'Urgent' },
+  urgencies: { routine: 'Non urgent', urgent: 'Urgent' },
   conclusions: {
     manage: 'Prise en charge selon l’avis',
     see_in_clinic: 'À voir en consultation',
@@ -155,7 +156,7 @@ const fr: Wording = {
     viewed: 'A ouvert un acte',
     joined: 'A rejoint un appel',
     document_viewed: 'A ouvert un document',
-    document_shared: 'A partagé un document dans une discussion',
+    document_shared: 'A partagé un document dans une conversation',
     document_exported: 'A exporté un document',
     pdf_exported: 'A exporté un acte en PDF',
     fhir_exported: 'A exporté un acte en FHIR',
@@ -163,15 +164,15 @@ const fr: Wording = {
   },
   patient: 'Patient',
   member: 'Un membre du réseau',
-  born: (date, sex) => `${sex === 'f' ? 'née' : 'né'} le ${date}`,
+  born: (date, sex) => `${sex === 'f' ? 'née' : sex === 'm' ? 'né' : 'naissance'} le ${date}`,
   insuranceNumber: 'N° de sécurité sociale',
   phone: 'Téléphone',
   email: 'E-mail',
   question: 'Question',
   reason: 'Motif de la consultation',
-  inquiries: 'Compléments d’information',
-  askedBy: (who, when) => `Demande de ${who}, le ${when}`,
-  replyOf: (who, when) => `Réponse de ${who}, le ${when}`,
+  inquiries: 'Précisions',
+  askedBy: (who, when) => `Demande ${de(who)}, le ${when}`,
+  replyOf: (who, when) => `Réponse ${de(who)}, le ${when}`,
   noReply: 'Demande restée sans réponse.',
   measurements: 'Constantes',
   opinion: 'Avis',
@@ -211,7 +212,7 @@ const fr: Wording = {
   file: 'Dossier du patient',
   archived: 'Archivé',
   contents:
-    'Le répertoire «\u00a0acts\u00a0» contient chaque acte signé, en PDF et en FHIR, et «\u00a0documents\u00a0» les originaux. SHA256SUMS donne l’empreinte de chaque fichier. Les discussions et les brouillons non signés ne font pas partie du dossier.',
+    'Le répertoire «\u00a0acts\u00a0» contient chaque acte signé, en PDF et en FHIR, et «\u00a0documents\u00a0» les originaux. SHA256SUMS donne l’empreinte de chaque fichier. Les conversations et les brouillons non signés ne font pas partie du dossier.',
   acts: 'Actes',
   actOf: (type, day) => `${type} du ${day}`,
   noReport: 'Aucun compte rendu signé',
