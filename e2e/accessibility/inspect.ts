@@ -57,7 +57,7 @@ async function lasting(page: Page, look: () => Promise<string[]>): Promise<strin
   return faults
 }
 
-/** Light as it is, then with doubled text, then dark, and 320 px wide if it is a phone's layout. */
+/** axe in both themes, then the layout with doubled text, and 320 px wide if it is a phone's. */
 export async function faultsOf(page: Page): Promise<string[]> {
   const size = page.viewportSize()
   const faults: string[] = []
@@ -68,15 +68,22 @@ export async function faultsOf(page: Page): Promise<string[]> {
   }
   const layout = () => page.evaluate(layoutFaults)
 
+  // axe passes over the contrast of what is scrolled out of sight.
+  const outOfSight = await page.evaluate(() =>
+    Math.max(...[...document.querySelectorAll('div')].map((view) => view.scrollHeight - view.clientHeight)),
+  )
+  await page.setViewportSize({ ...size, height: size.height + Math.ceil(outOfSight * 1.2) })
   await note('light', () => axeFaults(page))
+  await page.emulateMedia({ colorScheme: 'dark' })
+  await note('dark', () => axeFaults(page))
+  await page.emulateMedia({ colorScheme: 'light' })
+
+  await page.setViewportSize(size)
   await page.evaluate(doubleText, true)
   await note('doubled text', layout)
   await page.evaluate(doubleText, false)
-  await page.emulateMedia({ colorScheme: 'dark' })
   if (size.width < 768) await page.setViewportSize({ width: 320, height: 568 })
   await note('narrow', layout)
-  await note('dark', () => axeFaults(page))
-  await page.emulateMedia({ colorScheme: 'light' })
   await page.setViewportSize(size)
   return faults
 }

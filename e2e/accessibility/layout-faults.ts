@@ -27,10 +27,14 @@ export function layoutFaults(): string[] {
     return new DOMRect(words.left, own.top, right - words.left, bottom - own.top)
   }
 
-  /** A preview in a row is cut on purpose, and the row opens the whole of it. */
+  /** Cut on purpose: a preview in a row that opens the whole of it, or the name that lies over a picture. */
   function isPreview(element: Element) {
     const { webkitLineClamp, textOverflow } = getComputedStyle(element)
-    return (webkitLineClamp !== 'none' || textOverflow === 'ellipsis') && element.closest('button') !== null
+    return (
+      (webkitLineClamp !== 'none' || textOverflow === 'ellipsis') &&
+      (element.closest('button') !== null ||
+        element.closest('[role=group]')?.ariaLabel === element.textContent)
+    )
   }
 
   function isClipped(element: Element) {
@@ -75,7 +79,7 @@ export function layoutFaults(): string[] {
       if (!isOnTop(element)) report('Covered', element)
     }
   }
-  for (const [element, left, top] of scrolled) element.scrollTo(left, top)
+  for (const [element, left, top] of scrolled) Object.assign(element, { scrollLeft: left, scrollTop: top })
   return [...faults]
 }
 

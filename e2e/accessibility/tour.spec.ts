@@ -60,6 +60,7 @@ test('the checks find each kind of planted fault', async ({ visit }) => {
       return document.querySelector('main').appendChild(element)
     }
     plant('button', '', 'height: 44px')
+    plant('div', '', 'height: 900px')
     plant('p', 'Pale by day', 'color: #ddd')
     plant('p', 'Dim by night', 'color: #333')
     for (const words of ['a', 'b'])

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native'
 import type { ReactTestInstance } from 'react-test-renderer'
+import { barrierOf } from './names'
 import { PLATFORM } from './replace'
 import { system } from './replaced/react-native'
 
@@ -25,13 +26,15 @@ function enclosing(view: ReactTestInstance | null, type: string): ReactTestInsta
 export const openModals = (): ReactTestInstance[] =>
   screen.UNSAFE_root.findAll(({ type }) => String(type) === 'Modal')
 
-/** Fails the test for what a browser and the test renderer draw, and a phone does not. */
+/** Fails the test for what a browser and the test renderer draw, and a phone does not draw or say. */
 export function checkViews(): void {
   for (const view of screen.UNSAFE_root.findAll(({ children }) =>
     children.some((child) => typeof child === 'string'),
   )) {
     if (!enclosing(view, 'Text')) console.error(`Text outside a <Text>: ${view.children.join('')}`)
   }
+  for (const view of screen.UNSAFE_root.findAll((each) => barrierOf(each) !== false))
+    console.error(`${barrierOf(view)}, among: ${Object.keys(view.props).join(', ')}`)
   const presenters = openModals().map(({ parent }) => enclosing(parent, 'Modal'))
   if (PLATFORM === 'ios' && new Set(presenters).size < presenters.length)
     console.error('iOS shows a second Modal only if it is inside the first.')

@@ -36,6 +36,7 @@ export function NavigationBar({ head, foot, children }: NavigationBarProps): Rea
     return (
       <Inline
         role="navigation"
+        wrap
         gap={0}
         style={{ backgroundColor: surface, borderTopWidth: 1, borderColor: divider, paddingBottom: bottom }}
       >
@@ -45,10 +46,17 @@ export function NavigationBar({ head, foot, children }: NavigationBarProps): Rea
   }
 
   const isRail = width === 'rail'
+  // Only the items' words, at a large size, make the bar wider.
+  const inner = { maxWidth: 199 }
   return (
     <View
       role="navigation"
-      style={{ width: isRail ? 88 : 232, backgroundColor: canvas, borderRightWidth: 1, borderColor: divider }}
+      style={{
+        minWidth: isRail ? 88 : 232,
+        backgroundColor: canvas,
+        borderRightWidth: 1,
+        borderColor: divider,
+      }}
     >
       <Scroller
         contentContainerStyle={{
@@ -60,11 +68,15 @@ export function NavigationBar({ head, foot, children }: NavigationBarProps): Rea
         }}
       >
         <SkipLink />
-        {head ? <Stack align={isRail ? 'center' : 'stretch'}>{head}</Stack> : null}
+        {head ? (
+          <Stack align={isRail ? 'center' : 'stretch'} style={inner}>
+            {head}
+          </Stack>
+        ) : null}
         <Stack gap={4} style={{ flexGrow: 1 }}>
           {children}
         </Stack>
-        {!isRail && foot}
+        {!isRail && <View style={inner}>{foot}</View>}
       </Scroller>
     </View>
   )
@@ -104,7 +116,7 @@ export function NavigationItem({
           ? { flexDirection: 'row', gap: 12, paddingHorizontal: 16 }
           : { justifyContent: 'center', gap: 2, paddingVertical: 8 },
         width === 'phone'
-          ? { flex: 1 }
+          ? { flexGrow: 1, minWidth: '20%', paddingHorizontal: 2 }
           : { borderRadius: RADIUS.control, backgroundColor: isCurrent ? primarySoft : undefined },
       ]}
     >

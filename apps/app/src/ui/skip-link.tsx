@@ -20,7 +20,9 @@ export function SkipLink(): ReactElement | null {
       onBlur={() => setFocused(false)}
       style={[
         { minHeight: TOUCH_TARGET, justifyContent: 'center', borderRadius: RADIUS.control },
-        isFocused ? { backgroundColor: primarySoft } : { position: 'absolute', right: '100%', opacity: 0 },
+        isFocused
+          ? { backgroundColor: primarySoft, maxWidth: 199 }
+          : { position: 'absolute', right: '100%', opacity: 0 },
       ]}
     >
       <Text size="small" strong centered color="primary">

@@ -13,7 +13,6 @@ import { useStore } from '@/platform/store'
 import { useArrival } from '@/ui/arrival'
 import { Button, IconButton } from '@/ui/button'
 import { dotted } from '@/ui/format'
-import { Icon } from '@/ui/icon'
 import { useIsInFront } from '@/ui/in-front'
 import { Inline, Stack } from '@/ui/stack'
 import { Text } from '@/ui/text'
@@ -77,36 +76,35 @@ export function Bar(props: HeaderProps & { media: LocalMedia }): ReactElement {
   const stage = useStageTexts()
   const elapsed = useElapsed(props)
   const { isOn } = useStore(media).microphone
+  const expand = (): void => setMinimised(false)
   const news =
     (call.phase === 'ended' && t.ended) ||
     (call.phase === 'reconnecting' && stage.reconnecting) ||
     (call.participants.some(({ admitted }) => !admitted) && t.patientWaiting)
   return (
-    <Inline gap={4} style={{ paddingRight: 8, paddingVertical: 4 }}>
+    <Inline gap={4} style={{ paddingLeft: 4, paddingRight: 8, paddingVertical: 4 }}>
+      <IconButton icon={Maximize2} label={t.expand} onPress={expand} />
+      {/* A wider target for the same action. As a button, its name would change every second. */}
       <Touchable
-        ringInside
-        aria-label={t.expand}
+        role="none"
+        accessible={false}
+        tabIndex={-1}
         activeStyle={{}}
-        onPress={() => setMinimised(false)}
-        style={{ flex: 1, minHeight: TOUCH_TARGET, justifyContent: 'center', paddingLeft: 16 }}
+        onPress={expand}
+        style={{ flex: 1, minHeight: TOUCH_TARGET, justifyContent: 'center' }}
       >
-        <Inline gap={12}>
-          <Icon glyph={Maximize2} color="text" />
-          <Stack fill gap={0}>
-            <Text size="small" strong numberOfLines={1}>
-              {act.patient && patientName(act.patient)}
-            </Text>
-            <Text
-              size="caption"
-              role={news ? 'status' : undefined}
-              strong={!!news}
-              color={news ? 'warning' : 'primary'}
-              style={{ fontVariant: ['tabular-nums'] }}
-            >
-              {news || dotted(t.inCall, elapsed)}
-            </Text>
-          </Stack>
-        </Inline>
+        <Text size="small" strong>
+          {act.patient && patientName(act.patient)}
+        </Text>
+        <Text
+          size="caption"
+          role={news ? 'status' : undefined}
+          strong={!!news}
+          color={news ? 'warning' : 'primary'}
+          style={{ fontVariant: ['tabular-nums'] }}
+        >
+          {news || dotted(t.inCall, elapsed)}
+        </Text>
       </Touchable>
       <IconButton
         icon={isOn ? Mic : MicOff}

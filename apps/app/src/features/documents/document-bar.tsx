@@ -89,10 +89,10 @@ export function DocumentBar({
     <Stack gap={8}>
       <Inline wrap gap={4}>
         <Stack gap={0} style={{ flexGrow: 1, flexShrink: 1, flexBasis: 150 }}>
-          <Text strong level={2} numberOfLines={2}>
+          <Text strong level={2}>
             {name}
           </Text>
-          <Text size="small" color="muted" numberOfLines={2}>
+          <Text size="small" color="muted">
             {dotted(displayName(document.owner), format.moment(document.uploadedAt, now))}
           </Text>
         </Stack>

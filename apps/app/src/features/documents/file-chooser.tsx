@@ -54,7 +54,7 @@ export function FileChooser({ onFiles }: { onFiles(files: LocalFile[]): void }):
   }
 
   const buttons = SOURCES.map((source) => (
-    <Stack key={source} style={!CAN_DROP && { flexGrow: 1 }}>
+    <Stack key={source} style={{ flexGrow: CAN_DROP ? 0 : 1, maxWidth: '100%' }}>
       <Button icon={GLYPHS[source]} label={texts[source]} onPress={() => pick(source)} />
     </Stack>
   ))

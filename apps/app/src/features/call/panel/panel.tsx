@@ -70,7 +70,7 @@ export function Panel({ panel, actId, reading }: PanelProps): ReactElement {
         {document ? (
           <>
             <IconButton icon={ArrowLeft} label={common.back} onPress={panel.back} />
-            <Text strong level={2} numberOfLines={1} style={{ flex: 1 }}>
+            <Text strong level={2} style={{ flex: 1 }}>
               {document.name}
             </Text>
           </>
