@@ -21,8 +21,8 @@ import {
 import { NavigationBar, NavigationItem, useBarLayout } from '@/ui/navigation-bar'
 import { Stack } from '@/ui/stack'
 import { Text } from '@/ui/text'
-import { CrashGuard } from './crash-guard'
 import { useWindowName } from '@/ui/window-name'
+import { CrashGuard } from './crash-guard'
 import { NavigationRoot } from './navigation-root'
 
 const Tab = createBottomTabNavigator()
