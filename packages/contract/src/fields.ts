@@ -91,9 +91,11 @@ export function optional(field: Text): StringSchema<string | null | undefined> {
   return field.transform((value: unknown) => (value === '' ? null : value)).notRequired()
 }
 
+export const UUID = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/
+
 export const id: Text = matching(
   cleaned((typed) => typed.toLowerCase()),
-  /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/,
+  UUID,
   'not_an_id',
 )
 

@@ -1,8 +1,9 @@
+import { UUID } from '@telemed/contract/fields'
+import { type SelectQueryBuilder, sql } from 'kysely'
 import { invalid } from './refusal'
 
 export const PAGE_SIZE = 20
 
-const UUID = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/
 const NIL = '00000000-0000-0000-0000-000000000000'
 
 /** How each kind of list is ordered: where it starts, and what a position in it looks like. */
@@ -44,4 +45,24 @@ export function pageOf<Row extends { id: string }, Item>(
     items: rows.slice(0, PAGE_SIZE).map(present),
     next: last ? Buffer.from(`${last.id}${keyOf(last)}`).toString('base64url') : null,
   }
+}
+
+/** A page of a query on one table that has a `sortKey`, by name. */
+export async function pageByName<Db, Table extends keyof Db, Item extends { id: string }>(
+  query: SelectQueryBuilder<Db, Table, Item>,
+  cursor: string | null | undefined,
+): Promise<{ items: Item[]; next: string | null }> {
+  const { afterKey, afterId } = positionOf(cursor, 'name')
+  const rows = await query
+    .select(sql<string>`sort_key`.as('sortKey'))
+    .where(sql<boolean>`(sort_key, id) > (${afterKey}, ${afterId})`)
+    .orderBy(sql`sort_key, id`)
+    .limit(PAGE_SIZE + 1)
+    .$castTo<{ id: string; sortKey: string }>()
+    .execute()
+  return pageOf(
+    rows,
+    (row) => row.sortKey,
+    ({ sortKey, ...item }) => item as Item,
+  )
 }

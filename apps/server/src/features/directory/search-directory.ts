@@ -2,7 +2,7 @@ import { directory } from '@telemed/contract/directory'
 import { searchCompetences } from '@telemed/domain/competences/search'
 import { foldedWords } from '@telemed/domain/fold'
 import { type RawBuilder, sql } from 'kysely'
-import { PAGE_SIZE, pageOf, positionOf } from '#core/paging'
+import { pageByName } from '#core/paging'
 import { query } from '#core/route'
 import { expertColumns } from '#features/experts/present'
 import { keyPatterns, matchesAll } from '#platform/database/sql'
@@ -13,7 +13,6 @@ export const searchDirectory = query(directory.search, async (ctx, { q, experts,
   const words = foldedWords(q ?? '')
   if (q && words.length === 0) return { items: [], next: null }
 
-  const { afterKey, afterId } = positionOf(after, 'name')
   let colleagues = ctx.db
     .selectFrom('professionals')
     .select([
@@ -24,27 +23,17 @@ export const searchDirectory = query(directory.search, async (ctx, { q, experts,
       'professionalId',
       'competences',
       'acceptsExpertise',
-      'sortKey',
     ])
     .select(expertColumns(ctx.now))
     .where('status', '=', 'verified')
     .where('id', '!=', ctx.me)
-    .where(sql<boolean>`(sort_key, id) > (${afterKey}, ${afterId})`)
   if (contacts) colleagues = colleagues.where(isContactOf(ctx.me))
   if (experts) colleagues = colleagues.where('acceptsExpertise', '=', true)
   for (const word of words.filter((one, index) => index > 0 || words.length === 1 || !TITLES.includes(one))) {
     colleagues = colleagues.where(isNameOrCompetence(word))
   }
 
-  return pageOf(
-    await colleagues
-      .orderBy('sortKey')
-      .orderBy('id')
-      .limit(PAGE_SIZE + 1)
-      .execute(),
-    (row) => row.sortKey,
-    ({ sortKey, ...colleague }) => colleague,
-  )
+  return pageByName(colleagues, after)
 })
 
 /** Those with whom one shares a network, an act or a chat. */

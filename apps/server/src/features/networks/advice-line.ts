@@ -3,7 +3,7 @@ import { foldedWords } from '@telemed/domain/fold'
 import { sql } from 'kysely'
 import { adviceLines, belongsTo } from '#core/access/networks'
 import { recordAudit } from '#core/audit'
-import { PAGE_SIZE, pageOf, positionOf } from '#core/paging'
+import { pageByName } from '#core/paging'
 import { Refused } from '#core/refusal'
 import { command, query } from '#core/route'
 import { keyPatterns } from '#platform/database/sql'
@@ -32,20 +32,10 @@ export const searchAdviceLines = query(networks.adviceLines, async (ctx, { q, af
   const words = foldedWords(q ?? '')
   if (q && words.length === 0) return { items: [], next: null }
 
-  const { afterKey, afterId } = positionOf(after, 'name')
-  const rows = await adviceLines(ctx.db)
-    .select(['id', 'name', 'requestGuidance', 'sortKey'])
+  const lines = adviceLines(ctx.db)
+    .select(['id', 'name', 'requestGuidance'])
     .where((eb) => eb.not(belongsTo(ctx, sql.ref('networks.id'))))
     .where(sql<boolean>`exists (select from network_members where network_id = networks.id)`)
     .where(sql<boolean>`' ' || sort_key like all(${keyPatterns(words)})`)
-    .where(sql<boolean>`(sort_key, id) > (${afterKey}, ${afterId})`)
-    .orderBy('sortKey')
-    .orderBy('id')
-    .limit(PAGE_SIZE + 1)
-    .execute()
-  return pageOf(
-    rows,
-    (row) => row.sortKey,
-    ({ sortKey, ...line }) => line,
-  )
+  return pageByName(lines, after)
 })
