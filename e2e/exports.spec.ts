@@ -1,4 +1,5 @@
-import { readFile } from 'node:fs/promises'
+import { readFile, rm } from 'node:fs/promises'
+import { join } from 'node:path'
 import { must } from '@telemed/client/result'
 import { pdf } from '../apps/server/testing/files'
 import { readPdf, readZip } from '../apps/server/testing/records'
@@ -44,4 +45,8 @@ test('an answered act and its patient’s file are exported, and the file says b
     'Dr Ana Test opened ECG.pdf',
   ])
     await expect(text(page, line)).toBeVisible()
+
+  await rm(join(clinic.storage.dataDir, 'documents', patientId, documentId))
+  const [rest] = await Promise.all([download('Export the file'), button(page, 'Export the rest').click()])
+  expect(Object.keys(await readZip(rest.bytes))).toContain('documents/001-ECG.pdf.MISSING.txt')
 })

@@ -21,6 +21,8 @@ const accessView = view.shape({
 export type AccessView = InferType<typeof accessView>
 
 const language = optional(choice(LANGUAGES))
+/** With `omit`, a lost document is marked as missing instead of stopping the export. */
+const unreadable = optional(choice(['refuse', 'omit']))
 
 export const records = {
   pdf: endpoint({
@@ -36,7 +38,7 @@ export const records = {
     path: '/api/acts/:actId/fhir',
     summary: 'An act that has a signed report, with its documents, as a FHIR R4 Bundle',
     callers: 'verified',
-    input: object({ actId: id, language }),
+    input: object({ actId: id, language, unreadable }),
     output: 'file',
   }),
   archive: endpoint({
@@ -44,7 +46,7 @@ export const records = {
     path: '/api/patients/:patientId/archive.zip',
     summary: 'A whole patient file as a ZIP archive',
     callers: 'verified',
-    input: object({ patientId: id, language, timeZone }),
+    input: object({ patientId: id, language, timeZone, unreadable }),
     output: 'file',
   }),
   accessLog: endpoint({

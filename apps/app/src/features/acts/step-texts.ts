@@ -1,8 +1,7 @@
 import type { ActView } from '@telemed/contract/acts'
-import { EXPERT_UNAVAILABLE, NOBODY_LEFT } from '@telemed/domain/acts/decline-expertise'
-import { CANCELLED_BY_PATIENT, NO_SHOW } from '@telemed/domain/consultations/invitation'
+import { reasonInWords } from '@telemed/domain/acts/closing-reason'
 import { de, à } from '@telemed/domain/french'
-import { defineTexts } from '@/ui/language'
+import { defineTexts, useLanguage } from '@/ui/language'
 
 type Named = (name: string) => string
 
@@ -93,14 +92,6 @@ export const useStepTexts = defineTexts({
   keep: ['Keep it', 'La conserver'],
   reason: ['Reason', 'Motif'],
   reasonIs: [(reason: string) => `Reason: ${reason}`, (reason: string) => `Motif : ${reason}`],
-  expertUnavailable: ['the expert is no longer available', 'l’expert n’est plus disponible'],
-  colleagueUnavailable: ['the professional is no longer available', 'le professionnel n’est plus disponible'],
-  cancelledByPatient: ['the patient cancelled', 'le patient a annulé'],
-  noShow: ['the patient did not come', 'le patient ne s’est pas présenté'],
-  nobodyLeft: [
-    'nobody is left in the network to answer',
-    'il ne reste personne dans le réseau pour répondre',
-  ],
   close: ['Close act', 'Clôturer l’acte'],
   closeLater: [
     'You can close the act once it is answered.',
@@ -109,14 +100,7 @@ export const useStepTexts = defineTexts({
   dismiss: ['Remove from Home', 'Retirer de l’accueil'],
 })
 
-/** A reason is what someone typed, or one of the few codes that stand for a sentence. */
 export function useReasonInWords({ type }: Pick<ActView, 'type'>): (reason: string) => string {
-  const texts = useStepTexts()
-  const worded = new Map([
-    [EXPERT_UNAVAILABLE, type === 'expertise' ? texts.expertUnavailable : texts.colleagueUnavailable],
-    [NOBODY_LEFT, texts.nobodyLeft],
-    [CANCELLED_BY_PATIENT, texts.cancelledByPatient],
-    [NO_SHOW, texts.noShow],
-  ])
-  return (reason) => worded.get(reason) ?? reason
+  const language = useLanguage()
+  return (reason) => reasonInWords(reason, type, language)
 }

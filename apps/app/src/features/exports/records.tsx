@@ -20,9 +20,10 @@ function useRecord(patient: PatientSummary, id: string): (type: RecordType) => E
   const texts = useExportTexts()
   const language = useLanguage()
   const requests: Record<RecordType, Export['request']> = {
-    archive: () => client.records.archive({ patientId: id, language, timeZone: deviceTimeZone() }),
+    archive: (unreadable) =>
+      client.records.archive({ patientId: id, language, unreadable, timeZone: deviceTimeZone() }),
     pdf: () => client.records.pdf({ actId: id, language, timeZone: deviceTimeZone() }),
-    fhir: () => client.records.fhir({ actId: id, language }),
+    fhir: (unreadable) => client.records.fhir({ actId: id, language, unreadable }),
   }
   return (type) => ({
     title: texts[`${type}Title`],

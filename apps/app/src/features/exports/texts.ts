@@ -14,6 +14,12 @@ export const useExportTexts = defineTexts({
     'The copy leaves Telemed and is no longer protected by it. The export is recorded in the audit trail.',
     'La copie quitte Telemed et n’en a plus la protection. L’export est inscrit au journal d’audit.',
   ],
+  lostTitle: ['A document cannot be read', 'Un document est illisible'],
+  lostText: [
+    'You can export the rest, and the copy will say what is missing. Ask the operator to restore the document.',
+    'Vous pouvez exporter le reste : la copie indiquera ce qui manque. Demandez à l’opérateur de restaurer le document.',
+  ],
+  exportWithout: ['Export the rest', 'Exporter le reste'],
   export: ['Export', 'Exporter'],
   exportFile: ['Export the file', 'Exporter le dossier'],
   archiveHolds: [

@@ -12,7 +12,7 @@ export interface Export {
   /** Of the question that comes first. */
   title: string
   file: { name: string; mimeType: string }
-  request(): Promise<Result<Response>>
+  request(unreadable?: 'omit'): Promise<Result<Response>>
 }
 
 interface Exporting {
@@ -34,7 +34,10 @@ export function useExport(hint: string): Exporting {
     if (write.isBusy || !(await confirm(question))) return
     await write.run(async () => {
       setOutcome('done')
-      const result = await request()
+      let result = await request()
+      const without = { title: texts.lostTitle, text: texts.lostText, confirmLabel: texts.exportWithout }
+      if (!result.ok && result.code === 'document_unreadable' && (await confirm(without)))
+        result = await request('omit')
       if (result.ok) setOutcome(await exportAnswer(file, result.value))
       return result
     })

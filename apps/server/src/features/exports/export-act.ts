@@ -44,11 +44,10 @@ export const exportPdf = staged(records.pdf, async (ctx, { actId, ...wishes }) =
   return leave(ctx, act, 'pdf', { content: Readable.from(pdf), sizeBytes: pdf.length })
 })
 
-export const exportFhir = staged(records.fhir, async (ctx, { actId, ...wishes }) => {
+export const exportFhir = staged(records.fhir, async (ctx, { actId, unreadable, ...wishes }) => {
   const act = await loadSignedAct(ctx, actId)
   const reader = await readerOf(ctx, wishes)
-  const originals = await originalsOfAct(ctx, act)
-  await checkReadable(ctx.services, originals)
+  const originals = await checkReadable(ctx.services, await originalsOfAct(ctx, act), unreadable === 'omit')
   const json = withFilesInside(
     (contentOf) => actBundle(act, originals, reader, contentOf),
     (original) => readWhole(ctx.services, original),

@@ -22,13 +22,16 @@ import { type ZipEntry, zipWithHashes } from './zip'
 
 export const ARCHIVES: RateLimit = { name: 'archives', most: 120, perMs: HOUR }
 
-export const exportArchive = staged(records.archive, async (ctx, { patientId, ...wishes }) => {
+export const exportArchive = staged(records.archive, async (ctx, { patientId, unreadable, ...wishes }) => {
   const patient = await presentPatient(ctx.db, await loadPatient(ctx, patientId))
   await enforceLimit(ctx, ARCHIVES, ctx.me)
   // In this order, every document of every act is among the originals.
   const acts = await actsOf(ctx, patientId)
-  const originals = await originalsOfPatient(ctx, patientId)
-  await checkReadable(ctx.services, originals)
+  const originals = await checkReadable(
+    ctx.services,
+    await originalsOfPatient(ctx, patientId),
+    unreadable === 'omit',
+  )
 
   await ctx.transaction((tx) =>
     recordAudit(tx, [
@@ -78,7 +81,10 @@ function entriesOf({ services }: StagedContext, file: PatientFile, reader: Reade
     ...file.acts.flatMap(actEntries),
     ...file.originals.map((original, index) => ({
       path: documentPath(original, index),
-      read: async () => readWhole(services, original),
+      read: async () =>
+        original.isLost
+          ? [Buffer.from(`${original.name}\n${reader.words.lost}\n`)]
+          : readWhole(services, original),
     })),
   ]
 }

@@ -371,13 +371,54 @@ test('a missing or damaged document never gives an export that looks whole', asy
 
   const other = await clinic.document(gp, null, pdf({ sizeBytes: 200_002, pages: 2 }))
   const swapped = await readFile(join(clinic.storage.dataDir, 'documents/unfiled', other.id))
-  for (const damaged of [stored.subarray(0, -100), swapped]) {
-    await writeFile(path, damaged)
-    for (const start of exports) await expect(bytesOf(start())).rejects.toThrow()
+  for (const damaged of [stored.subarray(0, -100), swapped])
+    for (const start of exports) {
+      await writeFile(path, stored)
+      await bytesOf(exports[1]())
+      await writeFile(path, damaged)
+      await expect(bytesOf(start())).rejects.toThrow()
+      expect(outcome(await start())).toBe('document_unreadable')
+    }
+
+  const unreadable = 'omit'
+  for (const lose of [() => {}, () => rm(path)]) {
+    await lose()
+    const zip = await readZip(await bytesOf(gp.records.archive({ patientId, unreadable })))
+    const [note, ...others] = Object.keys(zip)
+      .filter((name) => name.startsWith('documents/'))
+      .sort((a, b) => +b.includes('MISSING') - +a.includes('MISSING'))
+    expect(note).toMatch(/Échographie cœur n°2\.pdf\.MISSING\.txt$/)
+    expect(others).toEqual([expect.stringMatching(/\.png$/)])
+    expect((await readPdf(zip['summary.pdf'])).text).toMatch(/This export is incomplete.{0,120}Échographie/is)
+    const bundles = [
+      JSON.parse(String(zip['acts/001-expertise.fhir.json'])),
+      await jsonOf(gp.records.fhir({ actId, unreadable })),
+    ]
+    for (const bundle of bundles) {
+      const files = validate(bundle)('DocumentReference')
+      const lost = files.filter(({ content: [{ attachment }] }) => !attachment.data && !attachment.url)
+      expect(lost).toMatchObject([
+        {
+          id: ecg.id,
+          description: expect.stringContaining('Missing'),
+          content: [{ attachment: { extension: [{ valueCode: 'error' }] } }],
+        },
+      ])
+    }
   }
 
   await writeFile(path, stored)
-  expect(Object.keys(await readZip(await bytesOf(exports[0]())))).toContain('SHA256SUMS')
+  expect(
+    Object.keys(await readZip(await bytesOf(gp.records.archive({ patientId, unreadable })))).join(),
+  ).not.toContain('MISSING')
+})
+
+test('a reason that is stored as a code is written as a sentence', async ({ clinic }) => {
+  const gp = await clinic.professional('paul')
+  const { actId, patientId } = await consultation(clinic, { from: gp })
+  await must(gp.acts.cancel({ actId, reason: 'no_show' }))
+  const zip = await readZip(await bytesOf(gp.records.archive({ patientId, language: 'fr' })))
+  expect((await readPdf(zip['summary.pdf'])).text).toContain('le patient ne s’est pas présenté')
 })
 
 test('the access log tells who opened what, page by page, and hides what the owner may not know', async ({

@@ -17,6 +17,8 @@ const PEEKS_AT_ONCE = 8
 export interface Original extends DocumentSummary {
   sha256: string
   storagePath: string
+  /** Its bytes cannot be read. The export names it, and says that it is missing. */
+  isLost?: boolean
 }
 
 function selectOriginals(ctx: ViewerContext): SelectQueryBuilder<Tables, 'documents', Original> {
@@ -37,21 +39,41 @@ export function originalsOfPatient(ctx: ViewerContext, patientId: string): Promi
   return selectOriginals(ctx).where('patientId', '=', patientId).execute()
 }
 
+/** Those that failed while being read. A peek would pass them, and every export would be cut at the same place. */
+const suspectIds = new Set<string>()
+
 function unreadable({ log }: Services, { id }: Original, err: unknown): unknown {
   if (err instanceof StoreUnavailable) return err
+  suspectIds.add(id)
   log.error({ err, documentId: id }, 'A stored document is missing or damaged')
-  return new Refused('document_unreadable', `Document ${id} is missing or damaged. Restore it from a backup.`)
+  return new Refused(
+    'document_unreadable',
+    `Document ${id} is missing or damaged. Restore it from a backup, or leave it out with unreadable=omit.`,
+  )
 }
 
-/** Finds a missing file while a refusal can still be sent. Damage further in shows only on reading. */
-export async function checkReadable(services: Services, originals: Original[]): Promise<void> {
-  async function peek(original: Original): Promise<void> {
-    const chunks = readWhole(services, original)
-    await chunks.next()
-    await chunks.return()
+/**
+ * Finds a lost file while a refusal can still be sent, or marks it if the export may go without.
+ * Damage further in shows only on reading, and so at the next export.
+ */
+export async function checkReadable(
+  services: Services,
+  originals: Original[],
+  mayOmit: boolean,
+): Promise<Original[]> {
+  async function check(original: Original): Promise<Original> {
+    try {
+      for await (const _ of readWhole(services, original)) if (!suspectIds.has(original.id)) break
+      return original
+    } catch (error) {
+      if (mayOmit && error instanceof Refused) return { ...original, isLost: true }
+      throw error
+    }
   }
+  const checked: Original[] = []
   for (let at = 0; at < originals.length; at += PEEKS_AT_ONCE)
-    await Promise.all(originals.slice(at, at + PEEKS_AT_ONCE).map(peek))
+    checked.push(...(await Promise.all(originals.slice(at, at + PEEKS_AT_ONCE).map(check))))
+  return checked
 }
 
 /** Ends well only if the bytes are those that were uploaded. */
@@ -63,6 +85,7 @@ export async function* readWhole(services: Services, original: Original): AsyncG
       yield chunk
     }
     if (hash.digest('hex') !== original.sha256) throw new Error('Its hash is not that of the upload.')
+    suspectIds.delete(original.id)
   } catch (error) {
     throw unreadable(services, original, error)
   }

@@ -20,6 +20,7 @@ export function actPath({ type }: ActView, index: number, record: 'pdf' | 'fhir'
   return `acts/${numbered(index)}-${type}${RECORD_TYPES[record].ending}`
 }
 
-export function documentPath({ name, mimeType }: Original, index: number): string {
-  return `documents/${numbered(index)}-${exportName(fileStem(name), mimeType)}`
+/** A note takes the place of a lost document. */
+export function documentPath({ name, mimeType, isLost }: Original, index: number): string {
+  return `documents/${numbered(index)}-${exportName(fileStem(name), mimeType)}${isLost ? '.MISSING.txt' : ''}`
 }

@@ -11,6 +11,10 @@ import { patientResource, practitioners } from './people'
 export type ContentOf = (original: Original) => Pick<Attachment, 'data' | 'url'>
 
 const TELEHEALTH_NOTE = '85208-7'
+const ABSENT_BY_ERROR = {
+  url: 'http://hl7.org/fhir/StructureDefinition/data-absent-reason',
+  valueCode: 'error',
+}
 
 export function actBundle(
   act: SignedAct,
@@ -28,7 +32,7 @@ export function actBundle(
     ...signedTexts(act, reader),
     ...carePlans(act, reader),
     ...incidents(act, reader),
-    ...originals.map((original) => file(act, original, contentOf)),
+    ...originals.map((original) => file(act, original, contentOf, reader)),
   ]
   const bundle: Bundle = {
     resourceType: 'Bundle',
@@ -105,17 +109,21 @@ function signedTexts(act: SignedAct, { words }: Reader): DocumentReference[] {
   })
 }
 
-function file(act: SignedAct, original: Original, contentOf: ContentOf): DocumentReference {
-  const { id, name, mimeType, sizeBytes, sha256, uploadedAt, owner, fromPatient } = original
+function file(
+  act: SignedAct,
+  original: Original,
+  contentOf: ContentOf,
+  { words }: Reader,
+): DocumentReference {
+  const { id, name, mimeType, sizeBytes, sha256, uploadedAt, owner, fromPatient, isLost } = original
+  const content = isLost ? { extension: [ABSENT_BY_ERROR] } : contentOf(original)
   return {
     ...documentOf(act, id),
     // An attachment's own hash is SHA-1 in R4, so the SHA-256 goes here, as RFC 6920 writes it.
     identifier: [uri(`ni:///sha-256;${Buffer.from(sha256, 'hex').toString('base64url')}`)],
     date: uploadedAt,
     author: [fromPatient ? refer('Patient', act.signature.patient.id) : referToPerson(owner)],
-    description: name,
-    content: [
-      { attachment: { contentType: mimeType, title: name, size: sizeBytes, ...contentOf(original) } },
-    ],
+    description: isLost ? `${name} – ${words.lost}` : name,
+    content: [{ attachment: { contentType: mimeType, title: name, size: sizeBytes, ...content } }],
   }
 }

@@ -2,6 +2,7 @@
 import type { ActView, MeasurementView } from '@telemed/contract/acts'
 import type { DocumentSummary } from '@telemed/contract/documents'
 import { displayName, type Identity } from '@telemed/domain/accounts/professional'
+import { reasonInWords } from '@telemed/domain/acts/closing-reason'
 import { SCALES } from '@telemed/domain/consultations/measurements'
 import { patientName, spacedInsuranceNumber } from '@telemed/domain/patients/naming'
 import type { PatientIdentity } from '@telemed/domain/patients/patient'
@@ -105,7 +106,7 @@ export function addendumBlocks({ addenda }: ActView, reader: Reader, kind: 'head
 }
 
 /** The status, consent, times and incidents. */
-export function courseFacts(act: ActView, { words, moment }: Reader): Fact[] {
+export function courseFacts(act: ActView, { words, moment, language }: Reader): Fact[] {
   const at = (instant: Instant | null | undefined): string | null => (instant ? moment(instant) : null)
   const isExpertise = act.type === 'expertise'
   const call = callTimes(act)
@@ -124,7 +125,7 @@ export function courseFacts(act: ActView, { words, moment }: Reader): Fact[] {
     [words.callStart, at(call.start)],
     [words.callEnd, at(call.end)],
     [words.closedAt, at(act.closedAt)],
-    [words.closingReason, act.closingReason],
+    [words.closingReason, act.closingReason && reasonInWords(act.closingReason, act.type, language)],
     [words.incidents, incidents.join('\n') || words.noIncident],
   ])
 }

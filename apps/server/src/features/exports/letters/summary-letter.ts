@@ -1,5 +1,6 @@
 import type { ActView } from '@telemed/contract/acts'
 import type { AccessView } from '@telemed/contract/exports'
+import { reasonInWords } from '@telemed/domain/acts/closing-reason'
 import { patientName } from '@telemed/domain/patients/naming'
 import { actPath, documentPath, type PatientFile } from '../patient-file'
 import type { Block, Fact, Letter } from '../pdf/letter'
@@ -33,6 +34,7 @@ export function summaryLetter({ patient, acts, originals, accesses }: PatientFil
       detail: `${documentLine(original, reader)}\n${paths.get(original.id)}`,
     }),
   )
+  const lost = documents.filter((_, index) => originals[index]?.isLost)
 
   const blocks: Block[] = [
     {
@@ -49,6 +51,10 @@ export function summaryLetter({ patient, acts, originals, accesses }: PatientFil
         [words.email, patient.email],
       ]),
     },
+    ...section(
+      words.incomplete,
+      lost.length > 0 ? [{ kind: 'text', text: words.lostDocuments }, ...lost] : [],
+    ),
     { kind: 'text', text: words.contents },
     ...(acts.length > 0
       ? acts.flatMap((act, index) => actBlocks(act, index, paths, reader))
@@ -72,7 +78,7 @@ function actBlocks(act: ActView, index: number, paths: Map<string, string>, read
     ...act.declines.map(
       ({ member, reason }): Fact => [
         words.declinedBy,
-        `${member ? nameOf(member) : words.member}\n${reason}`,
+        `${member ? nameOf(member) : words.member}\n${reasonInWords(reason, act.type, reader.language)}`,
       ],
     ),
     [words.report, isSigned(act) ? actPath(act, index, 'pdf') : words.noReport],

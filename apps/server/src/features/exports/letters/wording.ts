@@ -103,6 +103,9 @@ const en = {
   archived: 'Archived',
   contents:
     'The folder “acts” holds each signed act as a PDF and as a FHIR bundle, and “documents” the originals. SHA256SUMS lists the hash of every file. Chat messages and unsigned drafts are not part of the file.',
+  incomplete: 'This export is incomplete',
+  lostDocuments: 'These documents could not be read on the server, and are missing from it.',
+  lost: 'Missing: this document could not be read on the server.',
   acts: 'Acts',
   actOf: (type: string, day: string) => `${type} of ${day}`,
   noReport: 'No report was signed',
@@ -213,6 +216,9 @@ const fr: Wording = {
   archived: 'Archivé',
   contents:
     'Le répertoire «\u00a0acts\u00a0» contient chaque acte signé, en PDF et en FHIR, et «\u00a0documents\u00a0» les originaux. SHA256SUMS donne l’empreinte de chaque fichier. Les conversations et les brouillons non signés ne font pas partie du dossier.',
+  incomplete: 'Cet export est incomplet',
+  lostDocuments: 'Les documents suivants, illisibles sur le serveur, n’y figurent pas.',
+  lost: 'Document manquant\u00a0: il est illisible sur le serveur.',
   acts: 'Actes',
   actOf: (type, day) => `${type} du ${day}`,
   noReport: 'Aucun compte rendu signé',
