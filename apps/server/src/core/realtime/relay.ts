@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto'
-import { SECOND } from '@telemed/domain/time'
+import { DAY, SECOND } from '@telemed/domain/time'
 import { batched } from '#platform/batched'
 import type { Bus } from '#platform/database/database'
 import type { Log } from '#platform/log'
@@ -27,6 +27,8 @@ interface Peer {
   count: number
   heardAt: number
   unfinished: string
+  /** Its count is kept, since it may still be serving, and come back having lost more. */
+  isSilent?: true
 }
 
 /**
@@ -85,9 +87,11 @@ export async function openRelay<Item>(
 
   const beats = setInterval(() => {
     void postTogether([])
-    for (const [id, { heardAt }] of peers) {
-      if (Date.now() - heardAt <= SILENCE_LIMIT_MS) continue
-      peers.delete(id)
+    for (const [id, peer] of peers) {
+      const silentMs = Date.now() - peer.heardAt
+      if (silentMs > DAY) peers.delete(id)
+      if (peer.isSilent || silentMs <= SILENCE_LIMIT_MS) continue
+      peer.isSilent = true
       log.warn('Another server went silent, so clients are told to catch up')
       onGap()
     }
