@@ -37,7 +37,7 @@ export async function createApp(
     return503OnClosing: false,
     frameworkErrors: (error, request, reply) => answerError(services, error, request, reply),
   })
-  app.decorateRequest('session', null).decorateRequest('guest', null)
+  app.decorateRequest('session', null).decorateRequest('guest', null).decorateRequest('admittedAt', '')
   app.setErrorHandler<FastifyError>((error, request, reply) => answerError(services, error, request, reply))
   await app.register(fastifyCookie, { hook: false })
   await app.register(fastifyWebsocket, {

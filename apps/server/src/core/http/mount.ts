@@ -1,6 +1,6 @@
 import { type Endpoint, HEADERS, hasJsonBody, MAX_JSON_BYTES, schemaFor } from '@telemed/contract/endpoint'
-
 import { MAX_DOCUMENT_BYTES } from '@telemed/domain/documents/file-rules'
+import { type Instant, msBetween, SECOND } from '@telemed/domain/time'
 import contentDisposition from 'content-disposition'
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify'
 import { findGuest, type Guest } from '../access/guests'
@@ -16,8 +16,12 @@ declare module 'fastify' {
   interface FastifyRequest {
     session: Session | null
     guest: Guest | null
+    admittedAt: Instant
   }
 }
+
+/** A body can take minutes to arrive, and a sign-out or a suspension must not wait for it. */
+const ADMISSION_HOLDS_MS = SECOND
 
 /** The command line, which acts as an operator with a token that only this machine's owner can read. */
 export interface Console {
@@ -28,6 +32,18 @@ export interface Console {
 export function mountRoute(app: FastifyInstance, services: Services, console: Console, route: Route): void {
   const { endpoint } = route
   const { callers } = endpoint
+
+  async function admitCaller(request: FastifyRequest): Promise<void> {
+    request.admittedAt = services.clock.now()
+    if (callers === 'anyone') return
+    if (callers === 'guest') {
+      request.guest = await findGuest(services.db, bearerToken(request) ?? '')
+      if (!request.guest) throw new Refused('signed_out', 'Enter with an invitation code first.')
+      return
+    }
+    const isConsole = (callers === 'operator' || endpoint.console) && bearerToken(request) === console.token
+    request.session = isConsole ? console.session : admit(await sessionOf(services, request), callers)
+  }
   app.route({
     method: endpoint.method,
     url: endpoint.path,
@@ -36,19 +52,15 @@ export function mountRoute(app: FastifyInstance, services: Services, console: Co
     async onRequest(request) {
       // A file is judged by its content, whatever type it claims.
       if (endpoint.upload) request.headers['content-type'] = 'application/octet-stream'
-      if (callers === 'anyone') return
-      if (callers === 'guest') {
-        request.guest = await findGuest(services.db, bearerToken(request) ?? '')
-        if (!request.guest) throw new Refused('signed_out', 'Enter with an invitation code first.')
-        return
-      }
-      const isConsole = (callers === 'operator' || endpoint.console) && bearerToken(request) === console.token
-      request.session = isConsole ? console.session : admit(await sessionOf(services, request), callers)
+      await admitCaller(request)
     },
     preParsing: endpoint.upload
       ? [async (request, reply, body) => queueUpload(services, request, reply, body)]
       : [],
     async handler(request, reply) {
+      const isLate =
+        request.body !== undefined && msBetween(request.admittedAt, services.clock.now()) > ADMISSION_HOLDS_MS
+      if (isLate) await admitCaller(request)
       const raw = rawInput(endpoint, request)
       const input = valid(schemaFor(endpoint, raw), raw)
       const exchange = exchangeOf(services.config, request, reply)

@@ -86,8 +86,11 @@ export async function ownEmail({ db, me }: StagedContext): Promise<string> {
 }
 
 /** Settles a right password that came without a code, from someone who is signed in. */
-export async function acceptPassword(tx: Tx, account: CheckedAccount): Promise<void> {
+export async function acceptPassword(tx: CommandContext, account: CheckedAccount): Promise<void> {
   await confirmCheck(tx, account)
+  // An enrolment may have ended this session meanwhile, and the password alone must not undo it.
+  const session = tx.db.selectFrom('sessions').select('id').where('id', '=', tx.session.id)
+  if (!(await session.executeTakeFirst())) throw new Refused('signed_out')
   if (await loadFactor(tx, account.id)) await takeBackAttempt(tx, account)
   else await clearAttempts(tx, account.email)
 }
