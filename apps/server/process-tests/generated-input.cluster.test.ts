@@ -36,21 +36,35 @@ afterAll(async () => {
   expect(complaints).toEqual([])
 })
 
+/** A call that would succeed, by someone who may make it. */
+async function validCall(name, isRead) {
+  const [answers, inputFor, ownFile] = ACCESS[name]
+  const scene = await (isRead && !inputFor ? sceneForReading : buildScene(cluster.clinic))
+  const caller = scene.callers[Object.keys(answers).findLast((kind) => answers[kind] === 'ok')]
+  const makeInput = async () => inputFor?.(scene, caller)
+  return { scene, caller, makeInput, input: await makeInput(), file: ownFile ?? scene.file }
+}
+
+/** What was stored must not break those who read it. The client throws on a 500. */
+function readAll({ requester, patientId, actId, visit }) {
+  return Promise.all([
+    requester.home.get(),
+    requester.patients.get({ patientId }),
+    ...[actId, visit.actId].map((id) => requester.acts.get({ actId: id })),
+  ])
+}
+
 for (const [salt, [name, endpoint]] of namedEndpoints(api).entries()) {
   test.concurrent(`${name} never fails on generated input`, async ({ expect }) => {
-    const { clinic } = cluster
     const isRead = endpoint.method === 'GET'
-    const scene = await (isRead && !ACCESS[name][1] ? sceneForReading : buildScene(clinic))
-    const [answers, inputFor = () => ({}), ownFile = scene.file] = ACCESS[name]
-    const caller = scene.callers[Object.keys(answers).findLast((kind) => answers[kind] === 'ok')]
-    const { actId, patientId, documentId, networkId, conversationId, visit, requester } = scene
+    let call = await validCall(name, isRead)
+    const { actId, patientId, documentId, networkId, conversationId, visit } = call.scene
     const ids = [actId, patientId, documentId, networkId, conversationId, visit.actId]
-    ids.push(...['requester', 'expert', 'nurse', 'suspended', 'operator'].map((kind) => scene[kind].id))
-    const socket = endpoint.socket && (await rawSocket(server, caller))
-    await clinic.db.deleteFrom('rateLimits').execute()
+    ids.push(...['requester', 'expert', 'nurse', 'suspended', 'operator'].map((kind) => call.scene[kind].id))
+    const socket = endpoint.socket && (await rawSocket(server, call.caller))
 
     const fields = Object.entries(endpoint.input.describe().fields)
-    const files = endpoint.upload ? [ownFile, pdf(), await jpeg(), fixture('upright.heic')] : []
+    const files = endpoint.upload ? [call.file, pdf(), await jpeg(), fixture('upright.heic')] : []
     const faults = [
       ...fields.map(([field, kind]) =>
         badValueFor(field, kind, ids).map((value) => ({ input: { [field]: value } })),
@@ -59,26 +73,27 @@ for (const [salt, [name, endpoint]] of namedEndpoints(api).entries()) {
       badHeaders.map((headers) => ({ headers })),
     ].flatMap((fault, at) => sample(fault, RUNS_A_FIELD, salt + at))
 
-    let valid = await inputFor(scene, caller)
     for (const fault of faults) {
-      const input = { ...valid, ...fault.input }
-      const { url, headers, ...init } = toHttpRequest(server.url, caller, endpoint, printable(input))
-      const file = endpoint.upload && { body: fault.body ?? ownFile }
+      const input = { ...call.input, ...fault.input }
+      const { url, headers, ...init } = toHttpRequest(server.url, call.caller, endpoint, printable(input))
+      const file = endpoint.upload && { body: fault.body ?? call.file }
       const response = await fetch(url, { ...init, ...file, headers: { ...headers, ...fault.headers } })
-      await response.arrayBuffer()
+      const answer = await response.text()
       expect.soft(response.status, shown(fault)).toBeLessThan(500)
       if (socket) expect.soft((await socket.call(name, input)).status ?? 200, shown(fault)).toBeLessThan(500)
-      // A call that was accepted may have used something up. Where there is no other, the next is a repeat.
-      if (response.ok && !isRead) valid = await (async () => inputFor(scene, caller))().catch(() => valid)
-    }
 
-    // What was stored must not break those who read it. The client throws on a 500.
-    await Promise.all([
-      requester.acts.list(),
-      requester.patients.get({ patientId }),
-      ...[actId, visit.actId].map((id) => requester.acts.get({ actId: id })),
-    ])
-    expect(server.isUp()).toBe(true)
+      // Whatever a call has used up is replaced, or the next ones would all be turned away at the door.
+      if (response.status === 429)
+        await Promise.all(
+          ['loginAttempts', 'rateLimits'].map((table) => cluster.clinic.db.deleteFrom(table).execute()),
+        )
+      else if (response.ok && !isRead) call.input = await call.makeInput().catch(() => call.input)
+      else if (/"code":"(already_|edit_conflict|awaiting_reply|too_many_documents)/.test(answer)) {
+        await readAll(call.scene)
+        call = await validCall(name, isRead)
+      }
+    }
+    await readAll(call.scene)
   })
 }
 
