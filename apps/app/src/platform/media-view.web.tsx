@@ -1,33 +1,27 @@
-import { type ReactElement, useEffect, useEffectEvent, useRef } from 'react'
+import { type ReactElement, useEffect, useEffectEvent, useLayoutEffect, useRef } from 'react'
 import type { PictureProps, SoundProps } from './media-view'
+import { takePlayer } from './video-players'
 
 export function Picture({ stream, mirrored = false, party }: PictureProps): ReactElement {
-  const element = useRef<HTMLVideoElement>(null)
-  useEffect(() => {
-    const video = element.current
-    if (!video) return undefined
-    video.srcObject = stream
+  const frame = useRef<HTMLDivElement>(null)
+  useLayoutEffect(() => {
+    const video = takePlayer(stream)
+    Object.assign(video.style, { display: 'block', width: '100%', height: '100%', objectFit: 'contain' })
+    if (mirrored) video.style.transform = 'scaleX(-1)'
+    if (party) video.dataset.party = party
+    frame.current?.append(video)
+    // A browser may have held it back while it was outside the page.
+    video.play().catch(() => {})
     return () => {
+      video.remove()
       video.srcObject = null
     }
-  }, [stream])
+  }, [stream, mirrored, party])
 
   return (
-    // Without sound of its own, it may always play.
-    <video
-      ref={element}
-      autoPlay
-      muted
-      playsInline
-      disablePictureInPicture
-      data-party={party}
-      style={{
-        position: 'absolute',
-        width: '100%',
-        height: '100%',
-        objectFit: 'contain',
-        transform: mirrored ? 'scaleX(-1)' : undefined,
-      }}
+    <div
+      ref={frame}
+      style={{ position: 'absolute', inset: 0 }}
     />
   )
 }

@@ -3,6 +3,7 @@ import { SECOND } from '@telemed/domain/time'
 import type { LinkQuality, Participant } from './call-service'
 import { createLinkWatch, sampleOf } from './link-watch'
 import type { Rtc } from './rtc'
+import { createStandby, type Standby } from './standby'
 
 const RESTART_EVERY_MS = 4 * SECOND
 /** A first connection through a relay can take longer than a restart. */
@@ -51,6 +52,7 @@ interface Link {
   id: string
   connection: RTCPeerConnection
   heartbeat: RTCDataChannel
+  standby: Standby
 }
 
 function readSending(heartbeat: string): Sending | null {
@@ -108,7 +110,7 @@ export function createPeer(options: PeerOptions): Peer {
       theirs = readSending(data) ?? theirs
       onChange()
     }
-    link = { id, connection, heartbeat }
+    link = { id, connection, heartbeat, standby: createStandby(rtc, connection) }
     return link
   }
 
@@ -119,6 +121,7 @@ export function createPeer(options: PeerOptions): Peer {
     for (const { sender, receiver } of link?.connection.getTransceivers() ?? []) {
       sender.replaceTrack(mayExchange ? tracks[receiver.track.kind as Kind] : null).catch(() => {})
     }
+    link?.standby(mayExchange)
     beat()
   }
 
@@ -165,6 +168,7 @@ export function createPeer(options: PeerOptions): Peer {
   const isUp = (): boolean => ['good', 'poor'].includes(watch.quality())
 
   async function tick(): Promise<void> {
+    link?.standby(mayExchange)
     beat()
     // Requests that queue up on a busy device would be answered alike, which would look like silence.
     if (isSampling) return

@@ -5,4 +5,6 @@ export interface Rtc {
   getUserMedia(constraints: MediaStreamConstraints): Promise<MediaStream>
   /** Ends a local track, and gives its device back. */
   release(track: MediaStreamTrack): void
+  /** A track that has nothing of the camera, and gives one blank frame at each call. See `standby.ts`. */
+  blankPicture?(): MediaStreamTrack | null
 }
