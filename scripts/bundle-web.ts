@@ -85,7 +85,12 @@ async function bundle(entry: string, options: OutputOptions): Promise<string> {
     },
     // Libraries say "use client", which means nothing outside a server's rendering.
     checks: { moduleLevelDirective: false },
-    output: { minify: true, comments: { annotation: false, jsdoc: false }, hashCharacters: 'base36', ...options },
+    output: {
+      minify: true,
+      comments: { annotation: false, jsdoc: false },
+      hashCharacters: 'base36',
+      ...options,
+    },
   })
   return `/${output[0].fileName}`
 }

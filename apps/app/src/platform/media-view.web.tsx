@@ -18,12 +18,7 @@ export function Picture({ stream, mirrored = false, party }: PictureProps): Reac
     }
   }, [stream, mirrored, party])
 
-  return (
-    <div
-      ref={frame}
-      style={{ position: 'absolute', inset: 0 }}
-    />
-  )
+  return <div ref={frame} style={{ position: 'absolute', inset: 0 }} />
 }
 
 export function Sound({ stream, party, onBlocked }: SoundProps): ReactElement | null {
