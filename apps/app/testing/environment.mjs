@@ -3,7 +3,7 @@ import ReactNativeEnvironment from '@react-native/jest-preset/jest/react-native-
 import initSqlJs from 'sql.js'
 import { register } from 'tsx/esm/api'
 
-const TOOLS = ['clinic', 'consultations', 'files', 'second-factor', 'stand-ins/bugsnag']
+const TOOLS = ['clinic', 'consultations', 'files', 'second-factor', 'stand-ins/bugsnag', 'planted']
 let host
 
 async function loadHost() {

@@ -2,14 +2,19 @@ import { afterEach, beforeEach } from '@jest/globals'
 import type * as Clinics from '../../server/testing/clinic'
 import type * as Consultations from '../../server/testing/consultations'
 import type * as Files from '../../server/testing/files'
+import type * as Planted from '../../server/testing/planted'
 import type * as Factors from '../../server/testing/second-factor'
 import type * as Bugsnag from '../../server/testing/stand-ins/bugsnag'
 import { closeApp, launchApp } from './phone'
 import { heading, signIn } from './steps'
 
 /** The server's test tools. They are loaded outside the phone's realm, so they cannot be imported. */
-export const server: typeof Clinics & typeof Consultations & typeof Files & typeof Factors & typeof Bugsnag =
-  globalThis.host.server
+export const server: typeof Clinics &
+  typeof Consultations &
+  typeof Files &
+  typeof Factors &
+  typeof Bugsnag &
+  typeof Planted = globalThis.host.server
 
 /** Each test has a real server of its own, and a phone whose app was built for it. */
 export let clinic: Clinics.Clinic

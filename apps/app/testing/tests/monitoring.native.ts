@@ -1,7 +1,6 @@
 import { Buffer } from 'node:buffer'
 import { afterEach, beforeEach, expect, jest, test } from '@jest/globals'
 import { must } from '@telemed/client/result'
-import { leaksIn, PLANTED, POSING_MESSAGE } from '../../../server/testing/planted'
 import { network, setAirplaneMode } from '../network'
 import { closeApp, launchApp } from '../phone'
 import { disk } from '../replaced/expo-file-system'
@@ -9,6 +8,8 @@ import { keychain } from '../replaced/expo-secure-store'
 import { storedText } from '../replaced/expo-sqlite'
 import { clinic, launchAs, server } from '../server'
 import { eventually, field, fill, heading, press, signIn, text } from '../steps'
+
+const { leaksIn, PLANTED, POSING_MESSAGE } = server
 
 let bugsnag: Awaited<ReturnType<typeof server.bugsnagStandIn>>
 /** React Native's own handler, which ends the app. It notes what is on the disk at that moment. */
