@@ -71,8 +71,16 @@ export function actLetter(act: SignedAct, reader: Reader): Letter {
       { kind: 'text', text: act.report, signature: signatureOf(author, at, reader) },
     ]),
     ...addendumBlocks(act, reader, 'heading'),
-    ...section(words.course, [{ kind: 'facts', facts: courseFacts(act, reader) }]),
-    ...section(words.documents, documents.length > 0 ? documents : [{ kind: 'text', text: words.none }]),
+    ...section(words.course, [
+      {
+        kind: 'facts',
+        facts: [
+          ...courseFacts(act, reader),
+          ...facts([[words.documents, documents.length > 0 ? null : words.none]]),
+        ],
+      },
+    ]),
+    ...section(words.documents, documents),
   ]
   return letterAbout(patient, { title, author, id: act.id }, blocks, reader)
 }

@@ -3,6 +3,7 @@ import type { CalendarDate } from '@telemed/domain/calendar-date'
 import { withFirstOfMonth } from '@telemed/domain/french'
 import type { Language } from '@telemed/domain/language'
 import type { Instant } from '@telemed/domain/time'
+import { USUAL_TIME_ZONE } from '@telemed/domain/time-zone'
 import { person } from '#core/people'
 import type { QueryContext } from '#core/route'
 import { WORDING, type Wording } from './wording'
@@ -27,7 +28,7 @@ const LOCALES: Record<Language, string> = { en: 'en-GB', fr: 'fr-FR' }
 
 export function createReader(
   known: Pick<Reader, 'person' | 'now' | 'origin' | 'language'>,
-  timeZone?: string,
+  timeZone: string = USUAL_TIME_ZONE,
 ): Reader {
   const locale = LOCALES[known.language]
   const day = { day: 'numeric', month: 'long', year: 'numeric' } as const
@@ -48,7 +49,7 @@ export function createReader(
   }
 }
 
-/** Unless asked otherwise, the account's language and the server's time zone. */
+/** Unless asked otherwise, the account's language and the usual time zone. */
 export async function readerOf(
   { db, me, now, origin }: QueryContext,
   wishes: { language?: string | null; timeZone?: string | null },
