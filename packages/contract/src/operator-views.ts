@@ -67,7 +67,7 @@ export type UnansweredView = InferType<typeof unansweredView>
 export const deliveryView = view.shape({
   number: view.count,
   kind: view.oneOf(['mail', 'phonePush', 'browserPush']),
-  /** The address of the account that it is for. Null for a patient. A job that is given up forgets its recipient. */
+  /** The address of the account that it is for. Null for a patient. */
   recipient: view.text.nullable(),
   isForPatient: view.flag,
   /** The code of the last failure, such as `SMTP 550`. Null if it has not been tried. */

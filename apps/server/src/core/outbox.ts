@@ -64,6 +64,17 @@ export async function discard(db: Database, ids: number[]): Promise<void> {
   if (ids.length > 0) await db.deleteFrom('outbox').where(sql<boolean>`id = any(${ids})`).execute()
 }
 
+/** The account that a row of the outbox is for. Null for a patient. */
+export const JOB_ACCOUNT = sql<string | null>`coalesce((outbox.job ->> 'accountId')::uuid,
+  (select recipient_id from notifications
+    where id = (coalesce(outbox.job -> 'push', outbox.job) ->> 'notificationId')::uuid),
+  (select account_id from push_devices
+    where id = (coalesce(outbox.job -> 'push', outbox.job) ->> 'deviceId')::uuid))`
+
+/** All that stays of a job that is given up. A mail can hold a patient's address, or a link that signs someone in. */
+const REMAINS = sql`jsonb_strip_nulls(jsonb_build_object(
+  'kind', outbox.job -> 'kind', 'accountId', ${JOB_ACCOUNT}, 'isForPatient', outbox.job -> 'isForPatient'))`
+
 const sweepName = (kind: Job['kind']): string => `outbox.${kind}`
 
 export function nudgeOutbox(tx: Tx, kind: Job['kind']): void {
@@ -152,15 +163,14 @@ async function attempt<Kind extends Job['kind']>(
       const final = outcome.isFinal || attempts >= MAX_ATTEMPTS
       const waitMs = Math.min(HOUR, Math.max(outcome.waitMs ?? 0, retryMs * 2 ** (attempts - 1)))
       log.warn({ job: id, kind, failure, attempts, final }, 'A delivery failed')
-      // A mail can hold a patient's address, or a link that signs someone in.
-      const rest = final ? { job: { kind } } : { job, runAt: after(clock.now(), waitMs) }
-      kept.push({ id, attempts, failure, ...rest })
+      kept.push({ id, attempts, failure, ...(!final && { job, runAt: after(clock.now(), waitMs) }) })
     }
   }
 
   await discard(db, doneIds)
   if (kept.length === 0) return
-  await sql`update outbox set job = kept.job, run_at = kept."runAt", attempts = kept.attempts, failure = kept.failure
+  await sql`update outbox set job = coalesce(kept.job, ${REMAINS}),
+      run_at = kept."runAt", attempts = kept.attempts, failure = kept.failure
     from jsonb_to_recordset(${JSON.stringify(kept)})
       as kept(id bigint, job jsonb, "runAt" timestamptz, attempts integer, failure text)
     where outbox.id = kept.id`.execute(db)

@@ -27,8 +27,8 @@ const useTexts = defineTexts({
     'Chaque envoi est retenté automatiquement. Une fois la cause corrigée, inutile d’attendre.',
   ],
   failedHelp: [
-    'These were refused for good, or failed too often. Their content and recipient were erased, so they cannot be sent again.',
-    'Ces envois ont été refusés définitivement, ou ont trop souvent échoué. Leur contenu et leur destinataire sont effacés : ils ne peuvent pas être renvoyés.',
+    'These were refused for good, or failed too often. Their content was erased, so they cannot be sent again: tell the person another way.',
+    'Ces envois ont été refusés définitivement, ou ont trop souvent échoué. Leur contenu est effacé et ne peut pas être renvoyé. Prévenez la personne par un autre moyen.',
   ],
   mail: ['E-mail', 'E-mail'],
   phonePush: ['Phone notification', 'Notification mobile'],

@@ -58,5 +58,5 @@ export async function mailAccount(
     .where('id', '=', accountId)
     .executeTakeFirstOrThrow()
   const [subject, ...paragraphs] = MAILS[kind][language](link)
-  await enqueue(tx, { kind: 'mail', mail: { to: email, subject, text: paragraphs.join('\n\n') } })
+  await enqueue(tx, { kind: 'mail', accountId, mail: { to: email, subject, text: paragraphs.join('\n\n') } })
 }

@@ -2,7 +2,7 @@ import { operator } from '@telemed/contract/operator'
 import type { DeliveryView } from '@telemed/contract/operator-views'
 import { after, type Instant, MINUTE } from '@telemed/domain/time'
 import { type RawBuilder, sql } from 'kysely'
-import { nudgeOutbox } from '#core/outbox'
+import { JOB_ACCOUNT, nudgeOutbox } from '#core/outbox'
 import { PAGE_SIZE, pageOf, positionOf } from '#core/paging'
 import { command, query } from '#core/route'
 import { PATIENT_SUBJECTS } from '#features/acts/consultations/patient-mail'
@@ -24,13 +24,12 @@ export function isDelayed(now: Instant): RawBuilder<boolean> {
 }
 
 /** A patient's address may also be an account's, so the address alone cannot tell. */
-const IS_FOR_PATIENT = sql<boolean>`coalesce(job #>> '{mail,subject}' = any(${PATIENT_SUBJECTS}), false)`
+const IS_FOR_PATIENT = sql<boolean>`coalesce(
+  (job -> 'isForPatient')::boolean, job #>> '{mail,subject}' = any(${PATIENT_SUBJECTS}), false)`
 
 /** Read from the accounts, so that no other address can come out. */
-const RECIPIENT = sql<string | null>`(select email from accounts where id = coalesce(
-  (select id from accounts where email = job #>> '{mail,to}' and not ${IS_FOR_PATIENT}),
-  (select recipient_id from notifications where id = (job ->> 'notificationId')::uuid),
-  (select account_id from push_devices where id = (coalesce(job -> 'push', job) ->> 'deviceId')::uuid)))`
+const RECIPIENT = sql<string | null>`(select email from accounts where id = coalesce(${JOB_ACCOUNT},
+  (select id from accounts where email = job #>> '{mail,to}' and not ${IS_FOR_PATIENT})))`
 
 export const listDeliveries = query(operator.deliveries, async ({ db, now }, { group, after: cursor }) => {
   const rows = await db

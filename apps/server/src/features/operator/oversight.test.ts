@@ -140,7 +140,9 @@ test('mail that the mail server puts off or refuses is listed without patients, 
       { kind: 'mail', recipient: gp.email, isForPatient: false, failure: 'EENVELOPE', attempts: 1 },
       { kind: 'mail', recipient: null, isForPatient: true },
     ])
-    expect(failed).toMatchObject([{ recipient: null, failure: 'SMTP 550', nextTryAt: null }])
+    expect(failed).toMatchObject([
+      { recipient: null, isForPatient: true, failure: 'SMTP 550', nextTryAt: null },
+    ])
     expect(JSON.stringify([delayed, failed])).not.toMatch(/ana\.|patient\.test|appointment|token/)
 
     await must(operator.retryDeliveries())
@@ -153,6 +155,14 @@ test('mail that the mail server puts off or refuses is listed without patients, 
       [],
       [gp.email, ana.email],
       failed,
+    ])
+
+    refusals.code = 550
+    await must(clinic.stranger.accounts.requestReset({ email: gp.email }))
+    await expect.poll(() => list('failed')).toMatchObject([{ recipient: gp.email }, ...failed])
+    expect(await clinic.db.selectFrom('outbox').select('job').orderBy('id').execute()).toEqual([
+      { job: { kind: 'mail', isForPatient: true } },
+      { job: { kind: 'mail', accountId: gp.id } },
     ])
   } finally {
     await clinic.close()

@@ -87,8 +87,8 @@ test('Expo: tickets and receipts drop a token that is gone, resend what came too
   expo.receiptErrors.delete(hurried.token)
   await clinic.advance(DAY)
   expect((await givenUp(clinic)).sort()).toEqual([
-    [{ kind: 'expoReceipt' }, 'InvalidCredentials'],
-    [{ kind: 'expoReceipt' }, 'no_receipt'],
+    [{ kind: 'expoReceipt', accountId: expect.any(String) }, 'InvalidCredentials'],
+    [{ kind: 'expoReceipt', accountId: expect.any(String) }, 'no_receipt'],
   ])
 })
 
@@ -163,8 +163,8 @@ test('Web Push: an ended subscription is deleted, a busy service is waited for, 
   await browser.ask()
   await browser.ask()
   expect(await givenUp(clinic)).toEqual([
-    [{ kind: 'webPush' }, 'HTTP 307'],
-    [{ kind: 'webPush' }, 'HTTP 413'],
+    [{ kind: 'webPush', accountId: expect.any(String) }, 'HTTP 307'],
+    [{ kind: 'webPush', accountId: expect.any(String) }, 'HTTP 413'],
   ])
   expect(web.transcript()).not.toContain('elsewhere')
 
@@ -185,7 +185,7 @@ test('news of a waiting patient is not delivered once it is stale', async ({ cli
   await clinic.advance(11 * MINUTE)
 
   expect(browser.texts()).toEqual([])
-  expect(await givenUp(clinic)).toEqual([[{ kind: 'webPush' }, 'HTTP 503']])
+  expect(await givenUp(clinic)).toEqual([[{ kind: 'webPush', accountId: expect.any(String) }, 'HTTP 503']])
 })
 
 test('a service that hangs holds up no other', async ({ clinic }) => {

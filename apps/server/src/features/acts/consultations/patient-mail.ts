@@ -55,7 +55,7 @@ const WORDING: Record<Language, Wording> = {
   },
 }
 
-/** What tells a queued mail to a patient from one to an account. */
+/** What tells a mail that 0.1.0 queued for a patient from one to an account. */
 export const PATIENT_SUBJECTS: string[] = Object.values(WORDING).flatMap(({ subjects }) =>
   Object.values(subjects),
 )
@@ -97,6 +97,7 @@ export async function mailPatient(
   const mail = { to: patientEmail, subject: subjects[occasion], text }
   await enqueue(tx, {
     kind: 'mail',
+    isForPatient: true,
     mail: occasion === 'reminder' ? mail : { ...mail, calendar: calendar.toString() },
   })
 }

@@ -14,8 +14,14 @@ export type PushJob<Kind extends PushKind = PushKind> = {
   )
 }[Kind]
 
+/** Whom a job is for, without their address. A mail that 0.1.0 queued has neither. */
+interface Addressee {
+  accountId?: string
+  isForPatient?: true
+}
+
 export type Job =
-  | { kind: 'mail'; mail: Mail }
+  | ({ kind: 'mail'; mail: Mail } & Addressee)
   | { kind: 'urgentMail'; notificationId: string }
   | PushJob
   | { kind: 'expoReceipt'; ticketId: string; push: PushJob<'expoPush'>; sentAt: Instant }
@@ -23,8 +29,8 @@ export type Job =
 export interface DeliveryTables {
   outbox: {
     id: GeneratedAlways<number>
-    /** Only its kind is kept once it has failed for good. */
-    job: Job | Pick<Job, 'kind'>
+    /** Only its kind and addressee are kept once it has failed for good. */
+    job: Job | (Pick<Job, 'kind'> & Addressee)
     attempts: Generated<number>
     /** Null once the job has failed for good. */
     runAt: Instant | null
