@@ -9,7 +9,11 @@ const PHONES = ['scripts/**/*.phones.test.ts']
 
 const INSTALL = ['apps/server/**/*.install.test.ts']
 
-const server = (engine: string, exclude: string[] = []) => ({
+export const unit = {
+  test: { name: 'unit', include: UNIT, exclude: [...configDefaults.exclude, ...PHONES], testTimeout: 60_000 },
+}
+
+export const server = (engine: string, exclude: string[] = []) => ({
   test: {
     name: engine,
     include: ['apps/server/**/*.test.ts'],
@@ -29,14 +33,7 @@ export default defineConfig({
   test: {
     maxWorkers: Math.min(availableParallelism(), 8),
     projects: [
-      {
-        test: {
-          name: 'unit',
-          include: UNIT,
-          exclude: [...configDefaults.exclude, ...PHONES],
-          testTimeout: 60_000,
-        },
-      },
+      unit,
       { test: { name: 'phones', include: PHONES, testTimeout: 600_000 } },
       { test: { name: 'install', include: INSTALL, testTimeout: 1_200_000 } },
       server('embedded', ['**/*.postgres.test.ts']),
