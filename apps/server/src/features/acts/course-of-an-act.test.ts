@@ -92,14 +92,14 @@ test('an unanswered request expires at its deadline, and the requester is told o
   const { gp, actId } = await requested(clinic)
 
   await clinic.advance(DAY - MINUTE)
-  expect(await kinds(gp)).toEqual([])
+  expect(await kinds(gp)).toEqual(['still_unanswered'])
   await clinic.advance(HOUR)
   await clinic.advance(HOUR)
 
   const act = await must(gp.acts.get({ actId }))
   expect(act).toMatchObject({ status: 'expired', closedAt: act.dueAt })
   expect(act.audit.filter(({ action }) => action === 'expired')).toMatchObject([{ actor: null }])
-  expect(await kinds(gp)).toEqual(['expertise_expired'])
+  expect(await kinds(gp)).toEqual(['still_unanswered', 'expertise_expired'])
 })
 
 test('one sweep records more expiries than one batch holds', async ({ clinic }) => {
