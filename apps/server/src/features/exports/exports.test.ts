@@ -161,7 +161,7 @@ test('the PDF of a consultation is in the account’s language, and no export ho
   expect(info.Language).toBe('fr')
   for (const part of [
     'Compte rendu de téléconsultation assistée',
-    'Ines Test Infirmier(ère) · RPPS',
+    'Ines Test Infirmier ou infirmière · RPPS',
     'Tension 130/80 mmHg Pouls 72/min Température 37,5 °C Saturation 96 % Poids 70,4 kg Douleur 0/10 Glycémie 1,26 g/L',
     'Connexion perdue pendant 12 s, puis rétablie',
     'Début de l’appel',
