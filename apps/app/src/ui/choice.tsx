@@ -104,6 +104,8 @@ export interface Option<Value> {
   value: Value
   label: string
   hint?: string
+  /** Of the label, where it is not the page's own. */
+  language?: string
 }
 
 interface ChoiceProps<Value> extends Omit<ControlProps<NoInfer<Value> | undefined>, 'onChange'> {
@@ -174,7 +176,7 @@ export function Choice<Value extends string | number>({
                     },
               ]}
             >
-              <Text centered strong color={isChosen ? 'primary' : 'text'}>
+              <Text centered strong color={isChosen ? 'primary' : 'text'} language={option.language}>
                 {option.label}
               </Text>
               {option.hint ? (

@@ -16,8 +16,8 @@ import { useAccountTexts } from './texts'
 import { useSignOut } from './use-sign-out'
 
 const LANGUAGE_OPTIONS = [
-  { value: 'en' as const, label: 'English' },
-  { value: 'fr' as const, label: 'Français' },
+  { value: 'en' as const, label: 'English', language: 'en' },
+  { value: 'fr' as const, label: 'Français', language: 'fr' },
 ]
 
 export function AccountSettings(): ReactElement {

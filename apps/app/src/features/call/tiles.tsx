@@ -48,7 +48,7 @@ export function PartyTile({ participant, name, isLarge }: PartyTileProps): React
             {name}
           </Text>
           {link === 'good' && (
-            <View role="img" aria-label={t.good}>
+            <View accessible role="img" aria-label={t.good}>
               <Icon glyph={Signal} color="success" size={16} />
             </View>
           )}
