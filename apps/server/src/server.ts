@@ -1,6 +1,7 @@
 import type { AddressInfo } from 'node:net'
 import { setTimeout as sleep } from 'node:timers/promises'
 import { SECOND } from '@telemed/domain/time'
+import { CONSOLE_ID } from '#core/audit'
 import type { Feature } from '#core/feature'
 import { createApp } from '#core/http/app'
 import type { Console } from '#core/http/mount'
@@ -60,8 +61,6 @@ const FEATURES: Feature[] = [
   pushesFeature,
 ]
 
-/** The actor in the audit trail of what was done from the command line. */
-const CONSOLE_ID = '00000000-0000-0000-0000-000000000000'
 /** Requests still unfinished this long after a stop are cut. */
 const DRAIN_MS = 10_000
 

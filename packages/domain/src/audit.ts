@@ -54,6 +54,7 @@ export type AuditAction =
   | SecondFactorAction
   | 'devices_signed_out'
   | 'directory_imported'
+  | 'backup_started'
   | 'document_uploaded'
   | 'document_deleted'
   | 'document_shared'

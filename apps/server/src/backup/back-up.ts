@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto'
 import type { Encrypter } from 'age-encryption'
+import { type AuditRow, auditInsert, CONSOLE_ID } from '#core/audit'
 import { systemClock } from '#platform/clock'
 import { VERSION } from '#platform/installation'
 import { StartupError } from '#platform/startup-error'
@@ -29,6 +30,11 @@ export async function backUp(
   encrypter: Encrypter,
   progress: Progress,
 ): Promise<Summary> {
+  const id = randomUUID()
+  // First, so that nothing is read without it, and so that the backup holds its own row.
+  const started: AuditRow = { id, action: 'backup_started', at: systemClock.now(), actorId: CONSOLE_ID }
+  await auditInsert(link.db, JSON.stringify([started])).execute()
+
   const tables = await readTables(link.query)
   const snapshot = await takeSnapshot(link, tables)
   const takenAt = systemClock.now()
@@ -46,7 +52,6 @@ export async function backUp(
     }
   }
   async function* entries(): AsyncGenerator<Entry> {
-    const id = randomUUID()
     yield jsonEntry(MANIFEST, {
       format: FORMAT,
       id,

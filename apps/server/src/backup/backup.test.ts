@@ -4,18 +4,22 @@ import { copyFile, mkdir, readdir, readFile, rm, writeFile } from 'node:fs/promi
 import { join } from 'node:path'
 import { Readable } from 'node:stream'
 import { must } from '@telemed/client/result'
-import { onTestFinished } from 'vitest'
+import { onTestFinished, vi } from 'vitest'
+import { CONSOLE_ID } from '#core/audit'
 import { enterDoor } from '#platform/database/embedded-door'
 import { openLink } from '#platform/database/link'
 import { migrate } from '#platform/database/migrate'
 import { decrypterWith, encrypterTo } from '#platform/files/age-streams'
 import { StoreUnavailable } from '#platform/files/file-store'
 import { alterFile, configOf, linkTo, safe } from '#testing/backups'
-import { openClinic } from '#testing/clinic'
+import { checkedClient } from '#testing/checked-client'
+import { openClinic, outcome, PASSWORD } from '#testing/clinic'
 import { jpeg, pdf } from '#testing/files'
 import { launch, newPlace, telemed } from '#testing/process'
+import { enrol } from '#testing/second-factor'
 import { engine, expect, test } from '#testing/test'
-import { offerConsole } from '../cli/console'
+import { asOperator, offerConsole, withInstance } from '../cli/console'
+import { startServer } from '../server'
 import { readArchive, writeArchive } from './archive'
 import { backUp } from './back-up'
 import { openInstance } from './instance'
@@ -184,6 +188,46 @@ test('a restore needs an empty place, can be run again after a failure, and ends
     }
     await expect(restore(config, link, backup, { progress: quietly })).rejects.toThrow('already holds data')
   })
+})
+
+test('a backup is in the audit trail, and a second factor holds after its restore', async ({ clinic }) => {
+  const [ana] = await clinic.verified('ana')
+  const factor = await enrol(clinic, ana)
+  const backup = await (await backUpClinic(clinic)).open()
+  const place = await newPlace()
+  await restoreInto(place, backup)
+  const { clock, log } = clinic.server.services
+  const config = { ...configOf(place), port: 0 }
+  const restored = await startServer({ config, clock, log, onFatal: expect.unreachable, sweeps: false })
+  onTestFinished(restored.close)
+
+  for (const db of [clinic.db, restored.services.db]) {
+    const row = db
+      .selectFrom('auditEvents')
+      .select(['action', 'actorId'])
+      .where('id', '=', backup.manifest.id)
+    expect(await row.execute()).toEqual([{ action: 'backup_started', actorId: CONSOLE_ID }])
+  }
+  const { sessions } = checkedClient(() => restored.url)
+  const outcomes = []
+  for (const code of [undefined, factor.first, factor.next(), factor.recoveryCodes[0]])
+    outcomes.push(outcome(await sessions.create({ email: ana.email, password: PASSWORD, code })))
+  expect(outcomes).toEqual(['code_required', 'wrong_code', 'ok', 'ok'])
+})
+
+test('only the owner of the data folder may run a command that writes there', async ({ clinic }) => {
+  const flags = { data: clinic.storage.dataDir }
+  const refusal = 'Run this as the user who runs the server'
+  await offerConsole(clinic.server)
+  vi.stubEnv('DATABASE_URL', clinic.storage.databaseUrl)
+  const otherUid = process.getuid() + 1
+  const uid = vi.spyOn(process, 'getuid').mockReturnValue(otherUid)
+  onTestFinished(() => void [uid.mockRestore(), vi.unstubAllEnvs()])
+
+  await expect(withInstance(flags, expect.unreachable)).rejects.toThrow(refusal)
+  await asOperator(flags, ({ operator }) => must(operator.search({})))
+  if (engine === 'embedded')
+    await clinic.restart(() => expect(asOperator(flags, expect.unreachable)).rejects.toThrow(refusal))
 })
 
 test('each kind of damage is named, and does not keep the rest out of a backup', async () => {

@@ -5,7 +5,13 @@ import { type Client, createClient } from '@telemed/client/client'
 import { SECOND } from '@telemed/domain/time'
 import { systemClock } from '#platform/clock'
 import { type Config, type Flags, readConfig } from '#platform/config'
-import { checkIsOwner, FolderInUse, isDataFolder, prepareDataFolder } from '#platform/data-folder'
+import {
+  checkIsFree,
+  checkIsOwner,
+  FolderInUse,
+  isDataFolder,
+  prepareDataFolder,
+} from '#platform/data-folder'
 import { type DoorAddress, enterDoor } from '#platform/database/embedded-door'
 import { type Link, linkOver, openLink } from '#platform/database/link'
 import { writeDurably } from '#platform/disk'
@@ -53,6 +59,11 @@ export async function asOperator(flags: Flags, work: (client: Client) => Promise
   const config = readInstanceConfig(flags)
   const { client, close } = await openOrJoin(
     async () => {
+      if (!config.databaseUrl) {
+        // Another user, such as root, may go through a running server, but must not open its database.
+        checkIsFree(config.dataDir)
+        checkIsOwner(config.dataDir)
+      }
       const server = await startOwnServer(config)
       return { client: clientOf(server), close: server.close }
     },

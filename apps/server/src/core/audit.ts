@@ -11,6 +11,9 @@ import type { QueryContext } from './route'
 import { perServer } from './services'
 import type { Tx } from './transaction'
 
+/** The actor of what was done from the command line. */
+export const CONSOLE_ID = '00000000-0000-0000-0000-000000000000'
+
 export interface AuditEntry {
   action: AuditAction
   actId?: string | null | undefined

@@ -65,8 +65,14 @@ function checkEngine({ dataDir, databaseUrl }: Config): void {
 /** The server could not read the private files that another user, such as root, would write there. */
 export function checkIsOwner(dataDir: string): void {
   const { uid } = statSync(join(dataDir, MARKER))
-  if (uid === process.getuid?.()) return
+  // Windows has no such ids.
+  if (!process.getuid || uid === process.getuid()) return
   throw new StartupError(`Run this as the user who runs the server and owns ${dataDir}, whose id is ${uid}.`)
+}
+
+/** Throws `FolderInUse`, and makes no file. */
+export function checkIsFree(dataDir: string): void {
+  if (existsSync(join(dataDir, 'lock'))) lockDataFolder(dataDir)()
 }
 
 /** The operating system holds the lock, and frees it when the process dies. Returns its release. */
