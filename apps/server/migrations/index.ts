@@ -11,6 +11,7 @@ import { clinicalLoop } from './010-clinical-loop'
 import { accessLog } from './011-exports'
 import { sharedCalls } from './012-shared-calls'
 import { billing } from './013-billing'
+import { formerMembers } from './014-former-members'
 
 /** Run in the order of their names. A released migration is never edited. */
 export const MIGRATIONS: Record<string, string> = {
@@ -27,4 +28,5 @@ export const MIGRATIONS: Record<string, string> = {
   '011-exports': accessLog,
   '012-shared-calls': sharedCalls,
   '013-billing': billing,
+  '014-former-members': formerMembers,
 }

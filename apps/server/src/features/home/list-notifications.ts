@@ -11,7 +11,10 @@ export const listNotifications = query(notifications.list, async (ctx, { after }
     .selectFrom('notifications')
     .leftJoin('acts', 'acts.id', 'notifications.actId')
     .leftJoin('networks', 'networks.id', 'notifications.networkId')
-    .select(['notifications.networkId', 'networks.name as networkName'])
+    .select((eb) => [
+      'notifications.networkId',
+      eb.fn.coalesce('networkName', 'networks.name').as('networkName'),
+    ])
     .select(['notifications.id', 'seq', 'kind', 'read', 'actId', 'notifications.createdAt'])
     .select([
       namedTo(ctx, 'notifications.actorId').as('actor'),

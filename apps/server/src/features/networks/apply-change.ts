@@ -52,6 +52,14 @@ export async function applyChange(
     tx.nudge(UNANSWERABLE_SWEEP)
   }
   await applyEffects(tx, { networkId, accountId: memberId }, effects)
+  if (!next.memberIds.includes(memberId)) {
+    await tx.db
+      .updateTable('notifications')
+      .set({ networkName: network.name })
+      .where('recipientId', '=', memberId)
+      .where('networkId', '=', networkId)
+      .execute()
+  }
   return { ...network, ...next }
 }
 

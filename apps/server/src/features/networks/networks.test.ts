@@ -125,6 +125,10 @@ test('a removed member loses the channel, its documents and its offers, and keep
 
   expect(await reach()).toEqual({ answers: ['not_found'], hits: 0, unread: 0, home: 1, keep: [taken.actId] })
   expect((await kinds(ana))[0]).toBe('network_removed')
+  const { name } = await must(gp.networks.get({ networkId }))
+  await must(gp.networks.rename({ networkId, name: 'Without Ana' }))
+  const told = (await must(ana.notifications.list())).items.filter((one) => one.networkId)
+  expect(told.map(({ networkName }) => networkName)).toEqual([name, name])
   await must(ana.acts.answer({ actId: taken.actId, report: 'Start apixaban.' }))
 })
 

@@ -46,6 +46,8 @@ export interface DeliveryTables {
     actorId: string | null
     actId: string | null
     networkId: string | null
+    /** Set when the recipient leaves the network. */
+    networkName: string | null
     read: Generated<boolean>
     createdAt: Instant
   }
