@@ -169,6 +169,9 @@ test('Home shows the next call as its only card, and ends today at the viewer’
     consultation(clinic, { from: gp, patientId: (await clinic.patient(gp, { lastName })).id, ...fields })
   const started = await book('Diallo', { inMinutes: 0 })
   ;(await joinRoom(clinic, gp.calls.ticket({ actId: started.actId }))).socket.close()
+  const assisted = await book('Durand', { inMinutes: 1, nurse })
+  await must(nurse.acts.accept({ actId: assisted.actId }))
+  ;(await joinRoom(clinic, nurse.calls.ticket({ actId: assisted.actId }))).socket.close()
   await clinic.advance(20 * MINUTE)
   const next = await book('Martin', { inMinutes: 5 })
   await book('Petit', { inMinutes: 120, nurse })
@@ -181,9 +184,12 @@ test('Home shows the next call as its only card, and ends today at the viewer’
   await expect(button(page, 'Join call')).toBeEnabled()
   await expect(group('Needs you')).toHaveText([
     /DIALLO.*Report due/,
+    /DURAND.*Nurse has joined/,
     /PETIT.*14:20 · Assisted.*Nurse pending/,
   ])
   await expect(group('Upcoming')).toHaveText([/KLEIN.*01:20/])
+  ;(await joinRoom(clinic, gp.calls.ticket({ actId: assisted.actId }))).socket.close()
+  await expect(group('Needs you').nth(1)).toHaveText(/DURAND.*Report due/)
 
   const patient = guestDevice(clinic)
   await must(patient.enter(next.code))

@@ -46,6 +46,8 @@ const summaryFields = {
   nurseStatus: view.oneOf(NURSE_STATUSES).nullable(),
   /** The patient is in the waiting room, or alone in the call. */
   guestWaiting: view.flag,
+  /** The nurse has started the consultation, and its requester has not been in the call yet. */
+  requesterAwaited: view.flag,
 }
 
 /** `patient` is null once the reader may no longer know who it is. */

@@ -12,6 +12,7 @@ import { useStatusTexts } from './texts'
 
 const useTexts = defineTexts({
   waiting: ['Patient is waiting', 'Le patient attend'],
+  nurseJoined: ['Nurse has joined', 'Démarrée par l’IDE'],
   reportDue: ['Report due', 'Compte rendu à faire'],
   nursePending: ['Nurse pending', 'IDE à confirmer'],
   nurseDeclined: ['Nurse declined', 'IDE à remplacer'],
@@ -24,6 +25,8 @@ export function ConsultationBadge({ act }: { act: ActSummary }): ReactElement {
   const statuses = useStatusTexts()
   const isNurse = act.role === 'nurse'
   if (act.guestWaiting) return <Badge tone="success" icon={UserCheck} label={texts.waiting} />
+  if (act.requesterAwaited && !isNurse)
+    return <Badge tone="success" icon={UserCheck} label={texts.nurseJoined} />
   if (act.status === 'in_progress')
     return isNurse ? (
       <Badge tone="info" icon={Video} label={statuses.in_progress} />

@@ -23,8 +23,8 @@ import { ReportDraft } from './report-draft'
 import { useConsultationTexts } from './step-texts'
 
 /** Whether closing comes before joining, as the page's main action. */
-export function isReportNext({ role, status, guestWaiting }: ActView): boolean {
-  return role === 'requester' && status === 'in_progress' && !guestWaiting
+export function isReportNext({ role, status, guestWaiting, requesterAwaited }: ActView): boolean {
+  return role === 'requester' && status === 'in_progress' && !guestWaiting && !requesterAwaited
 }
 
 /** The report of an open consultation. Signing it is what closes the act. */

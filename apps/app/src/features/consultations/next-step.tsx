@@ -34,6 +34,7 @@ function situationOf(act: ActView, now: Instant): string {
   if (act.role === 'nurse' && act.nurseStatus === 'declined') return 'nurse.declined'
   if (status === 'cancelled' || status === 'expired') return status
   if (act.guestWaiting && !whyNotJoin(act, now)) return 'waiting'
+  if (act.requesterAwaited && act.role === 'requester') return 'requester.awaited'
   return `${act.role}.${status === 'scheduled' ? (act.nurseStatus ?? status) : status}`
 }
 

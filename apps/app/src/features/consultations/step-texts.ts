@@ -17,6 +17,10 @@ export const useSituationTexts = defineTexts<Record<string, Named>>({
     (name) => `${name} cannot assist. Choose another nurse.`,
     (name) => `${name} ne peut pas assister le patient. Choisissez quelqu’un d’autre.`,
   ],
+  'requester.awaited': [
+    (name) => `${name} has started the consultation. Join the call.`,
+    (name) => `${name} a démarré la consultation. Rejoignez l’appel.`,
+  ],
   'requester.in_progress': [
     () => 'The consultation has started. Sign the report to close it.',
     () => 'La consultation a commencé. Signez le compte rendu pour la clôturer.',

@@ -82,6 +82,7 @@ export function consultationColumns(
   AliasedRawBuilder<Instant | null, 'scheduledAt'>,
   AliasedRawBuilder<ActSummary['nurse'], 'nurse'>,
   AliasedRawBuilder<boolean, 'guestWaiting'>,
+  AliasedRawBuilder<boolean, 'requesterAwaited'>,
 ] {
   return [
     sql<Instant | null>`case when acts.type <> 'expertise' then ${instant('acts.dueAt')} end`.as(
@@ -91,6 +92,10 @@ export function consultationColumns(
     sql<boolean>`(acts.type <> 'expertise' and ${seesCase(viewer)} and coalesce(
       (select waiting_until > ${viewer.now} from invitations where act_id = acts.id), false)) is true`.as(
       'guestWaiting',
+    ),
+    sql<boolean>`(acts.type = 'assisted' and acts.status = 'in_progress' and not exists (select from audit_events
+      where act_id = acts.id and action = 'joined' and actor_id = acts.requester_id offset 0))`.as(
+      'requesterAwaited',
     ),
   ]
 }
