@@ -204,6 +204,9 @@ test('a declined request is sent again to an advice line, after a look at who is
   await must(
     ana.acts.attach({ actId, documentIds: [(await clinic.document(ana, null, pdf(), 'Hers.pdf')).id] }),
   )
+  const inquiryId = crypto.randomUUID()
+  await must(ana.acts.askBack({ actId, id: inquiryId, question: 'Since when?' }))
+  await must(paul.acts.reply({ actId, inquiryId, reply: 'Mr Bernard says since May.' }))
   await must(ana.acts.decline({ actId, reason: 'Not my field' }))
 
   const away = await visit(ben, '/profile')

@@ -73,6 +73,7 @@ test('a GP replies, sends a declined request again to an advice line, and create
   await fill('Search by competence or name', 'rhythm line')
   await press(/^Rhythm line/)
   await text('A 12-lead ECG')
+  await press('Add my earlier replies')
   await press('The patient consents to this request', 'checkbox')
   await press('Send request')
   await text('Waiting for Rhythm line')

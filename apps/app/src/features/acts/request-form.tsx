@@ -54,6 +54,8 @@ export interface RequestFormProps {
   patientId: string
   /** The expert whom an earlier request went to in vain, and who is not suggested. */
   askedBefore?: string | null
+  /** What was asked and replied in that request. */
+  exchanges?: string
   onSent(actId: string): void
   onOpenDocument(documentId: string): void
 }
@@ -79,6 +81,7 @@ function Fields({
   draft,
   patientId,
   askedBefore,
+  exchanges,
   onSent,
   onOpenDocument,
 }: RequestFormProps & { draft: Draft<Request> }): ReactElement {
@@ -137,6 +140,19 @@ function Fields({
         multiline
         hint={texts.questionHint([...question].length, QUESTION_LENGTH.max.toLocaleString(language))}
       />
+      {network && (
+        <Text size="small" color="muted">
+          {texts.membersRead}
+        </Text>
+      )}
+      {!!exchanges && !question.includes(exchanges) && (
+        <Inline>
+          <Button
+            label={texts.addReplies}
+            onPress={() => form.field('question').onChange(`${question.trimEnd()}\n\n${exchanges}`)}
+          />
+        </Inline>
+      )}
       <Stack gap={8}>
         <Choice
           {...form.field('urgency')}

@@ -1,4 +1,4 @@
-import { type ActView, QUESTION_LENGTH } from '@telemed/contract/acts'
+import type { ActView } from '@telemed/contract/acts'
 import { draftKeys } from '@telemed/contract/drafts'
 import type { ReactElement } from 'react'
 import { client } from '@/data/client'
@@ -7,17 +7,18 @@ import { Loaded } from '@/ui/states'
 import { blankRequest, DraftedRequest, type Request, type RequestFormProps } from './request-form'
 
 /** The consent is asked again, since it was given for someone else. Only its owner shares a document onward. */
-function carriedOver({ question, inquiries, urgency, documents, requesterId }: ActView): Request {
-  const exchanges = inquiries.flatMap((inquiry) =>
-    inquiry.reply ? [`${inquiry.question}\n${inquiry.reply}`] : [],
-  )
-  const whole = [question, ...exchanges].join('\n\n')
+function carriedOver({ question, urgency, documents, requesterId }: ActView): Request {
   return {
     ...blankRequest(),
-    question: [...whole].length <= QUESTION_LENGTH.max ? whole : question,
+    question,
     urgency: urgency ?? 'routine',
     documents: documents.filter(({ ownerId }) => ownerId === requesterId),
   }
+}
+
+/** Offered rather than added: they were written for one expert, and a whole network may read the new question. */
+function exchangesOf({ inquiries }: ActView): string {
+  return inquiries.flatMap(({ question, reply }) => (reply ? [`${question}\n${reply}`] : [])).join('\n\n')
 }
 
 /** A new request that starts from one that came to nothing, and takes its place on Home. */
@@ -37,6 +38,7 @@ export function SendAgainForm({
           {...props}
           draftKey={draftKeys.again(actId)}
           askedBefore={earlier.expertId}
+          exchanges={exchangesOf(earlier)}
           blank={() => carriedOver(earlier)}
           onSent={(sentId) => {
             void client.acts.dismiss({ actId })

@@ -78,6 +78,11 @@ export const useActTexts = defineTexts({
     'L’identité du patient et ses documents s’affichent après acceptation. Le premier membre qui accepte prend la demande en charge.',
   ],
   notOffline: ['An act cannot be created without a connection.', 'Il faut une connexion pour créer un acte.'],
+  membersRead: [
+    'Every member can read the question. Only the one who accepts sees who the patient is, so leave the name out.',
+    'Tous les membres peuvent lire la question. Seul celui qui accepte voit l’identité du patient : n’y mettez pas son nom.',
+  ],
+  addReplies: ['Add my earlier replies', 'Ajouter mes précisions'],
   expertOrNetwork: ['Expert or network', 'Expert ou réseau'],
   network: ['Network', 'Réseau'],
   opinionFor: [(name: string) => `Opinion for ${name}`, (name: string) => `Avis pour ${name}`],
