@@ -1,7 +1,7 @@
 import { must } from '@telemed/client/result'
 import { HOUR, MINUTE } from '@telemed/domain/time'
 import { button, confirmed, cutOff, field, signIn, text, title, writeRequest } from './support/steps'
-import { expect, test } from './support/test'
+import { expect, PHONE, test } from './support/test'
 
 const TYPED = 'Œdème des chevilles, 12 kg. '.repeat(18).slice(0, 500)
 
@@ -45,6 +45,8 @@ for (const [kind, { label, open, begin }] of Object.entries(DRAFTS)) {
     await page.reload()
     await expect(draft).toHaveValue(TYPED)
     await expect(text(page, 'Draft saved')).toBeVisible()
+    await draft.fill('A line\n'.repeat(30))
+    expect(await draft.evaluate((box) => box.scrollHeight - box.clientHeight)).toBeLessThan(2)
 
     // What follows never reaches the server.
     await cutOff(page, '/api/drafts/*')
@@ -65,6 +67,29 @@ for (const [kind, { label, open, begin }] of Object.entries(DRAFTS)) {
     await expect(field(await visit(author, path), label)).toHaveValue(TYPED)
   })
 }
+
+test('a half-filled new patient outlives a reload and a time-out, but not leaving', async ({
+  clinic,
+  visit,
+}) => {
+  const gp = await clinic.professional('paul')
+  const page = await visit(null, '/patients/new', PHONE)
+  const lastName = field(page, 'Last name')
+  page.on('dialog', (asked) => asked.accept())
+  await signIn(page, gp.email)
+  await lastName.fill('Zorglub')
+  await page.reload()
+  await expect(lastName).toHaveValue('Zorglub')
+  await clinic.advance(31 * MINUTE)
+  await expect(text(page, 'You were signed out.')).toBeVisible()
+  await signIn(page, gp.email)
+  await expect(lastName).toHaveValue('Zorglub')
+  await expect(text(page, 'What you had typed is back.')).toBeVisible()
+
+  await confirmed(page, 'Back', 'Leave')
+  await button(page, 'Add patient').first().click()
+  await expect(lastName).toHaveValue('')
+})
 
 test('a draft request keeps its expert, urgency and consent, and goes once sent', async ({
   clinic,

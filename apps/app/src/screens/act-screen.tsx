@@ -1,4 +1,5 @@
 import { useIsFocused } from '@react-navigation/native'
+import { AWAITING_ANSWER } from '@telemed/domain/acts/act'
 import FolderOpen from 'lucide-react-native/icons/folder-open'
 import { type ReactElement, useEffect } from 'react'
 import { client } from '@/data/client'
@@ -12,7 +13,9 @@ import { ConsultationDetail } from '@/features/consultations/consultation-detail
 import { patientName, usePatientLine } from '@/features/patients/naming'
 import { IconButton } from '@/ui/button'
 import { Page } from '@/ui/page'
+import { Inline } from '@/ui/stack'
 import { Loaded } from '@/ui/states'
+import { useWidth } from '@/ui/width'
 import { go, type ScreenProps } from './routes'
 
 const openDocument = (documentId: string): void => go.to('Document', { documentId })
@@ -27,6 +30,9 @@ export function ActScreen({ route }: ScreenProps<'Act'>): ReactElement {
   const describe = useOutline()
   const outline = act?.outline && describe(act.outline)
   const compare = (): void => go.to('Compare', { actId })
+  const badge = act && <ActBadge act={act} showsDeadline />
+  // With its deadline, the badge leaves a phone's line no room for the buttons.
+  const isBadgeApart = useWidth() === 'phone' && !!act && AWAITING_ANSWER.includes(act.status)
 
   // What the act shows needs no notification any more.
   const eventsSeen = useIsFocused() ? act?.audit.length : undefined
@@ -38,10 +44,11 @@ export function ActScreen({ route }: ScreenProps<'Act'>): ReactElement {
     <Page
       title={patient ? patientName(patient) : (outline?.patient ?? texts[act?.type ?? 'act'])}
       subtitle={patient ? patientLine(patient) : outline?.documents}
+      pinned={isBadgeApart && <Inline>{badge}</Inline>}
       actions={
         act && (
           <>
-            <ActBadge act={act} showsDeadline />
+            {!isBadgeApart && badge}
             {patient && (act.expert || (act.nurse && act.nurseStatus !== 'declined')) && (
               <ActMessagesButton
                 actId={actId}

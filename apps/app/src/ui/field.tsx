@@ -4,9 +4,19 @@ import Eye from 'lucide-react-native/icons/eye'
 import EyeOff from 'lucide-react-native/icons/eye-off'
 import Search from 'lucide-react-native/icons/search'
 import X from 'lucide-react-native/icons/x'
-import { type ReactElement, type ReactNode, type Ref, useId, useState } from 'react'
+import {
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+  useId,
+  useImperativeHandle,
+  useLayoutEffect,
+  useRef,
+  useState,
+} from 'react'
 import { TextInput, type TextInputProps, View } from 'react-native'
 import { FONT_FAMILY } from '@/platform/device'
+import { fitToText } from '@/platform/message-box'
 import { IconButton } from './button'
 import { useProblemText } from './failure-texts'
 import { Icon } from './icon'
@@ -99,6 +109,7 @@ export function TextField({
   problem,
   isOptional,
   isSecret = false,
+  ref,
   ...input
 }: TextFieldProps): ReactElement {
   const common = useCommonTexts()
@@ -107,6 +118,10 @@ export function TextField({
   const note = useProblemText(problem) || hint
   const describedBy = [isOptional && optionalId, note && noteId].filter(Boolean).join(' ')
   useNoteTyped(input.value)
+  const box = useRef<TextInput>(null)
+  useImperativeHandle(ref, () => box.current as TextInput)
+  const fit = (): void => void (input.multiline && box.current && fitToText(box.current))
+  useLayoutEffect(fit)
   const [isShown, setShown] = useState(false)
   const reveal = (
     <IconButton
@@ -133,6 +148,8 @@ export function TextField({
         accessibilityHint={[isOptional && common.optional, note].filter(Boolean).join('. ') || undefined}
         isWrong={problem !== undefined}
         {...input}
+        ref={box}
+        onLayout={input.multiline ? fit : undefined}
       />
       <Problem problem={problem} id={noteId} />
       {hint && !problem ? (

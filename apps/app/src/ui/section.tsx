@@ -6,6 +6,7 @@ import { Inline, Stack } from './stack'
 import { Text } from './text'
 import { RADIUS, TOUCH_TARGET, useColors } from './tokens'
 import { Touchable } from './touchable'
+import { useWidth } from './width'
 
 export function Section({ title, children }: { title: string; children: ReactNode }): ReactElement {
   return (
@@ -79,13 +80,14 @@ export function Facts({
 }: {
   facts: [label: string, value: string | null | undefined][]
 }): ReactElement {
+  const isPhone = useWidth() === 'phone'
   return (
-    <Stack gap={8}>
+    <Stack gap={isPhone ? 12 : 8}>
       {facts.map(
         ([label, value]) =>
           !!value && (
             <Inline key={label} wrap gap={0} align="baseline" style={{ columnGap: 16 }}>
-              <Text size="small" color="muted" style={{ width: 176 }}>
+              <Text size="small" color="muted" style={{ width: isPhone ? '100%' : 176 }}>
                 {label}
               </Text>
               <Text selectable style={{ flexGrow: 1, flexBasis: 140 }}>

@@ -3,7 +3,7 @@ import { type PatientInput, type PatientView, patientInput } from '@telemed/cont
 import { parseCalendarDate } from '@telemed/domain/calendar-date'
 import { hasRightKey } from '@telemed/domain/patients/insurance-number'
 import { SEXES } from '@telemed/domain/patients/patient'
-import { type ReactElement, useState } from 'react'
+import { type ReactElement, useEffect, useState } from 'react'
 import { client } from '@/data/client'
 import { remember } from '@/data/read'
 import { useWrite } from '@/data/write'
@@ -21,6 +21,7 @@ import { useCommonTexts } from '@/ui/texts'
 import { patientName, usePatientLine, useSexTexts } from './naming'
 import { usePatientTexts } from './texts'
 import { differences, fromTyped, type PartlyKnown, type TypedPatient, toTyped } from './typed-patient'
+import { useUnsavedPatient } from './use-unsaved-patient'
 
 interface PatientFormProps {
   /** The file as the server has it now, or nothing for a new one. */
@@ -52,6 +53,8 @@ export function StartedPatientForm({
   const [id] = useState(() => patient?.id ?? newId())
   // The version that the form was filled from. The server refuses a save on top of any other.
   const [base, setBase] = useState(patient)
+  const { restored, keep } = useUnsavedPatient(!start)
+  const [isRestored, setRestored] = useState(!!restored)
 
   async function doubts(input: PatientInput): Promise<string[]> {
     const { healthInsuranceNumber: number, firstName, lastName, birthDate } = input
@@ -81,7 +84,7 @@ export function StartedPatientForm({
 
   const form = useForm({
     schema: patientInput,
-    initial: toTyped(start),
+    initial: { ...toTyped(start), ...restored },
     prepare: fromTyped,
     failure: write.failure,
     onValid: (input) =>
@@ -97,6 +100,12 @@ export function StartedPatientForm({
   })
   const mine = differences(toTyped(base ?? start), form.values)
   const guard = useLeaveGuard(Object.keys(mine).length > 0)
+  useEffect(() => keep(mine))
+
+  function startOver(): void {
+    form.reset(toTyped(undefined))
+    setRestored(false)
+  }
 
   const isStale = patient && base && patient.version !== base.version && !write.isBusy
   const theirs = Object.entries(differences(toTyped(base), toTyped(patient))).map(([name, value]) => {
@@ -120,6 +129,11 @@ export function StartedPatientForm({
   } as const
   return (
     <Stack>
+      {isRestored && (
+        <Notice tone="info" text={texts.restored}>
+          <Button label={texts.startOver} onPress={startOver} />
+        </Notice>
+      )}
       <TextField
         {...form.field('lastName')}
         {...plain}

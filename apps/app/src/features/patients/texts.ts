@@ -7,6 +7,11 @@ export const usePatientTexts = defineTexts({
   search: ['Search by name or birth date', 'Rechercher par nom ou date de naissance'],
   addPatient: ['Add patient', 'Ajouter un patient'],
   newPatient: ['New patient', 'Nouveau patient'],
+  restored: [
+    'What you had typed is back. It is not saved yet.',
+    'Votre saisie a été retrouvée. Elle n’est pas encore enregistrée.',
+  ],
+  startOver: ['Clear the form', 'Vider le formulaire'],
   noPatients: ['No patients yet', 'Aucun patient pour l’instant'],
   noPatientsHelp: [
     'A file is yours alone. Colleagues see only what an act shares.',
