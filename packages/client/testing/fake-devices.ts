@@ -18,6 +18,7 @@ export function fakeDevices(faults: { audio?: string; video?: string } = {}) {
     },
     rtc: {
       createStream: (inside) => ({ tracks: inside }),
+      releaseStream() {},
       release: (track) => Object.assign(track, { ended: true }),
       async getUserMedia(wanted) {
         if (devices.isPrompting) await new Promise((resolve) => prompts.push(resolve))

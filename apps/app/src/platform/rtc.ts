@@ -6,6 +6,7 @@ const native = {
   createConnection: (configuration: ConstructorParameters<typeof RTCPeerConnection>[0]) =>
     new RTCPeerConnection(configuration),
   createStream: (tracks: MediaStreamTrack[]) => new MediaStream(tracks),
+  releaseStream: (stream: MediaStream) => stream.release(false),
   getUserMedia: (constraints: Parameters<typeof mediaDevices.getUserMedia>[0]) =>
     mediaDevices.getUserMedia(constraints),
   release(track: MediaStreamTrack): void {

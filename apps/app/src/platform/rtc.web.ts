@@ -18,6 +18,7 @@ export const rtc: Rtc = {
     return connection
   },
   createStream: (tracks) => new MediaStream(tracks),
+  releaseStream() {},
   getUserMedia: async (constraints) => navigator.mediaDevices.getUserMedia(constraints),
   release: (track) => track.stop(),
   blankPicture,

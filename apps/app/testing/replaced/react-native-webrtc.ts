@@ -17,7 +17,7 @@ const PARAMETERS: RTCRtpSendParametersInit = {
 /** The cameras and microphones that are open, by track. `stop()` only disables one, and `release()` closes it. */
 export const devices = new Map<string, MediaStreamTrackInfo>()
 const connections = new Map<number, PeerConnection>()
-const streams = new Map<string, { pcId: number; trackId: string }[]>()
+export const streams = new Map<string, { pcId: number; trackId: string }[]>()
 
 export const openConnections = (): PeerConnection[] =>
   [...connections.values()].filter(({ isOpen }) => isOpen)
@@ -151,12 +151,26 @@ const media = {
         .filter(([, settings]) => settings)
         .map(([kind, settings]) => trackInfo(randomUUID(), kind, NO_CONNECTION, { ...Object(settings) }))
       for (const track of tracks) devices.set(track.id, { ...track })
-      onOpen(randomUUID(), tracks)
+      const streamId = randomUUID()
+      streams.set(
+        streamId,
+        tracks.map(({ id }) => ({ pcId: NO_CONNECTION, trackId: id })),
+      )
+      onOpen(streamId, tracks)
     },
   ),
   mediaStreamCreate: (id: string) => streams.set(id, []),
   mediaStreamAddTrack: (id: string, pcId: number, trackId: string) =>
     streams.get(id)?.push({ pcId, trackId }),
+  /** Android leaves in the stream a track that it no longer finds. */
+  mediaStreamRemoveTrack(id: string, pcId: number, trackId: string) {
+    const isFound = pcId === NO_CONNECTION ? devices.has(trackId) : connections.has(pcId)
+    if (isFound) streams.set(id, streams.get(id)?.filter((one) => one.trackId !== trackId) ?? [])
+  },
+  mediaStreamRelease(id: string) {
+    if (streams.get(id)?.length) throw new Error('Android would also dispose of the tracks in this stream.')
+    streams.delete(id)
+  },
   mediaStreamTrackSetEnabled: (_pcId: number, id: string, enabled: boolean) =>
     Object.assign(devices.get(id) ?? {}, { enabled }),
   mediaStreamTrackRelease: (id: string) => devices.delete(id),

@@ -52,10 +52,11 @@ export function createLocalMedia(rtc: Rtc): LocalMedia {
   function change(device: Device, changes: Partial<DeviceState>): void {
     const before = state.get()
     const next = { ...before[device], ...changes }
+    const hasNewPicture = device === 'camera' && next.track !== before.camera.track
+    if (hasNewPicture && before.preview) rtc.releaseStream(before.preview)
     if (before[device].track && before[device].track !== next.track) rtc.release(before[device].track)
     // A muted microphone stays open and sends silence. A camera that is off is closed, so that its light goes out.
     if (next.track) next.track.enabled = next.isOn
-    const hasNewPicture = device === 'camera' && next.track !== before.camera.track
     state.set({
       ...before,
       [device]: next,
@@ -81,6 +82,7 @@ export function createLocalMedia(rtc: Rtc): LocalMedia {
         video: devices.includes('camera') && video,
       })
       tracks = stream.getTracks()
+      rtc.releaseStream(stream)
     } catch (error) {
       // One prompt asks for both, and fails as a whole. Asking one by one tells which is at fault, and keeps the other.
       if (devices.length === 1) return change(devices[0] as Device, { problem: problemOf(error) })

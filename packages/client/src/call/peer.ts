@@ -90,8 +90,16 @@ export function createPeer(options: PeerOptions): Peer {
 
   const isHoldingVideo = (): boolean => mayExchange && offered.video !== null && watch.shouldPauseVideo()
 
-  function open(id: string): Link {
+  function hangUp(): void {
+    for (const kind of KINDS) {
+      if (streams[kind]) rtc.releaseStream(streams[kind])
+      streams[kind] = null
+    }
     link?.connection.close()
+  }
+
+  function open(id: string): Link {
+    hangUp()
     const connection = rtc.createConnection(configuration())
     const heartbeat = connection.createDataChannel('heartbeat', {
       negotiated: true,
@@ -102,6 +110,7 @@ export function createPeer(options: PeerOptions): Peer {
     connection.onicecandidate = ({ candidate }) =>
       candidate && signal({ kind: 'candidate', link: id, candidate: candidate.toJSON() })
     connection.ontrack = ({ track }) => {
+      if (closed || link?.connection !== connection) return
       streams[track.kind as Kind] = rtc.createStream([track])
       onChange()
     }
@@ -223,7 +232,7 @@ export function createPeer(options: PeerOptions): Peer {
     },
     close() {
       closed = true
-      link?.connection.close()
+      hangUp()
     },
   }
 }

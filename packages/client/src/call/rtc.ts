@@ -2,6 +2,8 @@
 export interface Rtc {
   createConnection(configuration: RTCConfiguration): RTCPeerConnection
   createStream(tracks: MediaStreamTrack[]): MediaStream
+  /** Frees a stream and leaves its tracks. Call it before they end, or Android would dispose of them twice. */
+  releaseStream(stream: MediaStream): void
   getUserMedia(constraints: MediaStreamConstraints): Promise<MediaStream>
   /** Ends a local track, and gives its device back. */
   release(track: MediaStreamTrack): void
