@@ -19,9 +19,9 @@ import { useColors } from '@/ui/tokens'
 // Clears what a crash left in the cache, whether or not a document is opened this time.
 import '@/platform/scratch'
 import './phone-pushes'
+import { REPLACES_APP } from './links-behind-lock'
 
-/** These pages take the place of the whole app, which would hang up a call, so their link waits for its end. */
-const REPLACES_APP = /^\/(join|reset|confirm|setup)/
+/** A page that replaces the app would hang up a call, so its link waits for the end. */
 let waitingLink: string | null = null
 openedLink.subscribe(() => {
   if (!currentCall.get() || !REPLACES_APP.test(openedLink.get())) return

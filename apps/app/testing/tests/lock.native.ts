@@ -13,6 +13,7 @@ import { switcher } from '../replaced/expo-screen-capture'
 import { storedText } from '../replaced/expo-sqlite'
 import { audio } from '../replaced/incall-manager'
 import { openLink, pressBack, setAppState, system } from '../replaced/react-native'
+import { streams } from '../replaced/react-native-webrtc'
 import { clinic, launchAs, server } from '../server'
 import { eventually, field, fill, gone, heading, isShown, press, signIn, text, wordsOf } from '../steps'
 import { openModals } from '../views'
@@ -108,6 +109,9 @@ test('the lock holds across a kill, a crash, a link and a clock that was set bac
   // Closing the locked app is no way round it.
   leaveFor(SECOND)
   await launchApp(`telemed://acts/${actId}`)
+  await prompted(2)
+  await clinic.advance(0)
+  expect(await clinic.auditActions(actId)).toEqual(['created'])
   await expectLockedThenUnlock(2)
   await text(server.QUESTION)
 
@@ -184,6 +188,7 @@ test('a call goes on behind other apps and behind the lock, and gives everything
 
   await press('Leave')
   await eventually(() => expect([audio.route, service.running]).toEqual(['earpiece', null]))
+  await eventually(() => expect([...streams.keys()]).toEqual([patient.media.get().preview.id]))
   // The link that came during the call has waited.
   await field('Your code')
 })
