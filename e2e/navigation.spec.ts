@@ -66,6 +66,17 @@ for (const [width, device] of Object.entries({ desktop: {}, phone: PHONE })) {
   })
 }
 
+test('a list marks the row that is open beside it', async ({ clinic, visit }) => {
+  const [gp, ana] = await clinic.verified('paul', 'ana')
+  await clinic.expertise({ from: gp, to: ana })
+  const page = await visit(gp)
+  const row = button(page.getByRole('complementary'), /^BERNARD/)
+  await row.click()
+  await expect(row).toHaveAttribute('aria-current', 'true')
+  await page.goBack()
+  await expect(row).not.toHaveAttribute('aria-current', 'true')
+})
+
 test('the pages before sign-in have addresses, and an unknown one leads to the start', async ({
   clinic,
   visit,

@@ -49,6 +49,15 @@ test('a new build is used at once, and replaces the stored one only when it is w
     await deploy('four')
     expect(await storedBuild()).toBe('four')
     expect(await page.evaluate(() => caches.keys())).toEqual(['three', 'four'])
+
+    // A tab that stayed open still gets the scripts of the build before, also where 0.1.0 kept them.
+    for (const path of ['/assets/app/later-gone.js', '/_expo/static/js/web/gone.js']) {
+      const served = await page.evaluate(async (path) => {
+        await (await caches.open('three')).put(path, new Response('kept'))
+        return (await fetch(path)).text()
+      }, path)
+      expect(served).toBe('kept')
+    }
   } finally {
     proxy.close().closeAllConnections()
   }

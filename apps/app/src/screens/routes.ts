@@ -1,6 +1,8 @@
 import { createNavigationContainerRef, StackActions } from '@react-navigation/native'
 import type { ActType } from '@telemed/domain/acts/act'
-import { createStore, useStore } from '@/platform/store'
+import { startTransition, useEffect, useState } from 'react'
+import { createStore } from '@/platform/store'
+import { useWidth } from '@/ui/width'
 
 /** The pages that open on top of a tab. Their parameters are ids alone, since they go into the address. */
 export type Routes = {
@@ -63,8 +65,19 @@ export const go = {
 
 export const currentParams = createStore<object | undefined>(undefined)
 
-/** Whether the page in front is about this id, so that a list can mark its row. */
+/**
+ * Whether the page in front is about this id, so that a list can mark its row. Drawing a list again must not hold
+ * up that page, so it comes second, and not at all on a phone, where the page covers the list.
+ */
 export function useIsOpen(): (id: string) => boolean {
-  const ids = Object.values(useStore(currentParams) ?? {})
+  const isBeside = useWidth() !== 'phone'
+  const [params, setParams] = useState(currentParams.get)
+  useEffect(() => {
+    if (!isBeside) return undefined
+    const follow = (): void => startTransition(() => setParams(currentParams.get()))
+    follow()
+    return currentParams.subscribe(follow)
+  }, [isBeside])
+  const ids = isBeside ? Object.values(params ?? {}) : []
   return (id) => ids.includes(id)
 }
