@@ -81,7 +81,7 @@ export function Page({
                   </View>
                 )}
                 <Inline fill wrap gap={4}>
-                  <Stack gap={0} style={{ flexGrow: 1, flexShrink: 1, flexBasis: isList ? 'auto' : 220 }}>
+                  <Stack gap={0} style={{ flexGrow: 1, flexShrink: 1, flexBasis: isList ? 'auto' : 200 }}>
                     <Text size={isList ? 'title' : 'heading'} level={1} {...heading}>
                       {title}
                     </Text>
