@@ -14,7 +14,8 @@ const accessView = view.shape({
   /** Null for the patient, and for a member of an advice line, whom its requester does not see. */
   actor: personView.nullable(),
   byPatient: view.flag,
-  act: view.shape({ id: view.id, type: view.oneOf(ACT_TYPES), createdAt: view.instant }).nullable(),
+  /** `at` is when the opinion was asked for, or the consultation's appointment. */
+  act: view.shape({ id: view.id, type: view.oneOf(ACT_TYPES), at: view.instant }).nullable(),
   /** Null also when the document has been deleted. */
   documentName: view.text.nullable(),
 })

@@ -25,7 +25,7 @@ export function AccessLog({ patientId }: { patientId: string }): ReactElement {
             title={`${who} ${actions[action](documentName ?? texts.deletedDocument)}`}
             subtitle={dotted(
               format.dateTime(at),
-              act && texts.actOf(actTexts[act.type], format.date(localDate(act.createdAt))),
+              act && texts.actOf(actTexts[act.type], format.date(localDate(act.at))),
             )}
           />
         )

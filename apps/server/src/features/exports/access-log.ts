@@ -26,7 +26,8 @@ export function selectAccesses(ctx: ViewerContext, patientId: string): Accesses 
       namedTo(ctx, 'auditEvents.actorId').as('actor'),
       sql<boolean>`actor_id is not distinct from ${GUEST_ID}`.as('byPatient'),
       sql<AccessView['act']>`case when acts.id is not null then
-        json_build_object('id', acts.id, 'type', acts.type, 'createdAt', ${instant('acts.createdAt')}) end`.as(
+        json_build_object('id', acts.id, 'type', acts.type, 'at',
+          case when acts.type = 'expertise' then ${instant('acts.createdAt')} else ${instant('acts.dueAt')} end) end`.as(
         'act',
       ),
       documentName.as('documentName'),

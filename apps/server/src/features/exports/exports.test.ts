@@ -413,12 +413,18 @@ test('a missing or damaged document never gives an export that looks whole', asy
   ).not.toContain('MISSING')
 })
 
-test('a reason that is stored as a code is written as a sentence', async ({ clinic }) => {
+test('a summary dates a consultation by its appointment, and words a reason that is stored as a code', async ({
+  clinic,
+}) => {
   const gp = await clinic.professional('paul')
-  const { actId, patientId } = await consultation(clinic, { from: gp })
+  const { actId, patientId } = await consultation(clinic, { from: gp, inMinutes: 3 * 24 * 60 })
+  const { scheduledAt } = await must(gp.acts.get({ actId }))
   await must(gp.acts.cancel({ actId, reason: 'no_show' }))
-  const zip = await readZip(await bytesOf(gp.records.archive({ patientId, language: 'fr' })))
-  expect((await readPdf(zip['summary.pdf'])).text).toContain('le patient ne s’est pas présenté')
+  const zip = await readZip(await bytesOf(gp.records.archive({ patientId, language: 'fr', timeZone: 'UTC' })))
+  const { text } = await readPdf(zip['summary.pdf'])
+  expect(text).toContain('le patient ne s’est pas présenté')
+  const days = [...text.matchAll(/Téléconsultation\s+du\s+(\d+)/g)].map(([, day]) => Number(day))
+  expect(days).toEqual(Array(2).fill(new Date(scheduledAt).getUTCDate()))
 })
 
 test('the access log tells who opened what, page by page, and hides what the owner may not know', async ({

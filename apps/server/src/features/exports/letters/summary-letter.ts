@@ -88,7 +88,7 @@ function actBlocks(act: ActView, index: number, paths: Map<string, string>, read
     { kind: 'caption', text: act.type === 'expertise' ? words.question : words.reason },
     { kind: 'text', text: act.question },
   ]
-  return section(`${index + 1}. ${actName(act, reader)}`, [
+  return section(`${index + 1}. ${actName({ ...act, at: act.scheduledAt ?? act.createdAt }, reader)}`, [
     { kind: 'facts', facts: rows },
     ...(act.question ? question : []),
     ...(isSigned(act)
@@ -101,8 +101,8 @@ function actBlocks(act: ActView, index: number, paths: Map<string, string>, read
   ])
 }
 
-function actName({ type, createdAt }: NonNullable<AccessView['act']>, { words, day }: Reader): string {
-  return words.actOf(words.types[type], day(createdAt))
+function actName({ type, at }: NonNullable<AccessView['act']>, { words, day }: Reader): string {
+  return words.actOf(words.types[type], day(at))
 }
 
 function accessFact({ at, action, actor, byPatient, act, documentName }: AccessView, reader: Reader): Fact {
