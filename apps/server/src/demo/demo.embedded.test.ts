@@ -237,7 +237,9 @@ test('a demo that was killed while it was being made starts whole', { timeout: 1
   const server = await open(dataDir)
   onTestFinished(() => server.close().then(remove))
   const { db } = server.services
-  expect(await db.selectFrom('acts').select('id').execute()).toHaveLength(CASES.length + 5)
+  // Beside the cases: three earlier questions, one to a network, and four consultations.
+  const acts = CASES.length + 8
+  expect(await db.selectFrom('acts').select('id').execute()).toHaveLength(acts)
   const created = await db.selectFrom('auditEvents').select('id').where('action', '=', 'created').execute()
-  expect(created).toHaveLength(CASES.length + 5)
+  expect(created).toHaveLength(acts)
 })

@@ -3,6 +3,7 @@ import { createClient } from '@telemed/client/client'
 import { toHttpRequest } from '@telemed/client/request'
 import { api, namedEndpoints } from '@telemed/contract/api'
 import { hasJsonBody, MAX_JSON_BYTES, pathFields } from '@telemed/contract/endpoint'
+import { after, DAY } from '@telemed/domain/time'
 import { buildScene } from '#testing/access/scene'
 import { ACCESS } from '#testing/access/table'
 import { expect, test } from '#testing/test'
@@ -40,6 +41,17 @@ const BAD_IN_ADDRESS = ['a%00b', 'a%ED%A0%80b', 'a%zzb', 'a'.repeat(3000)]
 const cursor = (text: string) => Buffer.from(text).toString('base64url')
 const BAD_CURSORS = ['x', '%%%', cursor('no id'.repeat(20)), cursor(`${randomUUID()}\0`)]
 
+/** A type of act reads only its own fields, so some have to be spoiled in a consultation. */
+const asConsultation = ({ clock }) => ({
+  id: randomUUID(),
+  type: 'teleconsultation',
+  scheduledAt: after(clock.now(), DAY),
+  durationMin: 15,
+})
+
+/** Each needs a whole scene, so the test of unknown keys takes those that were already made. */
+const madeCalls = new Map()
+
 /** A valid call by someone who may make it, and a way to send it with one thing spoiled. */
 async function validCall(clinic, name, endpoint) {
   const [answers, inputFor = () => ({}), ownFile] = ACCESS[name]
@@ -54,6 +66,7 @@ async function validCall(clinic, name, endpoint) {
     const text = await response.text()
     return { status: response.status, ...(!response.ok && JSON.parse(text)) }
   }
+  madeCalls.set(name, { input, file })
   return { send, input, caller, file }
 }
 
@@ -71,11 +84,13 @@ for (const [name, endpoint] of endpoints) {
   if (fields.length === 0 && !hasJsonBody(endpoint)) continue
 
   test(`${name} refuses bad input and names the cause`, async ({ clinic }) => {
-    const { send } = await validCall(clinic, name, endpoint)
+    const { send, input } = await validCall(clinic, name, endpoint)
+    const variant = endpoint.variants?.[input.type]
 
     for (const [field, { type, optional, nullable, meta }] of fields) {
       const isValid = (text) =>
         (text === 'null' && nullable) || (text === '1.5' && meta?.minimum === undefined)
+      const body = variant && !(field in variant.fields) ? asConsultation(clinic) : {}
       const inPath = pathFields(endpoint).includes(field)
       const inBody = hasJsonBody(endpoint) && !inPath
       const namesField = (answer, label) => {
@@ -91,13 +106,13 @@ for (const [name, endpoint] of endpoints) {
       for (const text of inBody
         ? [...BAD_EVERYWHERE, ...BAD_JSON[type].filter((bad) => !isValid(bad))]
         : BAD_IN_ADDRESS) {
-        namesField(await send({ [field]: MARK }, replacing(text)), text.slice(0, 40))
+        namesField(await send({ ...body, [field]: MARK }, replacing(text)), text.slice(0, 40))
       }
       if (!optional && !inPath) namesField(await send({ [field]: undefined }), 'left out')
       if (!inBody && !inPath && field !== 'name') {
         namesField(await send({ [field]: MARK }, replacing(`a&${field}=b`)), 'given twice')
       }
-      if (field === 'after') for (const after of BAD_CURSORS) namesField(await send({ after }), after)
+      if (field === 'after') for (const bad of BAD_CURSORS) namesField(await send({ after: bad }), bad)
     }
 
     if (hasJsonBody(endpoint)) {
@@ -117,6 +132,7 @@ for (const [name, endpoint] of endpoints) {
 
     // Each refusal above was for its one spoiled part, and none used anything up.
     expect(await send({})).toEqual({ status: 200 })
+    if (variant) expect(await send(asConsultation(clinic))).toEqual({ status: 200 })
   })
 }
 
@@ -133,12 +149,17 @@ test('unknown keys never reach a handler', async ({ clinic }) => {
   try {
     for (const [name, endpoint] of endpoints) {
       const [group, action] = name.split('.')
-      const { input, file } = await validCall(clinic, name, endpoint)
-      await client[group][action]({ ...input, ...unknown }, endpoint.upload ? file : undefined)
+      const { input, file } = madeCalls.get(name) ?? (await validCall(clinic, name, endpoint))
+      const undeclared = Object.entries(unknown).filter(([key]) => !Object.hasOwn(endpoint.input.fields, key))
+      const result = await client[group][action](
+        { ...input, ...Object.fromEntries(undeclared) },
+        endpoint.upload ? file : undefined,
+      )
+      expect(received.has(name), `${name}: ${JSON.stringify(result)}`).toBe(true)
       expect(Object.keys(endpoint.input.fields), name).toEqual(expect.arrayContaining(received.get(name)))
     }
     expect(received.size).toBe(endpoints.length)
   } finally {
     await app.close()
   }
-})
+}, 600_000)
