@@ -35,8 +35,11 @@ export function Panel({ panel, actId, reading }: PanelProps): ReactElement {
   const failures = useFailureTexts()
   const { surface, divider } = useColors()
   const { pane, panes, document } = panel
-  const isPhone = useWidth() === 'phone'
-  const size: ViewStyle = isPhone ? { flex: document ? 3 : 2 } : document ? { flex: 1.5 } : { width: 380 }
+  const screen = useWidth()
+  const isPhone = screen === 'phone'
+  // The four tabs take 420 in French.
+  const width = screen === 'sidebar' ? 420 : 380
+  const size: ViewStyle = isPhone ? { flex: document ? 3 : 2 } : document ? { flex: 1.5 } : { width }
   const rule = { borderBottomWidth: 1, borderColor: divider }
 
   const about = (content: (act: ActView) => ReactNode): ReactElement => (
