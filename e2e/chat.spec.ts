@@ -222,7 +222,7 @@ test('a conversation that was never opened takes a message without a network', a
   const { paul, ana, id } = await pair(clinic)
   await say(ana, id, 'Hello')
   const page = await visit(paul, BLANK)
-  const prefetched = page.waitForResponse(/conversation-page/)
+  const prefetched = page.waitForResponse(/\/app\/later-/)
   await page.goto('/messages')
   await expect(field(page, 'Search messages')).toBeVisible()
   await expect(button(page, /^Dr Ana Test/)).toBeVisible()
