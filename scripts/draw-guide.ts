@@ -86,7 +86,7 @@ async function drawRequester(page: Page): Promise<void> {
   ])
   await chooser.setFiles(file)
   const mapping = await shoot(page, page.getByText(/rows ·/))
-  const problems = await shoot(page, button(page, 'Import'))
+  const problems = await shoot(page, page.getByText(/^Row 8/))
   await walk(page, '/patients', /^BENALI/, 'Who opened this file')
   await save('records', mapping, problems, await shoot(page, button(page, 'Export the file')))
 }

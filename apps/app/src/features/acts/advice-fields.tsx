@@ -1,13 +1,15 @@
 import { CONCLUSIONS, type Conclusion } from '@telemed/domain/acts/act'
+import { isCalendarDate } from '@telemed/domain/calendar-date'
 import { after, DAY } from '@telemed/domain/time'
 import type { ReactElement } from 'react'
 import { serverNow } from '@/data/clock'
 import { Checkbox, Choice } from '@/ui/choice'
 import { Problem } from '@/ui/field'
 import type { FieldBinding } from '@/ui/form'
-import { localDate } from '@/ui/format'
+import { localDate, useFormat } from '@/ui/format'
 import { MomentField } from '@/ui/moment-field'
 import { Inline, Stack } from '@/ui/stack'
+import { Text } from '@/ui/text'
 import { useAdviceTexts, useConclusionTexts } from './advice-texts'
 
 const USUAL_FOLLOW_UP_MS = 30 * DAY
@@ -20,6 +22,7 @@ interface AdviceFieldsProps {
 
 export function AdviceFields({ conclusion, followUpOn }: AdviceFieldsProps): ReactElement {
   const texts = useAdviceTexts()
+  const format = useFormat()
   const conclusions = useConclusionTexts()
   return (
     <>
@@ -52,6 +55,12 @@ export function AdviceFields({ conclusion, followUpOn }: AdviceFieldsProps): Rea
               isWrong={followUpOn.problem !== undefined}
             />
           </Inline>
+          {/* The browser writes the field in its own order, which may put the month first. */}
+          {isCalendarDate(followUpOn.value) && !followUpOn.problem && (
+            <Text size="small" color="muted">
+              {format.date(followUpOn.value)}
+            </Text>
+          )}
           <Problem problem={followUpOn.problem} />
         </Stack>
       )}
