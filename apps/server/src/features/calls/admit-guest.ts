@@ -15,7 +15,8 @@ export const admitGuest = command(calls.admit, async (tx, { actId, partyId }) =>
   const { act } = await lockAct(tx, actId)
   const closed = whyClosed(act, tx.now)
   if (closed) throw new Refused(closed)
-  const seats = await seatsOf(tx.db, actId)
+  // Someone is waiting for this, so statements share their round trips.
+  const [seats, admittedAfterSeq] = await Promise.all([seatsOf(tx.db, actId), lastMessageSeq(tx, actId)])
   if (!seats.some(({ holder }) => holder.accountId === tx.me))
     throw new Refused('not_started', 'Join the call first.')
 
@@ -24,19 +25,20 @@ export const admitGuest = command(calls.admit, async (tx, { actId, partyId }) =>
   if (!waiting) throw new Refused('guest_gone')
   if (invitation.admittedAfterSeq !== null) return {}
 
-  const admittedAfterSeq = await lastMessageSeq(tx, actId)
-  await tx.db
-    .updateTable('invitations')
-    .set({ admittedAfterSeq, waitingUntil: null })
-    .where('actId', '=', actId)
-    .execute()
-  await tx.db
-    .updateTable('callSeats')
-    .set({ admitted: true })
-    .where('actId', '=', actId)
-    .where('partyId', '=', partyId)
-    .execute()
-  await announceAct(tx, act, [audit('guest_admitted')])
-  await announceAct({ ...tx, me: GUEST_ID }, act, [audit('joined')])
+  await Promise.all([
+    tx.db
+      .updateTable('invitations')
+      .set({ admittedAfterSeq, waitingUntil: null })
+      .where('actId', '=', actId)
+      .execute(),
+    tx.db
+      .updateTable('callSeats')
+      .set({ admitted: true })
+      .where('actId', '=', actId)
+      .where('partyId', '=', partyId)
+      .execute(),
+    announceAct(tx, act, [audit('guest_admitted')]),
+    announceAct({ ...tx, me: GUEST_ID }, act, [audit('joined')]),
+  ])
   return {}
 })

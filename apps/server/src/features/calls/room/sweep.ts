@@ -80,18 +80,20 @@ async function settleRooms(services: Services, lines: Map<string, Line[]>): Prom
     readFacts(services, actIds),
     prolongSessions(services, everySeat),
   ])
-  const mayBeLost = watchedMs(services) > SEAT_KEPT_MS
+  const watched = watchedMs(services)
   const rooms = new Map<string, Seat[]>(actIds.map((actId) => [actId, []]))
   for (const seat of everySeat) rooms.get(seat.actId)?.push(seat)
 
   for (const act of facts) {
     const seats = rooms.get(act.id) ?? []
     for (const seat of seats.filter(({ ended }) => !ended)) {
-      const isLost = mayBeLost && seat.silentMs > SEAT_KEPT_MS
+      const isLost = Math.min(watched, seat.silentMs) > SEAT_KEPT_MS
       seat.ended = whyEnded(seat, act, standing, services.clock.now()) ?? (isLost ? 'lost' : null)
       if (seat.ended) await vacate(services, seat, seat.ended)
     }
-    for (const line of lines.get(act.id) ?? []) if (line.isOpen) tell(line, seats, act.lastMessageSeq)
+    // Whoever has not been heard since an outage keeps their seat, and is shown to nobody until they are back.
+    const known = seats.filter((seat) => seat.ended || !isAway(seat) || seat.silentMs <= watched)
+    for (const line of lines.get(act.id) ?? []) if (line.isOpen) tell(line, known, act.lastMessageSeq)
   }
   for (const act of facts) await noteWaiting(services, act, rooms.get(act.id) ?? [])
 }
