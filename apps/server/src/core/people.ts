@@ -8,9 +8,10 @@ import { isAmong } from '#platform/database/sql'
 import { Refused } from './refusal'
 
 export function person<View extends PersonView | null = PersonView>(idColumn: string): RawBuilder<View> {
-  return sql`(select to_json(person) from (
+  // A subquery has a cost even when it finds nothing.
+  return sql`case when ${sql.ref(idColumn)} is not null then (select to_json(person) from (
     select p.id, p.first_name, p.last_name, p.profession, p.professional_id
-    from professionals p where p.id = ${sql.ref(idColumn)}) person)`
+    from professionals p where p.id = ${sql.ref(idColumn)}) person) end`
 }
 
 /** Null unless `condition`, which comes from `core/access`, holds. */

@@ -7,19 +7,20 @@ interface Waiter<Item, Value> {
 const MAX_BATCH = 500
 
 /**
- * Lets concurrent calls share a round trip. One run is in flight, and the next takes whatever queued
+ * Lets concurrent calls share a round trip. One run is in flight in each lane, and the next takes whatever queued
  * meanwhile: no timer, and nothing cached. `run` gives one value an item, in order.
  */
 export function batched<Item, Value>(
   run: (items: Item[]) => Promise<Value[]>,
+  { most = MAX_BATCH, lanes = 1 } = {},
 ): (item: Item) => Promise<Value> {
   const queue: Waiter<Item, Value>[] = []
-  let running = false
+  let running = 0
 
   async function drain(): Promise<void> {
-    running = true
+    running++
     while (queue.length > 0) {
-      const batch = queue.splice(0, MAX_BATCH)
+      const batch = queue.splice(0, most)
       try {
         const values = await run(batch.map(({ item }) => item))
         for (const [index, { resolve }] of batch.entries()) resolve(values[index] as Value)
@@ -27,12 +28,12 @@ export function batched<Item, Value>(
         for (const { reject } of batch) reject(error)
       }
     }
-    running = false
+    running--
   }
 
   return (item) =>
     new Promise((resolve, reject) => {
       queue.push({ item, resolve, reject })
-      if (!running) void drain()
+      if (running < lanes) void drain()
     })
 }

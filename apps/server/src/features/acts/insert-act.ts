@@ -1,4 +1,3 @@
-import type { ActView } from '@telemed/contract/acts'
 import type { Act } from '@telemed/domain/acts/act'
 import type { Decision } from '@telemed/domain/decision'
 import { type ActRow, visibleActs } from '#core/access/acts'
@@ -6,8 +5,7 @@ import { allowed, checkIsRetry, Refused } from '#core/refusal'
 import type { CommandContext } from '#core/route'
 import { prepared } from '#platform/database/prepared'
 import { announceAct } from './apply-decision'
-import { shareToAct } from './attach-documents'
-import { presentAct } from './present-act'
+import { attachedDocumentIds, shareToAct } from './attach-documents'
 
 type Details = Pick<
   ActRow,
@@ -39,18 +37,12 @@ export interface NewAct {
 export async function insertAct(
   tx: CommandContext,
   { decision, details, documentIds, asked, onInserted }: NewAct,
-): Promise<ActView> {
-  async function finish(act: ActRow): Promise<ActView> {
-    await shareToAct(tx, act, [], documentIds)
-    await onInserted?.(act)
-    return presentAct(tx, act.id)
-  }
-
+): Promise<void> {
   const act = decision.ok && { ...UNTOUCHED, ...details, ...decision.next, createdAt: tx.now }
   if (act && (await insertRow(tx.db, act)).length > 0) {
-    // The effects are started first, and share their round trip with what follows.
-    const [, view] = await Promise.all([announceAct(tx, act, decision.effects), finish(act)])
-    return view
+    await announceAct(tx, act, decision.effects)
+    await shareToAct(tx, act, [], documentIds)
+    return onInserted?.(act)
   }
 
   // A retry succeeds even if the rules would refuse the act by now.
@@ -58,8 +50,6 @@ export async function insertAct(
   const earlier = await visibleActs(tx.db, tx).selectAll().where('id', '=', details.id).executeTakeFirst()
   if (!earlier) allowed(decision)
   checkIsRetry(earlier, { ...same, ...asked, requesterId: tx.me })
-  const view = await presentAct(tx, details.id)
-  if (documentIds.some((wanted) => !view.documents.some((one) => one.id === wanted)))
-    throw new Refused('id_conflict')
-  return view
+  const attachedIds = await attachedDocumentIds(tx, details.id)
+  if (documentIds.some((wanted) => !attachedIds.includes(wanted))) throw new Refused('id_conflict')
 }

@@ -11,7 +11,8 @@ import type { Viewer, ViewerContext } from '#core/access/viewer'
 import { person } from '#core/people'
 import { Refused } from '#core/refusal'
 import { selectSummaries } from '#features/documents/present'
-import { preparedAsJson } from '#platform/database/prepared'
+import { type Database, PooledDatabase } from '#platform/database/kysely'
+import { preparedAsJson, preparedTogether } from '#platform/database/prepared'
 import { instant } from '#platform/database/sql'
 import { NO_DETAILS, presentDetails } from './consultations/present-details'
 import { COURSE_COLUMNS, consultationColumns, networkColumns } from './present-summary'
@@ -21,7 +22,7 @@ export function namedTo(viewer: Pick<Viewer, 'me'>, idColumn: string): RawBuilde
   return sql`case when not ${isHiddenMember(viewer, idColumn)} then ${person(idColumn)} end`
 }
 
-const selectAct = preparedAsJson((db, viewer: Viewer & { actId: string }) =>
+const actQuery = (db: Database, viewer: Viewer & { actId: string }) =>
   visibleActs(db, viewer)
     .select(['id', 'type', 'status', 'urgency', 'question', 'requesterId', 'expertId', 'report', 'signature'])
     .select([
@@ -105,8 +106,10 @@ const selectAct = preparedAsJson((db, viewer: Viewer & { actId: string }) =>
           .orderBy('seq'),
       ).as('audit'),
     ])
-    .where('acts.id', '=', viewer.actId),
-)
+    .where('acts.id', '=', viewer.actId)
+
+const selectAlone = preparedAsJson(actQuery)
+const selectTogether = preparedTogether({ me: 'uuid', now: 'timestamptz', actId: 'uuid' }, actQuery)
 
 type Presenter = ViewerContext & { origin: string }
 
@@ -122,7 +125,7 @@ const NO_COURSE = { audit: [], addenda: [], closingReason: null }
 /** The whole act as this reader may see it, in one query. */
 export async function loadAct(ctx: Presenter, actId: string): Promise<LoadedAct> {
   const { db, me, now } = ctx
-  const [act] = await selectAct(db, { me, now, actId })
+  const [act] = await (db instanceof PooledDatabase ? selectTogether : selectAlone)(db, { me, now, actId })
   if (!act) throw new Refused(await whyUnseen(ctx, actId))
   const people = [act.requester, act.expert]
   const view: ActView = {

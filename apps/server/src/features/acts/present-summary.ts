@@ -68,7 +68,11 @@ export function networkColumns(
   viewer: Viewer,
 ): [AliasedRawBuilder<string | null, 'networkName'>, AliasedRawBuilder<ActSummary['outline'], 'outline'>] {
   return [
-    sql<string | null>`(select name from networks where networks.id = acts.network_id)`.as('networkName'),
+    sql<
+      string | null
+    >`case when acts.network_id is not null then (select name from networks where networks.id = acts.network_id) end`.as(
+      'networkName',
+    ),
     sql<ActSummary['outline']>`case when ${roleInAct(viewer)} = 'candidate' then (
       select json_build_object('sex', sex, 'age', extract(year from age(${viewer.now}::timestamptz at time zone 'UTC', birth_date)),
         'documentCount', (select count(*) from act_documents where act_id = acts.id))

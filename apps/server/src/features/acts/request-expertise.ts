@@ -1,4 +1,4 @@
-import type { ActView, expertiseInput } from '@telemed/contract/acts'
+import type { expertiseInput } from '@telemed/contract/acts'
 import { type Addressee, requestExpertise } from '@telemed/domain/acts/request-expertise'
 import type { InferType } from 'yup'
 import { activeMemberIds, adviceLines } from '#core/access/networks'
@@ -38,7 +38,7 @@ async function lockAddressee(
   return { patient, memberIds, fromOutside }
 }
 
-export async function request(tx: CommandContext, input: Request): Promise<ActView> {
+export async function request(tx: CommandContext, input: Request): Promise<void> {
   const { id, type, patientId, expertId, networkId = null, question, urgency, documentIds = [] } = input
   const { fromOutside, ...parties } = await lockAddressee(tx, input)
   return insertAct(tx, {

@@ -9,7 +9,7 @@ import type { Viewer } from '#core/access/viewer'
 import { type Position, pageOf, positionOf } from '#core/paging'
 import { query } from '#core/route'
 import { type Acts, presentSummary, selectSummaryPage } from '#features/acts/present-summary'
-import { preparedAsJson } from '#platform/database/prepared'
+import { preparedTogether } from '#platform/database/prepared'
 import { isOneOf } from '#platform/database/sql'
 
 /** `until` is the end of the viewer's day. */
@@ -21,8 +21,17 @@ function needsAttention({ me, until }: Outlook): RawBuilder<boolean> {
     nurse_status is not distinct from case when nurse_id = ${me} then 'invited' else 'declined' end)`
 }
 
+const TYPES = {
+  me: 'uuid',
+  now: 'timestamptz',
+  until: 'timestamptz',
+  today: 'date',
+  afterKey: 'timestamptz',
+  afterId: 'uuid',
+}
+
 function byDueTime(branchesFor: (viewer: Outlook) => ((acts: Acts) => Acts)[]) {
-  return preparedAsJson((db, values: Outlook & Position) => {
+  return preparedTogether(TYPES, (db, values: Outlook & Position) => {
     const ordering = {
       column: 'dueAt',
       direction: 'asc',

@@ -1,4 +1,4 @@
-import { type ActView, acts, type consultationInput } from '@telemed/contract/acts'
+import { acts, type consultationInput } from '@telemed/contract/acts'
 import { reschedule as decideToMove, scheduleConsultation } from '@telemed/domain/consultations/schedule'
 import { USUAL_TIME_ZONE } from '@telemed/domain/time-zone'
 import type { InferType } from 'yup'
@@ -10,12 +10,12 @@ import { type CommandContext, command } from '#core/route'
 import { applyDecision } from '../apply-decision'
 import { insertAct } from '../insert-act'
 import { presentAct } from '../present-act'
-import { issueInvitation, renewInvitation } from './invitation'
+import { issueInvitation, loadInvitation, renewInvitation } from './invitation'
 
 export async function schedule(
   tx: CommandContext,
   input: InferType<typeof consultationInput>,
-): Promise<ActView> {
+): Promise<void> {
   const { id, type, patientId, scheduledAt, durationMin, nurseId = null, documentIds = [] } = input
   if (type === 'assisted' && !nurseId) throw invalid({ nurseId: { code: 'required' } })
   if (type !== 'assisted' && nurseId) throw invalid({ type: { code: 'not_a_choice' } })
@@ -23,7 +23,7 @@ export async function schedule(
   if (nurseId) await checkVerified(tx.db, [nurseId])
 
   const contact = { patientEmail: input.patientEmail ?? null, patientPhone: input.patientPhone ?? null }
-  const view = await insertAct(tx, {
+  await insertAct(tx, {
     decision: scheduleConsultation({ type, requesterId: tx.me, patient, nurseId, scheduledAt }, tx.now),
     details: {
       id,
@@ -52,8 +52,7 @@ export async function schedule(
     },
   })
   // Taken for a retry, a corrected address would be lost, and the patient never invited.
-  checkIsRetry(view.invitation ?? undefined, contact)
-  return view
+  checkIsRetry(await loadInvitation(tx, id), contact)
 }
 
 export const reschedule = command(acts.reschedule, async (tx, { actId, scheduledAt, durationMin }) => {
