@@ -9,7 +9,7 @@ export default defineConfig({
   globalSetup: [
     './scripts/testing/embedded-setup.ts',
     './scripts/testing/browser-setup.ts',
-    './scripts/build-web.ts',
+    './scripts/bundling/build-web.ts',
   ],
   // A worker is a browser, a server and a database.
   workers: Math.min(Math.max(2, availableParallelism() - 1), 4),

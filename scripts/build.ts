@@ -1,4 +1,4 @@
-import buildWeb from './build-web'
-import { bundleServer } from './bundle-server'
+import buildWeb from './bundling/build-web'
+import { bundleServer } from './bundling/bundle-server'
 
 await Promise.all([bundleServer(), buildWeb()])

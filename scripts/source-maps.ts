@@ -1,6 +1,6 @@
 /** Writes the pages' scripts with their source maps, which the server never has, to read a crash report by. */
 import { resolve } from 'node:path'
-import { bundleApp, bundleGuest } from './bundle-web'
+import { bundleApp, bundleGuest } from './bundling/bundle-web'
 
 const [folder] = process.argv.slice(2)
 if (!folder) {

@@ -1,5 +1,5 @@
 import { must } from '@telemed/client/result'
-import { consultation } from '../../apps/server/testing/consultations'
+import { consultation } from '../../apps/server/testing/features/consultations'
 import { button, text } from '../support/steps'
 import { expect, test } from '../support/test'
 

@@ -1,5 +1,5 @@
 import { must } from '@telemed/client/result'
-import { consultation } from '../../apps/server/testing/consultations'
+import { consultation } from '../../apps/server/testing/features/consultations'
 import { chromiumOptions } from '../../scripts/programs/chromium'
 import { button, confirmed, dialog, field, text } from '../support/steps'
 import { expect, PHONE, test } from '../support/test'

@@ -1,6 +1,6 @@
 import { must } from '@telemed/client/result'
 import type { Clinic } from '../../apps/server/testing/clinic'
-import { consultation } from '../../apps/server/testing/consultations'
+import { consultation } from '../../apps/server/testing/features/consultations'
 import { pdf, png } from '../../apps/server/testing/files'
 import { say } from '../support/chat'
 

@@ -1,4 +1,4 @@
-import { type Cluster, openCluster } from '../../apps/server/testing/cluster'
+import { type Cluster, openCluster } from '../../apps/server/testing/processes/cluster'
 import { findPostgres } from '../../scripts/programs/postgres'
 import { test as base, expect, expectExchange, inCall, watchFor } from '../support/media'
 

@@ -1,6 +1,6 @@
 import type { BrowserContextOptions, Page } from '@playwright/test'
 import type { Member } from '../../apps/server/testing/clinic'
-import { consultation } from '../../apps/server/testing/consultations'
+import { consultation } from '../../apps/server/testing/features/consultations'
 import { chromiumOptions } from '../../scripts/programs/chromium'
 import { joinLink, WITH_DEVICES } from './guest'
 import { installProbe } from './media-probe'

@@ -4,8 +4,8 @@ import { join } from 'node:path'
 import type { Database } from '../../apps/server/src/platform/database/database'
 import { openEmbedded } from '../../apps/server/src/platform/database/embedded'
 import { migrate } from '../../apps/server/src/platform/database/migrate'
-import { bundleServer } from '../bundle-server'
-import { contentHash } from '../content-hash'
+import { bundleServer } from '../bundling/bundle-server'
+import { contentHash } from '../bundling/content-hash'
 import { ROOT } from '../root'
 
 const CACHE = join(ROOT, 'node_modules/.cache/telemed')

@@ -2,7 +2,7 @@ import { migrate } from '../../apps/server/src/platform/database/migrate'
 import { openPostgres } from '../../apps/server/src/platform/database/postgres'
 import { createLog } from '../../apps/server/src/platform/log'
 import { freshDatabase } from '../../apps/server/testing/storage'
-import { bundleServer } from '../bundle-server'
+import { bundleServer } from '../bundling/bundle-server'
 import { startPostgres } from '../programs/postgres'
 
 /** Starts a cluster unless one is named, and migrates a database for tests to copy. Returns the teardown. */

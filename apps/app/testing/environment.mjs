@@ -3,7 +3,14 @@ import ReactNativeEnvironment from '@react-native/jest-preset/jest/react-native-
 import initSqlJs from 'sql.js'
 import { register } from 'tsx/esm/api'
 
-const TOOLS = ['clinic', 'consultations', 'files', 'second-factor', 'stand-ins/bugsnag', 'planted']
+const TOOLS = [
+  'clinic',
+  'files',
+  'features/consultations',
+  'features/second-factor',
+  'leaks/planted',
+  'stand-ins/bugsnag',
+]
 let host
 
 async function loadHost() {

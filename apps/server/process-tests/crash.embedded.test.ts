@@ -1,10 +1,10 @@
 import { fileURLToPath } from 'node:url'
 import { expect, onTestFinished, test } from 'vitest'
-import { leaksIn, POSING_MESSAGE } from '#testing/planted'
-import { newPlace, serve } from '#testing/process'
+import { leaksIn, POSING_MESSAGE } from '#testing/leaks/planted'
+import { newPlace, serve } from '#testing/processes/process'
 import { bugsnagStandIn } from '#testing/stand-ins/bugsnag'
 
-const CRASHER = fileURLToPath(new URL('../testing/crash-on-signal.cjs', import.meta.url))
+const CRASHER = fileURLToPath(new URL('../testing/processes/crash-on-signal.cjs', import.meta.url))
 
 async function crash(how: string, settings = {}) {
   const CRASH = JSON.stringify({ how, words: POSING_MESSAGE })

@@ -4,7 +4,7 @@ import { readFile, rm, writeFile } from 'node:fs/promises'
 import { join } from 'node:path'
 import { must } from '@telemed/client/result'
 import { sql } from 'kysely'
-import { handOver, launch, newPlace, refusal, serve } from '#testing/process'
+import { handOver, launch, newPlace, refusal, serve } from '#testing/processes/process'
 import { expect, test } from '#testing/test'
 
 async function placeWithoutDatabase() {

@@ -1,8 +1,8 @@
 import { readFile, rename, stat, symlink } from 'node:fs/promises'
 import { join } from 'node:path'
 import { expect, test } from 'vitest'
-import { deadSmtp } from '#testing/dead-smtp'
-import { newFolder, newPlace, refusal, serve, telemed } from '#testing/process'
+import { newFolder, newPlace, refusal, serve, telemed } from '#testing/processes/process'
+import { deadSmtp } from '#testing/stand-ins/dead-smtp'
 
 const publicly = async (settings) => ({
   env: { TELEMED_PUBLIC_URL: 'https://telemed.example.test', SMTP_URL: await deadSmtp(), ...settings },

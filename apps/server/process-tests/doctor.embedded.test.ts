@@ -2,9 +2,9 @@ import { existsSync } from 'node:fs'
 import { readdir, writeFile } from 'node:fs/promises'
 import { join } from 'node:path'
 import { generateIdentity } from 'age-encryption'
-import { doctor, saying } from '#testing/doctor'
 import { pdf } from '#testing/files'
-import { handOver, newFolder } from '#testing/process'
+import { doctor, saying } from '#testing/processes/doctor'
+import { handOver, newFolder } from '#testing/processes/process'
 import { expect, test } from '#testing/test'
 
 /** Zero would mean no limit. */

@@ -3,7 +3,7 @@ import { readdir, readFile, rm, stat, writeFile } from 'node:fs/promises'
 import { dirname, join } from 'node:path'
 import { Decrypter, generateIdentity } from 'age-encryption'
 import { jpeg, pdf } from '#testing/files'
-import { handOver, newPlace, refusal, serve } from '#testing/process'
+import { handOver, newPlace, refusal, serve } from '#testing/processes/process'
 import { expect, test } from '#testing/test'
 
 test('a document and its previews are age files, and its plain bytes are nowhere in the data folder', async ({

@@ -12,9 +12,9 @@ import { WebSocket } from 'ws'
 import { buildScene } from '#testing/access/scene'
 import { ACCESS } from '#testing/access/table'
 import { anyValue, badHeaders, badValueFor, damaged } from '#testing/bad-values'
-import { type Cluster, openCluster } from '#testing/cluster'
-import { inCall } from '#testing/consultations'
+import { inCall } from '#testing/features/consultations'
 import { fixture, jpeg, pdf } from '#testing/files'
+import { type Cluster, openCluster } from '#testing/processes/cluster'
 import { rawSocket } from '#testing/raw-socket'
 
 const SEED = Number(process.env.TELEMED_TEST_SEED ?? 1)

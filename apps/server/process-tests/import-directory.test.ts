@@ -2,8 +2,8 @@ import { execFileSync } from 'node:child_process'
 import { open, writeFile } from 'node:fs/promises'
 import { join } from 'node:path'
 import { must } from '@telemed/client/result'
-import { EXTRACT_HEADER, extractRow } from '#testing/directory'
-import { handOver, launch, telemed } from '#testing/process'
+import { EXTRACT_HEADER, extractRow } from '#testing/features/directory'
+import { handOver, launch, telemed } from '#testing/processes/process'
 import { expect, test } from '#testing/test'
 
 /** Everyone in it has this last name. A row takes about 400 bytes. */

@@ -2,7 +2,7 @@ import { writeFileSync } from 'node:fs'
 import { join } from 'node:path'
 import { must } from '@telemed/client/result'
 import { csv } from '#testing/lists'
-import { handOver, telemed } from '#testing/process'
+import { handOver, telemed } from '#testing/processes/process'
 import { expect, test } from '#testing/test'
 
 test('the command previews and imports for an owner, with the server stopped or running', async ({

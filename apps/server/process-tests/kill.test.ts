@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto'
 import { must } from '@telemed/client/result'
 import { QUESTION } from '#testing/clinic'
 import { pdf } from '#testing/files'
-import { handOver } from '#testing/process'
+import { handOver } from '#testing/processes/process'
 import { expect, test } from '#testing/test'
 
 const bytesOf = async (call) => Buffer.from(await (await must(call)).arrayBuffer())

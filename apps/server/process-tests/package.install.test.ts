@@ -10,9 +10,9 @@ import { must } from '@telemed/client/result'
 import { afterAll, test } from 'vitest'
 import { checkedClient } from '#testing/checked-client'
 import { PASSWORD, QUESTION, registration } from '#testing/clinic'
+import { bytesOf, readPdf } from '#testing/features/records'
 import { fixture, pdf, quadrants, UPRIGHT } from '#testing/files'
 import { csv } from '#testing/lists'
-import { bytesOf, readPdf } from '#testing/records'
 import { ROOT } from '../../../scripts/root'
 
 const { version } = JSON.parse(await readFile(join(ROOT, 'package.json'), 'utf8'))

@@ -4,8 +4,8 @@ import { sql } from 'kysely'
 import { expect, test } from 'vitest'
 import { buildScene } from '#testing/access/scene'
 import { ACCESS } from '#testing/access/table'
-import { ALL_PLANTED, PLANTED } from '#testing/planted'
-import { openWatchedClinic } from '#testing/watched-clinic'
+import { ALL_PLANTED, PLANTED } from '#testing/leaks/planted'
+import { openWatchedClinic } from '#testing/leaks/watched-clinic'
 
 /** Every endpoint must have a row in the access table, so a new one is covered here without a word. */
 test('no endpoint lets planted data out: not when it crashes, is given it in any field, or succeeds', async () => {

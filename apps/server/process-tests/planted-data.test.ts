@@ -4,11 +4,11 @@ import { DAY, HOUR, MINUTE } from '@telemed/domain/time'
 import { expect, onTestFinished, test } from 'vitest'
 import { URGENT_REQUEST } from '#features/pushes/wording'
 import { outcome } from '#testing/clinic'
-import { consultation, guestDevice, inCall } from '#testing/consultations'
+import { consultation, guestDevice, inCall } from '#testing/features/consultations'
 import { png } from '#testing/files'
-import { ALL_PLANTED, PLANTED } from '#testing/planted'
+import { ALL_PLANTED, PLANTED } from '#testing/leaks/planted'
+import { openWatchedClinic } from '#testing/leaks/watched-clinic'
 import { rawSocket } from '#testing/raw-socket'
-import { openWatchedClinic } from '#testing/watched-clinic'
 
 const { firstName, lastName, insuranceNumber, fileName, message, question } = PLANTED
 const fresh = <Fields>(fields: Fields) => ({ id: randomUUID(), ...fields })

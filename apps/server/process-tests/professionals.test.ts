@@ -3,8 +3,8 @@ import { copyFile, rm } from 'node:fs/promises'
 import { join } from 'node:path'
 import { must } from '@telemed/client/result'
 import { SECOND } from '@telemed/domain/time'
-import { deadSmtp } from '#testing/dead-smtp'
-import { handOver, newFolder, telemed } from '#testing/process'
+import { handOver, newFolder, telemed } from '#testing/processes/process'
+import { deadSmtp } from '#testing/stand-ins/dead-smtp'
 import { expect, test } from '#testing/test'
 
 async function professionals(clinic, ...args) {

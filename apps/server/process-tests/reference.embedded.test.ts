@@ -1,7 +1,7 @@
 /** Keeps the reference, and the files that deploy Telemed, true to what the program reads. */
 import { readdirSync, readFileSync } from 'node:fs'
 import { expect, test } from 'vitest'
-import { telemed } from '#testing/process'
+import { telemed } from '#testing/processes/process'
 import { ROOT } from '../../../scripts/root'
 
 const read = (path) => readFileSync(ROOT + path, 'utf8')

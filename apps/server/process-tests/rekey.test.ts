@@ -10,7 +10,7 @@ import { decrypterWith } from '#platform/files/age-streams'
 import { StoreUnavailable } from '#platform/files/file-store'
 import { openClinic } from '#testing/clinic'
 import { jpeg, pdf } from '#testing/files'
-import { handOver, launch, newFolder, refusal, telemed } from '#testing/process'
+import { handOver, launch, newFolder, refusal, telemed } from '#testing/processes/process'
 import { engine, expect, test } from '#testing/test'
 
 const opensWith = (identity, file) =>

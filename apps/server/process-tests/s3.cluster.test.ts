@@ -11,8 +11,8 @@ import { openS3Store } from '#platform/files/s3-store'
 import { checkedClient } from '#testing/checked-client'
 import { openClinic } from '#testing/clinic'
 import { pdf } from '#testing/files'
-import { newFolder, newPlace, refusal, serve, telemed } from '#testing/process'
-import { freshBucket, ownSeaweedFs } from '#testing/s3'
+import { newFolder, newPlace, refusal, serve, telemed } from '#testing/processes/process'
+import { freshBucket, ownSeaweedFs } from '#testing/processes/s3'
 
 test('two servers share documents through S3, encrypted, with no folder in common', async () => {
   const env = await freshBucket()

@@ -1,7 +1,7 @@
 import { must } from '@telemed/client/result'
 import { PASSWORD } from '#testing/clinic'
-import { handOver, telemed } from '#testing/process'
-import { enrol } from '#testing/second-factor'
+import { enrol } from '#testing/features/second-factor'
+import { handOver, telemed } from '#testing/processes/process'
 import { expect, test } from '#testing/test'
 
 test('the command line rescues an operator who is locked out of a server that requires a factor', async ({

@@ -6,7 +6,7 @@ import { dirname, join } from 'node:path'
 import { must } from '@telemed/client/result'
 import { PASSWORD } from '#testing/clinic'
 import { pdf } from '#testing/files'
-import { handOver, newPlace, refusal, serve } from '#testing/process'
+import { handOver, newPlace, refusal, serve } from '#testing/processes/process'
 import { engine, expect, test } from '#testing/test'
 
 const setupToken = ({ output }) => output.stdout.match(/http:\/\/localhost:\d+\/setup#token=(\S+)/)?.[1]

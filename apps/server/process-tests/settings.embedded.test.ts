@@ -3,7 +3,7 @@ import { readdir, writeFile } from 'node:fs/promises'
 import { createServer } from 'node:net'
 import { join } from 'node:path'
 import { expect, onTestFinished, test } from 'vitest'
-import { newPlace, refusal, serve } from '#testing/process'
+import { newPlace, refusal, serve } from '#testing/processes/process'
 
 test('a wrong setting is refused in one line, before anything is written', async () => {
   const place = await newPlace()

@@ -1,7 +1,7 @@
 import { type Chat, createChat } from '@telemed/client/chat/chat'
 import { useEffect } from 'react'
-import { warnBeforeClosing } from '@/platform/closing'
 import { newId } from '@/platform/device'
+import { warnBeforeClosing } from '@/platform/navigation/closing'
 import { onOtherTabWrite } from '@/platform/other-tabs'
 import { isAppVisible } from '@/platform/visibility'
 import { refreshChatLists } from './chat-lists'

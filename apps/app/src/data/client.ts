@@ -1,7 +1,7 @@
 import { type Client, createClient } from '@telemed/client/client'
 import type { Credentials } from '@telemed/client/request'
 import type { FailureCode } from '@telemed/client/result'
-import { leaveCrumb } from '@/platform/monitor-trail'
+import { leaveCrumb } from '@/platform/monitor/monitor-trail'
 import { serverAddress } from '@/platform/server-address'
 import { readToken } from '@/platform/storage'
 import { createStore, type Store } from '@/platform/store'

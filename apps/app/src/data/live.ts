@@ -9,7 +9,7 @@ import {
 import type { ServerFrame } from '@telemed/contract/socket'
 import { useEffect } from 'react'
 import { onWake } from '@/platform/device'
-import { leaveCrumb } from '@/platform/monitor-trail'
+import { leaveCrumb } from '@/platform/monitor/monitor-trail'
 import { serverAddress } from '@/platform/server-address'
 import { createStore, type Store } from '@/platform/store'
 import { credentials } from './client'

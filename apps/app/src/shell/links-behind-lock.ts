@@ -1,6 +1,6 @@
 import { sessionState } from '@/data/session'
 import { lock } from '@/features/lock/lock'
-import { closeLink, openedLink, openLink } from '@/platform/links'
+import { closeLink, openedLink, openLink } from '@/platform/navigation/links'
 
 /** These pages take the place of the whole app, and show nothing of the owner's. */
 export const REPLACES_APP = /^\/(join|reset|confirm|setup)/

@@ -9,8 +9,8 @@ import {
 } from '@react-navigation/native'
 import { type ReactElement, type ReactNode, useEffect, useMemo, useState } from 'react'
 import { enableScreens } from 'react-native-screens'
-import { openedLink } from '@/platform/links'
-import { leaveCrumb } from '@/platform/monitor-trail'
+import { leaveCrumb } from '@/platform/monitor/monitor-trail'
+import { openedLink } from '@/platform/navigation/links'
 import { currentParams, go, navigation } from '@/screens/routes'
 import { useColors } from '@/ui/tokens'
 

@@ -1,8 +1,8 @@
 import { sessionState } from '@/data/session'
 import { lock } from '@/features/lock/lock'
 import { isAbout } from '@/features/notifications/page-in-front'
-import { openLink } from '@/platform/links'
-import { onPushTap, showInForeground } from '@/platform/push-events'
+import { openLink } from '@/platform/navigation/links'
+import { onPushTap, showInForeground } from '@/platform/push/push-events'
 import { currentParams } from '@/screens/routes'
 // Finishes the unsubscribing that a sign-out began, even if nobody signs in again.
 import '@/features/notifications/registration'

@@ -1,6 +1,6 @@
 import { type RefObject, useEffect, useRef } from 'react'
 import type { View } from 'react-native'
-import { arriveAt } from '@/platform/focus'
+import { arriveAt } from '@/platform/input/focus'
 
 /** Moves the focus to a page's heading when it comes to the front, or back to where it was on that page. */
 export function useArrival(isInFront: boolean): {

@@ -1,5 +1,5 @@
 import { Component, type ReactNode } from 'react'
-import { reportCrash } from '@/platform/monitor'
+import { reportCrash } from '@/platform/monitor/monitor'
 import { defineTexts } from './language'
 
 export const useCrashTexts = defineTexts({

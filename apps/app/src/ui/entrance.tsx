@@ -1,7 +1,7 @@
 import Activity from 'lucide-react-native/icons/activity'
 import type { ReactElement, ReactNode } from 'react'
 import { ScrollView, View } from 'react-native'
-import { KeyboardRoom } from '@/platform/keyboard-room'
+import { KeyboardRoom } from '@/platform/input/keyboard-room'
 import { useArrival } from './arrival'
 import { Button } from './button'
 import { Icon } from './icon'

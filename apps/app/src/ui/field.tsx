@@ -16,7 +16,7 @@ import {
 } from 'react'
 import { TextInput, type TextInputProps, View } from 'react-native'
 import { FONT_FAMILY } from '@/platform/device'
-import { fitToText } from '@/platform/message-box'
+import { fitToText } from '@/platform/input/message-box'
 import { IconButton } from './button'
 import { useProblemText } from './failure-texts'
 import { Icon } from './icon'

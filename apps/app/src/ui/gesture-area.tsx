@@ -1,6 +1,6 @@
 import { type ReactElement, type ReactNode, useEffect, useEffectEvent, useRef } from 'react'
 import { type GestureResponderEvent, View, type ViewProps } from 'react-native'
-import { type OnZoom, type Point, zoomByWheel } from '@/platform/wheel'
+import { type OnZoom, type Point, zoomByWheel } from '@/platform/input/wheel'
 
 const DOUBLE_TAP_MS = 300
 const TAP_SLOP = 12

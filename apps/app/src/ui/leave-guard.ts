@@ -1,6 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native'
 import { useEffect, useRef } from 'react'
-import { warnBeforeClosing } from '@/platform/closing'
+import { warnBeforeClosing } from '@/platform/navigation/closing'
 import { confirm } from './dialog'
 import { defineTexts } from './language'
 

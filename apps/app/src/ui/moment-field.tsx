@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react'
 import { FONT_FAMILY } from '@/platform/device'
-import { MomentInput, type MomentInputProps } from '@/platform/moment-input'
+import { MomentInput, type MomentInputProps } from '@/platform/input/moment-input'
 import { Stack } from './stack'
 import { Text } from './text'
 import { RADIUS, TOUCH_TARGET, TYPE, useColors } from './tokens'

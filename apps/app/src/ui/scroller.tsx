@@ -1,6 +1,6 @@
 import { type ReactElement, useRef } from 'react'
 import { ScrollView, type ScrollViewProps } from 'react-native'
-import { offerScrollKeys } from '@/platform/focus'
+import { offerScrollKeys } from '@/platform/input/focus'
 
 /** Scrolls up and down, also by keyboard when it holds nothing but text. */
 export function Scroller(props: ScrollViewProps): ReactElement {

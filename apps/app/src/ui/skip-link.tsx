@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react'
-import { skipToContent } from '@/platform/focus'
+import { skipToContent } from '@/platform/input/focus'
 import { defineTexts } from './language'
 import { Text } from './text'
 import { RADIUS, TOUCH_TARGET, useColors } from './tokens'

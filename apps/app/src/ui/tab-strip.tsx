@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react'
-import { groupStop, moveByArrow } from '@/platform/focus'
+import { groupStop, moveByArrow } from '@/platform/input/focus'
 import { Count } from './badge'
 import { Inline } from './stack'
 import { Text } from './text'

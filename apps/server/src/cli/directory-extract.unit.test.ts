@@ -3,7 +3,7 @@ import { join } from 'node:path'
 import { gzipSync } from 'node:zlib'
 import iconv from 'iconv-lite'
 import { expect, test } from 'vitest'
-import { EXTRACT_HEADER, extractRow } from '#testing/directory'
+import { EXTRACT_HEADER, extractRow } from '#testing/features/directory'
 import { readExtract } from './directory-extract'
 
 const ROWS = [

@@ -1,6 +1,6 @@
 import { MINUTE, SECOND } from '@telemed/domain/time'
 import { expect, onTestFinished, test, vi } from 'vitest'
-import { leaksIn, POSING_MESSAGE } from '#testing/planted'
+import { leaksIn, POSING_MESSAGE } from '#testing/leaks/planted'
 import { bugsnagStandIn } from '#testing/stand-ins/bugsnag'
 import { movableClock } from './clock'
 import { readConfig, readDemoConfig } from './config'

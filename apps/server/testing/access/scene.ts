@@ -3,7 +3,7 @@ import { must } from '@telemed/client/result'
 import { transact } from '#core/transaction'
 import { issueLink } from '#features/accounts/links'
 import { type Clinic, type Member, QUESTION } from '../clinic'
-import { consultation, guestDevice } from '../consultations'
+import { consultation, guestDevice } from '../features/consultations'
 import { png } from '../files'
 
 /**

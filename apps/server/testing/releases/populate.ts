@@ -4,7 +4,7 @@ import { must } from '@telemed/client/result'
 import { TOTP } from 'otpauth'
 import { systemClock } from '#platform/clock'
 import { PASSWORD, QUESTION, registration } from '../clinic'
-import { consultation, guestDevice, inCall, joinRoom } from '../consultations'
+import { consultation, guestDevice, inCall, joinRoom } from '../features/consultations'
 import { jpeg, pdf } from '../files'
 import { answerTo, type Recording } from './fixture'
 

@@ -7,12 +7,12 @@ import { Text } from '@/ui/text'
 import { ActDocuments } from './act-documents'
 import { AuditTrail } from './audit-trail'
 import { FollowUp } from './follow-up'
-import { useInquiries } from './inquiries'
 import { Declines } from './network-request'
 import { NextStep } from './next-step'
 import { Participants } from './participants'
 import { useActTexts } from './texts'
-import { useWritings } from './use-writings'
+import { useInquiries } from './writing/inquiries'
+import { useWritings } from './writing/use-writings'
 
 export function ActDetail({
   act,

@@ -10,9 +10,9 @@ import { defineTexts } from '@/ui/language'
 import { Facts, Section } from '@/ui/section'
 import { Inline } from '@/ui/stack'
 import { Text } from '@/ui/text'
-import { blankWriting } from './composer'
 import { useReasonInWords } from './step-texts'
 import { useActTexts } from './texts'
+import { blankWriting } from './writing/composer'
 
 const useTexts = defineTexts({
   age: [

@@ -1,7 +1,7 @@
 import type { LocalMedia } from '@telemed/client/call/local-media'
 import type { ReactElement } from 'react'
 import { ScrollView } from 'react-native'
-import { openSettings } from '@/platform/permissions'
+import { openSettings } from '@/platform/call/permissions'
 import { useStore } from '@/platform/store'
 import { Button } from '@/ui/button'
 import { Notice } from '@/ui/notice'

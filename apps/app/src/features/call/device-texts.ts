@@ -1,5 +1,5 @@
 import type { Device, DeviceProblem, LocalMediaState } from '@telemed/client/call/local-media'
-import { PERMISSION_PLACE, type PermissionPlace } from '@/platform/permissions'
+import { PERMISSION_PLACE, type PermissionPlace } from '@/platform/call/permissions'
 import { defineTexts } from '@/ui/language'
 
 type Subject = Device | 'both'

@@ -1,7 +1,7 @@
 import type { Participant } from '@telemed/client/call/call-service'
 import Volume2 from 'lucide-react-native/icons/volume-2'
 import { type ReactElement, useState } from 'react'
-import { Sound } from '@/platform/media-view'
+import { Sound } from '@/platform/call/media-view'
 import { Button } from '@/ui/button'
 import { LargeButton } from '@/ui/large/button'
 import { useStageTexts } from './stage-texts'

@@ -12,10 +12,10 @@ import { createWebRtcCall } from '@telemed/client/call/webrtc-call'
 import type { Failure } from '@telemed/client/result'
 import { createStore, type ReadonlyStore } from '@telemed/client/store'
 import type { Ticket } from '@telemed/contract/call-views'
+import { rtc } from '@/platform/call/rtc'
 import { newId } from '@/platform/device'
-import { leaveCrumb } from '@/platform/monitor-trail'
-import { onPageExit } from '@/platform/page-exit'
-import { rtc } from '@/platform/rtc'
+import { leaveCrumb } from '@/platform/monitor/monitor-trail'
+import { onPageExit } from '@/platform/navigation/page-exit'
 import { serverAddress } from '@/platform/server-address'
 
 export interface StayState extends CallState {

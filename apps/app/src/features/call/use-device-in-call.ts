@@ -1,7 +1,7 @@
 import type { LocalMedia } from '@telemed/client/call/local-media'
 import { useSyncExternalStore } from 'react'
-import { useCallSound } from '@/platform/call-sound'
-import { useKeepAwake } from '@/platform/keep-awake'
+import { useCallSound } from '@/platform/call/call-sound'
+import { useKeepAwake } from '@/platform/call/keep-awake'
 import { useStageTexts } from './stage-texts'
 
 /** Keeps the screen on and the sound going, for professionals and guests alike. */

@@ -2,7 +2,7 @@ import type { FailureCode } from '@telemed/client/result'
 import { EXTENSIONS, HEAD_BYTES, judgeFile, type MimeType } from '@telemed/domain/documents/file-rules'
 import { serverNow } from '@/data/clock'
 import { newId } from '@/platform/device'
-import type { LocalFile } from '@/platform/picker'
+import type { LocalFile } from '@/platform/files/picker'
 import { localDate } from '@/ui/format'
 
 /** A file that may be uploaded, with the id that it keeps through every retry. */

@@ -1,5 +1,5 @@
 import { type ReactElement, useEffect, useEffectEvent, useId, useRef, useState } from 'react'
-import type { LocalFile } from '@/platform/picker'
+import type { LocalFile } from '@/platform/files/picker'
 import { useStore } from '@/platform/store'
 import { List } from '@/ui/list'
 import { Stack } from '@/ui/stack'

@@ -3,7 +3,7 @@ import { sendFile } from '@telemed/client/upload'
 import type { DocumentView } from '@telemed/contract/documents'
 import { client, credentials, doubtSession } from '@/data/client'
 import { refresh } from '@/data/query-client'
-import { warnBeforeClosing } from '@/platform/closing'
+import { warnBeforeClosing } from '@/platform/navigation/closing'
 import { createStore, type Store } from '@/platform/store'
 import type { CheckedFile } from './check-file'
 

@@ -1,6 +1,6 @@
 import Volume2 from 'lucide-react-native/icons/volume-2'
 import { type ReactElement, useState } from 'react'
-import { playTestSound } from '@/platform/sound-check'
+import { playTestSound } from '@/platform/call/sound-check'
 import { useStore } from '@/platform/store'
 import { LargeButton } from '@/ui/large/button'
 import { LargePage } from '@/ui/large/page'

@@ -1,7 +1,7 @@
 import { CODE_LENGTH, readCode, spacedCode } from '@telemed/domain/consultations/invitation'
 import { type ReactElement, useRef, useState } from 'react'
 import type { TextInput } from 'react-native'
-import { closeGuestPage } from '@/platform/guest-door'
+import { closeGuestPage } from '@/platform/navigation/guest-door'
 import { useStore } from '@/platform/store'
 import { LargeButton } from '@/ui/large/button'
 import { LargeCheckbox, LargeField } from '@/ui/large/field'

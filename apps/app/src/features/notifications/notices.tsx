@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react'
 import { useIsOffline } from '@/data/offline'
 import { useSignedIn } from '@/data/session'
-import { openSettings, PERMISSION_PLACE } from '@/platform/permissions'
+import { openSettings, PERMISSION_PLACE } from '@/platform/call/permissions'
 import { useStore } from '@/platform/store'
 import { Button } from '@/ui/button'
 import { Notice } from '@/ui/notice'

@@ -9,7 +9,7 @@ import {
   readPermission,
   subscribe,
   unsubscribe,
-} from '@/platform/push'
+} from '@/platform/push/push'
 import { deviceShelf } from '@/platform/storage'
 import { createStore, type Store } from '@/platform/store'
 

@@ -1,5 +1,5 @@
 import type { Topic } from '@telemed/domain/notifications'
-import type { PermissionPlace } from '@/platform/permissions'
+import type { PermissionPlace } from '@/platform/call/permissions'
 import { defineTexts } from '@/ui/language'
 
 export const useTexts = defineTexts({

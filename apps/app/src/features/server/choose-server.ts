@@ -4,7 +4,7 @@ import { SECOND } from '@telemed/domain/time'
 import { credentials } from '@/data/client'
 import { isOffline } from '@/data/offline'
 import { checkSession, signOut } from '@/data/session'
-import { closeLink } from '@/platform/links'
+import { closeLink } from '@/platform/navigation/links'
 import { moveToServer, serverAddress } from '@/platform/server-address'
 
 export type ServerProblem = AddressProblem | 'unreachable' | 'notTelemed'

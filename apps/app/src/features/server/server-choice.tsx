@@ -1,7 +1,7 @@
 import { readAppLink } from '@telemed/domain/phones/app-link'
 import { readAddress } from '@telemed/domain/phones/server-address'
 import { type ReactElement, useState } from 'react'
-import { foreignLink, openedLink } from '@/platform/links'
+import { foreignLink, openedLink } from '@/platform/navigation/links'
 import { IS_SERVER_FIXED, serverAddress } from '@/platform/server-address'
 import { useStore } from '@/platform/store'
 import { Button } from '@/ui/button'

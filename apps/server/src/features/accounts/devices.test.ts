@@ -3,7 +3,7 @@ import { DAY, MINUTE, msBetween, SECOND } from '@telemed/domain/time'
 import { startSession } from '#core/sessions'
 import { transact } from '#core/transaction'
 import { allPages, outcome, PASSWORD } from '#testing/clinic'
-import { consultation, joinRoom } from '#testing/consultations'
+import { consultation, joinRoom } from '#testing/features/consultations'
 import { expect, test } from '#testing/test'
 
 async function signIn(clinic, { email }, userAgent = '', fields = {}) {

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto'
 import { must } from '@telemed/client/result'
 import { HOUR, msBetween } from '@telemed/domain/time'
 import { outcome, QUESTION } from '#testing/clinic'
-import { consultation } from '#testing/consultations'
+import { consultation } from '#testing/features/consultations'
 import { pdf } from '#testing/files'
 import { expect, test } from '#testing/test'
 

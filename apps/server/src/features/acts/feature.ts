@@ -13,15 +13,15 @@ import { findOverlaps } from './consultations/overlaps'
 import { reminderSweep } from './consultations/reminder-sweep'
 import { reschedule } from './consultations/schedule'
 import { create } from './create-act'
-import { deadlineSweep } from './deadline-sweep'
 import { decline } from './decline-act'
 import { dismiss } from './dismiss-act'
-import { expirySweep } from './expiry-sweep'
 import { finish, followUpSweep } from './follow-up'
 import { getAct } from './get-act'
 import { ask, reply } from './inquiries'
 import { listActs } from './list-acts'
-import { unanswerableSweep } from './unanswerable-sweep'
+import { deadlineSweep } from './sweeps/deadline-sweep'
+import { expirySweep } from './sweeps/expiry-sweep'
+import { unanswerableSweep } from './sweeps/unanswerable-sweep'
 
 export const actsFeature: Feature = {
   routes: [

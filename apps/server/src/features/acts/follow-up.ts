@@ -4,9 +4,9 @@ import { MINUTE } from '@telemed/domain/time'
 import { lockAct } from '#core/access/acts'
 import { command } from '#core/route'
 import { isOneOf } from '#platform/database/sql'
-import { actSweep } from './act-sweep'
 import { applyDecision } from './apply-decision'
 import { presentAct } from './present-act'
+import { actSweep } from './sweeps/act-sweep'
 
 export const finish = command(acts.finishFollowUp, async (tx, { actId }) => {
   const { act, actor } = await lockAct(tx, actId)

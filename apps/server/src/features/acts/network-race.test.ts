@@ -1,7 +1,7 @@
 import { must } from '@telemed/client/result'
 import { DAY, msBetween } from '@telemed/domain/time'
-import { upTo } from '#testing/chat'
 import { outcome } from '#testing/clinic'
+import { upTo } from '#testing/features/chat'
 import { expect, test } from '#testing/test'
 
 const ROUNDS = 12

@@ -3,8 +3,8 @@ import { must } from '@telemed/client/result'
 import { MINUTE } from '@telemed/domain/time'
 import { onTestFinished } from 'vitest'
 import { openClinic, outcome } from '#testing/clinic'
-import { consultation, joinRoom } from '#testing/consultations'
-import { telemed } from '#testing/process'
+import { consultation, joinRoom } from '#testing/features/consultations'
+import { telemed } from '#testing/processes/process'
 import { engine, expect, test } from '#testing/test'
 
 const monthOf = (clinic) => ({ month: clinic.clock.now().slice(0, 7), timeZone: 'UTC' })

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto'
 import { must } from '@telemed/client/result'
 import { MINUTE } from '@telemed/domain/time'
 import { outcome } from '#testing/clinic'
-import { consultation, guestDevice, inCall, joinRoom } from '#testing/consultations'
+import { consultation, guestDevice, inCall, joinRoom } from '#testing/features/consultations'
 import { png } from '#testing/files'
 import { expect, test } from '#testing/test'
 

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto'
 import { must } from '@telemed/client/result'
 import { HOUR, MINUTE } from '@telemed/domain/time'
 import { outcome, PASSWORD } from '#testing/clinic'
-import { consultation, guestDevice, inCall, joinRoom } from '#testing/consultations'
+import { consultation, guestDevice, inCall, joinRoom } from '#testing/features/consultations'
 import { expect, test } from '#testing/test'
 
 async function anotherDevice(clinic, { email }, ownDevice = true) {

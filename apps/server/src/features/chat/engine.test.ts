@@ -2,7 +2,7 @@
 import { randomUUID } from 'node:crypto'
 import { must, UNREACHABLE } from '@telemed/client/result'
 import { MAX_FRAME_BYTES } from '@telemed/contract/socket'
-import { history, openChannel, openDevice, say, upTo } from '#testing/chat'
+import { history, openChannel, openDevice, say, upTo } from '#testing/features/chat'
 import { expect, test } from '#testing/test'
 
 async function watching(clinic, member, conversationId, options?) {

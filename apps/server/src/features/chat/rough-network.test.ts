@@ -2,7 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises'
 import { must } from '@telemed/client/result'
 import fc from 'fast-check'
 import { WebSocket } from 'ws'
-import { history, newDisk, openChannel, openDevice, upTo } from '#testing/chat'
+import { history, newDisk, openChannel, openDevice, upTo } from '#testing/features/chat'
 import { expect, test } from '#testing/test'
 
 const SEED = 20_270_106

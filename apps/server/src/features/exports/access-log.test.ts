@@ -1,7 +1,7 @@
 import { must } from '@telemed/client/result'
 import { allPages } from '#testing/clinic'
+import { bytesOf, readPdf, readZip } from '#testing/features/records'
 import { pdf } from '#testing/files'
-import { bytesOf, readPdf, readZip } from '#testing/records'
 import { expect, test } from '#testing/test'
 
 test('the access log tells who opened what, page by page, and hides what the owner may not know', async ({

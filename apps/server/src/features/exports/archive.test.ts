@@ -1,11 +1,11 @@
 import { createHash } from 'node:crypto'
 import { must } from '@telemed/client/result'
 import { QUESTION } from '#testing/clinic'
-import { consultation } from '#testing/consultations'
-import { validate } from '#testing/fhir'
+import { consultation } from '#testing/features/consultations'
+import { validate } from '#testing/features/fhir'
+import { bytesOf, readPdf, readZip } from '#testing/features/records'
+import { opinion } from '#testing/features/signed-acts'
 import { pdf } from '#testing/files'
-import { bytesOf, readPdf, readZip } from '#testing/records'
-import { opinion } from '#testing/signed-acts'
 import { expect, test } from '#testing/test'
 
 test('an archive holds the whole file under safe names, with hashes, and nothing that a colleague kept', async ({

@@ -1,7 +1,7 @@
 import { must } from '@telemed/client/result'
 import { QUESTION } from '#testing/clinic'
-import { contentOf, jsonOf, validate } from '#testing/fhir'
-import { NIR, opinion, REPORT, visit } from '#testing/signed-acts'
+import { contentOf, jsonOf, validate } from '#testing/features/fhir'
+import { NIR, opinion, REPORT, visit } from '#testing/features/signed-acts'
 import { expect, test } from '#testing/test'
 
 test('the bundle of an opinion is valid, holds its files whole, and is the same each time', async ({

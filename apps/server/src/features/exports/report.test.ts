@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto'
 import { must } from '@telemed/client/result'
 import { MINUTE } from '@telemed/domain/time'
 import { QUESTION } from '#testing/clinic'
-import { bytesOf, readPdf, readZip } from '#testing/records'
-import { opinion, visit } from '#testing/signed-acts'
+import { bytesOf, readPdf, readZip } from '#testing/features/records'
+import { opinion, visit } from '#testing/features/signed-acts'
 import { expect, test } from '#testing/test'
 
 test('the PDF of an opinion holds the whole act, and names the patient as signed on every page', async ({

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto'
 import { must } from '@telemed/client/result'
-import { history, openChannel, say, upTo } from '#testing/chat'
 import { allPages, outcome } from '#testing/clinic'
+import { history, openChannel, say, upTo } from '#testing/features/chat'
 import { png } from '#testing/files'
 import { rawSocket } from '#testing/raw-socket'
 import { expect, test } from '#testing/test'

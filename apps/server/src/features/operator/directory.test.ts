@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto'
 import { must } from '@telemed/client/result'
 import { HOUR } from '@telemed/domain/time'
 import { outcome, registration } from '#testing/clinic'
-import { importEntries } from '#testing/directory'
+import { importEntries } from '#testing/features/directory'
 import { expect, test } from '#testing/test'
 
 const people = (count, from = 0) =>

@@ -3,7 +3,7 @@ import { DAY, HOUR } from '@telemed/domain/time'
 import { SMTPServer } from 'smtp-server'
 import { test as base } from 'vitest'
 import { allPages, openClinic } from '#testing/clinic'
-import { consultation } from '#testing/consultations'
+import { consultation } from '#testing/features/consultations'
 import { engine, expect } from '#testing/test'
 
 /** These lists and counts cover the whole instance, so each test has its own. */

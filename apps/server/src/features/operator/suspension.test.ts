@@ -1,5 +1,5 @@
 import { must } from '@telemed/client/result'
-import { consultation } from '#testing/consultations'
+import { consultation } from '#testing/features/consultations'
 import { expect, test } from '#testing/test'
 
 /** Ana is asked directly and through a network, organises a consultation, and is the nurse of two. */

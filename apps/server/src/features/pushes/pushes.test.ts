@@ -3,7 +3,7 @@ import { must } from '@telemed/client/result'
 import { DAY, HOUR, MINUTE, SECOND } from '@telemed/domain/time'
 import { outboxSweep } from '#core/outbox'
 import { outcome, PASSWORD } from '#testing/clinic'
-import { consultation, guestDevice } from '#testing/consultations'
+import { consultation, guestDevice } from '#testing/features/consultations'
 import { expect, test } from '#testing/test'
 import { expoPushes } from './expo-push'
 

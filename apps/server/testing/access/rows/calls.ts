@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto'
 import { must } from '@telemed/client/result'
 import { after, HOUR } from '@telemed/domain/time'
-import { consultation, inCall } from '../../consultations'
+import { consultation, inCall } from '../../features/consultations'
 import { ANYONE, OWNER, type Rows, VERIFIED } from '../answers'
 import type { Scene } from '../scene'
 

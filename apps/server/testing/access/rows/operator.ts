@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto'
 import { must } from '@telemed/client/result'
 import { registration } from '../../clinic'
-import { holdUpMail } from '../../deliveries'
+import { holdUpMail } from '../../features/deliveries'
 import { ANYONE, OPERATOR, type Rows } from '../answers'
 import { link, type Scene } from '../scene'
 

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto'
 import { PASSWORD } from '../../clinic'
-import { codeOf, enrol } from '../../second-factor'
+import { codeOf, enrol } from '../../features/second-factor'
 import { OPERATOR, type Rows, SIGNED_IN } from '../answers'
 
 const password = () => ({ password: PASSWORD })

@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react'
-import { copyText } from '@/platform/pass-on'
+import { copyText } from '@/platform/files/pass-on'
 import { Button, type ButtonProps } from '@/ui/button'
 import { Text } from '@/ui/text'
 import { useSecurityTexts } from './texts'

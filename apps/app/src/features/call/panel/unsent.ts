@@ -1,5 +1,5 @@
 import { useEffect } from 'react'
-import { warnBeforeClosing } from '@/platform/closing'
+import { warnBeforeClosing } from '@/platform/navigation/closing'
 
 let holders = 0
 

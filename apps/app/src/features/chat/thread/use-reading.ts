@@ -5,7 +5,7 @@ import { useChat } from '@/data/chat'
 import { onFrame } from '@/data/live'
 import { useMe } from '@/data/session'
 import { useStore } from '@/platform/store'
-import type { Sight, Target } from '@/platform/timeline-sight'
+import type { Sight, Target } from '@/platform/timeline/timeline-sight'
 import { isAppVisible } from '@/platform/visibility'
 import { useIsInFront } from '@/ui/in-front'
 

@@ -1,4 +1,4 @@
-import type { Point } from '@/platform/wheel'
+import type { Point } from '@/platform/input/wheel'
 
 export interface Size {
   width: number

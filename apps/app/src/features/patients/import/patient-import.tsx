@@ -1,7 +1,7 @@
 import type { ImportView } from '@telemed/contract/patient-imports'
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet'
 import { type ReactElement, useState } from 'react'
-import type { LocalFile } from '@/platform/picker'
+import type { LocalFile } from '@/platform/files/picker'
 import { Button } from '@/ui/button'
 import { dotted } from '@/ui/format'
 import { List, Row } from '@/ui/list'

@@ -10,7 +10,7 @@ import { useEffect, useRef, useState } from 'react'
 import { client } from '@/data/client'
 import { refresh } from '@/data/query-client'
 import { newId } from '@/platform/device'
-import type { LocalFile } from '@/platform/picker'
+import type { LocalFile } from '@/platform/files/picker'
 
 /** Nobody reads more rows of one kind than this, and a phone need not hold them. */
 const LISTED = '1000'

@@ -2,9 +2,9 @@ import { must } from '@telemed/client/result'
 import { api, namedEndpoints } from '@telemed/contract/api'
 import { afterAll, beforeAll } from 'vitest'
 import { type Clinic, openClinic, outcome, PASSWORD } from '#testing/clinic'
-import { consultation, joinRoom } from '#testing/consultations'
+import { consultation, joinRoom } from '#testing/features/consultations'
+import { enrol } from '#testing/features/second-factor'
 import { rawSocket } from '#testing/raw-socket'
-import { enrol } from '#testing/second-factor'
 import { engine, expect, test } from '#testing/test'
 
 let clinic: Clinic

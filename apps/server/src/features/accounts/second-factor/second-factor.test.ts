@@ -2,7 +2,7 @@ import { must } from '@telemed/client/result'
 import { MINUTE } from '@telemed/domain/time'
 import { vi } from 'vitest'
 import { outcome, PASSWORD } from '#testing/clinic'
-import { codeOf, enrol, wrongCode } from '#testing/second-factor'
+import { codeOf, enrol, wrongCode } from '#testing/features/second-factor'
 import { expect, test } from '#testing/test'
 import { stepOf } from './codes'
 

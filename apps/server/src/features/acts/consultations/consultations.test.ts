@@ -3,7 +3,7 @@ import { readdir, readFile } from 'node:fs/promises'
 import { must } from '@telemed/client/result'
 import { after, DAY, HOUR, MINUTE } from '@telemed/domain/time'
 import { outcome } from '#testing/clinic'
-import { consultation, guestDevice, joinRoom } from '#testing/consultations'
+import { consultation, guestDevice, joinRoom } from '#testing/features/consultations'
 import { expect, test } from '#testing/test'
 
 const inbox = async (member) => (await must(member.notifications.list())).items.map(({ kind }) => kind)

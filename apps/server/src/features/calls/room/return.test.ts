@@ -1,6 +1,6 @@
 import { must } from '@telemed/client/result'
 import { sql } from 'kysely'
-import { consultation, inCall, joinRoom } from '#testing/consultations'
+import { consultation, inCall, joinRoom } from '#testing/features/consultations'
 import { expect, test } from '#testing/test'
 
 test('a party whose socket was down is told who was put out meanwhile', async ({ clinic }) => {

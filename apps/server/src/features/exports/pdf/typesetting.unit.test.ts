@@ -1,6 +1,6 @@
 import fc from 'fast-check'
 import { expect, test } from 'vitest'
-import { readPdf } from '#testing/records'
+import { readPdf } from '#testing/features/records'
 import typeset from './letter-worker'
 import { PAGE } from './sheet'
 
