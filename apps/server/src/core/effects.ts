@@ -5,7 +5,7 @@ import { sql } from 'kysely'
 import { prepared } from '#platform/database/prepared'
 import type { Job } from '#platform/database/tables/deliveries'
 import { type AuditEntry, auditInsert, auditRows } from './audit'
-import { nudgeOutbox } from './outbox'
+import { nudgeOutbox } from './outbox/queue'
 import { hint, type Tx } from './transaction'
 
 /**

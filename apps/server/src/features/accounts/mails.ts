@@ -1,5 +1,5 @@
 import type { Language } from '@telemed/domain/language'
-import { enqueue } from '#core/outbox'
+import { enqueue } from '#core/outbox/queue'
 import type { Tx } from '#core/transaction'
 import { SECOND_FACTOR_MAILS } from './second-factor/mails'
 

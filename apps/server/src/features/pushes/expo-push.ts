@@ -1,6 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises'
 import { after, DAY, MINUTE } from '@telemed/domain/time'
-import { DONE, enqueueFor, failureOf, type Handler, type JobOf, type Outcome } from '#core/outbox'
+import { DONE, failureOf, type Handler, type JobOf, type Outcome } from '#core/outbox/handler'
+import { enqueueFor } from '#core/outbox/queue'
 import { isWithinLimit, type RateLimit } from '#core/rate-limit'
 import type { Services } from '#core/services'
 import { deliver, PUSH_PACE, PUSH_TIMEOUT_MS, type Push, refusalOf } from './deliver'

@@ -1,5 +1,5 @@
 import type { Feature } from '#core/feature'
-import { outboxSweep } from '#core/outbox'
+import { outboxSweep } from '#core/outbox/sweep'
 import { registerBrowser, registerPhone } from './devices'
 import { expoPushes, expoReceipts } from './expo-push'
 import { chooseTopic, listTopics } from './topics'

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto'
 import { must } from '@telemed/client/result'
 import { DAY, HOUR, MINUTE, SECOND } from '@telemed/domain/time'
-import { outboxSweep } from '#core/outbox'
+import { outboxSweep } from '#core/outbox/sweep'
 import { outcome, PASSWORD } from '#testing/clinic'
 import { consultation, guestDevice } from '#testing/features/consultations'
 import { expect, test } from '#testing/test'

@@ -1,6 +1,7 @@
 import type { Language } from '@telemed/domain/language'
 import { sql } from 'kysely'
-import { DONE, eachAlone, type Handler, MAIL_PACE, sendMail } from '#core/outbox'
+import { DONE, eachAlone, type Handler } from '#core/outbox/handler'
+import { MAIL_PACE, sendMail } from '#core/outbox/mail'
 import { isAmong } from '#platform/database/sql'
 import { awaitsRecipient } from './news'
 import { mutedTopicsOf } from './topics'

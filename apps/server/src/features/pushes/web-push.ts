@@ -1,6 +1,6 @@
 import { pushes } from '@telemed/contract/pushes'
 import type { VapidKeys } from 'web-push'
-import { DONE, eachAlone, type Handler, type Outcome } from '#core/outbox'
+import { DONE, eachAlone, type Handler, type Outcome } from '#core/outbox/handler'
 import { query } from '#core/route'
 import type { Services } from '#core/services'
 import type { Config } from '#platform/config'

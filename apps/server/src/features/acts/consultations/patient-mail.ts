@@ -5,7 +5,7 @@ import { after, MINUTE } from '@telemed/domain/time'
 import { zonedMoment } from '@telemed/domain/time-zone'
 import type { Selectable } from 'kysely'
 import type { ActRow } from '#core/access/acts'
-import { enqueue } from '#core/outbox'
+import { enqueue } from '#core/outbox/queue'
 import type { Tx } from '#core/transaction'
 import type { Tables } from '#platform/database/tables'
 

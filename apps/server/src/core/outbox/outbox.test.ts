@@ -2,8 +2,8 @@ import { DAY, HOUR, SECOND } from '@telemed/domain/time'
 import { onTestFinished } from 'vitest'
 import { Undeliverable } from '#platform/mailer'
 import { expect, test } from '#testing/test'
-import { enqueue, mailSweep } from './outbox'
-import { transact } from './transaction'
+import { transact } from '../transaction'
+import { enqueue, mailSweep } from '.'
 
 /** Stands in for the mail server, and returns the subjects that it was offered. */
 function mailServer({ server: { services } }, receive = async () => {}) {
