@@ -1,4 +1,4 @@
-import { api, namedEndpoints } from '@telemed/contract/api'
+import { SOCKET_CALLS } from '@telemed/contract/api'
 import type { Endpoint, Input, Output } from '@telemed/contract/endpoint'
 import { ERRORS } from '@telemed/contract/errors'
 import {
@@ -41,8 +41,6 @@ export type SocketCall = <E extends Endpoint & { socket: true }>(
   endpoint: E,
   input: Input<E>,
 ) => Promise<Result<Output<E>>>
-
-const CALL_NAMES = new Map(namedEndpoints(api).map(([name, endpoint]) => [endpoint, name]))
 
 export interface Socket {
   call: SocketCall
@@ -135,7 +133,8 @@ export function openSocket(options: SocketOptions): Socket {
     call: (endpoint, input) =>
       new Promise((resolve) => {
         const id = ++lastCallId
-        if (send({ type: 'call', id, call: CALL_NAMES.get(endpoint) ?? '', input })) awaited.set(id, resolve)
+        if (send({ type: 'call', id, call: SOCKET_CALLS.get(endpoint) ?? '', input }))
+          awaited.set(id, resolve)
         else resolve(UNREACHABLE)
       }),
     wake() {

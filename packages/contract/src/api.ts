@@ -75,3 +75,8 @@ export function namedEndpoints(groups: EndpointGroups): [string, Endpoint][] {
     Object.entries(endpoints).map(([name, endpoint]): [string, Endpoint] => [`${group}.${name}`, endpoint]),
   )
 }
+
+/** The endpoints that can also be called on the socket, with the names that they go by there. */
+export const SOCKET_CALLS: Map<Endpoint, string> = new Map(
+  namedEndpoints(api).flatMap(([name, endpoint]) => (endpoint.socket ? [[endpoint, name]] : [])),
+)

@@ -38,3 +38,11 @@ export async function checkVerified(db: Database, ids: string[]): Promise<void> 
 export function identityOf({ firstName, lastName, profession, professionalId }: Identity): Identity {
   return { firstName, lastName, profession, professionalId }
 }
+
+export function loadIdentity(db: Database, id: string): Promise<Identity> {
+  return db
+    .selectFrom('professionals')
+    .select(['firstName', 'lastName', 'profession', 'professionalId'])
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow()
+}

@@ -29,6 +29,11 @@ export function found<Row>(row: Row | undefined): Row {
   return row
 }
 
+/** Takes the answer of a `why…` rule. */
+export function refuseIf(code: ErrorCode | null): void {
+  if (code) throw new Refused(code)
+}
+
 export function allowed<State>(decision: Decision<State>): { next: State; effects: Effect[] } {
   if (!decision.ok) throw new Refused(decision.code)
   return decision

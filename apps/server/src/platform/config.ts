@@ -44,7 +44,7 @@ export interface Flags {
   host?: string | undefined
 }
 
-type Environment = Record<string, string | undefined>
+export type Environment = Record<string, string | undefined>
 
 const LOG_LEVELS = ['debug', 'info', 'warn', 'error', 'silent']
 

@@ -1,10 +1,11 @@
 import { existsSync, realpathSync } from 'node:fs'
 import { sep } from 'node:path'
+import type { Environment } from './config'
 import { keyInFolder } from './data-folder'
 import type { KeySettings } from './files/key-settings'
 
 interface Deployment {
-  env: Record<string, string | undefined>
+  env: Environment
   dataDir: string
   documentKeys: KeySettings | null
 }

@@ -16,6 +16,14 @@ export interface Mail {
   calendar?: string
 }
 
+/** The words of a mail that leads to one link. */
+export type MailTemplate = (link: string) => [subject: string, ...paragraphs: string[]]
+
+export function fillMail(to: string, template: MailTemplate, link: string): Mail {
+  const [subject, ...paragraphs] = template(link)
+  return { to, subject, text: paragraphs.join('\n\n') }
+}
+
 export type Mailer = (mail: Mail) => Promise<void>
 
 /** The receiver said no for good, so trying again is pointless. */

@@ -1,7 +1,6 @@
 import type { Monitoring } from '@telemed/domain/monitoring/report'
+import type { Environment } from './config'
 import { StartupError } from './startup-error'
-
-type Environment = Record<string, string | undefined>
 
 /** `address` is BUGSNAG_NOTIFY_URL. It has no default: the operator says where reports go. */
 export function readMonitoring(env: Environment, address: string | null): Monitoring | null {

@@ -1,3 +1,4 @@
+import type { Environment } from './config'
 import { StartupError } from './startup-error'
 
 /** The builds of the phone app that may open this server's links. */
@@ -6,8 +7,6 @@ export interface PhoneApps {
   ios: string | null
   android: { package: string; fingerprints: string[] } | null
 }
-
-type Environment = Record<string, string | undefined>
 
 export function readPhoneApps({ TELEMED_IOS_APP, ...env }: Environment): PhoneApps {
   if (TELEMED_IOS_APP && !/^[A-Z\d]{10}(\.[A-Za-z\d-]+){2,}$/.test(TELEMED_IOS_APP)) {

@@ -1,7 +1,17 @@
-import { createHash, randomBytes } from 'node:crypto'
+import { createHash, randomBytes, randomInt } from 'node:crypto'
 
 export function newToken(): string {
   return randomBytes(32).toString('base64url')
+}
+
+/** For a secret that a person reads or types. */
+export function randomText(alphabet: string, length: number): string {
+  return Array.from({ length }, () => alphabet[randomInt(alphabet.length)]).join('')
+}
+
+/** Through their hashes, so that the time taken says nothing of the secret. */
+export function isSameSecret(given: string, secret: string): boolean {
+  return sha256(given) === sha256(secret)
 }
 
 export function sha256(content: string | Uint8Array): string {

@@ -2,7 +2,7 @@ import { allow, audit, type Decision, notify, refuse } from '../decision'
 import type { Instant } from '../time'
 import { type Act, type Participant, whyClosed, whyNotExpert } from './act'
 
-/** The reason recorded when a suspension declines for the expert. The app puts it in the reader's language. */
+/** The reason recorded when a suspension declines for the expert. `reasonInWords` puts it in the reader's language. */
 export const EXPERT_UNAVAILABLE = 'expert_unavailable'
 
 /** The reason recorded when no member of the network is left to answer. */

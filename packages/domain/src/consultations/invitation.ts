@@ -7,7 +7,7 @@ export const CODE_ALPHABET = 'ABCDEFGHJKMNPQRSTUVWXYZ23456789'
 export const CODE_LENGTH = 8
 export const CODE_EARLY_MS = 30 * MINUTE
 
-/** The reason recorded when the holder of the code cancels. The app puts it in the reader's language. */
+/** The reason recorded when the holder of the code cancels. `reasonInWords` puts it in the reader's language. */
 export const CANCELLED_BY_PATIENT = 'cancelled_by_patient'
 export const NO_SHOW = 'no_show'
 

@@ -2,7 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises'
 import { SECOND } from '@telemed/domain/time'
 import type { FastifyInstance } from 'fastify'
 import { sql } from 'kysely'
-import { sha256 } from '#platform/secrets'
+import { isSameSecret } from '#platform/secrets'
 import { Refused } from '../refusal'
 import type { Services } from '../services'
 import { bearerToken } from './caller'
@@ -28,7 +28,7 @@ export function serveProbes(app: FastifyInstance, services: Services): void {
 
   app.get('/metrics', async (request, reply) => {
     const { metricsToken, publicUrl } = config
-    const mayRead = metricsToken ? sha256(bearerToken(request) ?? '') === sha256(metricsToken) : !publicUrl
+    const mayRead = metricsToken ? isSameSecret(bearerToken(request) ?? '', metricsToken) : !publicUrl
     if (!mayRead) throw new Refused('not_found')
     return reply.type(metrics.contentType).send(await metrics.read(services))
   })

@@ -1,4 +1,4 @@
-import { api, namedEndpoints } from '@telemed/contract/api'
+import { SOCKET_CALLS } from '@telemed/contract/api'
 import type { CallFrame, ServerFrame } from '@telemed/contract/socket'
 
 import { refusalOf } from '../failures'
@@ -18,9 +18,11 @@ const NO_EXCHANGE: Exchange = {
 
 /** The endpoints that the contract also offers on the socket, by name. They run the same handlers as over HTTP. */
 export function socketRoutes(routes: Route[]): SocketRoutes {
-  const names = new Map(namedEndpoints(api).map(([name, endpoint]) => [endpoint, name]))
   return new Map(
-    routes.filter(({ endpoint }) => endpoint.socket).map((route) => [names.get(route.endpoint) ?? '', route]),
+    routes.flatMap((route) => {
+      const name = SOCKET_CALLS.get(route.endpoint)
+      return name ? [[name, route]] : []
+    }),
   )
 }
 

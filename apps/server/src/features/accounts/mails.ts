@@ -1,9 +1,8 @@
 import type { Language } from '@telemed/domain/language'
 import { enqueue } from '#core/outbox/queue'
 import type { Tx } from '#core/transaction'
+import { fillMail, type MailTemplate } from '#platform/mailer'
 import { SECOND_FACTOR_MAILS } from './second-factor/mails'
-
-type Template = (link: string) => [subject: string, ...paragraphs: string[]]
 
 /** No mail quotes what a stranger typed into a form, so none can carry a stranger's message. */
 const MAILS = {
@@ -44,7 +43,7 @@ const MAILS = {
     ],
   },
   ...SECOND_FACTOR_MAILS,
-} satisfies Record<string, Record<Language, Template>>
+} satisfies Record<string, Record<Language, MailTemplate>>
 
 export async function mailAccount(
   tx: Tx,
@@ -57,6 +56,5 @@ export async function mailAccount(
     .select(['email', 'language'])
     .where('id', '=', accountId)
     .executeTakeFirstOrThrow()
-  const [subject, ...paragraphs] = MAILS[kind][language](link)
-  await enqueue(tx, { kind: 'mail', accountId, mail: { to: email, subject, text: paragraphs.join('\n\n') } })
+  await enqueue(tx, { kind: 'mail', accountId, mail: fillMail(email, MAILS[kind][language], link) })
 }

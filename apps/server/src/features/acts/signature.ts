@@ -1,14 +1,12 @@
 import type { Identity } from '@telemed/domain/accounts/professional'
+import { loadIdentity } from '#core/people'
 import type { Tx } from '#core/transaction'
 import type { Signature } from '#platform/database/tables/acts'
 
 /** A signed text keeps its author's identity as it was, whatever changes later. */
 export function signingIdentity(tx: Tx): Promise<Identity> {
-  return tx.db
-    .selectFrom('professionals')
-    .select(['firstName', 'lastName', 'profession', 'professionalId'])
-    .where('id', '=', tx.me)
-    .executeTakeFirstOrThrow()
+  if (!tx.me) throw new Error('Nothing is signed by itself.')
+  return loadIdentity(tx.db, tx.me)
 }
 
 export async function signReport(tx: Tx, patientId: string): Promise<Signature> {

@@ -3,7 +3,7 @@ import { whyClosed } from '@telemed/domain/acts/act'
 import { audit } from '@telemed/domain/decision'
 import { lockAct } from '#core/access/acts'
 import { GUEST_ID } from '#core/access/guests'
-import { Refused } from '#core/refusal'
+import { Refused, refuseIf } from '#core/refusal'
 import { command } from '#core/route'
 import { announceAct } from '#features/acts/apply-decision'
 import { loadInvitation } from '#features/acts/consultations/invitation'
@@ -13,8 +13,7 @@ import { seatsOf } from './room/seats'
 /** Admits the very device whose name the professional read, and never one that has taken its place since. */
 export const admitGuest = command(calls.admit, async (tx, { actId, partyId }) => {
   const { act } = await lockAct(tx, actId)
-  const closed = whyClosed(act, tx.now)
-  if (closed) throw new Refused(closed)
+  refuseIf(whyClosed(act, tx.now))
   // Someone is waiting for this, so statements share their round trips.
   const [seats, admittedAfterSeq] = await Promise.all([seatsOf(tx.db, actId), lastMessageSeq(tx, actId)])
   if (!seats.some(({ holder }) => holder.accountId === tx.me))

@@ -4,7 +4,7 @@ import { displayName } from '@telemed/domain/accounts/professional'
 import { attendsConsultation, whyClosed } from '@telemed/domain/acts/act'
 import { jsonObjectFrom } from 'kysely/helpers/postgres'
 import { type ActRow, lockAct, seesCase, visibleActs } from '#core/access/acts'
-import { checkIsRetry, found, invalid, Refused } from '#core/refusal'
+import { checkIsRetry, found, invalid, Refused, refuseIf } from '#core/refusal'
 import { command, query } from '#core/route'
 import { ROOMS_SWEEP } from '#core/sweeps'
 import type { Reader, Tx } from '#core/transaction'
@@ -80,8 +80,7 @@ export const sendMessage = command(calls.send, async (tx, { actId, id, body, doc
   if (!body && !documentId) throw invalid({ body: { code: 'required' } })
   const { act, actor } = await lockAct(tx, actId)
   if (!attendsConsultation(act, actor)) throw new Refused('not_your_role')
-  const refusal = whyClosed(act, tx.now) ?? (act.status === 'in_progress' ? null : 'not_started')
-  if (refusal) throw new Refused(refusal)
+  refuseIf(whyClosed(act, tx.now) ?? (act.status === 'in_progress' ? null : 'not_started'))
 
   if (documentId) await shareToAct(tx, act, await attachedDocumentIds(tx, actId), [documentId])
   const authorName = displayName(await signingIdentity(tx))

@@ -10,8 +10,9 @@ import {
 import { audit, isProgress } from '@telemed/domain/decision'
 import { MINUTE } from '@telemed/domain/time'
 import { GUEST_ID } from '#core/access/guests'
+import { loadIdentity } from '#core/people'
 import { enforceLimit, type RateLimit, refund } from '#core/rate-limit'
-import { found, Refused } from '#core/refusal'
+import { found, Refused, refuseIf } from '#core/refusal'
 import { command, type StagedContext, staged } from '#core/route'
 import type { Tx } from '#core/transaction'
 import { announceAct, applyDecision } from '#features/acts/apply-decision'
@@ -44,13 +45,8 @@ async function withCode<Value>(
 }
 
 async function presentAppointment(tx: Tx, { act, invitation }: Visit): Promise<AppointmentView> {
-  const requester = await tx.db
-    .selectFrom('professionals')
-    .selectAll()
-    .where('id', '=', act.requesterId)
-    .executeTakeFirstOrThrow()
   return {
-    professionalName: displayName(requester),
+    professionalName: displayName(await loadIdentity(tx.db, act.requesterId)),
     scheduledAt: act.dueAt,
     durationMin: act.durationMin ?? 0,
     timeZone: invitation.timeZone,
@@ -61,8 +57,7 @@ async function presentAppointment(tx: Tx, { act, invitation }: Visit): Promise<A
 
 export const lookUp = staged(guest.lookUp, (ctx, { code }) =>
   withCode(ctx, code, (tx, visit) => {
-    const refusal = whyCodeIsVoid(visit.act, tx.now)
-    if (refusal) throw new Refused(refusal)
+    refuseIf(whyCodeIsVoid(visit.act, tx.now))
     return presentAppointment(tx, visit)
   }),
 )
@@ -80,8 +75,7 @@ export const enter = staged(guest.enter, (ctx, { code, device, firstName }) =>
     const deviceHash = sha256(device)
     const other = invitation.deviceHash === deviceHash ? 'this device' : 'another device'
     const boundTo = invitation.deviceHash === null ? 'nobody' : other
-    const refusal = whyNotEnter(act, { boundTo, wasAdmitted: false, isProfessionalPresent: false }, tx.now)
-    if (refusal) throw new Refused(refusal)
+    refuseIf(whyNotEnter(act, { boundTo, wasAdmitted: false, isProfessionalPresent: false }, tx.now))
 
     if (boundTo === 'nobody') {
       await enforceLimit(tx, ARRIVALS_BY_ACT, act.id)

@@ -2,7 +2,7 @@ import { guest } from '@telemed/contract/guest'
 import { attachDocuments } from '@telemed/domain/acts/attach-documents'
 import { recordAudit } from '#core/audit'
 import { allowed, found } from '#core/refusal'
-import { type AsGuest, type Download, type Route, staged } from '#core/route'
+import { type AsGuest, command, type Download, type Route, staged } from '#core/route'
 import type { Tx } from '#core/transaction'
 import { attachedDocumentIds, linkDocuments } from '#features/acts/attach-documents'
 import { openStored } from '#features/documents/read-document'
@@ -12,20 +12,16 @@ import { lockAdmittedVisit, type Visit } from './guest-visit'
 
 const asAuthor = ({ invitation }: Visit) => ({ authorId: null, authorName: invitation.guestName ?? '' })
 
-export const guestMessages = staged(guest.messages, (ctx) =>
-  ctx.transaction(async (tx) => {
-    const { act, afterSeq } = await lockAdmittedVisit(tx)
-    return { items: await readMessages(tx, act.id, afterSeq), next: null }
-  }),
-)
+export const guestMessages = command(guest.messages, async (tx) => {
+  const { act, afterSeq } = await lockAdmittedVisit(tx)
+  return { items: await readMessages(tx, act.id, afterSeq), next: null }
+})
 
-export const guestSend = staged(guest.send, (ctx, { id, body }) =>
-  ctx.transaction(async (tx) => {
-    const visit = await lockAdmittedVisit(tx)
-    await postMessage(tx, visit.act, { id, ...asAuthor(visit), body, documentId: null })
-    return {}
-  }),
-)
+export const guestSend = command(guest.send, async (tx, { id, body }) => {
+  const visit = await lockAdmittedVisit(tx)
+  await postMessage(tx, visit.act, { id, ...asAuthor(visit), body, documentId: null })
+  return {}
+})
 
 /** The document goes into the patient's file and onto the act, under the requester's care. */
 export const guestUpload = staged(guest.upload, async (ctx, { documentId, name }) => {

@@ -2,7 +2,7 @@ import { whyClosed } from '@telemed/domain/acts/act'
 import { whyCodeIsVoid } from '@telemed/domain/consultations/invitation'
 import type { ActRow } from '#core/access/acts'
 import type { Guest } from '#core/access/guests'
-import { Refused } from '#core/refusal'
+import { Refused, refuseIf } from '#core/refusal'
 import type { Reader } from '#core/transaction'
 import { type InvitationRow, loadInvitation } from '#features/acts/consultations/invitation'
 import { seatsOf } from './room/seats'
@@ -37,8 +37,7 @@ export async function lockAdmittedVisit(
   tx: Reader & { guest: Guest },
 ): Promise<Visit & { afterSeq: number }> {
   const visit = await lockOwnVisit(tx)
-  const closed = whyClosed(visit.act, tx.now)
-  if (closed) throw new Refused(closed)
+  refuseIf(whyClosed(visit.act, tx.now))
   const afterSeq = visit.invitation.admittedAfterSeq
   if (afterSeq === null) throw new Refused('not_admitted')
   const over = whyCodeIsVoid(visit.act, tx.now)

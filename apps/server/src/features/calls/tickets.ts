@@ -8,7 +8,7 @@ import { joinCall } from '@telemed/domain/consultations/join'
 import { after, HOUR, type Instant, MINUTE } from '@telemed/domain/time'
 import { lockAct } from '#core/access/acts'
 import { enforceLimit, type RateLimit } from '#core/rate-limit'
-import { allowed, Refused } from '#core/refusal'
+import { allowed, refuseIf } from '#core/refusal'
 import { staged } from '#core/route'
 import type { Services } from '#core/services'
 import { signingIdentity } from '#features/acts/signature'
@@ -76,8 +76,7 @@ export const guestTicket = staged(guest.ticket, async (ctx) => {
   const { act, invitation } = await ctx.transaction(lockOwnVisit)
   const wasAdmitted = invitation.admittedAfterSeq !== null
   const isProfessionalPresent = (await seatsOf(ctx.db, act.id)).some(isProfessional)
-  const refusal = whyNotEnter(act, { boundTo: 'this device', wasAdmitted, isProfessionalPresent }, ctx.now)
-  if (refusal) throw new Refused(refusal)
+  refuseIf(whyNotEnter(act, { boundTo: 'this device', wasAdmitted, isProfessionalPresent }, ctx.now))
 
   return issueTicket(ctx.services, act.id, {
     key: ctx.guest.deviceHash,

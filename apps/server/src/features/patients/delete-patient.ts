@@ -3,15 +3,14 @@ import { patients } from '@telemed/contract/patients'
 import { whyNotDelete } from '@telemed/domain/patients/patient'
 import { lockPatient } from '#core/access/patients'
 import { recordAudit } from '#core/audit'
-import { Refused } from '#core/refusal'
+import { refuseIf } from '#core/refusal'
 import { command } from '#core/route'
 import { hasActs } from './present'
 import { recordChange } from './record-change'
 
 export const deletePatient = command(patients.remove, async (tx, { patientId }) => {
   const patient = await lockPatient(tx, patientId)
-  const refusal = whyNotDelete({ hasActs: await hasActs(tx.db, patient) })
-  if (refusal) throw new Refused(refusal)
+  refuseIf(whyNotDelete({ hasActs: await hasActs(tx.db, patient) }))
 
   // The sweep of documents removes their files.
   const documents = await tx.db

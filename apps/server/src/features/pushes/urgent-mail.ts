@@ -3,10 +3,11 @@ import { sql } from 'kysely'
 import { DONE, eachAlone, type Handler } from '#core/outbox/handler'
 import { MAIL_PACE, sendMail } from '#core/outbox/mail'
 import { isAmong } from '#platform/database/sql'
+import { fillMail, type MailTemplate } from '#platform/mailer'
 import { awaitsRecipient } from './news'
 import { mutedTopicsOf } from './topics'
 
-const TEXTS: Record<Language, (link: string) => [subject: string, ...paragraphs: string[]]> = {
+const TEXTS: Record<Language, MailTemplate> = {
   en: (link) => [
     'An urgent request is waiting for you',
     'A colleague has asked for your opinion on Telemed, and marked the request as urgent. You have not opened it yet:',
@@ -49,8 +50,8 @@ export const urgentMails: Handler<'urgentMail'> = {
     return eachAlone(jobs, async ({ job }) => {
       const row = unseen.find(({ id }) => id === job.notificationId)
       if (!row || row.muted.includes('urgent_mail')) return DONE
-      const [subject, ...paragraphs] = TEXTS[row.language](`${services.origin()}/acts/${row.actId}`)
-      return sendMail(services, { to: row.email, subject, text: paragraphs.join('\n\n') })
+      const link = `${services.origin()}/acts/${row.actId}`
+      return sendMail(services, fillMail(row.email, TEXTS[row.language], link))
     })
   },
 }

@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs'
 import { resolve } from 'node:path'
+import type { Environment } from '../config'
 import { StartupError } from '../startup-error'
 
 export interface KeySettings {
@@ -10,7 +11,7 @@ export interface KeySettings {
   file: string | null
 }
 
-export function readKeySettings(env: Record<string, string | undefined>): KeySettings | null {
+export function readKeySettings(env: Environment): KeySettings | null {
   const { TELEMED_DOCUMENT_KEY: text, TELEMED_DOCUMENT_KEY_FILE: file } = env
   if (text && file) throw new StartupError('Set TELEMED_DOCUMENT_KEY or TELEMED_DOCUMENT_KEY_FILE, not both.')
   if (file) return readKeyFile(resolve(file))

@@ -1,3 +1,4 @@
+import type { Environment } from '../config'
 import { StartupError } from '../startup-error'
 
 export interface S3Settings {
@@ -12,7 +13,7 @@ export interface S3Settings {
 
 const EXAMPLE = 'https://s3.example.org/BUCKET or https://s3.example.org/BUCKET/PREFIX'
 
-export function readS3Settings(env: Record<string, string | undefined>): S3Settings | null {
+export function readS3Settings(env: Environment): S3Settings | null {
   const { S3_URL, S3_REGION, S3_ACCESS_KEY_ID: accessKeyId, S3_SECRET_ACCESS_KEY: secretAccessKey } = env
   if (!S3_URL && !accessKeyId && !secretAccessKey) return null
 

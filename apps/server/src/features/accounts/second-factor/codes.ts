@@ -1,8 +1,7 @@
-import { randomInt } from 'node:crypto'
 import { CODE_ALPHABET } from '@telemed/domain/consultations/invitation'
 import type { Instant } from '@telemed/domain/time'
 import { Secret, TOTP } from 'otpauth'
-import { sha256 } from '#platform/secrets'
+import { randomText, sha256 } from '#platform/secrets'
 
 const RECOVERY_CODES = 10
 
@@ -23,9 +22,7 @@ export function stepOf(secret: string, code: string, now: Instant): number | nul
 }
 
 export function newRecoveryCodes(): { recoveryCodes: string[]; recoveryHashes: string[] } {
-  const codes = Array.from({ length: RECOVERY_CODES }, () =>
-    Array.from({ length: 16 }, () => CODE_ALPHABET[randomInt(CODE_ALPHABET.length)]).join(''),
-  )
+  const codes = Array.from({ length: RECOVERY_CODES }, () => randomText(CODE_ALPHABET, 16))
   return {
     recoveryCodes: codes.map((code) => code.replace(/.{4}(?=.)/g, '$&-')),
     recoveryHashes: codes.map(hashRecoveryCode),

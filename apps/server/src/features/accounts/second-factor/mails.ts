@@ -1,5 +1,6 @@
 import type { SecondFactorAction } from '@telemed/domain/audit'
 import type { Language } from '@telemed/domain/language'
+import type { MailTemplate } from '#platform/mailer'
 
 const IF_NOT_YOU: Record<Language, string> = {
   en: 'If you did not expect this, change your password and tell the operator of this service at once:',
@@ -8,7 +9,7 @@ const IF_NOT_YOU: Record<Language, string> = {
 
 type Wording = [subject: string, text: string]
 
-function notice(en: Wording, fr: Wording): Record<Language, (link: string) => [string, ...string[]]> {
+function notice(en: Wording, fr: Wording): Record<Language, MailTemplate> {
   return { en: (link) => [...en, IF_NOT_YOU.en, link], fr: (link) => [...fr, IF_NOT_YOU.fr, link] }
 }
 

@@ -3,7 +3,7 @@ import { attendsConsultation } from '@telemed/domain/acts/act'
 import { whyNotRecordConsent } from '@telemed/domain/consultations/consent'
 import { audit } from '@telemed/domain/decision'
 import { lockAct } from '#core/access/acts'
-import { Refused } from '#core/refusal'
+import { refuseIf } from '#core/refusal'
 import { command } from '#core/route'
 import { announceAct } from '../apply-decision'
 import { presentAct } from '../present-act'
@@ -12,8 +12,7 @@ export const recordConsent = command(acts.recordConsent, async (tx, { actId }) =
   const { act, actor } = await lockAct(tx, actId)
   const isRepeat = act.consentAt !== null && attendsConsultation(act, actor)
   if (!isRepeat) {
-    const refusal = whyNotRecordConsent(act, actor, tx.now)
-    if (refusal) throw new Refused(refusal)
+    refuseIf(whyNotRecordConsent(act, actor, tx.now))
     await tx.db.updateTable('acts').set({ consentAt: tx.now }).where('id', '=', actId).execute()
     await announceAct(tx, act, [audit('consent_recorded')])
   }

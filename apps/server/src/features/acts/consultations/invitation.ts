@@ -1,4 +1,3 @@
-import { randomInt } from 'node:crypto'
 import { acts } from '@telemed/contract/acts'
 import { whyClosed } from '@telemed/domain/acts/act'
 import { CODE_ALPHABET, CODE_LENGTH, readCode, whyCodeIsVoid } from '@telemed/domain/consultations/invitation'
@@ -8,10 +7,11 @@ import { after, HOUR } from '@telemed/domain/time'
 import type { Selectable } from 'kysely'
 import { type ActRow, lockAct } from '#core/access/acts'
 import { enforceLimit, type RateLimit } from '#core/rate-limit'
-import { Refused } from '#core/refusal'
+import { Refused, refuseIf } from '#core/refusal'
 import { command } from '#core/route'
 import type { Reader, Tx } from '#core/transaction'
 import type { Tables } from '#platform/database/tables'
+import { randomText } from '#platform/secrets'
 import { announceAct } from '../apply-decision'
 import { presentAct } from '../present-act'
 import { mailPatient } from './patient-mail'
@@ -53,10 +53,7 @@ export async function renewInvitation(tx: Tx, act: ActRow, contact: Partial<Deli
 
 async function unusedCode({ db }: Tx): Promise<string> {
   for (;;) {
-    const code = Array.from(
-      { length: CODE_LENGTH },
-      () => CODE_ALPHABET[randomInt(CODE_ALPHABET.length)],
-    ).join('')
+    const code = randomText(CODE_ALPHABET, CODE_LENGTH)
     if (!(await db.selectFrom('invitations').select('code').where('code', '=', code).executeTakeFirst()))
       return code
   }
@@ -68,8 +65,7 @@ export const reissueInvitation = command(
   async (tx, { actId, inviteCode, ...contact }) => {
     const { act, actor } = await lockAct(tx, actId)
     if (act.type === 'expertise' || actor.role !== 'requester') throw new Refused('not_your_role')
-    const refusal = whyClosed(act, tx.now) ?? whyCodeIsVoid(act, tx.now)
-    if (refusal) throw new Refused(refusal)
+    refuseIf(whyClosed(act, tx.now) ?? whyCodeIsVoid(act, tx.now))
 
     if ((await loadInvitation(tx, actId)).code === readCode(inviteCode)) {
       await renewInvitation(tx, act, contact)

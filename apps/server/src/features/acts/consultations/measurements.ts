@@ -3,7 +3,7 @@ import { attendsConsultation, whyClosed } from '@telemed/domain/acts/act'
 import { MEASURES, type Measurements } from '@telemed/domain/consultations/measurements'
 import { audit } from '@telemed/domain/decision'
 import { lockAct } from '#core/access/acts'
-import { checkIsRetry, invalid, Refused } from '#core/refusal'
+import { checkIsRetry, invalid, Refused, refuseIf } from '#core/refusal'
 import { command } from '#core/route'
 import { announceAct } from '../apply-decision'
 import { presentAct } from '../present-act'
@@ -30,8 +30,7 @@ export const addMeasurements = command(acts.addMeasurements, async (tx, { actId,
     return presentAct(tx, actId)
   }
 
-  const closed = whyClosed(act, tx.now)
-  if (closed) throw new Refused(closed)
+  refuseIf(whyClosed(act, tx.now))
   await tx.db
     .insertInto('measurements')
     .values({ id, ...taken, takenAt: tx.now })

@@ -6,6 +6,7 @@ import { zonedMoment } from '@telemed/domain/time-zone'
 import type { Selectable } from 'kysely'
 import type { ActRow } from '#core/access/acts'
 import { enqueue } from '#core/outbox/queue'
+import { loadIdentity } from '#core/people'
 import type { Tx } from '#core/transaction'
 import type { Tables } from '#platform/database/tables'
 
@@ -68,11 +69,7 @@ export async function mailPatient(
 ): Promise<void> {
   const { patientEmail, code, timeZone, language, issue } = invitation
   if (!patientEmail) return
-  const requester = await tx.db
-    .selectFrom('professionals')
-    .selectAll()
-    .where('id', '=', act.requesterId)
-    .executeTakeFirstOrThrow()
+  const requester = await loadIdentity(tx.db, act.requesterId)
   const { subjects, openings, how } = WORDING[language]
   const isCancelled = occasion === 'cancelled'
   const opening = openings[occasion](displayName(requester), zonedMoment(act.dueAt, timeZone, language))
