@@ -3,7 +3,8 @@ import { onTestFinished } from 'vitest'
 import { Undeliverable } from '#platform/mailer'
 import { expect, test } from '#testing/test'
 import { transact } from '../transaction'
-import { enqueue, mailSweep } from '.'
+import { mailSweep } from './mail'
+import { enqueue } from './queue'
 
 /** Stands in for the mail server, and returns the subjects that it was offered. */
 function mailServer({ server: { services } }, receive = async () => {}) {
