@@ -3,7 +3,10 @@ import { dirname } from 'node:path'
 import { build } from 'esbuild'
 import { ROOT } from '../root'
 
-/** The workspace's own code goes into the bundle. The root's `dependencies` stay outside it. */
+/** Node takes a third of a start to load their hundreds of modules one by one. */
+const BUNDLED = ['age-encryption', 'kysely', 'yup']
+
+/** The workspace's own code goes into the bundle. The root's other `dependencies` stay outside it. */
 export async function bundleServer(): Promise<void> {
   const { dependencies } = JSON.parse(readFileSync(`${ROOT}package.json`, 'utf8'))
   const { outputFiles } = await build({
@@ -20,7 +23,8 @@ export async function bundleServer(): Promise<void> {
     format: 'esm',
     platform: 'node',
     target: 'node20',
-    external: Object.keys(dependencies),
+    external: Object.keys(dependencies).filter((name) => !BUNDLED.includes(name)),
+    alias: { '@noble/ciphers/chacha.js': './src/platform/files/native-chacha.ts' },
     logLevel: 'warning',
     write: false,
   })

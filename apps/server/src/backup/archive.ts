@@ -3,7 +3,6 @@ import { open } from 'node:fs/promises'
 import { pipeline } from 'node:stream'
 import { buffer } from 'node:stream/consumers'
 import { Decrypter, type Encrypter } from 'age-encryption'
-import { extract, pack } from 'tar-stream'
 import { writeDurably } from '#platform/disk'
 import { decrypt, encrypt } from '#platform/files/age-streams'
 import { StartupError } from '#platform/startup-error'
@@ -18,7 +17,7 @@ export async function writeArchive(
   encrypter: Encrypter,
   entries: AsyncIterable<Entry>,
 ): Promise<void> {
-  const tar = pack()
+  const tar = (await import('tar-stream')).pack()
   async function fill(): Promise<void> {
     for await (const { name, bytes } of entries) {
       await new Promise((resolve, reject) =>
@@ -55,6 +54,7 @@ export async function unlockArchive(file: string, decrypter: Decrypter): Promise
 
 /** age authenticates each piece before it is given out, and the file's end before this finishes. */
 export async function* readArchive(file: string, decrypter: Decrypter): AsyncGenerator<Entry> {
+  const { extract } = await import('tar-stream')
   const content = (await open(file)).createReadStream()
   const plain = await decrypt(decrypter, content).catch((error: NodeJS.ErrnoException) => {
     throw error.syscall ? error : damaged(file)

@@ -17,7 +17,7 @@ export interface Exchange {
   ip: string
   userAgent?: string | undefined
   /** The body of an upload. */
-  file: Buffer
+  file: Buffer<ArrayBuffer>
   setSessionCookie(token: string, session: { ownDevice: boolean }): void
   clearSessionCookie(): void
 }

@@ -56,7 +56,11 @@ export async function createApp(
   for (const [path, serve] of features.flatMap(({ sockets = {} }) => Object.entries(sockets))) {
     app.get(path, { websocket: true }, (socket) => serve(services, socket))
   }
-  for (const route of routes) mountRoute(app, services, console, route)
+  await app.register(async (uploads) => {
+    // Their routes read their own bodies.
+    uploads.addContentTypeParser('application/octet-stream', (_request, _body, done) => done(null))
+    for (const route of routes) mountRoute(route.endpoint.upload ? uploads : app, services, console, route)
+  })
 
   app.get('/api/openapi.json', async () => openApiDocument(api, VERSION))
   const calls = socketRoutes(routes)

@@ -89,7 +89,7 @@ export function exchangeOf(config: Config, request: FastifyRequest, reply: Fasti
   return {
     ip: request.ip,
     userAgent: request.headers['user-agent'],
-    file: Buffer.isBuffer(request.body) ? request.body : Buffer.alloc(0),
+    file: Buffer.isBuffer(request.body) ? (request.body as Exchange['file']) : Buffer.alloc(0),
     setSessionCookie: (token, { ownDevice }) =>
       setCookie(token, ownDevice ? OWN_DEVICE_SESSION_MS / 1000 : undefined),
     clearSessionCookie: () => setCookie('', 0),

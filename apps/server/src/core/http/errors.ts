@@ -1,4 +1,4 @@
-import { ERRORS, type ErrorCode } from '@telemed/contract/errors'
+import { ERRORS } from '@telemed/contract/errors'
 import { MAX_DOCUMENT_BYTES } from '@telemed/domain/documents/file-rules'
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify'
 import { refusalOf } from '../failures'
@@ -22,7 +22,7 @@ export function answerError(
   request: FastifyRequest,
   reply: FastifyReply,
 ): void {
-  const cause = error instanceof Refused ? error : (asBadRequest(error, request) ?? error)
+  const cause = error instanceof Refused ? error : (asBadRequest(error) ?? error)
   const { body } = refusalOf(services, cause, { route: request.routeOptions.url })
 
   if (Number(request.headers['content-length'] ?? 0) <= MAX_DRAINED_BYTES) reply.removeHeader('connection')
@@ -31,10 +31,8 @@ export function answerError(
   reply.status(ERRORS[body.code][0]).type('application/json').send(body)
 }
 
-function asBadRequest({ code, statusCode = 500 }: FastifyError, request: FastifyRequest): Refused | null {
-  const tooLarge: ErrorCode =
-    request.routeOptions.bodyLimit === MAX_DOCUMENT_BYTES ? 'file_too_large' : 'too_large'
-  if (statusCode === 413) return new Refused(tooLarge)
+function asBadRequest({ code, statusCode = 500 }: FastifyError): Refused | null {
+  if (statusCode === 413) return new Refused('too_large')
   if (statusCode === 415) return new Refused('not_json')
   return statusCode < 500 ? new Refused('invalid', BAD_REQUESTS[code]) : null
 }

@@ -1,5 +1,4 @@
 import { type Endpoint, HEADERS, hasJsonBody, MAX_JSON_BYTES, schemaFor } from '@telemed/contract/endpoint'
-import { MAX_DOCUMENT_BYTES } from '@telemed/domain/documents/file-rules'
 import { type Instant, msBetween, SECOND } from '@telemed/domain/time'
 import contentDisposition from 'content-disposition'
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify'
@@ -10,7 +9,7 @@ import type { Services } from '../services'
 import { admit, type Session } from '../sessions'
 import { bearerToken, exchangeOf, sessionOf } from './caller'
 import { inSlicesIfLong } from './long-answer'
-import { queueUpload } from './upload-queue'
+import { receiveUpload } from './uploads'
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -47,17 +46,15 @@ export function mountRoute(app: FastifyInstance, services: Services, console: Co
   app.route({
     method: endpoint.method,
     url: endpoint.path,
-    bodyLimit: endpoint.upload ? MAX_DOCUMENT_BYTES : MAX_JSON_BYTES,
+    bodyLimit: MAX_JSON_BYTES,
     // Before the body is read, so that a stranger cannot make the server hold one.
     async onRequest(request) {
       // A file is judged by its content, whatever type it claims.
       if (endpoint.upload) request.headers['content-type'] = 'application/octet-stream'
       await admitCaller(request)
     },
-    preParsing: endpoint.upload
-      ? [async (request, reply, body) => queueUpload(services, request, reply, body)]
-      : [],
     async handler(request, reply) {
+      if (endpoint.upload) request.body = await receiveUpload(services, request, reply)
       const isLate =
         request.body !== undefined && msBetween(request.admittedAt, services.clock.now()) > ADMISSION_HOLDS_MS
       if (isLate) await admitCaller(request)

@@ -5,6 +5,7 @@ import { recordAudit } from '#core/audit'
 import { checkIsRetry, Refused } from '#core/refusal'
 import type { CommandContext, StagedContext } from '#core/route'
 import { hint, type Tx } from '#core/transaction'
+import { release } from '#platform/memory'
 import { storagePathOf, storeFiles } from './storage'
 
 type Upload = Omit<DocumentRow, 'state' | 'uploadedAt'>
@@ -38,7 +39,7 @@ export async function storeDocument<Caller>(
     ...named,
     name: name ?? `${ctx.now.slice(0, 10)}-${named.id.slice(0, 4)}.${EXTENSIONS[mimeType][0]}`,
     mimeType,
-    sizeBytes: file.length,
+    sizeBytes: inspection.bytes.length,
     sha256: inspection.sha256,
     storagePath: storagePathOf(named.id, named.patientId),
   }
@@ -48,7 +49,8 @@ export async function storeDocument<Caller>(
   })
   if (state === 'stored') return
 
-  await storeFiles(ctx.services.files, upload.storagePath, file, inspection.renditions)
+  await storeFiles(ctx.services.files, upload.storagePath, inspection.bytes, inspection.renditions)
+  release(inspection.bytes)
   await ctx.transaction(async (tx) => {
     await check(tx)
     if (await markStored(tx, upload)) await onStored?.(tx)

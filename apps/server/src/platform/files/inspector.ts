@@ -4,7 +4,8 @@ import { Piscina } from 'piscina'
 import { builtFile } from '../installation'
 
 export interface InspectionTask {
-  bytes: Uint8Array
+  /** Handed over, not copied: it is left empty, and a sound file comes back in the inspection. */
+  bytes: Uint8Array<ArrayBuffer>
   mimeType: MimeType
 }
 
@@ -14,7 +15,7 @@ export interface Renditions {
 }
 
 export type Inspection =
-  | { ok: true; sha256: string; renditions: Renditions | null }
+  | { ok: true; bytes: Uint8Array<ArrayBuffer>; sha256: string; renditions: Renditions | null }
   | { ok: false; code: 'file_damaged' | 'too_many_pixels' }
 
 /** Reads a whole file away from the main thread: checks that it is complete, hashes it, and draws its previews. */
@@ -26,11 +27,16 @@ export interface Inspector {
 export function createInspector(): Inspector {
   const pool = new Piscina<InspectionTask, Inspection>({
     filename: builtFile('inspector-worker.js'),
-    // A 12-megapixel HEIC takes some 280 MB, which only the end of its thread gives back.
     minThreads: 0,
     maxThreads: 2,
     idleTimeout: MINUTE,
     recordTiming: false,
+    resourceLimits: { maxYoungGenerationSizeMb: 3 },
+    // Otherwise an idle thread is blocked, and cannot free what its last task left.
+    atomics: 'disabled',
   })
-  return { inspect: (task) => pool.run(task), close: () => pool.destroy() }
+  return {
+    inspect: (task) => pool.run(task, { transferList: [task.bytes.buffer] }),
+    close: () => pool.destroy(),
+  }
 }

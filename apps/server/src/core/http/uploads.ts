@@ -43,20 +43,25 @@ class Room {
 /** Two, so that a file which has arrived never waits for one that is still on a slow link. */
 const roomsOf = perServer(() => ({ arriving: new Room(), arrived: new Room() }))
 
-/** Bounds the memory of uploads: one that finds no room is received on disk, and is read when its turn comes. */
-export async function queueUpload(
+/**
+ * Reads a request's file into memory that it shares with nothing, so that it can be handed to a worker. One that
+ * finds no room is received on disk, and is read when its turn comes.
+ */
+export async function receiveUpload(
   services: Services,
-  request: FastifyRequest,
+  { raw, headers }: FastifyRequest,
   reply: FastifyReply,
-  body: Readable,
-): Promise<Readable> {
-  const declared = Number(request.headers['content-length'] ?? MAX_DOCUMENT_BYTES)
-  // The parser refuses one that is too large, without reading it.
-  if (declared < LARGE_BYTES || declared > MAX_DOCUMENT_BYTES) return body
+): Promise<Buffer<ArrayBuffer>> {
+  const declared = Number(headers['content-length'] ?? MAX_DOCUMENT_BYTES)
+  if (declared > MAX_DOCUMENT_BYTES) throw new Refused('file_too_large')
+  if (declared < LARGE_BYTES) return gather(chunksOf(raw), declared)
 
   const { arriving, arrived } = roomsOf(services)
   const answered = finished(reply.raw).catch(() => {})
-  if (arriving.fits(declared)) return arriving.hold(declared, answered).then(() => body)
+  if (arriving.fits(declared)) {
+    await arriving.hold(declared, answered)
+    return gather(chunksOf(raw), declared)
+  }
 
   // Nothing readable is left by a crash: the file has no name, and its key is in memory alone.
   const [path, key, iv] = [
@@ -65,21 +70,44 @@ export async function queueUpload(
     randomBytes(16),
   ]
   const file = await open(path, 'wx+', 0o600)
-  void answered.then(() => file.close()).catch(() => {})
-  await unlink(path)
-  const cipher = createCipheriv(CIPHER, key, iv)
+  try {
+    await unlink(path)
+    const cipher = createCipheriv(CIPHER, key, iv)
+    for await (const chunk of chunksOf(raw)) await file.appendFile(cipher.update(chunk))
+    const { size } = await file.stat()
+    await arrived.hold(size, answered)
+    if (raw.socket.destroyed) throw cutShort()
+    return await gather(
+      pipeline(file.createReadStream({ start: 0 }), createDecipheriv(CIPHER, key, iv), () => {}),
+      size,
+    )
+  } finally {
+    await file.close()
+  }
+}
+
+const cutShort = (): Refused => new Refused('invalid', 'The body was cut short.')
+
+async function* chunksOf(body: Readable): AsyncGenerator<Buffer> {
   let bytes = 0
   try {
     for await (const chunk of body.iterator({ destroyOnReturn: false })) {
-      await file.appendFile(cipher.update(chunk))
       bytes += chunk.length
       if (bytes > MAX_DOCUMENT_BYTES) break
+      yield chunk
     }
-    // The rest of one that is too large is dropped, so that its sender can read the refusal.
+  } catch {
+    throw cutShort()
+  } finally {
+    // The rest of one that is refused is dropped, so that its sender can read the refusal.
     body.resume()
-    await arrived.hold(Math.min(bytes, MAX_DOCUMENT_BYTES), answered)
-    return pipeline(file.createReadStream({ start: 0 }), createDecipheriv(CIPHER, key, iv), () => {})
-  } catch (error) {
-    throw request.raw.socket.destroyed ? new Refused('invalid', 'The sender of the upload left.') : error
   }
+  if (bytes > MAX_DOCUMENT_BYTES) throw new Refused('file_too_large')
+}
+
+async function gather(chunks: AsyncIterable<Buffer>, most: number): Promise<Buffer<ArrayBuffer>> {
+  const whole = Buffer.from(new ArrayBuffer(most))
+  let bytes = 0
+  for await (const chunk of chunks) bytes += chunk.copy(whole, bytes)
+  return whole.subarray(0, bytes)
 }
