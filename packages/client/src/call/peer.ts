@@ -10,6 +10,8 @@ const RESTART_EVERY_MS = 4 * SECOND
 const FIRST_TRY_MS = 8 * SECOND
 /** Heartbeats that pile up during a cut would only tell of the past. */
 const MOST_QUEUED_BYTES = 256
+/** Time for a still to reach the encoder, before the camera takes its place. */
+const STILL_MS = 30
 const KINDS = ['audio', 'video'] as const
 
 type Kind = (typeof KINDS)[number]
@@ -125,12 +127,14 @@ export function createPeer(options: PeerOptions): Peer {
 
   /** Not in turn with negotiation: taking a track away must never wait. */
   function applyTracks(): void {
-    if (closed) return
-    const tracks = { ...offered, video: isHoldingVideo() ? null : offered.video }
-    for (const { sender, receiver } of link?.connection.getTransceivers() ?? []) {
-      sender.replaceTrack(mayExchange ? tracks[receiver.track.kind as Kind] : null).catch(() => {})
-    }
-    link?.standby(mayExchange)
+    if (closed || !link) return
+    const camera = isHoldingVideo() ? null : offered.video
+    const video = link.standby.choose(mayExchange, camera)
+    if (video && video !== camera) setTimeout(applyTracks, STILL_MS)
+    const tracks = { audio: mayExchange ? offered.audio : null, video }
+    for (const { sender, receiver } of link.connection.getTransceivers())
+      sender.replaceTrack(tracks[receiver.track.kind as Kind]).catch(() => {})
+    link.standby.apply()
     beat()
   }
 
@@ -177,7 +181,7 @@ export function createPeer(options: PeerOptions): Peer {
   const isUp = (): boolean => ['good', 'poor'].includes(watch.quality())
 
   async function tick(): Promise<void> {
-    link?.standby(mayExchange)
+    link?.standby.apply()
     beat()
     // Requests that queue up on a busy device would be answered alike, which would look like silence.
     if (isSampling) return

@@ -1,3 +1,12 @@
+/** A video track that gives one frame at each drawing, of the camera's size. See `standby.ts`. */
+export interface Slate {
+  track: MediaStreamTrack
+  /** Draws a frame that has nothing of the camera. */
+  wipe(camera: MediaStreamTrack | null): void
+  /** Draws the camera's latest frame, and says whether there was one. */
+  copy(camera: MediaStreamTrack): boolean
+}
+
 /** What the engine needs of WebRTC. A browser and react-native-webrtc each fill it in. */
 export interface Rtc {
   createConnection(configuration: RTCConfiguration): RTCPeerConnection
@@ -7,6 +16,5 @@ export interface Rtc {
   getUserMedia(constraints: MediaStreamConstraints): Promise<MediaStream>
   /** Ends a local track, and gives its device back. */
   release(track: MediaStreamTrack): void
-  /** A track that has nothing of the camera, and gives one blank frame at each call. See `standby.ts`. */
-  blankPicture?(): MediaStreamTrack | null
+  createSlate?(): Slate
 }

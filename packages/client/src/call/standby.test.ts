@@ -2,50 +2,77 @@ import { setImmediate as settle } from 'node:timers/promises'
 import { expect, test } from 'vitest'
 import { createStandby } from './standby'
 
-/** Each switch of the encoder waits in `asked` to be granted or refused. */
-function waiting() {
-  const encoder = { active: true, track: null }
+/** Each switch of the encoder waits in `asked` to be granted or refused. The slate is named after what it holds. */
+function waiting({ hasFrame = true } = {}) {
+  const encoder = { encoding: { active: true }, track: null }
+  const slate = { holds: null }
   const asked = []
   const sender = {
-    getParameters: () => ({ encodings: [{ active: encoder.active }] }),
-    setParameters: ({ encodings }) =>
+    getParameters: () => ({ encodings: [{ ...encoder.encoding }] }),
+    setParameters: ({ encodings: [encoding] }) =>
       new Promise((resolve, refuse) =>
-        asked.push({ refuse, grant: () => resolve(Object.assign(encoder, encodings[0])) }),
+        asked.push({ refuse, grant: () => resolve(Object.assign(encoder, { encoding })) }),
       ),
     replaceTrack: async (track) => Object.assign(encoder, { track }),
   }
   const transceivers = [{ sender, receiver: { track: { kind: 'video' } } }]
   const connection = { connectionState: 'connected', getTransceivers: () => transceivers }
-  async function answer(how) {
+  const createSlate = () => ({
+    track: slate,
+    wipe: () => Object.assign(slate, { holds: 'blank' }),
+    copy: () => hasFrame && !!Object.assign(slate, { holds: 'still' }),
+  })
+  const standby = createStandby({ createSlate }, connection)
+  async function answer(how = 'grant') {
     await settle()
-    asked.shift()[how]()
+    asked.shift()?.[how]()
     await settle()
+    return [encoder.track?.holds ?? encoder.track, encoder.encoding]
   }
-  return { encoder, answer, standby: createStandby({ blankPicture: () => 'blank' }, connection) }
+  function send(mayExchange, camera = 'camera') {
+    encoder.track = standby.choose(mayExchange, camera)
+    standby.apply()
+    return { answer }
+  }
+  return { send, answer }
 }
 
-test('the blank picture goes only to an encoder that is off, and a refused switch is asked again', async () => {
-  const { encoder, answer, standby } = waiting()
-  const steps = [
-    [false, 'refuse', { active: true, track: null }],
-    [false, 'grant', { active: false, track: 'blank' }],
-    [true, 'refuse', { active: false }],
-    [true, 'grant', { active: true }],
-  ]
-  for (const [mayExchange, how, expected] of steps) {
-    standby(mayExchange)
-    await answer(how)
-    expect(encoder).toMatchObject(expected)
+const LIVE = { active: true }
+const OFF = { active: false, maxBitrate: 150_000 }
+const CAPPED = { active: true, maxBitrate: 150_000 }
+
+test('a wait has blank frames on an encoder that is off, then one light still, then the camera in full', async () => {
+  const { send } = waiting()
+  expect(await send(false).answer('refuse')).toEqual([null, LIVE])
+  expect(await send(false).answer()).toEqual(['blank', OFF])
+  expect(await send(true).answer()).toEqual(['still', CAPPED])
+  expect(await send(true).answer('refuse')).toEqual(['camera', CAPPED])
+  expect(await send(true).answer()).toEqual(['camera', LIVE])
+})
+
+test('there is no still of a camera that is off, or that has shown no frame', async () => {
+  for (const [hasFrame, camera] of [
+    [true, null],
+    [false, 'camera'],
+  ]) {
+    const { send } = waiting({ hasFrame })
+    await send(false).answer()
+    expect(await send(true, camera).answer()).toEqual([camera, LIVE])
   }
 })
 
+test('someone who is put back to wait loses the still with the camera', async () => {
+  const { send } = waiting()
+  await send(false).answer()
+  await send(true).answer()
+  expect(await send(false).answer('refuse')).toEqual([null, CAPPED])
+  expect(await send(false).answer()).toEqual(['blank', OFF])
+})
+
 test('an admission during the switch keeps the camera, and turns the encoder on again', async () => {
-  const { encoder, answer, standby } = waiting()
-  standby(false)
+  const { send, answer } = waiting()
+  send(false)
   await settle()
-  encoder.track = 'camera'
-  standby(true)
-  await answer('grant')
-  await answer('grant')
-  expect(encoder).toEqual({ active: true, track: 'camera' })
+  await send(true).answer()
+  expect(await answer()).toEqual(['camera', LIVE])
 })

@@ -1,37 +1,61 @@
-import type { Rtc } from './rtc'
+import type { Rtc, Slate } from './rtc'
 
-/** Says whether the encoder may send. What fails is made good by the next call. */
-export type Standby = (mayExchange: boolean) => void
+/** A first frame that is given more takes a quarter of a second to leave, and holds up those behind it. */
+const STILL_BITS_PER_SECOND = 150_000
+
+type Mode = 'off' | 'still' | 'live'
 
 /**
  * Chromium spends the first frame that it is given on starting the encoder, and drops it. So while a guest waits,
- * the encoder is switched off and fed blank frames: it sends nothing, and the camera's first frame then leaves at
- * once. The camera itself is never attached, so privacy does not rest on the switch.
+ * the encoder is switched off and fed blank frames: it sends nothing, and is ready for the admission. Nothing of the
+ * camera reaches it before, so privacy does not rest on the switch.
  */
-export function createStandby({ blankPicture }: Rtc, connection: RTCPeerConnection): Standby {
-  if (!blankPicture) return () => {}
-  let isWanted = true
-  let isActive = true
+export interface Standby {
+  /** Returns what to send now. Just after a wait it is a still, since the camera's next frame may be 70 ms away. */
+  choose(mayExchange: boolean, camera: MediaStreamTrack | null): MediaStreamTrack | null
+  /** Brings the encoder into line with the last choice. What fails is made good by the next call. */
+  apply(): void
+}
+
+export function createStandby({ createSlate }: Rtc, connection: RTCPeerConnection): Standby {
+  let slate: Slate | undefined
+  let lastCamera: MediaStreamTrack | null = null
+  let wanted: Mode = 'live'
+  let mode: Mode = 'live'
   let steps = Promise.resolve()
 
-  const follow = async (): Promise<void> => {
-    if (isWanted && isActive) return
+  async function step(): Promise<void> {
+    if (!createSlate || (wanted === 'live' && mode === 'live')) return
     const sender = connection
       .getTransceivers()
       .find(({ receiver }) => receiver.track.kind === 'video')?.sender
-    if (!sender || (isActive && connection.connectionState !== 'connected')) return
+    if (!sender || (mode === 'live' && connection.connectionState !== 'connected')) return
 
-    if (isActive !== isWanted) {
-      const [active, parameters] = [isWanted, sender.getParameters()]
-      for (const encoding of parameters.encodings) encoding.active = active
+    if (mode !== wanted) {
+      const [next, parameters] = [wanted, sender.getParameters()]
+      for (const encoding of parameters.encodings) {
+        encoding.active = next !== 'off'
+        if (next === 'live') delete encoding.maxBitrate
+        else encoding.maxBitrate = STILL_BITS_PER_SECOND
+      }
       await sender.setParameters(parameters)
-      isActive = active
+      mode = next
     }
-    if (!isWanted && !isActive) await sender.replaceTrack(blankPicture())
+    if (wanted !== 'off' || mode !== 'off') return
+    slate ??= createSlate()
+    slate.wipe(lastCamera)
+    await sender.replaceTrack(slate.track)
   }
 
-  return (mayExchange) => {
-    isWanted = mayExchange
-    steps = steps.then(follow).catch(() => {})
+  return {
+    choose(mayExchange, camera) {
+      const still = mayExchange && wanted === 'off' && camera && slate?.copy(camera) ? slate.track : null
+      wanted = still ? 'still' : mayExchange ? 'live' : 'off'
+      lastCamera = camera
+      return mayExchange ? (still ?? camera) : null
+    },
+    apply() {
+      steps = steps.then(step).catch(() => {})
+    },
   }
 }

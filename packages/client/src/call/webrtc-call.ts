@@ -24,6 +24,8 @@ import { openRoomLine, type RoomLine, type RoomLineOptions } from './room-line'
 import type { Rtc } from './rtc'
 
 const TICK_MS = SECOND / 2
+/** An admission's first frame needs the thread that redraws the screen, and leaves while it is redrawn. */
+const HEAD_START_MS = 12
 
 export interface WebRtcCallOptions extends Pick<RoomLineOptions, 'baseUrl' | 'WebSocket'> {
   rtc: Rtc
@@ -104,10 +106,12 @@ export function createWebRtcCall(options: WebRtcCallOptions): CallService {
   }
 
   function onFrame(frame: Exclude<RoomServerFrame, { type: 'beat' | 'ended' }>): void {
+    const apart = [...others.values()].filter((other) => !mayExchange(other))
     if (frame.type === 'room') onRoom(frame.room)
     else if (frame.type === 'signal') others.get(frame.from)?.peer.receive(frame.signal)
     else if (frame.type === 'left') part(frame.partyId)
-    assess()
+    if (apart.some(mayExchange)) setTimeout(assess, HEAD_START_MS)
+    else assess()
   }
 
   function part(id: string): void {

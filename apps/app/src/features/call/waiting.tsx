@@ -21,7 +21,7 @@ interface WaitingGuestProps {
 export function WaitingGuest({ actId, guest, fileName }: WaitingGuestProps): ReactElement {
   const t = useCallTexts()
   const stage = useStageTexts()
-  const write = useWrite()
+  const write = useWrite({ isHinted: true })
   return (
     <Stack
       gap={8}

@@ -1,15 +1,6 @@
 import type { Rtc } from '@telemed/client/call/rtc'
+import { createSlate } from './slate'
 import { preparePlayer } from './video-players'
-
-let blank: { canvas: HTMLCanvasElement; stream: MediaStream } | undefined
-
-function blankPicture(): MediaStreamTrack | null {
-  const canvas = blank?.canvas ?? document.createElement('canvas')
-  // Each drawing makes a frame.
-  canvas.getContext('2d', { alpha: false })?.fillRect(0, 0, 1, 1)
-  blank ??= { canvas, stream: canvas.captureStream() }
-  return blank.stream.getVideoTracks()[0] ?? null
-}
 
 export const rtc: Rtc = {
   createConnection(configuration) {
@@ -21,5 +12,5 @@ export const rtc: Rtc = {
   releaseStream() {},
   getUserMedia: async (constraints) => navigator.mediaDevices.getUserMedia(constraints),
   release: (track) => track.stop(),
-  blankPicture,
+  createSlate,
 }

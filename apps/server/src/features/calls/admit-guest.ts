@@ -3,6 +3,7 @@ import { whyClosed } from '@telemed/domain/acts/act'
 import { audit } from '@telemed/domain/decision'
 import { lockAct } from '#core/access/acts'
 import { GUEST_ID } from '#core/access/guests'
+import { applyEffects } from '#core/effects'
 import { Refused, refuseIf } from '#core/refusal'
 import { command } from '#core/route'
 import { announceAct } from '#features/acts/apply-decision'
@@ -37,7 +38,7 @@ export const admitGuest = command(calls.admit, async (tx, { actId, partyId }) =>
       .where('partyId', '=', partyId)
       .execute(),
     announceAct(tx, act, [audit('guest_admitted')]),
-    announceAct({ ...tx, me: GUEST_ID }, act, [audit('joined')]),
+    applyEffects({ ...tx, me: GUEST_ID }, { actId, patientId: act.patientId }, [audit('joined')]),
   ])
   return {}
 })
