@@ -1,6 +1,7 @@
 import { once } from 'node:events'
 import { createServer } from 'node:http'
-import { button } from '../support/steps'
+import { button, signIn } from '../support/steps'
+import { storesHolding } from '../support/stores'
 import { expect, test } from '../support/test'
 
 test.use({ serviceWorkers: 'allow' })
@@ -61,4 +62,16 @@ test('a new build is used at once, and replaces the stored one only when it is w
   } finally {
     proxy.close().closeAllConnections()
   }
+})
+
+test('what the device stores names the build that read it, so that another build reads it again', async ({
+  clinic,
+  visit,
+}) => {
+  const [paul] = await clinic.verified('paul')
+  const page = await visit(null, '/')
+  await signIn(page, paul.email)
+
+  const [script] = (await (await fetch(clinic.url)).text()).match(/first-\w+\.js/)
+  await expect.poll(() => storesHolding(page, script)).toContain('sessionStorage')
 })

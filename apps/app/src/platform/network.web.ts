@@ -6,7 +6,8 @@ export function onNetworkChange(listener: (hasNetwork: boolean) => void): void {
 }
 
 /** The name of each script carries a hash of its content. */
-export const BUILD: string = (document.currentScript as HTMLScriptElement | null)?.src ?? ''
+export const BUILD: string =
+  document.querySelector<HTMLScriptElement>('script[src*="/assets/app/"]')?.src ?? ''
 
 export function keepAppFiles(): void {
   // A private window may have no service workers, and then only reloading offline is lost.
