@@ -18,7 +18,7 @@ const ERROR_NAME = /^[A-Z][A-Za-z]{0,40}Error$/
 const CLASS_NAME = /^[A-Z][A-Za-z]{3,40}$/
 /** A file of the program, without the host or the folders before it. A page's address is none. */
 const PLACE =
-  /\b(node:[\w/]+|(?:node_modules|apps|packages|assets)\/[\w@./+-]+\.[cm]?[jt]sx?|index\.android\.bundle|main\.jsbundle)(?:\?[\w=]*)?:(\d{1,7}):(\d{1,8})\)?$/
+  /\b(node:[\w/]+|(?:node_modules|apps|packages|assets)\/[\w@./+-]+\.[cm]?[jt]sx?|index\.android\.bundle|main\.jsbundle)(?:[?#][\w=]*)?:(\d{1,7}):(\d{1,8})\)?$/
 
 /** The error, then its causes. It takes anything that can be thrown, and never throws. */
 export function faultsOf(thrown: unknown): [Fault, ...Fault[]] {

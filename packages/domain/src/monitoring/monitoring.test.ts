@@ -14,6 +14,11 @@ test.for([
     `TypeError: no\n    at f (${WEB}:3:40)\n    at Array.map (<anonymous>)`,
     'assets/app/first-0a1b.js:3:40',
   ],
+  [
+    'a script that is imported under a fragment',
+    'TypeError: no\n    at Module.f (https://a.test/assets/app/later-9z.js#0:1:20)',
+    'assets/app/later-9z.js:1:20',
+  ],
   ['Firefox', `f/<@${WEB}:3:40\n`, 'assets/app/first-0a1b.js:3:40'],
   [
     'Safari',
