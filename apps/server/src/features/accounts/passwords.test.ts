@@ -79,7 +79,8 @@ test('a reset link survives a scanner and a refused password, and works once', a
   const token = await resetToken(clinic, gp.email)
   await fetch(`${clinic.url}/reset#token=${token}`)
 
-  expect(outcome(await finish(clinic, token, 'password1234'))).toBe('invalid')
+  for (const refused of ['password1234', gp.email])
+    expect(outcome(await finish(clinic, token, refused))).toBe('invalid')
   const results = await Promise.all([finish(clinic, token), finish(clinic, token)])
 
   expect(results.map(outcome).sort()).toEqual(['link_expired', 'ok'])

@@ -33,7 +33,7 @@ async function loadEstimator(): Promise<ZxcvbnFactory> {
 }
 
 /** Refuses a password that under 100 million guesses would find, as they would "Password2026!". */
-export async function hashNewPassword(password: string, email = ''): Promise<string> {
+export async function hashNewPassword(password: string, email: string): Promise<string> {
   estimator ??= loadEstimator()
   const { score } = (await estimator).check(password.slice(0, JUDGED_LENGTH), [...LOCAL_WORDS, email])
   if (score < 3) throw invalid({ password: { code: 'common_password' } })

@@ -24,17 +24,20 @@ export const requestReset = staged(accounts.requestReset, async (ctx, { email })
 })
 
 export const finishReset = staged(accounts.finishReset, async (ctx, { token, password }) => {
-  await checkLink(ctx, 'reset', token)
-  const passwordHash = await hashNewPassword(password)
+  const { id, email } = await ctx.db
+    .selectFrom('accounts')
+    .select(['id', 'email'])
+    .where('id', '=', await checkLink(ctx, 'reset', token))
+    .executeTakeFirstOrThrow()
+  const passwordHash = await hashNewPassword(password, email)
 
   await ctx.transaction(async (tx) => {
-    const accountId = await spendLink(tx, 'reset', token)
-    const { id, email } = await tx.db
+    await spendLink(tx, 'reset', token)
+    await tx.db
       .updateTable('accounts')
       .set({ passwordHash, emailConfirmed: true })
-      .where('id', '=', accountId)
-      .returning(['id', 'email'])
-      .executeTakeFirstOrThrow()
+      .where('id', '=', id)
+      .execute()
     await clearAttempts(tx, email)
     await endSessions(tx, id)
   })
