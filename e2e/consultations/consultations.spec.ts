@@ -99,7 +99,8 @@ test('the act keeps what happened in the call, and takes addenda once signed', a
   const page = await visit(gp, `/acts/${actId}`)
   const { patient } = await inCall(clinic, gp, booked)
   await must(patient.guest.send({ id: randomUUID(), body: 'I cannot hear you' }))
-  await must(patient.guest.upload({ documentId: randomUUID(), name: 'Prescription.pdf' }, pdf()))
+  const documentId = randomUUID()
+  await must(patient.guest.upload({ documentId, name: 'Prescription.pdf' }, pdf()))
   const drop = { startedAt: clinic.clock.now(), seconds: 12, recovered: true }
   await must(gp.calls.reportIncident({ actId, id: randomUUID(), ...drop }))
 
@@ -116,6 +117,9 @@ test('the act keeps what happened in the call, and takes addenda once signed', a
   await button(page, /^Written in the call/).click()
   await expect(text(page, 'I cannot hear you')).toBeVisible()
   expect(await auditTrail(page)).toContain('Arrived and consented: Patient')
+
+  await page.goto(`/documents/${documentId}`)
+  await expect(text(page, /^The patient · /)).toBeVisible()
 })
 
 test('a no-show takes one tap and keeps the draft; a patient’s cancellation is told in words', async ({

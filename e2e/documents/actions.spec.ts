@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises'
 import { must } from '@telemed/client/result'
+import { consultation } from '../../apps/server/testing/features/consultations'
 import { fixture, pdf } from '../../apps/server/testing/files'
 import { chooseFiles, documentAudit, documentRow, drawnPage } from '../support/documents'
 import { expect, test } from '../support/documents-test'
@@ -107,15 +108,16 @@ test('Share to an act offers this patient’s open acts, after which the documen
   const cancelled = await clinic.expertise({ from: gp, to: ben, patientId: patient.id })
   await must(gp.acts.cancel({ actId: cancelled.actId }))
   await clinic.expertise({ from: gp, to: cyd })
+  await consultation(clinic, { from: gp, patientId: patient.id })
   const { id } = await view(pdf(), 'ECG.pdf')
   await expect(page.getByRole('button', { name: 'Delete' })).toBeVisible()
 
   await page.getByRole('button', { name: 'Share to an act' }).click()
   const choices = page.getByRole('dialog').getByRole('listitem')
-  await expect(choices).toHaveText([/Dr Ana Test/])
-  await choices.getByRole('button', { name: 'Share' }).click()
+  await expect(choices).toHaveText([/Teleconsultation/, /Dr Ana Test.*Tele-expertise/])
+  await choices.last().getByRole('button', { name: 'Share' }).click()
 
-  await expect(choices).toContainText('Shared')
+  await expect(choices.last()).toContainText('Shared')
   expect((await must(ana.acts.get({ actId: open.actId }))).documents).toMatchObject([{ id }])
   await page.getByRole('button', { name: 'Close' }).click()
   await expect(page.getByRole('button', { name: 'Delete' })).toBeHidden()

@@ -59,7 +59,7 @@ export function PatientScreen({ route }: ScreenProps<'Patient'>): ReactElement {
               facts={[
                 [
                   texts.healthInsuranceNumber,
-                  spacedInsuranceNumber(patient.healthInsuranceNumber ?? texts.notRecorded),
+                  spacedInsuranceNumber(patient.healthInsuranceNumber ?? '') || texts.notRecorded,
                 ],
                 [texts.phone, patient.phone ?? texts.notRecorded],
                 [texts.email, patient.email ?? texts.notRecorded],

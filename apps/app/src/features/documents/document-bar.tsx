@@ -1,5 +1,4 @@
 import type { DocumentView } from '@telemed/contract/documents'
-import { displayName } from '@telemed/domain/accounts/professional'
 import { exportName } from '@telemed/domain/documents/file-rules'
 import Download from 'lucide-react-native/icons/download'
 import Info from 'lucide-react-native/icons/info'
@@ -23,6 +22,7 @@ import { Text } from '@/ui/text'
 import { useWidth } from '@/ui/width'
 import { DetailsDialog } from './details-dialog'
 import { download } from './download'
+import { useSender } from './sender'
 import { ShareDialog } from './share-dialog'
 
 const useTexts = defineTexts({
@@ -58,6 +58,7 @@ export function DocumentBar({
   const format = useFormat()
   const now = useNow()
   const isOwn = useMe().id === document.ownerId
+  const sender = useSender(document)
   const exporting = useWrite()
   const deleting = useWrite()
   const [dialog, setDialog] = useState<'share' | 'details' | null>(null)
@@ -93,7 +94,7 @@ export function DocumentBar({
             {name}
           </Text>
           <Text size="small" color="muted">
-            {dotted(displayName(document.owner), format.moment(document.uploadedAt, now))}
+            {dotted(sender, format.moment(document.uploadedAt, now))}
           </Text>
         </Stack>
         <Inline gap={0} style={{ marginRight: -12 }}>

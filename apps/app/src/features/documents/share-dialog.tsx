@@ -19,6 +19,7 @@ import { FailureNotice } from '@/ui/notice'
 import { Section } from '@/ui/section'
 import { Empty, PagedList } from '@/ui/states'
 import { Text } from '@/ui/text'
+import { useActTexts } from '../acts/texts'
 import { ChatChoices } from '../chat/share-choices'
 import { patientName } from '../patients/naming'
 
@@ -34,7 +35,7 @@ const useTexts = defineTexts({
     'Start an act for this patient, and attach the document there.',
     'Démarrez un acte pour ce patient et joignez-y le document.',
   ],
-  expertise: ['Tele-expertise', 'Téléexpertise'],
+
   share: ['Share', 'Partager'],
   shared: ['Shared', 'Partagé'],
   notShared: ['Not shared', 'Non partagé'],
@@ -60,6 +61,7 @@ export function ShareDialog({
 
 function ActChoices({ document }: { document: DocumentView }): ReactElement {
   const texts = useTexts()
+  const actTexts = useActTexts()
   const format = useFormat()
   const now = useNow()
   const acts = usePages(client.acts.list, document.patientId ? { patientId: document.patientId } : {})
@@ -84,10 +86,10 @@ function ActChoices({ document }: { document: DocumentView }): ReactElement {
           return (
             <Row
               key={act.id}
-              title={colleague ? displayName(colleague) : texts.expertise}
+              title={colleague ? displayName(colleague) : actTexts[act.type]}
               subtitle={dotted(
                 !document.patientId && act.patient && patientName(act.patient),
-                texts.expertise,
+                actTexts[act.type],
                 format.moment(act.createdAt, now),
               )}
               trailing={

@@ -31,7 +31,7 @@ const en = {
   professions: { physician: 'Physician', nurse: 'Nurse', other: 'Health professional' },
   sexes: { f: 'Female', m: 'Male', other: 'Other sex' },
   urgencies: { routine: 'Routine', urgent: 'Urgent' },
-  conclusions: { manage: 'Manage as advised', see_in_clinic: 'See in clinic', urgent: 'Urgent' },
+  conclusions: { manage: 'Manage as advised', see_in_clinic: 'See in clinic', urgent: 'Urgent care needed' },
   readings: {
     systolic: 'Blood pressure',
     pulse: 'Pulse',
@@ -143,7 +143,7 @@ const fr: Wording = {
   conclusions: {
     manage: 'Prise en charge selon l’avis',
     see_in_clinic: 'À voir en consultation',
-    urgent: 'Urgent',
+    urgent: 'Prise en charge urgente',
   },
   readings: {
     systolic: 'Tension',
