@@ -60,15 +60,39 @@ test('mute and camera-off outlast a reload and a rejoin, and the end leaves noth
   expect(await stored(page)).toEqual({})
 })
 
-test('after hanging up, the device forgets the visit once the act is closed', async ({
+test('what was not sent outlasts hanging up, and the device forgets it all once the act is closed', async ({
   page,
-  booked,
+  booked: { actId },
   gp,
 }) => {
-  await button(page, 'Hang up').click()
-  await must(gp.acts.complete({ actId: booked.actId, report: 'Well.' }))
+  async function writeAndHangUp(message: string) {
+    await button(page, 'Messages').click()
+    await field(page, 'Your message').fill(message)
+    await button(page, 'Back to the call').click()
+    await button(page, 'Hang up').click()
+    await expect(page.getByRole('status').first()).toContainText(message)
+  }
+  const mend = await cutOff(page, '/api/guest/documents/**')
+  await button(page, 'Send a photo').click()
+  await chooseFile(page, 'Rash.jpg', await jpeg())
+  await expect(page.getByRole('alert')).toContainText('Not sent')
+  await button(page, 'Back to the call').click()
+  await writeAndHangUp('I also feel dizzy')
+  mend()
+  await button(page, 'Try again').click()
+  const sent = async () => (await must(gp.calls.messages({ actId }))).items
+  await expect.poll(sent).toMatchObject([{ document: { name: 'Rash.jpg' } }])
+  await page.reload()
+  await button(page, 'Send').click()
+  await expect(text(page, 'Your message was sent.')).toBeVisible()
+  expect(await sent()).toMatchObject([{}, { body: 'I also feel dizzy' }])
+
+  await button(page, 'Rejoin').click()
+  await writeAndHangUp('And my knee')
+  await must(gp.acts.complete({ actId, report: 'Well.' }))
 
   await expect(title(page, 'Your appointment is over')).toBeVisible({ timeout: 30_000 })
+  await expect(page.getByRole('status')).toHaveText(/telephone the practice\.\s+And my knee/)
   expect(await stored(page)).toEqual({})
 })
 

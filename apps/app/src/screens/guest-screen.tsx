@@ -2,6 +2,9 @@ import { readCode } from '@telemed/domain/consultations/invitation'
 import { type ReactElement, useEffect, useState } from 'react'
 import { useDeviceInCall } from '@/features/call/use-device-in-call'
 import { CallPage } from '@/features/guest/call/call-page'
+import { useUploads } from '@/features/guest/call/share-panel'
+import type { Outgoing } from '@/features/guest/call/unsent'
+import { useDraft } from '@/features/guest/call/use-draft'
 import { CheckPage, PermissionPage } from '@/features/guest/check-page'
 import { CodePage } from '@/features/guest/code-page'
 import { CrashPage } from '@/features/guest/crash-page'
@@ -46,18 +49,20 @@ function CurrentPage({ journey }: Pick<StepProps, 'journey'>): ReactElement {
   const { visit, ending } = useStore(journey)
   const step = visit?.step ?? 'code'
   useEffect(() => leaveCrumb(`screen guest.${step}`), [step])
+  const code = visit?.code ?? ''
+  const held = { journey, draft: useDraft(journey, code), uploads: useUploads(journey, code) }
 
-  if (ending) return <EndingPage journey={journey} ending={ending} />
-  if (visit?.step === 'goodbye') return <EndingPage journey={journey} ending="goodbye" />
-  if (visit?.step === 'room') return <Room journey={journey} visit={visit} />
+  if (ending) return <EndingPage {...held} ending={ending} />
+  if (visit?.step === 'goodbye') return <EndingPage {...held} ending="goodbye" />
+  if (visit?.step === 'room') return <Room {...held} visit={visit} />
   return <Step key={step} journey={journey} visit={visit} />
 }
 
 /** Admission replaces whichever page is open, so that the call starts by itself. */
-function Room({ journey, visit }: StepProps): ReactElement {
+function Room({ journey, visit, ...outgoing }: StepProps & Outgoing): ReactElement {
   useDeviceInCall(journey.stay.media, true)
   return visit.wasAdmitted ? (
-    <CallPage journey={journey} visit={visit} />
+    <CallPage journey={journey} visit={visit} {...outgoing} />
   ) : (
     <Step journey={journey} visit={visit} />
   )

@@ -3,6 +3,7 @@ import { defineTexts } from '@/ui/language'
 import { LargeButton } from '@/ui/large/button'
 import { LargePage } from '@/ui/large/page'
 import { LargeText } from '@/ui/large/text'
+import { type Outgoing, Unsent } from './call/unsent'
 import { type Ending, isFinal } from './endings'
 import type { Journey } from './journey'
 import { useGuestTexts } from './texts'
@@ -157,7 +158,8 @@ const useTexts = defineTexts<Record<Ending | 'goodbye', Wording>>({
 export function EndingPage({
   journey,
   ending,
-}: {
+  ...outgoing
+}: Outgoing & {
   journey: Journey
   ending: Ending | 'goodbye'
 }): ReactElement {
@@ -166,6 +168,7 @@ export function EndingPage({
   const isGoodbye = ending === 'goodbye'
   return (
     <LargePage title={title}>
+      <Unsent {...outgoing} isTooLate={!isGoodbye && (isFinal(ending) || ending === 'nobodyThere')} />
       <LargeText>{next}</LargeText>
       {button ? (
         <LargeButton

@@ -31,6 +31,12 @@ export interface Form {
 
 const VISIT = 'guest-visit:'
 const FORM = 'guest-form'
+const DRAFT = 'guest-draft:'
+
+interface KeptDraft {
+  id: string
+  body: string
+}
 
 function read<Value>(shelf: Shelf, key: string): Value | null {
   return JSON.parse(shelf.get(key) ?? 'null')
@@ -59,7 +65,15 @@ export function rememberForm(form: Form | null): void {
   tabShelf.set(FORM, form && JSON.stringify(form))
 }
 
+/** It may speak of their health, so it goes with the tab. */
+export const recallDraft = (code: string): KeptDraft | null => read(tabShelf, DRAFT + code)
+
+export function rememberDraft(code: string, draft: KeptDraft | null): void {
+  tabShelf.set(DRAFT + code, draft && JSON.stringify(draft))
+}
+
 export function forgetVisit(code: string): void {
+  rememberDraft(code, null)
   deviceShelf.set(VISIT + code, null)
   if (readCode(recallForm()?.code ?? '') === code) rememberForm(null)
 }

@@ -14,13 +14,14 @@ import { useGuestTexts } from '../texts'
 import { Controls, TopBar } from './controls'
 import { DocumentPanel, type SharedDocument } from './document-panel'
 import { MessagesPanel, useMessages } from './messages-panel'
-import { SharePanel, useUploads } from './share-panel'
+import { SharePanel } from './share-panel'
 import { useCallTexts } from './texts'
+import type { Outgoing } from './unsent'
 
 type Panel = 'messages' | 'share' | 'devices' | SharedDocument
 
 /** The stage stays in place, smaller, above whatever is opened: the voices go on, and nobody wonders if the call did. */
-export function CallPage({ journey, visit }: StepProps): ReactElement {
+export function CallPage({ journey, visit, draft, uploads }: StepProps & Outgoing): ReactElement {
   const texts = useCallTexts()
   const guest = useGuestTexts()
   const { stay, client } = journey
@@ -31,7 +32,7 @@ export function CallPage({ journey, visit }: StepProps): ReactElement {
   const [chosen, setPanel] = useState<Panel | null>(null)
   const panel = chosen === 'devices' && !trouble ? null : chosen
   const messages = useMessages(journey, panel === 'messages')
-  const uploads = useUploads(journey)
+
   // With no panel open it does nothing, since leaving the app by Back could end the call.
   useBack(() => setPanel(null))
   const place = texts.title(visit.appointment.professionalName)
@@ -91,7 +92,7 @@ export function CallPage({ journey, visit }: StepProps): ReactElement {
         )}
         {!panel && <Controls journey={journey} onOpen={setPanel} />}
 
-        {panel === 'messages' && <MessagesPanel messages={messages} onOpen={setPanel} />}
+        {panel === 'messages' && <MessagesPanel messages={messages} draft={draft} onOpen={setPanel} />}
         {panel === 'share' && <SharePanel uploads={uploads} />}
         {panel === 'devices' && (
           <ScrollView style={{ flex: 1 }} contentContainerStyle={{ padding: 8 }}>

@@ -4,7 +4,6 @@ import { MAX_MESSAGE_LENGTH } from '@telemed/domain/chat/message'
 import { SECOND } from '@telemed/domain/time'
 import { type ReactElement, useEffect, useRef, useState } from 'react'
 import { ScrollView } from 'react-native'
-import { newId } from '@/platform/device'
 import { useStore } from '@/platform/store'
 import { LargeButton } from '@/ui/large/button'
 import { LargeField } from '@/ui/large/field'
@@ -12,30 +11,22 @@ import { LargeNote, LargeText } from '@/ui/large/text'
 import { Inline, Stack } from '@/ui/stack'
 import { RADIUS, useColors } from '@/ui/tokens'
 import type { Journey } from '../journey'
-import { useBusy } from '../use-busy'
 import type { SharedDocument } from './document-panel'
 import { useCallTexts } from './texts'
+import type { Draft } from './use-draft'
 
 const RETRY_MS = 2 * SECOND
 
 interface Messages {
   items: CallMessageView[]
   unread: CallMessageView | undefined
-  draft: string
-  type(draft: string): void
-  send(): void
-  isSending: boolean
-  hasFailed: boolean
 }
 
-/** Held by the call's page, so that what was typed is still there after a look at the call. */
+/** Held by the call's page, which tells of a new one while the panel is closed. */
 export function useMessages({ client, stay }: Journey, isShown: boolean): Messages {
   const { lastMessageSeq } = useStore(stay)
   const [items, setItems] = useState<CallMessageView[]>([])
   const [readSeq, setReadSeq] = useState(0)
-  // The id changes with the text, so a retry never sends twice.
-  const [draft, setDraft] = useState(() => ({ id: newId(), body: '', hasFailed: false }))
-  const type = (body: string): void => setDraft({ id: newId(), body, hasFailed: false })
 
   useEffect(() => {
     let isCurrent = true
@@ -51,25 +42,18 @@ export function useMessages({ client, stay }: Journey, isShown: boolean): Messag
     }
   }, [client, lastMessageSeq])
 
-  const [isSending, send] = useBusy(async () => {
-    const { id, body } = draft
-    if (body.trim() === '') return
-    const { ok } = await client.send({ id, body })
-    const next = ok ? { id: newId(), body: '', hasFailed: false } : { id, body, hasFailed: true }
-    setDraft((now) => (now.id === id ? next : now))
-  })
-
   const unread = items.filter(({ authorId, seq }) => authorId !== null && seq > readSeq).at(-1)
   if (isShown && unread) setReadSeq(unread.seq)
-  return { items, unread, draft: draft.body, type, send, isSending, hasFailed: draft.hasFailed }
+  return { items, unread }
 }
 
 interface MessagesPanelProps {
   messages: Messages
+  draft: Draft
   onOpen(document: SharedDocument): void
 }
 
-export function MessagesPanel({ messages, onOpen }: MessagesPanelProps): ReactElement {
+export function MessagesPanel({ messages, draft, onOpen }: MessagesPanelProps): ReactElement {
   const texts = useCallTexts()
   const { sunken, primarySoft } = useColors()
   const list = useRef<ScrollView>(null)
@@ -107,14 +91,14 @@ export function MessagesPanel({ messages, onOpen }: MessagesPanelProps): ReactEl
           </Stack>
         ))}
       </ScrollView>
-      {messages.hasFailed && <LargeNote tone="danger" text={texts.notSent} />}
+      {draft.outcome === 'failed' && <LargeNote tone="danger" text={texts.notSent} />}
       <Inline align="flex-end">
         <Stack fill>
           <LargeField
             label={texts.yourMessage}
-            value={messages.draft}
-            onChange={messages.type}
-            onSubmitEditing={messages.send}
+            value={draft.body}
+            onChange={draft.type}
+            onSubmitEditing={draft.send}
             maxLength={MAX_MESSAGE_LENGTH}
             autoComplete="off"
             enterKeyHint="send"
@@ -123,8 +107,8 @@ export function MessagesPanel({ messages, onOpen }: MessagesPanelProps): ReactEl
         <LargeButton
           look="filled"
           label={texts.send}
-          isBusy={messages.isSending}
-          onPress={messages.send}
+          isBusy={draft.isSending}
+          onPress={draft.send}
           style={{ minWidth: 96 }}
         />
       </Inline>

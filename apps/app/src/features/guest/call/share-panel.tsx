@@ -19,7 +19,7 @@ interface Upload {
   state: number | 'sent' | FailureCode
 }
 
-interface Uploads {
+export interface Uploads {
   items: Upload[]
   hasFailed: boolean
   isCameraDenied: boolean
@@ -30,15 +30,19 @@ interface Uploads {
 const failureOf = ({ state }: Upload): FailureCode | null =>
   typeof state === 'number' || state === 'sent' ? null : state
 
-/** Held by the call's page, so that a photo keeps going while they look at the call. */
-export function useUploads({ client, stay }: Journey): Uploads {
+/** A photo keeps going while they look at the call, or once it has ended. None passes to the visit of another code. */
+export function useUploads({ client, stay }: Journey, code: string): Uploads {
   const [items, setItems] = useState<Upload[]>([])
   const [isCameraDenied, setCameraDenied] = useState(false)
   const leaving = useRef(new AbortController())
   useEffect(() => {
+    if (!code) return undefined
     leaving.current = new AbortController()
-    return () => leaving.current.abort()
-  }, [])
+    return () => {
+      leaving.current.abort()
+      setItems([])
+    }
+  }, [code])
 
   function update(id: string, state: Upload['state']): void {
     setItems((before) => before.map((upload) => (upload.id === id ? { ...upload, state } : upload)))
@@ -68,25 +72,26 @@ export function useUploads({ client, stay }: Journey): Uploads {
   }
 
   async function pick(source: Source): Promise<void> {
+    const { signal } = leaving.current
     const files = await pickFiles(source)
     // A phone's camera app takes the camera from the call.
-    if (source === 'camera' && !leaving.current.signal.aborted) void stay.media.open()
+    if (source === 'camera' && stay.get().phase !== 'ended') void stay.media.open()
     setCameraDenied(files === 'denied')
     if (files === 'denied') return
-    // A file that waits for a retry goes with the call.
-    leaving.current.signal.addEventListener('abort', () => {
+    // A file that waits for a retry goes with the visit.
+    signal.addEventListener('abort', () => {
       for (const file of files) file.release()
     })
     const added = files.map((file) => ({ id: newId(), file, state: 0 }))
     setItems((before) => [...added, ...before.filter(isUnfinished)])
-    for (const upload of added) await send(upload)
+    for (const upload of added) if (!signal.aborted) await send(upload)
   }
 
   const hasFailed = items.some((upload) => isUnfinished(upload) && failureOf(upload))
   return { items, hasFailed, isCameraDenied, pick, send }
 }
 
-function isUnfinished(upload: Upload): boolean {
+export function isUnfinished(upload: Upload): boolean {
   const code = failureOf(upload)
   return code ? isPassing({ code }) : upload.state !== 'sent'
 }
@@ -115,7 +120,7 @@ export function SharePanel({ uploads }: { uploads: Uploads }): ReactElement {
   )
 }
 
-function UploadState({ upload, onRetry }: { upload: Upload; onRetry(): void }): ReactElement {
+export function UploadState({ upload, onRetry }: { upload: Upload; onRetry(): void }): ReactElement {
   const texts = useCallTexts()
   const { tryAgain } = useGuestTexts()
   const refusals: Partial<Record<FailureCode, string>> & { other: string } = useUploadRefusals()

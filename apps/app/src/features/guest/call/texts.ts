@@ -28,6 +28,15 @@ export const useCallTexts = defineTexts({
     'Not sent. Check your connection, then press “Send” again.',
     'Non envoyé. Vérifiez votre connexion, puis appuyez de nouveau sur « Envoyer ».',
   ],
+  unsent: [
+    (message: string) => `This message was not sent:\n${message}`,
+    (message: string) => `Ce message n’a pas été envoyé :\n${message}`,
+  ],
+  messageSent: ['Your message was sent.', 'Votre message a été envoyé.'],
+  tooLate: [
+    (what: string) => `This was not sent. If it matters, telephone the practice.\n${what}`,
+    (what: string) => `Ceci n’a pas été envoyé. Si c’est important, téléphonez au cabinet.\n${what}`,
+  ],
   open: [(name: string) => `Open ${name}`, (name: string) => `Ouvrir ${name}`],
 
   shareTitle: ['Send a photo or a PDF', 'Envoyer une photo ou un PDF'],
