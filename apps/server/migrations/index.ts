@@ -12,6 +12,7 @@ import { accessLog } from './011-exports'
 import { sharedCalls } from './012-shared-calls'
 import { billing } from './013-billing'
 import { formerMembers } from './014-former-members'
+import { runningJobs } from './015-running-jobs'
 
 /** Run in the order of their names. A released migration is never edited. */
 export const MIGRATIONS: Record<string, string> = {
@@ -29,4 +30,5 @@ export const MIGRATIONS: Record<string, string> = {
   '012-shared-calls': sharedCalls,
   '013-billing': billing,
   '014-former-members': formerMembers,
+  '015-running-jobs': runningJobs,
 }

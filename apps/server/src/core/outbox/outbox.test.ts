@@ -1,3 +1,4 @@
+import { must } from '@telemed/client/result'
 import { DAY, HOUR, SECOND } from '@telemed/domain/time'
 import { onTestFinished } from 'vitest'
 import { Undeliverable } from '#platform/mailer'
@@ -70,6 +71,33 @@ test('a failed delivery waits, and is tried again until it goes', async ({ clini
   await clinic.advance(HOUR)
   expect(offered).toHaveLength(2)
   expect(await waiting(clinic)).toEqual([])
+})
+
+test('“Try again” leaves alone a mail that is on its way, which another server would send too', async ({
+  clinic,
+}) => {
+  const { operator } = await clinic.operator()
+  let receive = () => Promise.reject(new Error('Down'))
+  const offered = mailServer(clinic, () => receive())
+  await send(clinic, ['Hello'])
+  await clinic.advance(0)
+
+  let accept: () => void
+  const accepted = new Promise((resolve) => {
+    accept = resolve
+  })
+  receive = () => (offered.length === 2 ? accepted : Promise.resolve())
+  await must(operator.retryDeliveries())
+  const slowServer = mailSweep.run(clinic.server.services)
+  await expect.poll(() => offered).toHaveLength(2)
+  const [{ nextTryAt }] = (await must(operator.deliveries({ group: 'delayed' }))).items
+  await must(operator.retryDeliveries())
+  await mailSweep.run(clinic.server.services)
+  accept()
+  await slowServer
+
+  expect(offered).toHaveLength(2)
+  expect(nextTryAt <= clinic.clock.now()).toBe(true)
 })
 
 for (const [cause, error, attempts] of [

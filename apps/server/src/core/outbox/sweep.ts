@@ -52,7 +52,7 @@ async function claim<Kind extends Job['kind']>(
     )
     .updateTable('outbox')
     .from('due')
-    .set({ runAt: after(now, LEASE_MS), attempts: sql`attempts + 1` })
+    .set({ runAt: after(now, LEASE_MS), isRunning: true, attempts: sql`attempts + 1` })
     .whereRef('outbox.id', '=', 'due.id')
     .returning(['outbox.id', 'job', 'attempts', 'failure'])
     .execute()
@@ -89,7 +89,7 @@ async function attempt<Kind extends Job['kind']>(
   await discard(db, doneIds)
   if (kept.length === 0) return
   await sql`update outbox set job = coalesce(kept.job, ${REMAINS}),
-      run_at = kept."runAt", attempts = kept.attempts, failure = kept.failure
+      run_at = kept."runAt", attempts = kept.attempts, failure = kept.failure, is_running = false
     from jsonb_to_recordset(${JSON.stringify(kept)})
       as kept(id bigint, job jsonb, "runAt" timestamptz, attempts integer, failure text)
     where outbox.id = kept.id`.execute(db)

@@ -34,7 +34,8 @@ const RECIPIENT = sql<string | null>`(select email from accounts where id = coal
 export const listDeliveries = query(operator.deliveries, async ({ db, now }, { group, after: cursor }) => {
   const rows = await db
     .selectFrom('outbox')
-    .select(['id as number', 'failure', 'attempts', 'createdAt', 'runAt as nextTryAt'])
+    .select(['id as number', 'failure', 'attempts', 'createdAt'])
+    .select(sql<Instant | null>`case when is_running then created_at else run_at end`.as('nextTryAt'))
     .select(KIND.as('kind'))
     .select([RECIPIENT.as('recipient'), IS_FOR_PATIENT.as('isForPatient')])
     .where(group === 'delayed' ? isDelayed(now) : sql<boolean>`run_at is null`)
@@ -56,6 +57,8 @@ export const retryDeliveries = command(operator.retryDeliveries, async (tx, { nu
     .set({ runAt: tx.now, attempts: sql`greatest(attempts - 1, 0)` })
     .where('runAt', '>', tx.now)
     .where('failure', 'is not', null)
+    // One that is on its way would be taken by a second server, and sent twice.
+    .where('isRunning', '=', false)
     .$if(number !== undefined, (one) => one.where('id', '=', Number(number)))
     .execute()
   for (const kind of Object.keys(KINDS) as Job['kind'][]) nudgeOutbox(tx, kind)

@@ -34,6 +34,8 @@ export interface DeliveryTables {
     attempts: Generated<number>
     /** Null once the job has failed for good. */
     runAt: Instant | null
+    /** A server has taken it, and `runAt` is when another may, should that one have died. */
+    isRunning: Generated<boolean>
     /** A short code for the latest failure. */
     failure: string | null
     createdAt: Instant
