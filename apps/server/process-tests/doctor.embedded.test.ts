@@ -19,7 +19,9 @@ test('before a first start it makes nothing, and goes on past what a deployment 
   expect(
     await doctor({ dataDir }, { env: { TELEMED_PUBLIC_URL: 'https://telemed.example.test' } }),
   ).toMatchObject(saying({ settings: /^FAIL.*SMTP_URL.*\nFAIL.*telemed key/, database: /^note/ }))
-  expect(await doctor({ dataDir }, { env: { PORT: 'http' } })).toEqual(saying({ settings: /^FAIL The port/ }))
+  expect(await doctor({ dataDir }, { env: { PORT: 'http', BUGSNAG_RELEASE_STAGE: 'trial' } })).toEqual(
+    saying({ settings: /^FAIL The port.*\nnote BUGSNAG_RELEASE_STAGE has no effect, since BUGSNAG_API_KEY/ }),
+  )
   expect(existsSync(dataDir)).toBe(false)
 })
 

@@ -1,8 +1,9 @@
 import { Command } from 'commander'
 import { type Config, type Flags, readConfig } from '#platform/config'
+import { idleSettings } from '#platform/idle-settings'
 import { StartupError } from '#platform/startup-error'
 import { checkDatabase } from './doctor/database'
-import { attempt, type Finding, failed, lineOf, passed } from './doctor/finding'
+import { attempt, type Finding, failed, lineOf, noted, passed } from './doctor/finding'
 import { checkMail } from './doctor/mail'
 import { checkRelays } from './doctor/relay'
 import { checkKey, checkStore } from './doctor/store'
@@ -17,7 +18,9 @@ export function doctorCommand(): Command {
 
 async function doctor({ mailTo, ...flags }: Flags & { mailTo?: string }): Promise<void> {
   const { config, findings } = checkSettings(flags)
-  const checks = [Promise.resolve(findings)]
+  const checks = [
+    Promise.resolve([...findings, ...idleSettings(process.env).map((text) => noted('settings', text))]),
+  ]
   if (config) {
     checks.push(
       checkDatabase(config, (link) => attempt('key', () => checkKey(config, link))),

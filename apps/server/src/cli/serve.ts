@@ -2,6 +2,7 @@ import { Command } from 'commander'
 import { issueSetupLink } from '#features/operator/set-up-operator'
 import { systemClock } from '#platform/clock'
 import { type Flags, readConfig } from '#platform/config'
+import { idleSettings } from '#platform/idle-settings'
 import { createLog } from '#platform/log'
 import { mailFolder } from '#platform/mailer'
 import { startServer } from '../server'
@@ -34,6 +35,7 @@ async function serve(flags: Flags): Promise<void> {
   const setupLink = await issueSetupLink(server.services)
 
   const lines = [
+    ...idleSettings(process.env),
     !config.smtpUrl && `SMTP_URL is not set, so mail is written to ${mailFolder(config.dataDir)}`,
     !config.turn && 'TURN_URLS is not set, so calls only work inside one network',
     `Telemed is running at ${server.services.origin()}`,

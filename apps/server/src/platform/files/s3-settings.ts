@@ -15,9 +15,14 @@ const EXAMPLE = 'https://s3.example.org/BUCKET or https://s3.example.org/BUCKET/
 
 export function readS3Settings(env: Environment): S3Settings | null {
   const { S3_URL, S3_REGION, S3_ACCESS_KEY_ID: accessKeyId, S3_SECRET_ACCESS_KEY: secretAccessKey } = env
-  if (!S3_URL && !accessKeyId && !secretAccessKey) return null
+  // Half a store's settings would otherwise put the documents in the data folder, for good.
+  const given = ['S3_REGION', 'S3_ACCESS_KEY_ID', 'S3_SECRET_ACCESS_KEY'].find((name) => env[name])
+  if (!S3_URL && !given) return null
+  if (!S3_URL) {
+    throw new StartupError(`${given} is set, so S3_URL must name the store and its bucket, as in ${EXAMPLE}.`)
+  }
 
-  const url = S3_URL && URL.canParse(S3_URL) ? new URL(S3_URL) : null
+  const url = URL.canParse(S3_URL) ? new URL(S3_URL) : null
   const [bucket, ...folders] = url?.pathname.split('/').filter(Boolean) ?? []
   if (!url || !/^https?:$/.test(url.protocol) || !bucket || url.search || url.hash) {
     throw new StartupError(`S3_URL must name the store and its bucket, as in ${EXAMPLE}.`)

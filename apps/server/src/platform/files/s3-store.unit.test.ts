@@ -77,6 +77,7 @@ test('S3_URL gives the store, its bucket and a prefix', () => {
 
 test.for([
   [KEYS, 'S3_URL must name the store and its bucket'],
+  [{ S3_REGION: 'eu-west-3' }, 'S3_REGION is set, so S3_URL must name'],
   [{ S3_URL: 's3://care/telemed', ...KEYS }, 'S3_URL must name the store and its bucket'],
   [{ S3_URL: 'https://s3.example.test/my care', ...KEYS }, 'may hold only letters'],
   [{ S3_URL: 'https://id:hunter2@s3.example.test/care' }, 'needs its keys in S3_ACCESS_KEY_ID'],
