@@ -146,7 +146,10 @@ test.for([
     ).toBeGreaterThan(0)
 
     const documents = await inDatabase(to, toEnv, async (rows, { db }) => {
-      expect((await everyRow(rows)).sort()).toEqual(expected.sort())
+      const found = await everyRow(rows)
+      const added = found.filter((row) => !counts.has(row))
+      expect(added).toEqual([expect.stringMatching(/^audit_events.*"backup_restored"/)])
+      expect(found.sort()).toEqual([...expected, ...added].sort())
       expect((await rows('select id from messages')).flat()).toEqual(expect.arrayContaining(acknowledged))
       const { files } = await openInstanceStore(configOf(to, toEnv), db)
       const stored = await rows("select id, storage_path, sha256 from documents where state = 'stored'")

@@ -77,6 +77,12 @@ test('a rekey that is killed leaves every document readable, and is finished by 
   })
 
   await expectAllReadable()
+  const trail = clinic.db.selectFrom('auditEvents').select('action').where('action', 'like', 'rekey%')
+  expect((await trail.orderBy('seq').execute()).map(({ action }) => action)).toEqual([
+    'rekey_started',
+    'rekey_started',
+    'rekey_finished',
+  ])
 })
 
 test('a server with only the old key moves a file that it was writing, and writes no more', async ({

@@ -54,7 +54,11 @@ export type AuditAction =
   | SecondFactorAction
   | 'devices_signed_out'
   | 'directory_imported'
+  | 'operator_created'
   | 'backup_started'
+  | 'backup_restored'
+  | 'rekey_started'
+  | 'rekey_finished'
   | 'document_uploaded'
   | 'document_deleted'
   | 'document_shared'

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto'
 import type { Encrypter } from 'age-encryption'
-import { type AuditRow, auditInsert, CONSOLE_ID } from '#core/audit'
+import { recordConsoleAction } from '#core/audit'
 import { systemClock } from '#platform/clock'
 import { VERSION } from '#platform/installation'
 import { StartupError } from '#platform/startup-error'
@@ -32,8 +32,7 @@ export async function backUp(
 ): Promise<Summary> {
   const id = randomUUID()
   // First, so that nothing is read without it, and so that the backup holds its own row.
-  const started: AuditRow = { id, action: 'backup_started', at: systemClock.now(), actorId: CONSOLE_ID }
-  await auditInsert(link.db, JSON.stringify([started])).execute()
+  await recordConsoleAction(link.db, 'backup_started', id)
 
   const tables = await readTables(link.query)
   const snapshot = await takeSnapshot(link, tables)

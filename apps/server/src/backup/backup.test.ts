@@ -190,7 +190,9 @@ test('a restore needs an empty place, can be run again after a failure, and ends
   })
 })
 
-test('a backup is in the audit trail, and a second factor holds after its restore', async ({ clinic }) => {
+test('a backup and its restore are in the audit trail, and a second factor holds after them', async ({
+  clinic,
+}) => {
   const [ana] = await clinic.verified('ana')
   const factor = await enrol(clinic, ana)
   const backup = await (await backUpClinic(clinic)).open()
@@ -208,6 +210,11 @@ test('a backup is in the audit trail, and a second factor holds after its restor
       .where('id', '=', backup.manifest.id)
     expect(await row.execute()).toEqual([{ action: 'backup_started', actorId: CONSOLE_ID }])
   }
+  const trail = restored.services.db.selectFrom('auditEvents').select(['action', 'actorId'])
+  expect(await trail.orderBy('seq', 'desc').limit(2).execute()).toEqual([
+    { action: 'backup_restored', actorId: CONSOLE_ID },
+    { action: 'backup_started', actorId: CONSOLE_ID },
+  ])
   const { sessions } = checkedClient(() => restored.url)
   const outcomes = []
   for (const code of [undefined, factor.first, factor.next(), factor.recoveryCodes[0]])

@@ -1,4 +1,5 @@
 import { Readable } from 'node:stream'
+import { recordConsoleAction } from '#core/audit'
 import { claim, isClaimed, someoneLacks } from '#platform/database/claims'
 import { readSetting, writeSetting } from '#platform/database/settings'
 import { decrypterWith } from '#platform/files/age-streams'
@@ -50,6 +51,7 @@ export async function rekey(
   const snapshot = await takeSnapshot(link, [], { unfinishedUploads: true })
   for await (const _ of eachDocument(snapshot, progress, move));
 
+  await recordConsoleAction(link.db, 'rekey_finished')
   await writeSetting(link.db, 'formerDocumentRecipients', '')
   return result
 }
@@ -73,6 +75,7 @@ async function switchKey({ link: { db }, keys }: Instance): Promise<boolean> {
       'A running server does not hold the new key. Restart every server with both keys first.',
     )
   }
+  await recordConsoleAction(db, 'rekey_started')
   const leaving = new Set([...former, current].filter((one) => one !== recipient))
   await writeSetting(db, 'formerDocumentRecipients', [...leaving].join(' '))
   await writeSetting(db, 'documentRecipient', recipient)

@@ -1,11 +1,11 @@
 import { Readable } from 'node:stream'
 import type { Decrypter } from 'age-encryption'
 import pg from 'pg'
+import { recordConsoleAction } from '#core/audit'
 import type { Config } from '#platform/config'
 import type { Database } from '#platform/database/database'
 import type { Link } from '#platform/database/link'
 import { areKnown, hasTable, RESTORE_MARKER, runMigrations } from '#platform/database/migrate'
-
 import { openInstanceStore, openRawStore, storeName } from '#platform/files/open-store'
 import { VERSION } from '#platform/installation'
 import { StartupError } from '#platform/startup-error'
@@ -97,6 +97,8 @@ export async function restore(
   await loader.finish()
   await runMigrations(db, Object.keys(MIGRATIONS), { inTransaction: true })
   if (!keepSessions) await endSessions(db)
+  // It explains the gap in the trail, between the backup and now.
+  await recordConsoleAction(db, 'backup_restored')
 
   const { files } = await openInstanceStore(config, db)
   async function* rest(): AsyncGenerator<Entry> {

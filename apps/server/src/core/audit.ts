@@ -3,6 +3,7 @@ import type { AuditAction } from '@telemed/domain/audit'
 import type { Instant } from '@telemed/domain/time'
 import { type InsertQueryBuilder, type InsertResult, sql } from 'kysely'
 import { batched } from '#platform/batched'
+import { systemClock } from '#platform/clock'
 import type { Database } from '#platform/database/database'
 import { prepared } from '#platform/database/prepared'
 import type { Tables } from '#platform/database/tables'
@@ -55,6 +56,16 @@ export function auditRows(tx: Tx, entries: AuditEntry[]): string {
 /** Written in the command's own transaction, so an action without its trail cannot commit. */
 export async function recordAudit(tx: Tx, entries: AuditEntry[]): Promise<void> {
   if (entries.length > 0) await insertRows(tx.db, { rows: auditRows(tx, entries) })
+}
+
+/** For the commands that reach the database without a server. */
+export async function recordConsoleAction(
+  db: Database,
+  action: AuditAction,
+  id: string = randomUUID(),
+): Promise<void> {
+  const row: AuditRow = { id, action, at: systemClock.now(), actorId: CONSOLE_ID }
+  await auditInsert(db, JSON.stringify([row])).execute()
 }
 
 const insertTogether = perServer(({ db }) =>

@@ -30,6 +30,8 @@ test('the links of a first start make one operator between them', async () => {
       professional: null,
     })
     expect(await issueSetupLink(services)).toBeNull()
+    const trail = clinic.db.selectFrom('auditEvents').select('id').where('action', '=', 'operator_created')
+    expect(await trail.execute()).toHaveLength(1)
   } finally {
     await clinic.close()
   }

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto'
 import { operator } from '@telemed/contract/operator'
+import { recordAudit } from '#core/audit'
 import { Refused } from '#core/refusal'
 import { staged } from '#core/route'
 import type { Services } from '#core/services'
@@ -34,6 +35,7 @@ export const setUpOperator = staged(operator.setUp, async (ctx, { token, email, 
       .returning('id')
       .executeTakeFirst()
     if (!created) throw new Refused('email_taken')
+    await recordAudit(tx, [{ action: 'operator_created', accountId: created.id }])
   })
   return {}
 })
