@@ -32,8 +32,7 @@ function draftsIn(vault: Vault): MessageDrafts {
   const stored = (): ByConversation =>
     Object.fromEntries(
       vault
-        .names('kept')
-        .filter((name) => name.startsWith(TYPED))
+        .names('kept', TYPED)
         .map((name) => [name.slice(TYPED.length), vault.read<MessageDraft>('kept', name) ?? NO_DRAFT]),
     )
   // Held in memory too, so that typing goes on when the device is full.

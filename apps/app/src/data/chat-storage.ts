@@ -16,10 +16,7 @@ const MAX_THREAD_CHARACTERS = 1_000_000
 
 export function queueStorageIn(vault: Vault): QueueStorage {
   return {
-    all: () =>
-      vault
-        .names('kept')
-        .flatMap((name) => (name.startsWith(OUTGOING) && vault.read<Outgoing>('kept', name)) || []),
+    all: () => vault.names('kept', OUTGOING).flatMap((name) => vault.read<Outgoing>('kept', name) ?? []),
     put: (message) => vault.write('kept', OUTGOING + message.id, message),
     remove: (id) => void vault.write('kept', OUTGOING + id, undefined),
     exclusively: (work) => exclusively('send-queue', work),
@@ -72,7 +69,7 @@ function dropQuietest(vault: Vault, idsInUse: string[]): void {
 }
 
 export function storedThreadIds(vault: Vault): string[] {
-  return vault.names('cache').flatMap((name) => (name.startsWith(THREAD) ? name.slice(THREAD.length) : []))
+  return vault.names('cache', THREAD).map((name) => name.slice(THREAD.length))
 }
 
 export function holdsUnsentMessages(vault: Vault): boolean {

@@ -29,7 +29,7 @@ export function saveDrafts(vault: Vault): Promise<boolean> {
   timer = undefined
   saving = saving.then(async () => {
     let failure: Failure | null = null
-    for (const name of vault.names('kept').filter((one) => one.startsWith(PREFIX))) {
+    for (const name of vault.names('kept', PREFIX)) {
       const key = name.slice(PREFIX.length)
       const unsaved = vault.read<Unsaved>('kept', name)
       // Writing it back fails once the session has ended, when it must not go out under someone else's.

@@ -47,8 +47,7 @@ let isRestoring = false
 
 /** Takes in what is stored and newer than what this tab knows, except under a list that is being read. */
 export function restoreQueries(): void {
-  const stored = (vault?.names('cache') ?? [])
-    .filter((name) => name.startsWith(PREFIX))
+  const stored = (vault?.names('cache', PREFIX) ?? [])
     .map((name) => ({ name, entry: vault?.read<Entry>('cache', name) }))
     .sort((a, b) => (a.entry?.at ?? 0) - (b.entry?.at ?? 0))
 

@@ -9,7 +9,7 @@ export interface Vault {
   read<Value>(part: Part, name: string): Value | undefined
   /** Undefined removes the entry. Says whether there was room. */
   write(part: Part, name: string, value: unknown): boolean
-  names(part: Part): string[]
+  names(part: Part, prefix?: string): string[]
 }
 
 const PREFIX = 'vault/'
@@ -48,11 +48,11 @@ export function openVault(accountId: string, ownDevice: boolean): Vault {
       const put = (): boolean => shelf.set(`${own}${part}/${name}`, JSON.stringify(value) ?? null)
       return isOpen && (put() || (part === 'kept' && makeRoom(put)))
     },
-    names: (part) =>
+    names: (part, prefix = '') =>
       shelf
         .keys()
         .flatMap((key) =>
-          key.startsWith(`${own}${part}/`) ? [key.slice(own.length + part.length + 1)] : [],
+          key.startsWith(`${own}${part}/${prefix}`) ? [key.slice(own.length + part.length + 1)] : [],
         ),
   }
 }

@@ -1,25 +1,16 @@
 import type { ReactElement } from 'react'
 import { ActivityIndicator, View } from 'react-native'
 import { Count } from './badge'
+import { BUTTON_LOOKS, type Look } from './button-looks'
 import { type Glyph, Icon } from './icon'
 import { Text } from './text'
-import { type Colors, RADIUS, TOUCH_TARGET, useColors } from './tokens'
+import { RADIUS, TOUCH_TARGET, useColors } from './tokens'
 import { Touchable } from './touchable'
-
-type Look = { ink: keyof Colors; fill?: keyof Colors; active: keyof Colors; edge?: keyof Colors }
-
-/** A pane has at most one `filled` button. */
-const LOOKS = {
-  filled: { ink: 'onPrimary', fill: 'primary', active: 'primaryPressed' },
-  outline: { ink: 'text', active: 'sunken', edge: 'border' },
-  quiet: { ink: 'primary', active: 'primarySoft' },
-  danger: { ink: 'onDanger', fill: 'danger', active: 'danger' },
-} satisfies Record<string, Look>
 
 export interface ButtonProps {
   label: string
   onPress(): void
-  look?: keyof typeof LOOKS
+  look?: keyof typeof BUTTON_LOOKS
   icon?: Glyph
   isBusy?: boolean
   /** Say why beside it: a blocked action stays visible, with its reason. */
@@ -38,7 +29,7 @@ export function Button({
   language,
 }: ButtonProps): ReactElement {
   const colors = useColors()
-  const { ink, fill, active, edge }: Look = LOOKS[look]
+  const { ink, fill, active, edge }: Look = BUTTON_LOOKS[look]
   return (
     <Touchable
       // A busy button keeps the keyboard's focus, which a disabled one would lose.

@@ -6,7 +6,7 @@ import { useArrival } from './arrival'
 import { Button } from './button'
 import { Icon } from './icon'
 import { useIsInFront } from './in-front'
-import { chooseLanguage, useLanguage } from './language'
+import { useLanguageSwitch } from './language'
 import { Inline, Stack } from './stack'
 import { Text } from './text'
 import { RADIUS, useColors } from './tokens'
@@ -36,8 +36,7 @@ export function Entrance({
 }): ReactElement {
   const { canvas, surface, divider } = useColors()
   const isPhone = useWidth() === 'phone'
-  const [other, otherName] =
-    useLanguage() === 'en' ? (['fr', 'Français'] as const) : (['en', 'English'] as const)
+  const languageSwitch = useLanguageSwitch()
   const { heading, page } = useArrival(useIsInFront())
   useWindowName(title)
   const card = {
@@ -65,7 +64,7 @@ export function Entrance({
         >
           <Inline wrap justify="space-between">
             <Logo />
-            <Button look="quiet" label={otherName} language={other} onPress={() => chooseLanguage(other)} />
+            <Button look="quiet" {...languageSwitch} />
           </Inline>
           <Stack gap={8}>
             <Text size="title" level={1} {...heading}>

@@ -16,6 +16,15 @@ export function useLanguage(): Language {
   return useStore(current)
 }
 
+/** Each in its own words, since whoever looks for one may not read the other. */
+export const LANGUAGE_NAMES: Record<Language, string> = { en: 'English', fr: 'Français' }
+
+/** The props of the button that offers the other language. */
+export function useLanguageSwitch(): { label: string; language: Language; onPress(): void } {
+  const language = useLanguage() === 'en' ? 'fr' : 'en'
+  return { label: LANGUAGE_NAMES[language], language, onPress: () => chooseLanguage(language) }
+}
+
 export function chooseLanguage(language: Language): void {
   deviceShelf.set('language', language)
   declareLanguage(language)

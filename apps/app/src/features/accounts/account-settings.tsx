@@ -1,4 +1,5 @@
 import type { Language } from '@telemed/domain/language'
+import { LANGUAGES } from '@telemed/domain/language'
 import LogOut from 'lucide-react-native/icons/log-out'
 import { type ReactElement, useState } from 'react'
 import { client } from '@/data/client'
@@ -6,7 +7,7 @@ import { useSignedIn } from '@/data/session'
 import { useWrite } from '@/data/write'
 import { Button } from '@/ui/button'
 import { Choice } from '@/ui/choice'
-import { chooseLanguage, useLanguage } from '@/ui/language'
+import { chooseLanguage, LANGUAGE_NAMES, useLanguage } from '@/ui/language'
 import { FailureNotice, Notice } from '@/ui/notice'
 import { Divider, Facts, Section } from '@/ui/section'
 import { Inline, Stack } from '@/ui/stack'
@@ -15,10 +16,11 @@ import { SecuritySettings } from './security/security'
 import { useAccountTexts } from './texts'
 import { useSignOut } from './use-sign-out'
 
-const LANGUAGE_OPTIONS = [
-  { value: 'en' as const, label: 'English', language: 'en' },
-  { value: 'fr' as const, label: 'Français', language: 'fr' },
-]
+const LANGUAGE_OPTIONS = LANGUAGES.map((language) => ({
+  value: language,
+  label: LANGUAGE_NAMES[language],
+  language,
+}))
 
 export function AccountSettings(): ReactElement {
   const texts = useAccountTexts()

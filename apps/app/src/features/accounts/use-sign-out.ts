@@ -1,8 +1,8 @@
 import { saveDrafts } from '@/data/drafts'
 import { signOut, useSignedIn } from '@/data/session'
-import { uploads } from '@/features/documents/uploads'
 import { confirm } from '@/ui/dialog'
 import { useAccountTexts } from './texts'
+import { holdsUnsentWork } from './unsent-work'
 
 /** Signs out, after a question if that would lose something. */
 export function useSignOut(): () => Promise<void> {
@@ -16,7 +16,6 @@ export function useSignOut(): () => Promise<void> {
       confirmLabel: texts.signOut,
       isDestructive: true,
     }
-    const hasUnsent = vault.names('kept').length > 0 || uploads.get().length > 0
-    if (!hasUnsent || (await confirm(question))) await signOut()
+    if (!holdsUnsentWork(vault) || (await confirm(question))) await signOut()
   }
 }

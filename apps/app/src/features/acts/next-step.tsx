@@ -11,7 +11,6 @@ import { isProgress } from '@telemed/domain/decision'
 import { type ReactElement, useState } from 'react'
 import { client } from '@/data/client'
 import { useNow } from '@/data/clock'
-import { useMe } from '@/data/session'
 import { Button } from '@/ui/button'
 import { FailureNotice } from '@/ui/notice'
 import { Panel } from '@/ui/section'
@@ -22,6 +21,7 @@ import { type Ending, ReasonDialog } from './reason-dialog'
 import { useHeadlineTexts, useReasonInWords, useStepTexts } from './step-texts'
 import { useStatusTexts } from './texts'
 import { useActStep } from './use-act-step'
+import { useActor } from './use-actor'
 
 const COURSE: ActStatus[] = ['requested', 'accepted', 'answered', 'completed']
 
@@ -43,7 +43,7 @@ export function NextStep({ act, onAnswer, onAskBack, onSendAgain, onLeft }: Next
   const now = useNow()
   const step = useActStep()
   const [ending, setEnding] = useState<Ending | null>(null)
-  const actor = { id: useMe().id, role: act.role }
+  const actor = useActor(act)
   const actId = act.id
   const status = statusAt(act, now)
   const other = act.role === 'requester' ? act.expert : act.requester

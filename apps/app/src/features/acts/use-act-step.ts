@@ -1,6 +1,7 @@
 import type { Result } from '@telemed/client/result'
 import type { ActView } from '@telemed/contract/acts'
 import { client } from '@/data/client'
+import type { Draft } from '@/data/drafts'
 import { remember } from '@/data/read'
 import { useWrite, type Writing } from '@/data/write'
 
@@ -18,5 +19,29 @@ export function useActStep(): ActStep {
         if (act) remember(client.acts.get, { actId: act.id }, act)
         onDone?.(act)
       }),
+  }
+}
+
+interface Creating extends Pick<Writing, 'failure' | 'isBusy'> {
+  create(input: Parameters<typeof client.acts.create>[0]): Promise<void>
+}
+
+/** Makes the act that a draft stands for. The draft goes only once the server has the act. */
+export function useCreateAct(
+  draft: Pick<Draft<object>, 'discard'>,
+  onCreated: (actId: string) => void,
+): Creating {
+  const { failure, isBusy, run } = useActStep()
+  return {
+    failure,
+    isBusy,
+    create: (input) =>
+      run(
+        () => client.acts.create(input),
+        () => {
+          draft.discard()
+          onCreated(input.id)
+        },
+      ),
   }
 }

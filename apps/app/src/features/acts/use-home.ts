@@ -3,8 +3,8 @@ import { useEffect, useRef } from 'react'
 import { client } from '@/data/client'
 import { serverNow, useNow } from '@/data/clock'
 import { type Pages, usePages } from '@/data/read'
-import { endOfDay } from '@/features/consultations/wall-time'
 import { localDate } from '@/ui/format'
+import { endOfDay } from '@/ui/wall-time'
 
 /** The day's end stays out of the cache's key, so that yesterday's list still opens without a network. */
 const readHome = Object.assign(

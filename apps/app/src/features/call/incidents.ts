@@ -25,7 +25,7 @@ export function recordDrop(vault: Vault, actId: string, { msAgo, recovered }: Ca
 }
 
 export async function sendIncidents(vault: Vault): Promise<void> {
-  for (const name of vault.names('kept').filter((one) => one.startsWith(PREFIX))) {
+  for (const name of vault.names('kept', PREFIX)) {
     const incident = vault.read<Incident>('kept', name)
     // Writing it back fails once the session has ended, when it must not go out under someone else's.
     if (!incident || !vault.write('kept', name, incident)) continue

@@ -5,32 +5,30 @@ import { id as anId, optional } from '@telemed/contract/fields'
 import type { PatientView } from '@telemed/contract/patients'
 import type { Booking } from '@telemed/domain/consultations/schedule'
 import type { ReactElement } from 'react'
-import { client } from '@/data/client'
 import { serverNow } from '@/data/clock'
 import type { Draft } from '@/data/drafts'
 import { useIsOffline } from '@/data/offline'
 import { NewActDraft } from '@/features/acts/new-act-draft'
 import { NoActOffline } from '@/features/acts/offline-notice'
-import { useActTexts } from '@/features/acts/texts'
-import { useActStep } from '@/features/acts/use-act-step'
+import { useCreateAct } from '@/features/acts/use-act-step'
+import { DiscardButton } from '@/features/acts/writing/discard-button'
+import { SendRow } from '@/features/acts/writing/send-row'
 import { ColleaguePicker } from '@/features/directory/colleague-picker'
 import { ColleagueRow } from '@/features/directory/colleague-row'
 import { newId } from '@/platform/device'
 import { Button } from '@/ui/button'
-import { confirm } from '@/ui/dialog'
 import { Problem, TextField } from '@/ui/field'
 import { useForm } from '@/ui/form'
 import { localDate } from '@/ui/format'
 import { useLanguage } from '@/ui/language'
 import { List } from '@/ui/list'
-import { FailureNotice } from '@/ui/notice'
 import { Section } from '@/ui/section'
-import { Inline, Stack } from '@/ui/stack'
+import { Stack } from '@/ui/stack'
 import { useCommonTexts } from '@/ui/texts'
+import { deviceTimeZone, instantOf, type WallTime } from '../../ui/wall-time'
 import { useBookingTexts } from './booking-texts'
 import { ContactFields } from './contact-fields'
 import { bookableInstant, SlotFields } from './slot-fields'
-import { deviceTimeZone, instantOf, type WallTime } from './wall-time'
 
 const schema = consultationInput.shape({
   scheduledAt: bookableInstant,
@@ -78,11 +76,11 @@ function Fields({
   onScheduled,
 }: BookingFormProps & { draft: Draft<TypedBooking> }): ReactElement {
   const texts = useBookingTexts()
-  const actTexts = useActTexts()
+
   const common = useCommonTexts()
   const language = useLanguage()
   const isOffline = useIsOffline()
-  const step = useActStep()
+  const { create, failure, isBusy } = useCreateAct(draft, onScheduled)
   const {
     id,
     wall,
@@ -106,26 +104,14 @@ function Fields({
     },
     prepare: (typed) => ({ ...typed, id, type, patientId: patient.id, timeZone: deviceTimeZone(), language }),
     onChange: draft.change,
-    failure: step.failure,
-    onValid: (input) =>
-      step.run(
-        () => client.acts.create(input),
-        () => {
-          draft.discard()
-          onScheduled(id)
-        },
-      ),
+    failure,
+    onValid: create,
   })
   const nurseField = form.field('nurseId')
 
   function chooseNurse(chosen: ColleagueView | null): void {
     nurseField.onChange(chosen?.id)
     draft.change({ nurse: chosen })
-  }
-
-  async function discard(): Promise<void> {
-    const { discardTitle: title, discardText: text, discardDraft: confirmLabel } = actTexts
-    if (await confirm({ title, text, confirmLabel, isDestructive: true })) draft.discard()
   }
 
   return (
@@ -162,17 +148,9 @@ function Fields({
       />
       <ContactFields email={form.field('patientEmail')} phone={form.field('patientPhone')} />
       <NoActOffline />
-      <FailureNotice failure={form.failure} retry={form.submit} />
-      <Inline wrap gap={12}>
-        <Button
-          look="filled"
-          label={texts.schedule}
-          onPress={form.submit}
-          isBusy={step.isBusy}
-          disabled={isOffline}
-        />
-        {wall.time !== '' && <Button look="quiet" label={actTexts.discardDraft} onPress={discard} />}
-      </Inline>
+      <SendRow form={form} label={texts.schedule} isBusy={isBusy} disabled={isOffline}>
+        {wall.time !== '' && <DiscardButton hasText onDiscard={draft.discard} />}
+      </SendRow>
     </Stack>
   )
 }

@@ -7,10 +7,10 @@ import type { TextInput } from 'react-native'
 import { client } from '@/data/client'
 import { useNow } from '@/data/clock'
 import { useDraft } from '@/data/drafts'
-import { useMe } from '@/data/session'
 import { useStepTexts } from '@/features/acts/step-texts'
 import { useReportTexts } from '@/features/acts/texts'
 import { useActStep } from '@/features/acts/use-act-step'
+import { useActor } from '@/features/acts/use-actor'
 import { blankWriting } from '@/features/acts/writing/composer'
 import { patientName } from '@/features/patients/naming'
 import { Button } from '@/ui/button'
@@ -39,7 +39,7 @@ export function Closing({ act }: { act: ActView }): ReactElement {
   const draft = useDraft(draftKeys.report(act.id), blankWriting).value
   const report = draft?.content.body.trim() ?? ''
 
-  const decision = completeConsultation(act, { id: useMe().id, role: act.role }, report, useNow())
+  const decision = completeConsultation(act, useActor(act), report, useNow())
   const refusal = decision.ok ? null : decision.code
   const checked = validate(acts.complete.input, { actId: act.id, report })
 

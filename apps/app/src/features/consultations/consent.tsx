@@ -3,8 +3,8 @@ import { whyNotRecordConsent } from '@telemed/domain/consultations/consent'
 import type { ReactElement } from 'react'
 import { client } from '@/data/client'
 import { useNow } from '@/data/clock'
-import { useMe } from '@/data/session'
 import { useActStep } from '@/features/acts/use-act-step'
+import { useActor } from '@/features/acts/use-actor'
 import { Button } from '@/ui/button'
 import { defineTexts } from '@/ui/language'
 import { FailureNotice, Notice } from '@/ui/notice'
@@ -21,7 +21,7 @@ const useTexts = defineTexts({
 export function Consent({ act }: { act: ActView }): ReactElement | null {
   const texts = useTexts()
   const step = useActStep()
-  const refusal = whyNotRecordConsent(act, { id: useMe().id, role: act.role }, useNow())
+  const refusal = whyNotRecordConsent(act, useActor(act), useNow())
   if (act.type !== 'assisted' || act.consentAt || refusal) return null
 
   const record = () => step.run(() => client.acts.recordConsent({ actId: act.id }))

@@ -8,7 +8,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
 import { type ReactElement, useEffect, useState } from 'react'
 import { useNow } from '@/data/clock'
 import { useDraft } from '@/data/drafts'
-import { useMe } from '@/data/session'
+import { useActor } from '@/features/acts/use-actor'
 import { Badge } from '@/ui/badge'
 import { Button } from '@/ui/button'
 import { dotted, useFormat } from '@/ui/format'
@@ -28,7 +28,7 @@ import {
 /** What was measured, the latest first, and the form for more while the act is open. */
 export function Measurements({ act }: { act: ActView }): ReactElement | null {
   const texts = useMeasurementTexts()
-  const actor = { id: useMe().id, role: act.role }
+  const actor = useActor(act)
   const mayRecord = !whyClosed(act, useNow()) && !isBystander(act, actor)
   if (!mayRecord && act.measurements.length === 0) return null
   return (

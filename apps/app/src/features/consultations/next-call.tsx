@@ -13,7 +13,7 @@ import { Text } from '@/ui/text'
 import { RADIUS, useColors } from '@/ui/tokens'
 import { Touchable } from '@/ui/touchable'
 import { useWidth } from '@/ui/width'
-import { endOfDay } from './wall-time'
+import { endOfDay } from '../../ui/wall-time'
 
 /** Of acts in due order: where a patient waits, or else what can start now, what is under way, or what comes later today. */
 export function nextCall(acts: ActSummary[], now: Instant): ActSummary | undefined {

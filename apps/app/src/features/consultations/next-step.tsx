@@ -12,12 +12,12 @@ import type { Instant } from '@telemed/domain/time'
 import { type ReactElement, useState } from 'react'
 import { client } from '@/data/client'
 import { useNow } from '@/data/clock'
-import { useMe } from '@/data/session'
 import { DismissButton } from '@/features/acts/dismiss-button'
 import { ReasonDialog } from '@/features/acts/reason-dialog'
 import { useReasonInWords, useStepTexts } from '@/features/acts/step-texts'
 import { useActTexts } from '@/features/acts/texts'
 import { useActStep } from '@/features/acts/use-act-step'
+import { useActor } from '@/features/acts/use-actor'
 import { JoinButton } from '@/features/call/join-button'
 import { Button } from '@/ui/button'
 import { dotted, useFormat } from '@/ui/format'
@@ -50,7 +50,7 @@ export function NextStep({ act }: { act: ActView }): ReactElement {
   const step = useActStep()
   const [dialog, setDialog] = useState<'reschedule' | 'nurse' | 'cancel' | 'decline' | null>(null)
   const close = (): void => setDialog(null)
-  const actor = { id: useMe().id, role: act.role }
+  const actor = useActor(act)
   const actId = act.id
   const other = act.role === 'requester' ? act.nurse : act.requester
 

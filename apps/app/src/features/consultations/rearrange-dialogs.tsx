@@ -9,9 +9,9 @@ import { useForm } from '@/ui/form'
 import { FailureNotice } from '@/ui/notice'
 import { Text } from '@/ui/text'
 import { useCommonTexts } from '@/ui/texts'
+import { wallTimeOf } from '../../ui/wall-time'
 import { useBookingTexts } from './booking-texts'
 import { bookableInstant, SlotFields } from './slot-fields'
-import { wallTimeOf } from './wall-time'
 
 interface RearrangeProps {
   act: ActView

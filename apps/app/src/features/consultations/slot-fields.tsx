@@ -19,8 +19,8 @@ import { MomentField } from '@/ui/moment-field'
 import { Notice } from '@/ui/notice'
 import { Inline, Stack } from '@/ui/stack'
 import { Text } from '@/ui/text'
+import { deviceTimeZone, instantOf, instantsAt, type WallTime, wallTimeOf } from '../../ui/wall-time'
 import { useBookingTexts } from './booking-texts'
-import { deviceTimeZone, instantOf, instantsAt, type WallTime, wallTimeOf } from './wall-time'
 
 const SOON_MIN = [15, 30]
 const ROUND_MS = 5 * MINUTE

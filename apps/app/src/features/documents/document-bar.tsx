@@ -20,6 +20,7 @@ import { FailureNotice, Notice } from '@/ui/notice'
 import { Inline, Stack } from '@/ui/stack'
 import { Text } from '@/ui/text'
 import { useWidth } from '@/ui/width'
+import { useExportTexts } from '../exports/texts'
 import { DetailsDialog } from './details-dialog'
 import { download } from './download'
 import { useSender } from './sender'
@@ -28,18 +29,9 @@ import { ShareDialog } from './share-dialog'
 const useTexts = defineTexts({
   share: ['Share to an act or chat', 'Partager dans un acte ou une conversation'],
   details: ['Details', 'Détails'],
-  export: ['Export', 'Exporter'],
+
   exportTitle: [(name: string) => `Export ${name}?`, (name: string) => `Exporter ${name} ?`],
-  exportText: [
-    'The copy leaves Telemed and is no longer protected by it. The export is recorded in the audit trail.',
-    'La copie quitte Telemed et n’en a plus la protection. L’export est inscrit au journal d’audit.',
-  ],
-  exporting: ['Preparing the export…', 'Préparation de l’export…'],
-  notExported: ['Not exported', 'Non exporté'],
-  deviceRefused: [
-    'This device could not take the file. Check that it has free space.',
-    'Cet appareil n’a pas pu recevoir le fichier. Vérifiez qu’il lui reste de l’espace.',
-  ],
+
   delete: ['Delete', 'Supprimer'],
   deleteTitle: [(name: string) => `Delete ${name}?`, (name: string) => `Supprimer ${name} ?`],
   deleteText: ['It cannot be recovered.', 'Il ne pourra pas être récupéré.'],
@@ -55,6 +47,7 @@ export function DocumentBar({
   onDeleted(): void
 }): ReactElement {
   const texts = useTexts()
+  const exportTexts = useExportTexts()
   const format = useFormat()
   const now = useNow()
   const isOwn = useMe().id === document.ownerId
@@ -66,10 +59,12 @@ export function DocumentBar({
   const { id: documentId, name, mimeType } = document
 
   async function exportIt(): Promise<void> {
-    if (
-      !(await confirm({ title: texts.exportTitle(name), text: texts.exportText, confirmLabel: texts.export }))
-    )
-      return
+    const question = {
+      title: texts.exportTitle(name),
+      text: exportTexts.leaves,
+      confirmLabel: exportTexts.export,
+    }
+    if (!(await confirm(question))) return
     setDeviceRefused(false)
     const opening = newId()
     await exporting.run(
@@ -99,14 +94,16 @@ export function DocumentBar({
         </Stack>
         <Inline gap={0} style={{ marginRight: -12 }}>
           {isOwn && <Action icon={Share} label={texts.share} onPress={() => setDialog('share')} />}
-          <Action icon={Download} label={texts.export} onPress={exportIt} />
+          <Action icon={Download} label={exportTexts.export} onPress={exportIt} />
           <IconButton icon={Info} label={texts.details} onPress={() => setDialog('details')} />
           {isOwn && !document.shared && <IconButton icon={Trash} label={texts.delete} onPress={deleteIt} />}
         </Inline>
       </Inline>
-      {exporting.isBusy && <Notice tone="info" text={texts.exporting} />}
-      {hasDeviceRefused && <Notice tone="danger" title={texts.notExported} text={texts.deviceRefused} />}
-      <FailureNotice {...exporting} title={texts.notExported} />
+      {exporting.isBusy && <Notice tone="info" text={exportTexts.exporting} />}
+      {hasDeviceRefused && (
+        <Notice tone="danger" title={exportTexts.notExported} text={exportTexts.refused} />
+      )}
+      <FailureNotice {...exporting} title={exportTexts.notExported} />
       <FailureNotice {...deleting} title={texts.notDeleted} />
       {dialog === 'share' && <ShareDialog document={document} onClose={() => setDialog(null)} />}
       {dialog === 'details' && <DetailsDialog document={document} onClose={() => setDialog(null)} />}

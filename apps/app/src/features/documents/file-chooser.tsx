@@ -1,12 +1,12 @@
 import Camera from 'lucide-react-native/icons/camera'
 import Images from 'lucide-react-native/icons/images'
 import Paperclip from 'lucide-react-native/icons/paperclip'
-import { type ReactElement, useEffect, useEffectEvent, useState } from 'react'
-import { CAN_DROP, receiveFiles } from '@/platform/files/drop'
+import { type ReactElement, useState } from 'react'
+import { CAN_DROP } from '@/platform/files/drop'
 import { type LocalFile, pickFiles, SOURCES, type Source } from '@/platform/files/picker'
 import { Button } from '@/ui/button'
 import { DropArea } from '@/ui/drop-area'
-import { useIsInFront } from '@/ui/in-front'
+import { useDroppedFiles } from '@/ui/dropped-files'
 import { defineTexts } from '@/ui/language'
 import { Notice } from '@/ui/notice'
 import { Inline, Stack } from '@/ui/stack'
@@ -34,17 +34,8 @@ const GLYPHS = { camera: Camera, gallery: Images, files: Paperclip }
 /** Every way of choosing files that this device has. */
 export function FileChooser({ onFiles }: { onFiles(files: LocalFile[]): void }): ReactElement {
   const texts = useTexts()
-  const [isHovering, setHovering] = useState(false)
+  const isHovering = useDroppedFiles(onFiles)
   const [problem, setProblem] = useState<'denied' | 'broken' | null>(null)
-
-  // Screens behind the one in front stay mounted, and may be about another patient.
-  const isInFront = useIsInFront()
-  const onDropped = useEffectEvent(onFiles)
-  useEffect(
-    () =>
-      isInFront ? receiveFiles({ onFiles: (files) => onDropped(files), onHover: setHovering }) : undefined,
-    [isInFront],
-  )
 
   async function pick(source: Source): Promise<void> {
     setProblem(null)

@@ -4,8 +4,8 @@ import { BackHandler, Keyboard } from 'react-native'
 import { client } from '@/data/client'
 import { checkSession, signOut } from '@/data/session'
 import type { Vault } from '@/data/vault'
+import { holdsUnsentWork } from '@/features/accounts/unsent-work'
 import { currentCall } from '@/features/call/current-call'
-import { uploads } from '@/features/documents/uploads'
 import { onBack } from '@/platform/navigation/back'
 import { useStore } from '@/platform/store'
 import { Button } from '@/ui/button'
@@ -38,7 +38,7 @@ export function LockPage({ vault }: { vault: Vault }): ReactElement {
   }
 
   function leave(): void {
-    if (vault.names('kept').length > 0 || uploads.get().length > 0) setStep('unsent')
+    if (holdsUnsentWork(vault)) setStep('unsent')
     else void signOut()
   }
 

@@ -1,9 +1,10 @@
 import type { Failure } from '@telemed/client/result'
 import { TOPICS, type Topic } from '@telemed/domain/notifications'
-import { type ReactElement, useRef, useState } from 'react'
+import type { ReactElement } from 'react'
 import { client } from '@/data/client'
 import { remember, useRead } from '@/data/read'
 import { useSignedIn } from '@/data/session'
+import { useQuickChanges } from '@/data/use-quick-changes'
 import { useStore } from '@/platform/store'
 import { Toggle } from '@/ui/choice'
 import { FailureNotice } from '@/ui/notice'
@@ -36,7 +37,7 @@ function TopicChoices(): ReactElement {
   const texts = useTexts()
   const topics = useTopicTexts()
   const reading = useRead(client.pushes.topics, {})
-  const { unsaved, choose, failure, retry } = useChoosing()
+  const { unsaved, change, failure, retry } = useQuickChanges(saveChoices)
   const isWanted = (topic: Topic): boolean => unsaved[topic] ?? !reading.value?.muted.includes(topic)
   const summary = reading.value ? texts.chosen(TOPICS.filter(isWanted).length, TOPICS.length) : ''
 
@@ -53,7 +54,7 @@ function TopicChoices(): ReactElement {
                 key={topic}
                 {...topics[topic]}
                 value={isWanted(topic)}
-                onChange={(wanted) => choose({ [topic]: wanted })}
+                onChange={(wanted) => change({ [topic]: wanted })}
               />
             ))}
           </Stack>
@@ -66,41 +67,13 @@ function TopicChoices(): ReactElement {
   )
 }
 
-type Choices = Partial<Record<Topic, boolean>>
-
-interface Choosing {
-  unsaved: Choices
-  choose(choices: Choices): void
-  failure: Failure | null
-  retry(): void
-}
-
-/** Each tap shows at once. Saves go one after the other, so that quick taps cannot overtake each other. */
-function useChoosing(): Choosing {
-  const [unsaved, setUnsaved] = useState<Choices>({})
-  const [failure, setFailure] = useState<Failure | null>(null)
-  const latest = useRef({ unsaved, saving: Promise.resolve() }).current
-
-  function keep(choices: Choices): void {
-    latest.unsaved = choices
-    setUnsaved(choices)
+async function saveChoices(choices: Partial<Record<Topic, boolean>>): Promise<Failure | null> {
+  for (const topic of TOPICS) {
+    const wanted = choices[topic]
+    if (wanted === undefined) continue
+    const result = await client.pushes.chooseTopic({ topic, wanted })
+    if (!result.ok) return result
+    remember(client.pushes.topics, {}, result.value)
   }
-
-  async function save(): Promise<void> {
-    for (const topic of TOPICS) {
-      const wanted = latest.unsaved[topic]
-      if (wanted === undefined) continue
-      const result = await client.pushes.chooseTopic({ topic, wanted })
-      setFailure(result.ok ? null : result)
-      if (!result.ok) return
-      remember(client.pushes.topics, {}, result.value)
-      if (latest.unsaved[topic] === wanted) keep({ ...latest.unsaved, [topic]: undefined })
-    }
-  }
-
-  function choose(choices: Choices): void {
-    keep({ ...latest.unsaved, ...choices })
-    latest.saving = latest.saving.then(save)
-  }
-  return { unsaved, choose, failure, retry: () => choose({}) }
+  return null
 }

@@ -13,7 +13,7 @@ import { Section } from '@/ui/section'
 import { Stack } from '@/ui/stack'
 import { Text } from '@/ui/text'
 
-export const useDirectoryTexts = defineTexts({
+export const useDirectoryCheckTexts = defineTexts({
   match: ['Matches the directory', 'Conforme à l’annuaire'],
   name_differs: ['Name differs from the directory', 'Nom différent dans l’annuaire'],
   profession_differs: ['Profession differs from the directory', 'Profession différente dans l’annuaire'],
@@ -52,7 +52,7 @@ export function DirectoryFinding({
   check: DirectoryCheck
   isDeciding: boolean
 }): ReactElement {
-  const texts = useDirectoryTexts()
+  const texts = useDirectoryCheckTexts()
   const format = useFormat()
   const { verdict, entries, importedAt } = check
   return (
@@ -74,7 +74,7 @@ export function DirectoryFinding({
 }
 
 export function DirectoryStatus(): ReactElement | null {
-  const texts = useDirectoryTexts()
+  const texts = useDirectoryCheckTexts()
   const format = useFormat()
   const language = useLanguage()
   const directory = useRead(client.operator.overview, {}).value?.directory

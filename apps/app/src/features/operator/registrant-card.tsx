@@ -18,7 +18,7 @@ import { FailureNotice, Notice } from '@/ui/notice'
 import { Panel } from '@/ui/section'
 import { Inline, Stack } from '@/ui/stack'
 import { Text } from '@/ui/text'
-import { DirectoryFinding, useDirectoryTexts } from './directory-check'
+import { DirectoryFinding, useDirectoryCheckTexts } from './directory-check'
 import { SuspendDialog } from './suspend-dialog'
 import { useOperatorTexts } from './texts'
 
@@ -35,7 +35,7 @@ export function RegistrantCard({ registrant }: { registrant: RegistrantView }): 
   const professions = useProfessionTexts()
   const identityLine = useIdentityLine()
   const format = useFormat()
-  const verdicts = useDirectoryTexts()
+  const verdicts = useDirectoryCheckTexts()
   const write = useWrite()
   const [isSuspending, setSuspending] = useState(false)
   const {

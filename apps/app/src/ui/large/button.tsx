@@ -1,19 +1,17 @@
 import type { ReactElement } from 'react'
 import { ActivityIndicator, type ViewStyle } from 'react-native'
+import { BUTTON_LOOKS, type Look } from '../button-looks'
 import { type Glyph, Icon } from '../icon'
-import { type Colors, RADIUS, useColors } from '../tokens'
+import { RADIUS, useColors } from '../tokens'
 import { Touchable } from '../touchable'
 import { LARGE_TARGET, LargeText } from './text'
 
-type Look = { ink: keyof Colors; active: keyof Colors; fill?: keyof Colors; edge?: keyof Colors }
-
+const { quiet: link, ...usual } = BUTTON_LOOKS
 const LOOKS = {
-  filled: { ink: 'onPrimary', fill: 'primary', active: 'primaryPressed' },
-  outline: { ink: 'text', edge: 'border', active: 'sunken' },
+  ...usual,
+  link,
   /** For a control that is not in its usual position, such as a muted microphone. */
   warning: { ink: 'text', edge: 'warning', fill: 'warningSoft', active: 'warningSoft' },
-  danger: { ink: 'onDanger', fill: 'danger', active: 'danger' },
-  link: { ink: 'primary', active: 'primarySoft' },
 } satisfies Record<string, Look>
 
 interface LargeButtonProps {

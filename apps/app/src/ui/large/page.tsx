@@ -1,7 +1,7 @@
 import { type ReactElement, type ReactNode, useEffect, useRef } from 'react'
 import { type Text as NativeText, ScrollView } from 'react-native'
 import { announce, nameWindow } from '@/platform/announce'
-import { chooseLanguage, useLanguage } from '../language'
+import { useLanguageSwitch } from '../language'
 import { Inline, Stack } from '../stack'
 import { LargeButton } from './button'
 import { LargeText } from './text'
@@ -19,8 +19,7 @@ interface LargePageProps {
 export function LargePage({ position, title, place = title, children }: LargePageProps): ReactElement {
   const scroller = useRef<ScrollView>(null)
   const heading = useRef<NativeText>(null)
-  const [other, otherName] =
-    useLanguage() === 'en' ? (['fr', 'Français'] as const) : (['en', 'English'] as const)
+  const languageSwitch = useLanguageSwitch()
 
   useEffect(() => {
     heading.current?.focus()
@@ -38,7 +37,7 @@ export function LargePage({ position, title, place = title, children }: LargePag
       <Stack role="main" gap={4} style={{ width: '100%', maxWidth: 560, alignSelf: 'center' }}>
         <Inline wrap justify="space-between">
           <LargeText color="muted">{position ?? 'Telemed'}</LargeText>
-          <LargeButton look="link" label={otherName} language={other} onPress={() => chooseLanguage(other)} />
+          <LargeButton look="link" {...languageSwitch} />
         </Inline>
         <Stack>
           <LargeText

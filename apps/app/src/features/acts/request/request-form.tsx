@@ -4,7 +4,6 @@ import { draftKeys } from '@telemed/contract/drafts'
 import { id as anId, optional } from '@telemed/contract/fields'
 import type { Urgency } from '@telemed/domain/acts/act'
 import { type ReactElement, useState } from 'react'
-import { client } from '@/data/client'
 import type { Draft } from '@/data/drafts'
 import { useIsOffline } from '@/data/offline'
 import { newId } from '@/platform/device'
@@ -13,16 +12,17 @@ import { Checkbox, Choice } from '@/ui/choice'
 import { Problem, TextField } from '@/ui/field'
 import { useForm } from '@/ui/form'
 import { useLanguage } from '@/ui/language'
-import { FailureNotice, Notice } from '@/ui/notice'
+import { Notice } from '@/ui/notice'
 import { Section } from '@/ui/section'
 import { Inline, Stack } from '@/ui/stack'
 import { Text } from '@/ui/text'
 import { NewActDraft } from '../new-act-draft'
 import { NoActOffline } from '../offline-notice'
 import { useActTexts } from '../texts'
-import { useActStep } from '../use-act-step'
+import { useCreateAct } from '../use-act-step'
 import { DiscardButton } from '../writing/discard-button'
 import { DraftStatus } from '../writing/draft-status'
+import { SendRow } from '../writing/send-row'
 import { AddresseeNotes } from './addressee-notes'
 import { type Addressee, AddresseePicker } from './addressee-picker'
 import { RequestDocuments } from './request-documents'
@@ -88,7 +88,7 @@ function Fields({
   const texts = useActTexts()
   const isOffline = useIsOffline()
   const language = useLanguage()
-  const step = useActStep()
+  const { create, failure, isBusy } = useCreateAct(draft, onSent)
   const [unsettled, setUnsettled] = useState(0)
   const { id, expert, network, question, urgency, documents, consent } = draft.content
 
@@ -103,15 +103,8 @@ function Fields({
       documentIds: documents.map((document) => document.id),
     }),
     onChange: draft.change,
-    failure: step.failure,
-    onValid: (input) =>
-      step.run(
-        () => client.acts.create(input),
-        () => {
-          draft.discard()
-          onSent(id)
-        },
-      ),
+    failure,
+    onValid: create,
   })
   const expertField = form.field('expertId')
 
@@ -179,18 +172,10 @@ function Fields({
       <Checkbox {...form.field('consent')} label={texts.consentLabel} />
       {unsettled > 0 && <Notice tone="info" text={texts.uploadsUnsettled} />}
       <NoActOffline />
-      <FailureNotice failure={form.failure} retry={form.submit} />
-      <Inline wrap gap={12}>
-        <Button
-          look="filled"
-          label={texts.send}
-          onPress={form.submit}
-          isBusy={step.isBusy}
-          disabled={unsettled > 0 || isOffline}
-        />
+      <SendRow form={form} label={texts.send} isBusy={isBusy} disabled={unsettled > 0 || isOffline}>
         {question !== '' && <DiscardButton hasText onDiscard={draft.discard} />}
         {question !== '' && <DraftStatus status={draft.status} />}
-      </Inline>
+      </SendRow>
     </Stack>
   )
 }

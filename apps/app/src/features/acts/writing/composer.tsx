@@ -9,18 +9,18 @@ import type { Draft } from '@/data/drafts'
 import { TemplatePicker } from '@/features/experts/template-picker'
 import { patientName } from '@/features/patients/naming'
 import { newId } from '@/platform/device'
-import { Button } from '@/ui/button'
 import { confirm } from '@/ui/dialog'
 import { TextField } from '@/ui/field'
 import { useForm } from '@/ui/form'
-import { FailureNotice, Notice } from '@/ui/notice'
-import { Inline, Stack } from '@/ui/stack'
+import { Notice } from '@/ui/notice'
+import { Stack } from '@/ui/stack'
 import { useAdviceInWords } from '../advice-texts'
 import { useReportTexts } from '../texts'
 import { useActStep } from '../use-act-step'
 import { AdviceFields } from './advice-fields'
 import { DiscardButton } from './discard-button'
 import { DraftStatus } from './draft-status'
+import { SendRow } from './send-row'
 
 export interface Writing extends Advice {
   /** Of the addendum that this may become. */
@@ -115,17 +115,10 @@ export function Composer({ act, kind, draft, autoFocus, onClose }: ComposerProps
           <AdviceFields conclusion={form.field('conclusion')} followUpOn={form.field('followUpOn')} />
         </>
       )}
-      <FailureNotice failure={form.failure} retry={form.submit} />
-      <Inline wrap gap={12}>
-        <Button
-          look="filled"
-          label={isAnswer ? texts.sendAnswer : texts.sendAddendum}
-          onPress={form.submit}
-          isBusy={step.isBusy}
-        />
+      <SendRow form={form} label={isAnswer ? texts.sendAnswer : texts.sendAddendum} isBusy={step.isBusy}>
         <DiscardButton hasText={hasText} onDiscard={finish} />
         {hasText && <DraftStatus status={draft.status} />}
-      </Inline>
+      </SendRow>
     </Stack>
   )
 }

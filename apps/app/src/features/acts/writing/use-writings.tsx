@@ -7,11 +7,11 @@ import PenLine from 'lucide-react-native/icons/pen-line'
 import { type ReactElement, useEffect, useState } from 'react'
 import { useNow } from '@/data/clock'
 import { useDraft } from '@/data/drafts'
-import { useMe } from '@/data/session'
 import { Button } from '@/ui/button'
 import { Inline } from '@/ui/stack'
 import { Loaded } from '@/ui/states'
 import { useReportTexts } from '../texts'
+import { useActor } from '../use-actor'
 import { blankWriting, Composer } from './composer'
 import { Report } from './report'
 
@@ -25,7 +25,7 @@ interface Writings {
 export function useWritings(act: ActView): Writings {
   const reportTexts = useReportTexts()
   const now = useNow()
-  const actor = { id: useMe().id, role: act.role }
+  const actor = useActor(act)
   const writing = useDraft(draftKeys.report(act.id), blankWriting)
   const [isAsked, setAsked] = useState(false)
 

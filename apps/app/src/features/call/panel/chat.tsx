@@ -1,26 +1,20 @@
 import type { CallMessageView } from '@telemed/contract/call-views'
-import { MAX_MESSAGE_LENGTH } from '@telemed/domain/chat/message'
 import FileText from 'lucide-react-native/icons/file-text'
-import SendHorizontal from 'lucide-react-native/icons/send-horizontal'
-import { type ReactElement, useLayoutEffect, useRef, useState } from 'react'
-import { type TextInput, View } from 'react-native'
+import { type ReactElement, useState } from 'react'
 import { client } from '@/data/client'
 import type { Reading } from '@/data/read'
 import { useMe } from '@/data/session'
-import { useThreadTexts } from '@/features/chat/thread/texts'
+import { MessageInput, useTooLong } from '@/features/chat/thread/message-input'
 import { newId } from '@/platform/device'
-import { fitToText, isSendKey } from '@/platform/input/message-box'
 import { Timeline } from '@/platform/timeline/timeline'
 import type { Target } from '@/platform/timeline/timeline-sight'
 import { Bubble } from '@/ui/bubble'
-import { Button, IconButton } from '@/ui/button'
-import { Input } from '@/ui/field'
+import { Button } from '@/ui/button'
 import { dotted, useFormat } from '@/ui/format'
 import { FailureNotice, Notice } from '@/ui/notice'
 import { Inline, Stack } from '@/ui/stack'
 import { Loaded } from '@/ui/states'
 import { Text } from '@/ui/text'
-import { TOUCH_TARGET } from '@/ui/tokens'
 import { useCallTexts } from '../texts'
 import { useHoldUnsent } from './unsent'
 import { useOutbox } from './use-outbox'
@@ -107,43 +101,21 @@ function Message({
 }
 
 function MessageBox({ onSend }: { onSend(body: string): void }): ReactElement {
-  const texts = useThreadTexts()
-  const input = useRef<TextInput>(null)
   const [typed, setTyped] = useState('')
   const body = typed.trim()
   useHoldUnsent(body !== '')
-  const isTooLong = body.length > MAX_MESSAGE_LENGTH
-  useLayoutEffect(() => void (input.current && fitToText(input.current)))
+  const tooLong = useTooLong(body)
 
   function send(): void {
-    input.current?.focus()
-    if (!body || isTooLong) return
+    if (!body) return
     onSend(body)
     setTyped('')
   }
   return (
     <>
-      {isTooLong && <Notice tone="danger" text={texts.tooLong(body.length, MAX_MESSAGE_LENGTH)} />}
+      {tooLong && <Notice tone="danger" text={tooLong} />}
       <Inline align="flex-end">
-        <View style={{ flex: 1 }}>
-          <Input
-            ref={input}
-            multiline
-            autoComplete="off"
-            label={texts.message}
-            placeholder={texts.message}
-            value={typed}
-            isWrong={isTooLong}
-            onChange={setTyped}
-            onKeyPress={(event) => {
-              if (!isSendKey(event)) return
-              event.preventDefault()
-              send()
-            }}
-            style={{ minHeight: TOUCH_TARGET, maxHeight: 120 }}
-          />
-        </View>
-        <IconButton filled icon={SendHorizontal} label={texts.send} onPress={send} />
+        <MessageInput value={typed} onChange={setTyped} onSend={send} maxHeight={120} />
       </Inline>
     </>
   )

@@ -1,24 +1,22 @@
 import type { ConversationNaming } from '@telemed/contract/chat'
-import { MAX_MESSAGE_LENGTH } from '@telemed/domain/chat/message'
 import Paperclip from 'lucide-react-native/icons/paperclip'
-import SendHorizontal from 'lucide-react-native/icons/send-horizontal'
-import { type ReactElement, useLayoutEffect, useRef, useState } from 'react'
-import { ScrollView, type TextInput, View } from 'react-native'
+import { type ReactElement, useState } from 'react'
+import { ScrollView, View } from 'react-native'
 import { useChat } from '@/data/chat'
 import { isBlank, useMessageDraft, useMessageDrafts } from '@/data/chat-drafts'
 import { type LocalFile, pickFiles, SOURCES } from '@/platform/files/picker'
-import { fitToText, HAS_KEYBOARD, isSendKey } from '@/platform/input/message-box'
+import { HAS_KEYBOARD } from '@/platform/input/message-box'
 import { ChatColumn } from '@/ui/bubble'
 import { IconButton } from '@/ui/button'
 import { Dialog } from '@/ui/dialog'
 import { DropArea } from '@/ui/drop-area'
-import { Input } from '@/ui/field'
 import { List } from '@/ui/list'
 import { Notice } from '@/ui/notice'
 import { Inline, Stack } from '@/ui/stack'
 import { Text } from '@/ui/text'
-import { TOUCH_TARGET, useColors } from '@/ui/tokens'
+import { useColors } from '@/ui/tokens'
 import { FileChooser } from '../../documents/file-chooser'
+import { MessageInput, useTooLong } from './message-input'
 import { useThreadTexts } from './texts'
 import { useAttachments } from './use-attachments'
 
@@ -37,16 +35,12 @@ export function Composer({ conversation, onSent }: ComposerProps): ReactElement 
   const draft = useMessageDraft(conversation.id)
   const { body } = draft
   const attachments = useAttachments(conversation)
-  const input = useRef<TextInput>(null)
+
   const [isChoosing, setChoosing] = useState(false)
   const [refusal, setRefusal] = useState<'stillUploading' | 'noRoom' | null>(null)
   if (refusal === 'stillUploading' && !attachments.isUnsettled) setRefusal(null)
 
-  const { length } = body.trim()
-  const isEmpty = isBlank(draft) && !attachments.isUnsettled
-  const isTooLong = length > MAX_MESSAGE_LENGTH
-  const problem = isTooLong ? texts.tooLong(length, MAX_MESSAGE_LENGTH) : refusal && texts[refusal]
-  useLayoutEffect(() => void (input.current && fitToText(input.current)))
+  const problem = useTooLong(body) ?? (refusal && texts[refusal])
 
   /** Each document is a message, and the first carries the text. The draft gives up only what is stored. */
   function queueDraft(): boolean {
@@ -60,8 +54,6 @@ export function Composer({ conversation, onSent }: ComposerProps): ReactElement 
   }
 
   function send(): void {
-    input.current?.focus()
-    if (isEmpty || isTooLong) return
     const refused = attachments.isUnsettled ? 'stillUploading' : queueDraft() ? null : 'noRoom'
     setRefusal(refused)
     if (!refused) onSent()
@@ -95,26 +87,14 @@ export function Composer({ conversation, onSent }: ComposerProps): ReactElement 
                 onPress={() => (SOURCES.length > 1 ? setChoosing(true) : pickFiles('files').then(add))}
               />
             </View>
-            <Stack fill>
-              <Input
-                ref={input}
-                multiline
-                autoFocus={HAS_KEYBOARD}
-                autoComplete="off"
-                label={texts.message}
-                placeholder={texts.message}
-                value={body}
-                isWrong={isTooLong}
-                onChange={(typed) => drafts.change(conversation.id, () => ({ body: typed }))}
-                onKeyPress={(event) => {
-                  if (!isSendKey(event)) return
-                  event.preventDefault()
-                  send()
-                }}
-                style={{ minHeight: TOUCH_TARGET, maxHeight: TALLEST }}
-              />
-            </Stack>
-            <IconButton filled icon={SendHorizontal} label={texts.send} onPress={send} disabled={isEmpty} />
+            <MessageInput
+              value={body}
+              onChange={(typed) => drafts.change(conversation.id, () => ({ body: typed }))}
+              onSend={send}
+              maxHeight={TALLEST}
+              autoFocus={HAS_KEYBOARD}
+              isEmpty={isBlank(draft) && !attachments.isUnsettled}
+            />
           </Inline>
         </Stack>
       </ChatColumn>

@@ -1,13 +1,12 @@
 import type { ConversationNaming } from '@telemed/contract/chat'
 import X from 'lucide-react-native/icons/x'
-import { type ReactElement, useEffect, useEffectEvent, useState } from 'react'
+import { type ReactElement, useState } from 'react'
 import { useMessageDraft, useMessageDrafts } from '@/data/chat-drafts'
 import { client } from '@/data/client'
-import { receiveFiles } from '@/platform/files/drop'
 import type { LocalFile } from '@/platform/files/picker'
 import { useStore } from '@/platform/store'
 import { IconButton } from '@/ui/button'
-import { useIsInFront } from '@/ui/in-front'
+import { useDroppedFiles } from '@/ui/dropped-files'
 import { useCommonTexts } from '@/ui/texts'
 import { checkFile, type RefusedFile } from '../../documents/check-file'
 import { DocumentRow } from '../../documents/document-row'
@@ -32,7 +31,7 @@ export function useAttachments({ id: conversationId, patient }: ConversationNami
   const holder = `conversation/${conversationId}`
   const underWay = useStore(uploads).filter((upload) => upload.holder === holder)
   const [refused, setRefused] = useState<RefusedFile[]>([])
-  const [isHovering, setHovering] = useState(false)
+  const isHovering = useDroppedFiles(add)
   useAskWhenLeft(holder)
 
   async function add(files: LocalFile[]): Promise<void> {
@@ -57,14 +56,6 @@ export function useAttachments({ id: conversationId, patient }: ConversationNami
     }))
     void client.documents.remove({ documentId })
   }
-
-  const isInFront = useIsInFront()
-  const onDropped = useEffectEvent(add)
-  useEffect(
-    () =>
-      isInFront ? receiveFiles({ onFiles: (files) => onDropped(files), onHover: setHovering }) : undefined,
-    [isInFront],
-  )
 
   const rows = [
     ...documents.map((document) => (

@@ -1,10 +1,10 @@
 import FileUp from 'lucide-react-native/icons/file-up'
-import { type ReactElement, useEffect, useState } from 'react'
-import { CAN_DROP, receiveFiles } from '@/platform/files/drop'
+import { type ReactElement, useState } from 'react'
+import { CAN_DROP } from '@/platform/files/drop'
 import { type LocalFile, pickList } from '@/platform/files/picker'
 import { Button } from '@/ui/button'
 import { DropArea } from '@/ui/drop-area'
-import { useIsInFront } from '@/ui/in-front'
+import { useDroppedFiles } from '@/ui/dropped-files'
 import { Notice } from '@/ui/notice'
 import { Inline, Stack } from '@/ui/stack'
 import { Text } from '@/ui/text'
@@ -12,15 +12,12 @@ import { useImportTexts } from './texts'
 
 export function ListChooser({ onFile }: { onFile(file: LocalFile): void }): ReactElement {
   const texts = useImportTexts()
-  const [isHovering, setHovering] = useState(false)
+
   const [problem, setProblem] = useState<'oneFile' | 'notProvided' | null>(null)
 
-  const isInFront = useIsInFront()
-  useEffect(() => {
-    const onFiles = ([file, second]: LocalFile[]): void =>
-      file && !second ? onFile(file) : setProblem('oneFile')
-    return isInFront ? receiveFiles({ onFiles, onHover: setHovering }) : undefined
-  }, [isInFront, onFile])
+  const isHovering = useDroppedFiles(([file, second]) =>
+    file && !second ? onFile(file) : setProblem('oneFile'),
+  )
 
   const pick = (): Promise<void> =>
     pickList().then(
