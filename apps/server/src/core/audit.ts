@@ -49,7 +49,7 @@ const insertRows = prepared((db, { rows }: { rows: string }) => auditInsert(db, 
 
 export function auditRows(tx: Tx, entries: AuditEntry[]): string {
   return JSON.stringify(
-    entries.map((entry): AuditRow => ({ ...entry, id: randomUUID(), at: tx.now, actorId: tx.me })),
+    entries.map((entry): AuditRow => ({ id: randomUUID(), ...entry, at: tx.now, actorId: tx.me })),
   )
 }
 
@@ -85,7 +85,7 @@ export async function recordOpening(
   entry: AuditEntry,
 ): Promise<AuditRow> {
   const id = opening ? uuidFrom(JSON.stringify([ctx.session.id, opening, entry])) : randomUUID()
-  const row = { ...entry, id, at: ctx.now, actorId: ctx.me }
+  const row = { id, ...entry, at: ctx.now, actorId: ctx.me }
   await insertTogether(ctx.services)(row)
   return row
 }

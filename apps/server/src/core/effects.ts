@@ -48,7 +48,7 @@ export async function applyEffects(
   if (effects.length === 0) return
   const audits = effects
     .filter((effect) => effect.type === 'audit')
-    .map(({ action, documentId }) => ({ ...subject, action, documentId }))
+    .map(({ action, documentId }) => ({ action, ...subject, documentId }))
   const notifications = effects
     .filter((effect) => effect.type === 'notify')
     .map(({ recipientId, kind }) => ({

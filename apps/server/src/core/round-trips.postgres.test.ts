@@ -61,8 +61,8 @@ test('the hot paths keep to their counts of statements and round trips', async (
       home: '2 in 2',
       search: '2 in 2',
       open: '3 in 3',
-      send: '7 in 6',
-      chat: '7 in 4',
+      send: '7 in 5',
+      chat: '7 in 3',
     })
   })
 })

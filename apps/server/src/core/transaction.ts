@@ -19,23 +19,26 @@ export interface Tx extends Reader {
   origin: string
   publish(publication: Publication): void
   nudge(sweepName: string): void
+  /** Saves a hot path a round trip. The next statement must be the last thing that can fail. */
+  commitWithNext(): void
 }
 
-export async function transact<Value, Who extends { me: string | null }>(
+export async function transact<Value, Who extends { me: string | null; db?: never }>(
   services: Services,
   who: Who,
   work: (tx: Tx & Who) => Promise<Value>,
 ): Promise<Value> {
   const publications: Publication[] = []
   const sweeps = new Set<string>()
-  const value = await services.db.atomically((db) =>
+  const value = await services.db.atomically((db, commitWithNext) =>
     work({
-      ...who,
       db,
+      commitWithNext,
       now: services.clock.now(),
       origin: services.origin(),
       publish: (publication) => void publications.push(publication),
       nudge: (sweepName) => void sweeps.add(sweepName),
+      ...who,
     }),
   )
 

@@ -19,6 +19,8 @@ interface Receiver<Item> {
 
 /** A NOTIFY carries under 8,000 bytes. */
 const BYTES_A_PIECE = 7900
+/** After news has left, the next waits this long for company, or each command would cost a NOTIFY of its own. */
+const PAUSE_MS = 10
 const BEAT_MS = 2 * SECOND
 const SILENCE_LIMIT_MS = 10 * SECOND
 
@@ -57,6 +59,16 @@ export async function openRelay<Item>(
   }
   const postTogether = batched<Item[], void>((batch) => post(batch.flat()).then(() => []))
 
+  const held: Item[] = []
+  let isPausing = false
+  const flush = (): Promise<void> => postTogether(held.splice(0))
+  function release(): void {
+    isPausing = held.length > 0
+    if (!isPausing) return
+    void flush()
+    setTimeout(release, PAUSE_MS).unref()
+  }
+
   function receive(piece: string): void {
     const cut = piece.indexOf('\n')
     const [sender = '', number, mark] = piece.slice(0, cut).split(' ')
@@ -86,7 +98,7 @@ export async function openRelay<Item>(
   }, onGap)
 
   const beats = setInterval(() => {
-    void postTogether([])
+    void flush()
     for (const [id, peer] of peers) {
       const silentMs = Date.now() - peer.heardAt
       if (silentMs > DAY) peers.delete(id)
@@ -96,18 +108,21 @@ export async function openRelay<Item>(
       onGap()
     }
   }, BEAT_MS).unref()
-  await postTogether([])
+  await flush()
 
   return {
-    send: (item) => void postTogether([item]),
-    flush: () => postTogether([]),
+    flush,
+    send(item) {
+      held.push(item)
+      if (!isPausing) release()
+    },
     async close() {
       // A goodbye says that all was told, so nothing may commit after it.
       await bus.stopWriting()
       clearInterval(beats)
-      await postTogether([])
+      await flush()
       lastMark = 'bye'
-      await postTogether([])
+      await flush()
     },
   }
 }

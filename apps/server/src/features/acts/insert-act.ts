@@ -21,8 +21,6 @@ const insertRow = prepared((db, act: Act & Details & { createdAt: string }) => {
   return db
     .insertInto('acts')
     .values({ id, type, status, ...parties, question, urgency, dueAt, durationMin, consentAt, createdAt })
-    .onConflict((conflict) => conflict.doNothing())
-    .returning('id')
 })
 
 export interface NewAct {
@@ -32,24 +30,31 @@ export interface NewAct {
   /** What an earlier act with this id must also hold for the call to be its retry. */
   asked: Partial<ActRow>
   onInserted?(act: ActRow): Promise<void>
+  /** Compares what `onInserted` saved. */
+  onRetry?(): Promise<void>
 }
 
-export async function insertAct(
-  tx: CommandContext,
-  { decision, details, documentIds, asked, onInserted }: NewAct,
-): Promise<void> {
-  const act = decision.ok && { ...UNTOUCHED, ...details, ...decision.next, createdAt: tx.now }
-  if (act && (await insertRow(tx.db, act)).length > 0) {
-    await announceAct(tx, act, decision.effects)
-    await shareToAct(tx, act, [], documentIds)
-    return onInserted?.(act)
-  }
-
+/** If the id is taken, it fails on `acts_pkey`: not asking first saves a round trip. */
+export async function insertAct(tx: CommandContext, newAct: NewAct): Promise<void> {
+  const { decision, details, documentIds, onInserted } = newAct
   // A retry succeeds even if the rules would refuse the act by now.
+  if (!decision.ok) return checkActIsRetry(tx, newAct)
+
+  const act = { createdAt: tx.now, ...UNTOUCHED, ...details, ...decision.next }
+  await Promise.all([insertRow(tx.db, act), announceAct(tx, act, decision.effects)])
+  await shareToAct(tx, act, [], documentIds)
+  await onInserted?.(act)
+}
+
+export async function checkActIsRetry(
+  tx: CommandContext,
+  { decision, details, documentIds, asked, onRetry }: NewAct,
+): Promise<void> {
   const { consentAt, fromOutside, ...same } = details
   const earlier = await visibleActs(tx.db, tx).selectAll().where('id', '=', details.id).executeTakeFirst()
   if (!earlier) allowed(decision)
   checkIsRetry(earlier, { ...same, ...asked, requesterId: tx.me })
   const attachedIds = await attachedDocumentIds(tx, details.id)
   if (documentIds.some((wanted) => !attachedIds.includes(wanted))) throw new Refused('id_conflict')
+  await onRetry?.()
 }

@@ -6,7 +6,7 @@ import { lockPatient, ownPatients } from '#core/access/patients'
 import { found, invalid } from '#core/refusal'
 import type { CommandContext } from '#core/route'
 import { prepared } from '#platform/database/prepared'
-import { insertAct } from './insert-act'
+import type { NewAct } from './insert-act'
 
 type Request = InferType<typeof expertiseInput>
 
@@ -38,11 +38,11 @@ async function lockAddressee(
   return { patient, memberIds, fromOutside }
 }
 
-export async function request(tx: CommandContext, input: Request): Promise<void> {
+export async function newRequest(tx: CommandContext, input: Request): Promise<NewAct> {
   const { id, type, patientId, expertId, networkId = null, question, urgency, documentIds = [] } = input
   const { fromOutside, ...parties } = await lockAddressee(tx, input)
-  return insertAct(tx, {
-    decision: requestExpertise({ ...parties, requesterId: tx.me, urgency }, tx.now),
+  return {
+    decision: requestExpertise({ requesterId: tx.me, urgency, ...parties }, tx.now),
     details: {
       id,
       patientId,
@@ -55,5 +55,5 @@ export async function request(tx: CommandContext, input: Request): Promise<void>
     },
     asked: { type, ...(expertId && { expertId }) },
     documentIds,
-  })
+  }
 }

@@ -1,7 +1,7 @@
 import { chat, type MessageView } from '@telemed/contract/chat'
 import { invalid, Refused } from '#core/refusal'
 import { staged } from '#core/route'
-import { perServer } from '#core/services'
+import { perServer, type Services } from '#core/services'
 import { transact } from '#core/transaction'
 import { batched } from '#platform/batched'
 import { DatabaseUnavailable } from '#platform/database/database'
@@ -9,9 +9,19 @@ import { maySend } from './allowance'
 import { type Posting, storeMessages } from './store-messages'
 
 type Outcome = MessageView | Error
+type Lane = (posting: Posting) => Promise<Outcome>
 
-/** Everyone's sends share one transaction, and so one commit. */
+/** A conversation keeps to one lane, which keeps its order and spares the others its lock. */
+const LANES = 3
+
 const storeTogether = perServer((services) => {
+  const lanes = Array.from({ length: LANES }, () => openLane(services))
+  return (posting: Posting): Promise<Outcome> =>
+    (lanes[Number.parseInt(posting.conversationId.slice(-4), 16) % LANES] as Lane)(posting)
+})
+
+/** The sends that wait in a lane share one transaction, and so one commit. */
+function openLane(services: Services): Lane {
   const store = (postings: Posting[]): Promise<Outcome[]> =>
     transact(services, { me: null }, (tx) => storeMessages(tx, postings))
   return batched<Posting, Outcome>((postings) =>
@@ -23,7 +33,7 @@ const storeTogether = perServer((services) => {
       return outcomes
     }),
   )
-})
+}
 
 export const sendMessage = staged(
   chat.send,

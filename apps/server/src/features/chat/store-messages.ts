@@ -85,7 +85,8 @@ const insertMessages = prepared(
 
 /**
  * Numbers and stores messages under their conversations' locks. A removal takes the same lock, so the
- * members read here are exactly those who may write and be told. Gives a message or a refusal for each.
+ * members read here are exactly those who may write and be told. Gives a message or a refusal for each,
+ * and ends the transaction.
  */
 export async function storeMessages(tx: Tx, postings: Posting[]): Promise<(MessageView | Refused)[]> {
   const ids = [...new Set(postings.map(({ conversationId }) => conversationId))]
@@ -126,10 +127,10 @@ export async function storeMessages(tx: Tx, postings: Posting[]): Promise<(Messa
     if (document instanceof Refused) return document
 
     const seq = ++conversation.lastSeq
-    const message = { ...posting, seq, author, document, sentAt: tx.now }
+    const message = { seq, author, document, sentAt: tx.now, ...posting }
     stored.set(conversationId + id, message)
     // The name has a line of its own, which the database drops when the document is deleted.
-    rows.push({ ...posting, seq, searchKey: ` ${fold(body)}${document ? `\n ${fold(document.name)}` : ''}` })
+    rows.push({ seq, ...posting, searchKey: ` ${fold(body)}${document ? `\n ${fold(document.name)}` : ''}` })
     const audience = audiences.get(conversationId)
     const othersThanAuthor = (): string[] => [...members.keys()].filter((memberId) => memberId !== authorId)
     if (!audience)
@@ -149,7 +150,8 @@ export async function storeMessages(tx: Tx, postings: Posting[]): Promise<(Messa
   for (const posting of postings) outcomes.push(await place(posting))
   if (rows.length > 0) {
     const values = { rows: JSON.stringify(rows), audiences: JSON.stringify([...audiences.values()]) }
-    await insertMessages(tx.db, { ...values, now: tx.now })
+    tx.commitWithNext()
+    await insertMessages(tx.db, { now: tx.now, ...values })
   }
   return outcomes
 }

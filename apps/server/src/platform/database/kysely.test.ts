@@ -22,6 +22,15 @@ test('statements that are started together run in order, and commit or fail as o
   const { leaked } = await db.atomically(async (tx) => ({ leaked: tx }))
   await expect(note(leaked, 'e')).rejects.toThrow('The transaction has ended')
 
+  const ending = (text) =>
+    db.atomically(async (tx, commitWithNext) => {
+      await note(tx, `before ${text}`)
+      commitWithNext()
+      await note(tx, text)
+    })
+  await expect(ending('a')).rejects.toMatchObject({ code: '23505' })
+  await ending('f')
+
   expect((await db.atomically((tx) => sql`select ${1}::int as one`.execute(tx))).rows).toEqual([{ one: 1 }])
-  expect(await notes(db)).toEqual(['a', 'b'])
+  expect(await notes(db)).toEqual(['a', 'b', 'before f', 'f'])
 })

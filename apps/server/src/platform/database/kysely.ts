@@ -53,22 +53,35 @@ export class PooledDatabase extends Kysely<Tables> {
   /**
    * A transaction in which BEGIN, and statements that are started together, share a round trip. They still run
    * one after the other, in the order in which they were started. Kysely's own waits for each answer.
+   * After `commitWithNext`, COMMIT shares the round trip of the next statement, and nothing can undo it.
    */
-  async atomically<Value>(work: (db: Database) => Promise<Value>): Promise<Value> {
+  async atomically<Value>(
+    work: (db: Database, commitWithNext: () => void) => Promise<Value>,
+  ): Promise<Value> {
     const connection = await this.#connections.connect()
     let isOpen = true
+    let isNextLast = false
+    async function commit(): Promise<void> {
+      isOpen = false
+      const { command } = await connection.query('commit', [])
+      if (command !== 'COMMIT') throw new Error('A statement failed unnoticed, so nothing was committed.')
+    }
     const held: Connection = {
-      // Once it has ended, the connection may be serving someone else.
-      query: (text, values) =>
-        isOpen ? connection.query(text, values) : Promise.reject(new Error('The transaction has ended.')),
+      query(text, values) {
+        // Once it has ended, the connection may be serving someone else.
+        if (!isOpen) return Promise.reject(new Error('The transaction has ended.'))
+        const answer = connection.query(text, values)
+        return isNextLast ? Promise.all([answer, commit()]).then(() => answer) : answer
+      },
       release() {},
     }
     try {
       const db: Database = new Kysely(configOf({ connect: async () => held, end: async () => {} }))
-      const [, value] = await Promise.all([held.query('begin', []), work(db)])
-      isOpen = false
-      const { command } = await connection.query('commit', [])
-      if (command !== 'COMMIT') throw new Error('A statement failed unnoticed, so nothing was committed.')
+      const commitWithNext = (): void => {
+        isNextLast = true
+      }
+      const [, value] = await Promise.all([held.query('begin', []), work(db, commitWithNext)])
+      if (isOpen) await commit()
       return value
     } catch (error) {
       if (isOpen) {

@@ -8,14 +8,14 @@ import { checkVerified } from '#core/people'
 import { checkIsRetry, invalid } from '#core/refusal'
 import { type CommandContext, command } from '#core/route'
 import { applyDecision } from '../apply-decision'
-import { insertAct } from '../insert-act'
+import type { NewAct } from '../insert-act'
 import { presentAct } from '../present-act'
 import { issueInvitation, loadInvitation, renewInvitation } from './invitation'
 
-export async function schedule(
+export async function newConsultation(
   tx: CommandContext,
   input: InferType<typeof consultationInput>,
-): Promise<void> {
+): Promise<NewAct> {
   const { id, type, patientId, scheduledAt, durationMin, nurseId = null, documentIds = [] } = input
   if (type === 'assisted' && !nurseId) throw invalid({ nurseId: { code: 'required' } })
   if (type !== 'assisted' && nurseId) throw invalid({ type: { code: 'not_a_choice' } })
@@ -23,7 +23,7 @@ export async function schedule(
   if (nurseId) await checkVerified(tx.db, [nurseId])
 
   const contact = { patientEmail: input.patientEmail ?? null, patientPhone: input.patientPhone ?? null }
-  await insertAct(tx, {
+  return {
     decision: scheduleConsultation({ type, requesterId: tx.me, patient, nurseId, scheduledAt }, tx.now),
     details: {
       id,
@@ -50,9 +50,9 @@ export async function schedule(
         issue: 0,
       })
     },
-  })
-  // Taken for a retry, a corrected address would be lost, and the patient never invited.
-  checkIsRetry(await loadInvitation(tx, id), contact)
+    // Taken for a retry, a corrected address would be lost, and the patient never invited.
+    onRetry: async () => checkIsRetry(await loadInvitation(tx, id), contact),
+  }
 }
 
 export const reschedule = command(acts.reschedule, async (tx, { actId, scheduledAt, durationMin }) => {
