@@ -13,6 +13,7 @@ import { sharedCalls } from './012-shared-calls'
 import { billing } from './013-billing'
 import { formerMembers } from './014-former-members'
 import { runningJobs } from './015-running-jobs'
+import { formerNetworkNames } from './016-former-network-names'
 
 /** Run in the order of their names. A released migration is never edited. */
 export const MIGRATIONS: Record<string, string> = {
@@ -31,4 +32,5 @@ export const MIGRATIONS: Record<string, string> = {
   '013-billing': billing,
   '014-former-members': formerMembers,
   '015-running-jobs': runningJobs,
+  '016-former-network-names': formerNetworkNames,
 }

@@ -131,8 +131,8 @@ export const actView = view.shape({
       repliedAt: view.instant.nullable(),
     }),
   ),
-  /** The members of the network, or the nurses, who declined; for the requester alone. An advice line's are not named. */
-  declines: view.listOf(view.shape({ member: personView.nullable(), reason: view.text })),
+  /** The members of the network, or the nurses, who declined; for the requester alone, unless they asked from outside. */
+  declines: view.listOf(view.shape({ member: personView, reason: view.text })),
   audit: view.listOf(auditEventView),
 
   roomName: view.text.nullable(),

@@ -40,19 +40,14 @@ export function useOutline(): (outline: Outline) => { patient: string; documents
 }
 
 export function Declines({ act }: { act: ActView }): ReactElement | null {
-  const { declines } = act
+  // A copy that 0.2.0 stored on the device may hold declines without a name.
+  const declines = act.declines.filter(({ member }) => member)
   const inWords = useReasonInWords(act)
   const texts = useTexts()
-  const { aMember } = useActTexts()
   if (declines.length === 0) return null
   return (
     <Section title={texts.declinedBy}>
-      <Facts
-        facts={declines.map(({ member, reason }, index) => [
-          member ? displayName(member) : `${aMember} (${index + 1})`,
-          inWords(reason),
-        ])}
-      />
+      <Facts facts={declines.map(({ member, reason }) => [displayName(member), inWords(reason)])} />
     </Section>
   )
 }

@@ -78,8 +78,8 @@ export const useStepTexts = defineTexts({
     'Le requérant lira votre motif. Vous perdrez l’accès à l’identité du patient et à ses documents.',
   ],
   stepAsideText: [
-    'The requester reads your reason. The other members can still accept, and you no longer see the request.',
-    'Le requérant lira votre motif. Les autres membres pourront encore accepter, et vous ne verrez plus la demande.',
+    'The requester may read your reason. The other members can still accept, and you no longer see the request.',
+    'Le requérant pourra lire votre motif. Les autres membres pourront encore accepter, et vous ne verrez plus la demande.',
   ],
   declineConfirm: ['Decline request', 'Refuser la demande'],
   cancel: ['Cancel…', 'Annuler…'],

@@ -60,6 +60,20 @@ export function isHiddenMember({ me }: Pick<Viewer, 'me'>, idColumn: string): Ra
     and ${id} is distinct from acts.expert_id, false)`
 }
 
+/** To whoever asks from outside, an advice line is one addressee: a member's decline counts only if it ends the request. */
+export function isHiddenDecline(viewer: Pick<Viewer, 'me'>): RawBuilder<boolean> {
+  return sql`(audit_events.action = 'declined' and ${isHiddenMember(viewer, 'auditEvents.actorId')} and (acts.status <> 'declined'
+    or exists (select from audit_events later where later.act_id = acts.id and later.action = 'declined' and later.seq > audit_events.seq)))`
+}
+
+/** Members follow a renaming. Anyone else keeps the name that the network had when the act was sent. */
+export function knownNetworkName(viewer: Pick<Viewer, 'me'>): RawBuilder<string | null> {
+  return sql`case when acts.network_id is not null then coalesce(
+    (select name from former_network_names former where former.network_id = acts.network_id and renamed_at >= acts.created_at
+      and not ${belongsTo(viewer, sql.ref('acts.networkId'))} order by seq limit 1),
+    (select name from networks where networks.id = acts.network_id)) end`
+}
+
 export function awaitsAnswer({ now }: Pick<Viewer, 'now'>): RawBuilder<SqlBool> {
   return sql`(${isOneOf('acts.status', AWAITING_ANSWER)} and acts.due_at > ${now})`
 }

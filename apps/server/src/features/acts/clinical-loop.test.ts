@@ -165,22 +165,27 @@ test('an advice line can be found and asked from outside, and shows no member bu
   await must(owner.acts.get({ actId: taken.actId }))
   await must(ben.acts.decline({ actId: taken.actId, reason: 'Away' }))
   await must(cleo.acts.answer({ actId: taken.actId, report }))
-  for (const member of [owner, cleo, ben])
-    await must(member.acts.decline({ actId: refused.actId, reason: 'Full' }))
+  const declinesOf = async ({ actId }) => {
+    const { declines, audit, closingReason } = await must(gp.acts.get({ actId }))
+    return [declines, audit.filter(({ action }) => action === 'declined'), closingReason]
+  }
+  for (const member of [owner, cleo])
+    await must(member.acts.decline({ actId: refused.actId, reason: 'Away' }))
+  expect(await declinesOf(refused)).toEqual([[], [], null])
+  await must(ben.acts.decline({ actId: refused.actId, reason: 'Full' }))
+  expect(await declinesOf(refused)).toMatchObject([[], [{ actorId: 'member', actor: null }], 'Full'])
+  expect(await declinesOf(taken)).toEqual([[], [], null])
+  expect((await clinic.auditActions(refused.actId)).filter((action) => action === 'declined')).toHaveLength(3)
 
   const answered = await must(gp.acts.get({ actId: taken.actId }))
-  expect(answered).toMatchObject({ expert: { id: cleo.id }, declines: [{ member: null, reason: 'Away' }] })
-  expect(answered.audit.find(({ action }) => action === 'declined')).toMatchObject({
-    actorId: 'member',
-    actor: null,
-  })
+  expect(answered.expert.id).toBe(cleo.id)
   const seen = JSON.stringify([
     answered,
     await gp.acts.get({ actId: refused.actId }),
     await gp.notifications.list(),
     await gp.directory.search({ contacts: true }),
   ])
-  for (const secret of [owner.id, ben.id, 'Owner', 'Ben', 'Private', line.conversationId])
+  for (const secret of [owner.id, ben.id, 'Owner', 'Ben', 'Away', 'Private', line.conversationId])
     expect(seen).not.toContain(secret)
   const inside = await clinic.expertise({ from: owner, to: line })
   const closed = [
@@ -193,4 +198,29 @@ test('an advice line can be found and asked from outside, and shows no member bu
   await must(owner.networks.setIntake({ networkId, isAdviceLine: false }))
   expect(await find()).toEqual([])
   await expect(ask()).rejects.toMatchObject({ failure: { code: 'not_found' } })
+})
+
+test('on an act, members follow a network’s renaming, and outsiders and former members do not', async ({
+  clinic,
+}) => {
+  const [gp, owner, ben] = await clinic.verified('gp', 'owner', 'ben')
+  const line = await clinic.network({ owner, members: [ben] })
+  const networkId = line.id
+  await must(owner.networks.rename({ networkId, name: 'Before' }))
+  await must(owner.networks.rename({ networkId, name: 'When asked' }))
+  await must(owner.networks.setIntake({ networkId, isAdviceLine: true }))
+  await clinic.advance(HOUR)
+  const { actId } = await clinic.expertise({ from: gp, to: line })
+  await must(ben.acts.answer({ actId, report }))
+  const namesFor = async (member) => [
+    (await must(member.acts.get({ actId }))).networkName,
+    (await must(member.acts.list({}))).items[0].networkName,
+  ]
+
+  await must(owner.networks.rename({ networkId, name: 'With Ben' }))
+  expect(await namesFor(ben)).toEqual(['With Ben', 'With Ben'])
+  await must(owner.networks.removeMember({ networkId, professionalId: ben.id }))
+  await must(owner.networks.rename({ networkId, name: 'Without Ben' }))
+
+  for (const outsider of [gp, ben]) expect(await namesFor(outsider)).toEqual(['When asked', 'When asked'])
 })

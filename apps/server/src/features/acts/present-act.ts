@@ -5,7 +5,14 @@ import { isBystander, statusAt, whyClosed, whyNotExpert } from '@telemed/domain/
 import type { Instant } from '@telemed/domain/time'
 import { type RawBuilder, sql } from 'kysely'
 import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres'
-import { hasDeclined, isHiddenMember, roleInAct, seesCase, visibleActs } from '#core/access/acts'
+import {
+  hasDeclined,
+  isHiddenDecline,
+  isHiddenMember,
+  roleInAct,
+  seesCase,
+  visibleActs,
+} from '#core/access/acts'
 import { GUEST_ID } from '#core/access/guests'
 import type { Viewer, ViewerContext } from '#core/access/viewer'
 import { person } from '#core/people'
@@ -42,9 +49,10 @@ const actQuery = (db: Database, viewer: Viewer & { actId: string }) =>
       jsonArrayFrom(
         eb
           .selectFrom('actDeclines')
-          .select(['reason', namedTo(viewer, 'actDeclines.professionalId').as('member')])
+          .select(['reason', person('actDeclines.professionalId').as('member')])
           .whereRef('actDeclines.actId', '=', 'acts.id')
           .where('acts.requesterId', '=', viewer.me)
+          .where('acts.fromOutside', 'is', false)
           .orderBy('declinedAt'),
       ).as('declines'),
       roleInAct(viewer).as('role'),
@@ -103,6 +111,7 @@ const actQuery = (db: Database, viewer: Viewer & { actId: string }) =>
           )
           .$narrowType<Pick<AuditEventView, 'action'>>()
           .whereRef('auditEvents.actId', '=', 'acts.id')
+          .where(sql<boolean>`not ${isHiddenDecline(viewer)}`)
           .orderBy('seq'),
       ).as('audit'),
     ])

@@ -3,7 +3,7 @@ import { statusAt } from '@telemed/domain/acts/act'
 import type { Instant } from '@telemed/domain/time'
 import type { AliasedRawBuilder, SelectQueryBuilder } from 'kysely'
 import { sql } from 'kysely'
-import { roleInAct, seesCase, visibleActs } from '#core/access/acts'
+import { knownNetworkName, roleInAct, seesCase, visibleActs } from '#core/access/acts'
 import type { Viewer } from '#core/access/viewer'
 import { PAGE_SIZE } from '#core/paging'
 import { patientIf, person } from '#core/people'
@@ -68,11 +68,7 @@ export function networkColumns(
   viewer: Viewer,
 ): [AliasedRawBuilder<string | null, 'networkName'>, AliasedRawBuilder<ActSummary['outline'], 'outline'>] {
   return [
-    sql<
-      string | null
-    >`case when acts.network_id is not null then (select name from networks where networks.id = acts.network_id) end`.as(
-      'networkName',
-    ),
+    knownNetworkName(viewer).as('networkName'),
     sql<ActSummary['outline']>`case when ${roleInAct(viewer)} = 'candidate' then (
       select json_build_object('sex', sex, 'age', extract(year from age(${viewer.now}::timestamptz at time zone 'UTC', birth_date)),
         'documentCount', (select count(*) from act_documents where act_id = acts.id))

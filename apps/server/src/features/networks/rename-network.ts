@@ -17,6 +17,12 @@ export const renameNetwork = command(networks.rename, async (tx, { networkId, na
       .set({ ...named, sortKey: fold(name) })
       .where('id', '=', networkId)
       .execute()
+    if (name !== network.name) {
+      await tx.db
+        .insertInto('formerNetworkNames')
+        .values({ networkId, name: network.name, renamedAt: tx.now })
+        .execute()
+    }
     await recordAudit(tx, [{ action: 'network_renamed', networkId }])
     announceNetwork(tx, network)
   }

@@ -78,7 +78,7 @@ function actBlocks(act: ActView, index: number, paths: Map<string, string>, read
     ...act.declines.map(
       ({ member, reason }): Fact => [
         words.declinedBy,
-        `${member ? nameOf(member) : words.member}\n${reasonInWords(reason, act.type, reader.language)}`,
+        `${nameOf(member)}\n${reasonInWords(reason, act.type, reader.language)}`,
       ],
     ),
     [words.report, isSigned(act) ? actPath(act, index, 'pdf') : words.noReport],

@@ -13,6 +13,7 @@ export interface ChatTables {
     sortKey: string
     createdAt: Instant
   }
+  formerNetworkNames: { networkId: string; seq: Generated<number>; name: string; renamedAt: Instant }
   networkMembers: { networkId: string; professionalId: string; sinceSeq: number; seq: Generated<number> }
   conversations: {
     id: string
