@@ -1,6 +1,6 @@
 import { must } from '@telemed/client/result'
 import { HOUR, MINUTE } from '@telemed/domain/time'
-import { button, confirmed, cutOff, field, signIn, text, title, writeRequest } from '../support/steps'
+import { button, confirmed, cutOff, dialog, field, signIn, text, title, writeRequest } from '../support/steps'
 import { expect, PHONE, test } from '../support/test'
 
 const TYPED = 'Œdème des chevilles, 12 kg. '.repeat(18).slice(0, 500)
@@ -89,6 +89,69 @@ test('a half-filled new patient outlives a reload and a time-out, but not leavin
   await confirmed(page, 'Back', 'Leave')
   await button(page, 'Add patient').first().click()
   await expect(lastName).toHaveValue('')
+})
+
+test('edits to a patient outlive a time-out, and never overwrite a change made meanwhile', async ({
+  clinic,
+  visit,
+}) => {
+  const gp = await clinic.professional('paul')
+  const patient = await clinic.patient(gp)
+  const patientId = patient.id
+  const page = await visit(null, `/patients/${patientId}/edit`)
+  await signIn(page, gp.email)
+  await field(page, 'Phone').fill('0199001122')
+  await clinic.advance(31 * MINUTE)
+  await expect(text(page, 'You were signed out.')).toBeVisible()
+  expect(await page.evaluate(() => JSON.stringify([localStorage, sessionStorage]))).not.toMatch(/bernard/i)
+  await must(gp.patients.update({ ...patient, patientId, firstName: 'Loïc', phone: '0199003344' }))
+
+  await signIn(page, gp.email)
+  await expect(field(page, 'Phone')).toHaveValue('0199001122')
+  await expect(text(page, 'Phone — 0199003344')).toBeVisible()
+  await button(page, 'Apply my changes on top').click()
+  await button(page, 'Save').click()
+  await expect(button(page, 'Edit')).toBeVisible()
+  expect(await must(gp.patients.get({ patientId }))).toMatchObject({ firstName: 'Loïc', phone: '0199001122' })
+})
+
+test('every other form gives back what was typed, until it is closed', async ({ clinic, visit }) => {
+  const [gp, ana] = await clinic.verified('paul', 'ana')
+  const network = await clinic.network({ owner: gp, members: [ana] })
+  const { actId } = await clinic.expertise({ from: ana, to: gp })
+  const forms = [
+    ['/networks/new', null, 'Name'],
+    [`/networks/${network.id}`, 'Rename', 'Name'],
+    [`/networks/${network.id}`, /^What a request should hold/, 'Text'],
+    ['/profile', 'New template', 'Text'],
+    ['/profile', 'Edit identity', 'Last name'],
+    [`/acts/${actId}`, 'Decline…', 'Reason'],
+  ] as const
+  const page = await visit(gp, 'about:blank')
+  page.on('dialog', (asked) => asked.accept())
+  async function open([path, opener, label]: (typeof forms)[number]) {
+    await page.goto(path)
+    if (opener) await button(page, opener).click()
+    return field(page, label)
+  }
+
+  await page.goto('/new-act')
+  await button(page, 'New patient').click()
+  await field(page, 'Last name').fill('Zorglub')
+  for (const [index, form] of forms.entries()) await (await open(form)).fill(`Typed ${index}`)
+  await open(forms[0])
+  await button(page, /^Dr Ana Test/).click()
+
+  await page.goto('/new-act')
+  await expect(field(page, 'Last name')).toHaveValue('Zorglub')
+  for (const [index, form] of forms.entries()) {
+    await expect(await open(form)).toHaveValue(`Typed ${index}`)
+    await expect(text(page, 'What you had typed is back.')).toBeVisible()
+    if (index === 0) await expect(button(page, 'Remove Dr Ana Test')).toBeVisible()
+  }
+  await dialog(page).getByRole('button').first().click()
+  await button(page, 'Decline…').click()
+  await expect(field(page, 'Reason')).toHaveValue('')
 })
 
 test('a draft request keeps its expert, urgency and consent, and goes once sent', async ({

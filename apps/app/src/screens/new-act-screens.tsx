@@ -11,6 +11,7 @@ import { BookingForm } from '@/features/consultations/booking-form'
 import { PatientForm } from '@/features/patients/patient-form'
 import { PatientList } from '@/features/patients/patient-list'
 import { usePatientTexts } from '@/features/patients/texts'
+import { useWasInterrupted } from '@/features/unsaved/use-unsaved'
 import { Button } from '@/ui/button'
 import { Choice } from '@/ui/choice'
 import { SearchField } from '@/ui/field'
@@ -20,12 +21,15 @@ import { Inline } from '@/ui/stack'
 import { PatientPage } from './patient-page'
 import { FORM_OF, go, type ScreenProps } from './routes'
 
+const NEW_PATIENT = 'newActPatient'
+
 export function NewActScreen(): ReactElement {
   const texts = useActTexts()
   const patientTexts = usePatientTexts()
   const [type, setType] = useState<ActType>('expertise')
   const [q, setQ] = useState('')
-  const [isCreating, setCreating] = useState(false)
+  const wasInterrupted = useWasInterrupted()
+  const [isCreating, setCreating] = useState(() => wasInterrupted(NEW_PATIENT))
   const addPatient = (): void => setCreating(true)
   const start = (patientId: string): void => go.instead(FORM_OF[type], { patientId })
   // What was typed of a new patient stays through a lost connection.
@@ -46,7 +50,11 @@ export function NewActScreen(): ReactElement {
       />
       {isCreating ? (
         <Section title={patientTexts.newPatient}>
-          <PatientForm onCancel={() => setCreating(false)} onSaved={({ id }) => start(id)} />
+          <PatientForm
+            keptAs={NEW_PATIENT}
+            onCancel={() => setCreating(false)}
+            onSaved={({ id }) => start(id)}
+          />
         </Section>
       ) : (
         <Section title={patientTexts.patient}>

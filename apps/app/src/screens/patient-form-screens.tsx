@@ -8,7 +8,7 @@ import { go, type ScreenProps } from './routes'
 export function NewPatientScreen(): ReactElement {
   return (
     <Page title={usePatientTexts().newPatient}>
-      <PatientForm onSaved={({ id }) => go.instead('Patient', { patientId: id })} />
+      <PatientForm keptAs="newPatient" onSaved={({ id }) => go.instead('Patient', { patientId: id })} />
     </Page>
   )
 }
@@ -16,7 +16,14 @@ export function NewPatientScreen(): ReactElement {
 export function EditPatientScreen({ route }: ScreenProps<'EditPatient'>): ReactElement {
   return (
     <PatientPage patientId={route.params.patientId} purpose={usePatientTexts().editPatient}>
-      {(patient) => <PatientForm patient={patient} onSaved={() => go.backTo('Patient', route.params)} />}
+      {(patient) => (
+        <PatientForm
+          key={patient.id}
+          keptAs={`patient/${patient.id}`}
+          patient={patient}
+          onSaved={() => go.backTo('Patient', route.params)}
+        />
+      )}
     </PatientPage>
   )
 }

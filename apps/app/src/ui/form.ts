@@ -22,7 +22,7 @@ export interface Form<Typed> {
   failure: Failure | null
 }
 
-interface FormOptions<Schema extends InputSchema, Typed> {
+export interface FormOptions<Schema extends InputSchema, Typed> {
   /** From the contract, so that the form and the server apply the same rules. */
   schema: Schema
   /** In the order of the fields on screen. */

@@ -1,10 +1,11 @@
 import { type ActView, acts } from '@telemed/contract/acts'
 import type { ReactElement } from 'react'
 import { client } from '@/data/client'
+import { RestoredNotice } from '@/features/unsaved/restored-notice'
+import { useKeptForm } from '@/features/unsaved/use-kept-form'
 import { Button } from '@/ui/button'
 import { Dialog } from '@/ui/dialog'
 import { TextField } from '@/ui/field'
-import { useForm } from '@/ui/form'
 import { FailureNotice } from '@/ui/notice'
 import { Text } from '@/ui/text'
 import { useStepTexts } from './step-texts'
@@ -35,7 +36,7 @@ export function ReasonDialog({
       () => client.acts[ending]({ actId: act.id, reason }),
       (after) => (after ? onClose() : onLeft()),
     )
-  const form = useForm({
+  const form = useKeptForm(`${ending}/${act.id}`, {
     schema: acts[ending].input,
     initial: { actId: act.id, reason: '' },
     failure: step.failure,
@@ -45,11 +46,12 @@ export function ReasonDialog({
     <Dialog
       title={wording.title}
       closeLabel={texts.keep}
-      hasUnsaved={form.values.reason !== ''}
+      hasUnsaved={form.hasUnsaved}
       onClose={onClose}
       action={<Button look="danger" label={wording.confirm} onPress={form.submit} isBusy={step.isBusy} />}
     >
       <Text>{wording.text}</Text>
+      {form.isRestored && <RestoredNotice />}
       {shortcut && <Button label={shortcut.label} onPress={() => end(shortcut.reason)} />}
       <TextField
         {...form.field('reason')}

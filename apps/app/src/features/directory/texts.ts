@@ -1,7 +1,7 @@
 import { defineTexts } from '@/ui/language'
 
 export const useDirectoryTexts = defineTexts({
-  search: ['Search by competence or name', 'Rechercher par compétence ou nom'],
+  search: ['Search by competence or name', 'Compétence ou nom'],
   searchAnyone: [
     'Type a name or a competence to find any verified colleague.',
     'Saisissez un nom ou une compétence pour trouver un professionnel vérifié.',

@@ -9,6 +9,7 @@ import Timer from 'lucide-react-native/icons/timer'
 import { type ReactElement, useState } from 'react'
 import { client } from '@/data/client'
 import { usePages, useRead } from '@/data/read'
+import { useMe } from '@/data/session'
 import { Button } from '@/ui/button'
 import { useFormat } from '@/ui/format'
 import { List, Row } from '@/ui/list'
@@ -24,6 +25,7 @@ export function ExpertSettings(): ReactElement {
   const texts = useExpertTexts()
   const inWords = useAbsenceInWords()
   const format = useFormat()
+  const me = useMe()
   const [dialog, setDialog] = useState<'absence' | 'guidance' | null>(null)
   const onClose = (): void => setDialog(null)
   return (
@@ -58,6 +60,7 @@ export function ExpertSettings(): ReactElement {
               {dialog === 'absence' && <AbsenceDialog absence={absence} onClose={onClose} />}
               {dialog === 'guidance' && (
                 <GuidanceDialog
+                  ofId={me.id}
                   guidance={requestGuidance}
                   save={client.experts.setGuidance}
                   onClose={onClose}

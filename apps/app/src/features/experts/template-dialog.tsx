@@ -2,11 +2,12 @@ import { experts, type TemplateView } from '@telemed/contract/experts'
 import { type ReactElement, useState } from 'react'
 import { client } from '@/data/client'
 import { useWrite } from '@/data/write'
+import { RestoredNotice } from '@/features/unsaved/restored-notice'
+import { useKeptForm } from '@/features/unsaved/use-kept-form'
 import { newId } from '@/platform/device'
 import { Button } from '@/ui/button'
 import { Dialog } from '@/ui/dialog'
 import { TextField } from '@/ui/field'
-import { useForm } from '@/ui/form'
 import { FailureNotice, Notice } from '@/ui/notice'
 import { Inline } from '@/ui/stack'
 import { useCommonTexts } from '@/ui/texts'
@@ -24,22 +25,23 @@ export function TemplateDialog({
   const write = useWrite()
   const [initial] = useState(() => ({ title: '', body: '', id: newId(), ...template }))
   const [isDeleting, setDeleting] = useState(false)
-  const form = useForm({
+  const form = useKeptForm(`template/${template.id ?? 'new'}`, {
     schema: experts.saveTemplate.input,
     initial,
     failure: write.failure,
     onValid: (input) => write.run(() => client.experts.saveTemplate(input), onClose),
   })
-  const { title, body, id } = form.values
+  const { id } = initial
   return (
     <Dialog
       title={template.id ? texts.template : texts.newTemplate}
-      hasUnsaved={title !== initial.title || body !== initial.body}
+      hasUnsaved={form.hasUnsaved}
       onClose={onClose}
       action={
         <Button look="filled" label={useCommonTexts().save} onPress={form.submit} isBusy={write.isBusy} />
       }
     >
+      {form.isRestored && <RestoredNotice />}
       <TextField {...form.field('title')} label={texts.templateTitle} />
       <TextField {...form.field('body')} label={texts.templateBody} hint={texts.templateHint} multiline />
       <FailureNotice failure={form.failure} retry={write.retry} />

@@ -70,6 +70,7 @@ export function Intake({
       </List>
       {isEditing && (
         <GuidanceDialog
+          ofId={networkId}
           guidance={requestGuidance}
           save={(input) => client.networks.setIntake({ networkId, ...input })}
           onClose={() => setEditing(false)}

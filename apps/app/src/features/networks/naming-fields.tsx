@@ -3,7 +3,9 @@ import { TextField } from '@/ui/field'
 import type { Form } from '@/ui/form'
 import { useNetworkTexts } from './texts'
 
-export function NamingFields({ form }: { form: Form<{ name: string; description: string }> }): ReactElement {
+type Naming = Pick<Form<{ name: string; description: string }>, 'field' | 'submit'>
+
+export function NamingFields({ form }: { form: Naming }): ReactElement {
   const texts = useNetworkTexts()
   return (
     <>

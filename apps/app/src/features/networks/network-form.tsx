@@ -6,9 +6,10 @@ import { client } from '@/data/client'
 import { remember } from '@/data/read'
 import { useWrite } from '@/data/write'
 import { ColleaguePicker } from '@/features/directory/colleague-picker'
+import { RestoredNotice } from '@/features/unsaved/restored-notice'
+import { useKeptForm } from '@/features/unsaved/use-kept-form'
 import { newId } from '@/platform/device'
 import { Button, IconButton } from '@/ui/button'
-import { useForm } from '@/ui/form'
 import { useLeaveGuard } from '@/ui/leave-guard'
 import { List } from '@/ui/list'
 import { FailureNotice } from '@/ui/notice'
@@ -20,18 +21,18 @@ import { IdentifiedRow, type Member } from './member-row'
 import { NamingFields } from './naming-fields'
 import { useNetworkTexts } from './texts'
 
+const idsOf = (members: Member[]): string[] => members.map(({ id }) => id)
+
 export function NetworkForm({ onCreated }: { onCreated(networkId: string): void }): ReactElement {
   const texts = useNetworkTexts()
   const common = useCommonTexts()
   const write = useWrite()
   const [id] = useState(newId)
-  const [members, setMembers] = useState<Member[]>([])
-  const memberIds = members.map((member) => member.id)
 
-  const form = useForm({
+  const form = useKeptForm('newNetwork', {
     schema: networks.create.input,
-    initial: { name: '', description: '' },
-    prepare: (typed) => ({ ...typed, id, memberIds }),
+    initial: { name: '', description: '', members: [] as Member[] },
+    prepare: ({ members, ...typed }) => ({ ...typed, id, memberIds: idsOf(members) }),
     failure: write.failure,
     onValid: (input) =>
       write.run(
@@ -43,10 +44,12 @@ export function NetworkForm({ onCreated }: { onCreated(networkId: string): void 
         },
       ),
   })
-  const guard = useLeaveGuard(!!(form.values.name || form.values.description) || members.length > 0)
+  const guard = useLeaveGuard(form.hasUnsaved)
+  const { value: members, onChange: setMembers } = form.field('members')
 
   return (
     <>
+      {form.isRestored && <RestoredNotice />}
       <NamingFields form={form} />
       <Section title={texts.members}>
         <Text size="small" color="muted">
@@ -62,14 +65,17 @@ export function NetworkForm({ onCreated }: { onCreated(networkId: string): void 
                   <IconButton
                     icon={X}
                     label={common.remove(displayName(member))}
-                    onPress={() => setMembers(members.filter((other) => other !== member))}
+                    onPress={() => setMembers(members.filter((other) => other.id !== member.id))}
                   />
                 }
               />
             ))}
           </List>
         )}
-        <ColleaguePicker exceptIds={memberIds} onPick={(colleague) => setMembers([...members, colleague])} />
+        <ColleaguePicker
+          exceptIds={idsOf(members)}
+          onPick={(colleague) => setMembers([...members, colleague])}
+        />
       </Section>
       <FailureNotice failure={form.failure} retry={form.submit} />
       <Inline>

@@ -6,9 +6,10 @@ import { type ReactElement, useState } from 'react'
 import { client } from '@/data/client'
 import { useWrite } from '@/data/write'
 import { ColleaguePicker } from '@/features/directory/colleague-picker'
+import { RestoredNotice } from '@/features/unsaved/restored-notice'
+import { useKeptForm } from '@/features/unsaved/use-kept-form'
 import { Button } from '@/ui/button'
 import { Dialog } from '@/ui/dialog'
-import { useForm } from '@/ui/form'
 import { List, Row } from '@/ui/list'
 import { FailureNotice } from '@/ui/notice'
 import { useCommonTexts } from '@/ui/texts'
@@ -83,7 +84,7 @@ export function RenameDialog({ network, onClose }: OwnerDialogProps): ReactEleme
   const texts = useNetworkTexts()
   const common = useCommonTexts()
   const write = useWrite()
-  const form = useForm({
+  const form = useKeptForm(`naming/${network.id}`, {
     schema: networks.rename.input,
     initial: { name: network.name, description: network.description },
     prepare: (typed) => ({ ...typed, networkId: network.id }),
@@ -95,9 +96,11 @@ export function RenameDialog({ network, onClose }: OwnerDialogProps): ReactEleme
   return (
     <Dialog
       title={texts.renameTitle}
+      hasUnsaved={form.hasUnsaved}
       onClose={onClose}
       action={<Button look="filled" label={common.save} onPress={form.submit} isBusy={write.isBusy} />}
     >
+      {form.isRestored && <RestoredNotice />}
       <NamingFields form={form} />
       <FailureNotice failure={form.failure} retry={form.submit} />
     </Dialog>

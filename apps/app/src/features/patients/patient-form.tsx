@@ -7,6 +7,8 @@ import { type ReactElement, useEffect, useState } from 'react'
 import { client } from '@/data/client'
 import { remember } from '@/data/read'
 import { useWrite } from '@/data/write'
+import { RestoredNotice } from '@/features/unsaved/restored-notice'
+import { useUnsaved } from '@/features/unsaved/use-unsaved'
 import { newId } from '@/platform/device'
 import { Button } from '@/ui/button'
 import { Choice } from '@/ui/choice'
@@ -21,11 +23,14 @@ import { useCommonTexts } from '@/ui/texts'
 import { patientName, usePatientLine, useSexTexts } from './naming'
 import { usePatientTexts } from './texts'
 import { differences, fromTyped, type PartlyKnown, type TypedPatient, toTyped } from './typed-patient'
-import { useUnsavedPatient } from './use-unsaved-patient'
 
 interface PatientFormProps {
   /** The file as the server has it now, or nothing for a new one. */
   patient?: PatientView
+  /** What is already known of someone new. */
+  start?: PartlyKnown | undefined
+  /** The name under which the device keeps what is typed. */
+  keptAs?: string
   onSaved(patient: PatientView): void
   /** For a form that is part of another page. */
   onCancel?(): void
@@ -33,17 +38,7 @@ interface PatientFormProps {
 
 const REQUIRED = ['lastName', 'firstName', 'birthDate', 'sex'] as const
 
-export function PatientForm(props: PatientFormProps): ReactElement {
-  return <StartedPatientForm {...props} start={props.patient} />
-}
-
-/** The form, filled with what is already known of someone. */
-export function StartedPatientForm({
-  patient,
-  start,
-  onSaved,
-  onCancel,
-}: PatientFormProps & { start: PartlyKnown | undefined }): ReactElement {
+export function PatientForm({ patient, start, keptAs, onSaved, onCancel }: PatientFormProps): ReactElement {
   const texts = usePatientTexts()
   const common = useCommonTexts()
   const sexes = useSexTexts()
@@ -51,9 +46,10 @@ export function StartedPatientForm({
   const patientLine = usePatientLine()
   const write = useWrite()
   const [id] = useState(() => patient?.id ?? newId())
+  const { restored, keep } = useUnsaved<Partial<TypedPatient> & { version?: number | undefined }>(keptAs)
+  const { version, ...restoredFields } = restored ?? {}
   // The version that the form was filled from. The server refuses a save on top of any other.
-  const [base, setBase] = useState(patient)
-  const { restored, keep } = useUnsavedPatient(!start)
+  const [base, setBase] = useState(patient && { ...patient, version: version ?? patient.version })
   const [isRestored, setRestored] = useState(!!restored)
 
   async function doubts(input: PatientInput): Promise<string[]> {
@@ -84,7 +80,7 @@ export function StartedPatientForm({
 
   const form = useForm({
     schema: patientInput,
-    initial: { ...toTyped(start), ...restored },
+    initial: { ...toTyped(patient ?? start), ...restoredFields },
     prepare: fromTyped,
     failure: write.failure,
     onValid: (input) =>
@@ -99,16 +95,20 @@ export function StartedPatientForm({
       ),
   })
   const mine = differences(toTyped(base ?? start), form.values)
-  const guard = useLeaveGuard(Object.keys(mine).length > 0)
-  useEffect(() => keep(mine))
+  const hasUnsaved = Object.keys(mine).length > 0
+  const guard = useLeaveGuard(hasUnsaved)
+  useEffect(() => keep(hasUnsaved ? { ...mine, version: base?.version } : undefined))
 
   function startOver(): void {
-    form.reset(toTyped(undefined))
+    form.reset(toTyped(patient))
+    setBase(patient)
     setRestored(false)
   }
 
   const isStale = patient && base && patient.version !== base.version && !write.isBusy
-  const theirs = Object.entries(differences(toTyped(base), toTyped(patient))).map(([name, value]) => {
+  // After a time-out the older version is gone, so the file is held against what is typed.
+  const before = base?.version === version ? form.values : toTyped(base)
+  const theirs = Object.entries(differences(before, toTyped(patient))).map(([name, value]) => {
     const shown = name === 'sex' && patient ? sexes[patient.sex] : value || texts.notRecorded
     return `${texts[name as keyof TypedPatient]} — ${shown}`
   })
@@ -130,9 +130,9 @@ export function StartedPatientForm({
   return (
     <Stack>
       {isRestored && (
-        <Notice tone="info" text={texts.restored}>
-          <Button label={texts.startOver} onPress={startOver} />
-        </Notice>
+        <RestoredNotice>
+          <Button label={patient ? texts.undoChanges : texts.startOver} onPress={startOver} />
+        </RestoredNotice>
       )}
       <TextField
         {...form.field('lastName')}

@@ -4,13 +4,10 @@ import { defineTexts } from '@/ui/language'
 export const usePatientTexts = defineTexts({
   patients: ['Patients', 'Patients'],
   patient: ['Patient', 'Patient'],
-  search: ['Search by name or birth date', 'Rechercher par nom ou date de naissance'],
+  search: ['Search by name or birth date', 'Nom ou date de naissance'],
   addPatient: ['Add patient', 'Ajouter un patient'],
   newPatient: ['New patient', 'Nouveau patient'],
-  restored: [
-    'What you had typed is back. It is not saved yet.',
-    'Votre saisie a été retrouvée. Elle n’est pas encore enregistrée.',
-  ],
+  undoChanges: ['Undo my changes', 'Annuler mes modifications'],
   startOver: ['Clear the form', 'Vider le formulaire'],
   noPatients: ['No patients yet', 'Aucun patient pour l’instant'],
   noPatientsHelp: [

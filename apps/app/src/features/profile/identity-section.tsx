@@ -5,9 +5,10 @@ import { type ReactElement, useState } from 'react'
 import { client } from '@/data/client'
 import { amendSession, useMe } from '@/data/session'
 import { useWrite } from '@/data/write'
+import { RestoredNotice } from '@/features/unsaved/restored-notice'
+import { useKeptForm } from '@/features/unsaved/use-kept-form'
 import { Button } from '@/ui/button'
 import { Dialog } from '@/ui/dialog'
-import { useForm } from '@/ui/form'
 import { dotted } from '@/ui/format'
 import { FailureNotice, Notice } from '@/ui/notice'
 import { Facts, Section } from '@/ui/section'
@@ -65,7 +66,7 @@ function IdentityDialog({ onClose }: { onClose(): void }): ReactElement {
   const common = useCommonTexts()
   const me = useMe()
   const write = useWrite()
-  const form = useForm({
+  const form = useKeptForm('identity', {
     schema: profile.changeIdentity.input,
     initial: (me.requestedIdentity ?? me) as TypedIdentity,
     failure: write.failure,
@@ -81,6 +82,7 @@ function IdentityDialog({ onClose }: { onClose(): void }): ReactElement {
   return (
     <Dialog
       title={texts.editIdentity}
+      hasUnsaved={form.hasUnsaved}
       onClose={onClose}
       action={<Button look="filled" label={common.save} onPress={form.submit} isBusy={write.isBusy} />}
     >
@@ -89,6 +91,7 @@ function IdentityDialog({ onClose }: { onClose(): void }): ReactElement {
           {texts.needsApproval}
         </Text>
       )}
+      {form.isRestored && <RestoredNotice />}
       <IdentityFields form={form} />
       <FailureNotice failure={form.failure} retry={form.submit} />
     </Dialog>

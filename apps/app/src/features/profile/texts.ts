@@ -32,7 +32,7 @@ export const useProfileTexts = defineTexts({
   changeRequested: ['Waiting for the operator’s approval', 'En attente de l’accord de l’opérateur'],
   withdraw: ['Withdraw', 'Retirer la demande'],
   competences: ['Competences', 'Compétences'],
-  searchCompetences: ['Search specialties and skills', 'Rechercher une spécialité ou compétence'],
+  searchCompetences: ['Search specialties and skills', 'Spécialité ou compétence'],
   noCompetences: [
     'Colleagues find you by your competences.',
     'Vos collègues vous trouvent grâce à vos compétences.',

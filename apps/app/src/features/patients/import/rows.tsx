@@ -9,7 +9,7 @@ import { Inline, Stack } from '@/ui/stack'
 import { Text } from '@/ui/text'
 import { useCommonTexts } from '@/ui/texts'
 import { patientName, usePatientLine } from '../naming'
-import { StartedPatientForm } from '../patient-form'
+import { PatientForm } from '../patient-form'
 import { useProblemSentence } from './problem-texts'
 import { useImportTexts } from './texts'
 
@@ -109,7 +109,7 @@ export function Rows({
               {action(line)}
             </Inline>
             {line.row === editedRow && (
-              <StartedPatientForm
+              <PatientForm
                 start={line.typed}
                 onCancel={() => setEditedRow(null)}
                 onSaved={({ id }) => {
