@@ -65,7 +65,7 @@ for (const { name, files, device } of STORIES) {
 
     await test.step('the expert is told without a reload, and reads both documents', async () => {
       await expect(button(expert, 'Notifications, 1 unread')).toBeVisible()
-      await button(expert, /^BERNARD Louis.*Opinion for Dr Paul Test.*Urgent/).click()
+      await button(expert, /^BERNARD Louis.*Urgent.*Opinion for Dr Paul Test/).click()
       await expect(title(expert, 'BERNARD Louis')).toBeVisible()
       await expect(text(expert, QUESTION)).toBeVisible()
 

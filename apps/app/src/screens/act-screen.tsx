@@ -1,5 +1,4 @@
 import { useIsFocused } from '@react-navigation/native'
-import { AWAITING_ANSWER } from '@telemed/domain/acts/act'
 import FolderOpen from 'lucide-react-native/icons/folder-open'
 import { type ReactElement, useEffect } from 'react'
 import { client } from '@/data/client'
@@ -18,6 +17,9 @@ import { Loaded } from '@/ui/states'
 import { useWidth } from '@/ui/width'
 import { go, type ScreenProps } from './routes'
 
+/** In a narrow pane, the patient's name and birth date need the first line to themselves. */
+const UNDER_TITLE = { minHeight: 48, marginTop: -12, marginBottom: -12 }
+
 const openDocument = (documentId: string): void => go.to('Document', { documentId })
 
 export function ActScreen({ route }: ScreenProps<'Act'>): ReactElement {
@@ -29,10 +31,26 @@ export function ActScreen({ route }: ScreenProps<'Act'>): ReactElement {
   const patient = act?.patient
   const describe = useOutline()
   const outline = act?.outline && describe(act.outline)
+  const isWide = useWidth() === 'sidebar'
   const compare = (): void => go.to('Compare', { actId })
   const badge = act && <ActBadge act={act} showsDeadline />
-  // With its deadline, the badge leaves a phone's line no room for the buttons.
-  const isBadgeApart = useWidth() === 'phone' && !!act && AWAITING_ANSWER.includes(act.status)
+  const links = act && (
+    <>
+      {patient && (act.expert || (act.nurse && act.nurseStatus !== 'declined')) && (
+        <ActMessagesButton
+          actId={actId}
+          onOpen={(conversationId) => go.to('Conversation', { conversationId })}
+        />
+      )}
+      {act.role === 'requester' && patient && (
+        <IconButton
+          icon={FolderOpen}
+          label={texts.patientFile}
+          onPress={() => go.to('Patient', { patientId: patient.id })}
+        />
+      )}
+    </>
+  )
 
   // What the act shows needs no notification any more.
   const eventsSeen = useIsFocused() ? act?.audit.length : undefined
@@ -44,25 +62,21 @@ export function ActScreen({ route }: ScreenProps<'Act'>): ReactElement {
     <Page
       title={patient ? patientName(patient) : (outline?.patient ?? texts[act?.type ?? 'act'])}
       subtitle={patient ? patientLine(patient) : outline?.documents}
-      pinned={isBadgeApart && <Inline>{badge}</Inline>}
       actions={
-        act && (
+        isWide && (
           <>
-            {!isBadgeApart && badge}
-            {patient && (act.expert || (act.nurse && act.nurseStatus !== 'declined')) && (
-              <ActMessagesButton
-                actId={actId}
-                onOpen={(conversationId) => go.to('Conversation', { conversationId })}
-              />
-            )}
-            {act.role === 'requester' && patient && (
-              <IconButton
-                icon={FolderOpen}
-                label={texts.patientFile}
-                onPress={() => go.to('Patient', { patientId: patient.id })}
-              />
-            )}
+            {badge}
+            {links}
           </>
+        )
+      }
+      pinned={
+        !isWide &&
+        act && (
+          <Inline gap={0} style={UNDER_TITLE}>
+            <Inline fill>{badge}</Inline>
+            {links}
+          </Inline>
         )
       }
     >

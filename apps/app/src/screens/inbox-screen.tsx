@@ -1,15 +1,15 @@
 import type { NotificationView } from '@telemed/contract/notifications'
 import Bell from 'lucide-react-native/icons/bell'
+import CheckCheck from 'lucide-react-native/icons/check-check'
 import type { ReactElement } from 'react'
 import { client } from '@/data/client'
 import { usePages, useRead } from '@/data/read'
 import { useWrite } from '@/data/write'
 import { NotificationRow } from '@/features/inbox/notification-row'
 import { useInboxTexts } from '@/features/inbox/texts'
-import { Button } from '@/ui/button'
+import { HeaderButton } from '@/ui/header-button'
 import { FailureNotice } from '@/ui/notice'
 import { Page } from '@/ui/page'
-import { Inline } from '@/ui/stack'
 import { Empty, PagedList } from '@/ui/states'
 import { go } from './routes'
 
@@ -27,16 +27,18 @@ export function InboxScreen(): ReactElement {
   }
 
   return (
-    <Page title={texts.inbox}>
-      {hasUnread && (
-        <Inline justify="flex-end">
-          <Button
-            look="quiet"
+    <Page
+      title={texts.inbox}
+      actions={
+        hasUnread && (
+          <HeaderButton
+            icon={CheckCheck}
             label={texts.markAllRead}
             onPress={() => write.run(client.notifications.markRead)}
           />
-        </Inline>
-      )}
+        )
+      }
+    >
       <FailureNotice {...write} />
       <PagedList pages={pages} empty={<Empty icon={Bell} title={texts.empty} text={texts.emptyHelp} />}>
         {(notification) => (

@@ -8,7 +8,7 @@ import { UnavailableNotice, useIsChatDown } from '@/features/chat/unavailable-no
 import { IconButton } from '@/ui/button'
 import { SearchField } from '@/ui/field'
 import { Page } from '@/ui/page'
-import { Inline, Stack } from '@/ui/stack'
+
 import { useWidth } from '@/ui/width'
 import { HeaderActions } from './header-actions'
 import { go, useIsOpen } from './routes'
@@ -27,20 +27,20 @@ export function MessagesScreen(): ReactElement {
     <Page
       kind="list"
       title={texts.messages}
-      actions={<HeaderActions />}
+      actions={
+        <>
+          <HeaderActions />
+          <IconButton
+            filled={useWidth() === 'phone'}
+            icon={SquarePen}
+            label={texts.newConversation}
+            onPress={start}
+          />
+        </>
+      }
       pinned={
         <>
-          <Inline gap={8}>
-            <Stack fill>
-              <SearchField label={texts.search} value={q} onChange={setQ} />
-            </Stack>
-            <IconButton
-              filled={useWidth() === 'phone'}
-              icon={SquarePen}
-              label={texts.newConversation}
-              onPress={start}
-            />
-          </Inline>
+          <SearchField label={texts.search} value={q} onChange={setQ} />
           {useIsChatDown() && <UnavailableNotice />}
         </>
       }

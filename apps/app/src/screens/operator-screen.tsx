@@ -6,6 +6,7 @@ import { type ReactElement, useState } from 'react'
 import { client } from '@/data/client'
 import { usePages } from '@/data/read'
 import { AccountSettings } from '@/features/accounts/account-settings'
+import { SignOutButton } from '@/features/accounts/sign-out-button'
 import { RelayNotice } from '@/features/consultations/relay-notice'
 import { Activity } from '@/features/operator/activity'
 import { Deliveries } from '@/features/operator/deliveries'
@@ -96,7 +97,7 @@ export function ActivityScreen(): ReactElement {
 
 export function AccountScreen(): ReactElement {
   return (
-    <Page title={useConsoleTexts().account}>
+    <Page title={useConsoleTexts().account} actions={<SignOutButton />}>
       <AccountSettings />
     </Page>
   )

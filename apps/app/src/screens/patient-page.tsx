@@ -4,9 +4,9 @@ import { client } from '@/data/client'
 import { useRead } from '@/data/read'
 import { patientName, usePatientLine } from '@/features/patients/naming'
 import { usePatientTexts } from '@/features/patients/texts'
-import { dotted } from '@/ui/format'
 import { Page } from '@/ui/page'
 import { Loaded } from '@/ui/states'
+import { useWidth } from '@/ui/width'
 
 interface PatientPageProps {
   patientId: string
@@ -22,10 +22,12 @@ export function PatientPage({ patientId, purpose, actions, children }: PatientPa
   const patientLine = usePatientLine()
   const reading = useRead(client.patients.get, { patientId })
   const patient = reading.value
+  // On a phone the two would share a line only by cutting the birth date in half.
+  const separator = useWidth() === 'phone' ? '\n' : ' · '
   return (
     <Page
       title={patient ? patientName(patient) : texts.patient}
-      subtitle={dotted(purpose, patient && patientLine(patient))}
+      subtitle={[patient && patientLine(patient), purpose].filter(Boolean).join(separator)}
       actions={patient && actions}
     >
       <Loaded reading={reading}>{children}</Loaded>

@@ -43,7 +43,10 @@ export function PatientScreen({ route }: ScreenProps<'Patient'>): ReactElement {
           <NoActOffline />
           <Inline wrap>
             {ACT_TYPES.map((type) => (
-              <Stack key={type} style={{ flexGrow: 1, maxWidth: '100%' }}>
+              <Stack
+                key={type}
+                style={{ flexGrow: 1, flexBasis: type === 'expertise' ? '100%' : 'auto', maxWidth: '100%' }}
+              >
                 <Button
                   look={type === 'expertise' ? 'filled' : 'outline'}
                   icon={ACT_ICONS[type]}

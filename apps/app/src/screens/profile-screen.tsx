@@ -1,6 +1,7 @@
 import { displayName } from '@telemed/domain/accounts/professional'
 import type { ReactElement } from 'react'
 import { AccountSettings } from '@/features/accounts/account-settings'
+import { SignOutButton } from '@/features/accounts/sign-out-button'
 import { ExpertSettings } from '@/features/experts/expert-settings'
 import { PushSettings } from '@/features/notifications/settings'
 import { IdentitySection } from '@/features/profile/identity-section'
@@ -20,7 +21,7 @@ export function ProfileScreen(): ReactElement {
   // Before verification it stands outside the navigator, which titles the other pages.
   useWindowName(texts.profile)
   return (
-    <Page title={texts.profile} subtitle={displayName(changes.shown)}>
+    <Page title={texts.profile} subtitle={displayName(changes.shown)} actions={<SignOutButton />}>
       <StandingNotices />
       {changes.shown.status !== 'suspended' && (
         <>

@@ -9,6 +9,7 @@ import { Inline, Stack } from './stack'
 import { Text } from './text'
 import { RADIUS, TOUCH_TARGET, useColors } from './tokens'
 import { Touchable } from './touchable'
+import { useWidth } from './width'
 
 interface ControlProps<Value> {
   label: string
@@ -131,6 +132,7 @@ export function Choice<Value extends string | number>({
   const { primary, primarySoft, border, danger, surface } = useColors()
   const edge = problem ? danger : border
   const stop = options.find((option) => option.value === value) ?? options[0]
+  const isPhone = useWidth() === 'phone'
   const webOnly = { onKeyDown: (event: unknown) => moveByArrow(event, !isFinal) }
   return (
     <Stack gap={4}>
@@ -155,6 +157,8 @@ export function Choice<Value extends string | number>({
                 {
                   minHeight: TOUCH_TARGET,
                   flexGrow: 1,
+                  // Options with a hint are wide, and stand in even columns where there is room.
+                  flexBasis: option.hint && !isPhone ? 180 : 'auto',
                   maxWidth: '100%',
                   justifyContent: 'center',
                   borderRadius: RADIUS.control,

@@ -7,7 +7,7 @@ import { useLanguage } from './language'
 export interface Format {
   /** A calendar date, the same in every time zone. */
   date(date: CalendarDate): string
-  /** These five are in the viewer's time zone. */
+  /** These six are in the viewer's time zone. */
   time(instant: Instant): string
   dateTime(instant: Instant): string
   day(instant: Instant): string
@@ -15,6 +15,8 @@ export interface Format {
   appointment(instant: Instant): string
   /** The time for today, and the day and time for any other. */
   moment(instant: Instant, now: Instant): string
+  /** The time for today, and the day alone for any other. */
+  briefMoment(instant: Instant, now: Instant): string
   duration(ms: number): string
   size(bytes: number): string
 }
@@ -36,16 +38,22 @@ function createFormat(locale: string, units: { day: string; kB: string; MB: stri
   const time = formatter(clock)
   const dayAndTime = formatter({ day: 'numeric', month: 'short', ...clock })
   const dateTime = formatter({ day: 'numeric', month: 'short', year: 'numeric', ...clock })
+  const dayAlone = formatter({ day: 'numeric', month: 'short' })
+  const dayAndYear = formatter({ day: 'numeric', month: 'short', year: 'numeric' })
+  const byAge =
+    (thisYear: Format['time'], earlier: Format['time']): Format['moment'] =>
+    (instant, now) => {
+      if (localDate(instant) === localDate(now)) return time(instant)
+      return instant.slice(0, 4) === now.slice(0, 4) ? thisYear(instant) : earlier(instant)
+    }
   return {
     time,
     dateTime,
     date: formatter({ day: 'numeric', month: 'long', year: 'numeric', timeZone: 'UTC' }),
     day: formatter({ weekday: 'long', day: 'numeric', month: 'long' }),
     appointment: formatter({ weekday: 'long', day: 'numeric', month: 'long', year: 'numeric', ...clock }),
-    moment(instant, now) {
-      if (localDate(instant) === localDate(now)) return time(instant)
-      return instant.slice(0, 4) === now.slice(0, 4) ? dayAndTime(instant) : dateTime(instant)
-    },
+    moment: byAge(dayAndTime, dateTime),
+    briefMoment: byAge(dayAlone, dayAndYear),
     duration(ms) {
       if (ms < HOUR) return `${Math.max(1, Math.floor(ms / MINUTE))} min`
       return ms < 2 * DAY

@@ -39,6 +39,8 @@ export interface RowProps {
   icon?: Glyph
   /** In place of an icon, such as a thumbnail. */
   leading?: ReactNode
+  /** On the title's line, which leaves the whole width to the subtitle. */
+  badge?: ReactNode
   /** A badge or a time. It drops below the title when there is no room. */
   trailing?: ReactNode
   /** A control of its own, outside what is pressed. */
@@ -52,6 +54,7 @@ export function Row({
   subtitle,
   icon,
   leading,
+  badge,
   trailing,
   action,
   isSelected = false,
@@ -63,7 +66,14 @@ export function Row({
       {leading ?? (icon && <Icon glyph={icon} />)}
       <Inline fill wrap gap={4} style={{ columnGap: 8 }}>
         <Stack gap={0} style={{ flexGrow: 1, flexShrink: 1, flexBasis: 140 }}>
-          <Text strong>{title}</Text>
+          {badge ? (
+            <Inline wrap gap={0} justify="space-between" style={{ columnGap: 8, marginBottom: 2 }}>
+              <Text strong>{title}</Text>
+              {badge}
+            </Inline>
+          ) : (
+            <Text strong>{title}</Text>
+          )}
           {subtitle ? (
             <Text size="small" color="muted" numberOfLines={onPress && 2}>
               {subtitle}

@@ -1,6 +1,4 @@
-import type { Language } from '@telemed/domain/language'
-import { LANGUAGES } from '@telemed/domain/language'
-import LogOut from 'lucide-react-native/icons/log-out'
+import { LANGUAGES, type Language } from '@telemed/domain/language'
 import { type ReactElement, useState } from 'react'
 import { client } from '@/data/client'
 import { useSignedIn } from '@/data/session'
@@ -14,7 +12,6 @@ import { Inline, Stack } from '@/ui/stack'
 import { ChangePasswordDialog } from './change-password-dialog'
 import { SecuritySettings } from './security/security'
 import { useAccountTexts } from './texts'
-import { useSignOut } from './use-sign-out'
 
 const LANGUAGE_OPTIONS = LANGUAGES.map((language) => ({
   value: language,
@@ -25,7 +22,7 @@ const LANGUAGE_OPTIONS = LANGUAGES.map((language) => ({
 export function AccountSettings(): ReactElement {
   const texts = useAccountTexts()
   const { session } = useSignedIn()
-  const leave = useSignOut()
+
   const write = useWrite()
   const [password, setPassword] = useState<'unchanged' | 'changing' | 'changed'>('unchanged')
 
@@ -49,7 +46,6 @@ export function AccountSettings(): ReactElement {
           {password === 'changed' && <Notice tone="success" text={texts.passwordChanged} />}
           <Inline wrap>
             <Button label={texts.changePassword} onPress={() => setPassword('changing')} />
-            <Button label={texts.signOut} icon={LogOut} onPress={leave} />
           </Inline>
         </Stack>
         {password === 'changing' && (

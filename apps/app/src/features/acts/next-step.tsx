@@ -12,9 +12,10 @@ import { type ReactElement, useState } from 'react'
 import { client } from '@/data/client'
 import { useNow } from '@/data/clock'
 import { Button } from '@/ui/button'
+import { ButtonRow } from '@/ui/button-row'
 import { FailureNotice } from '@/ui/notice'
 import { Panel } from '@/ui/section'
-import { Inline, Stack } from '@/ui/stack'
+import { Stack } from '@/ui/stack'
 import { Text } from '@/ui/text'
 import { DismissButton } from './dismiss-button'
 import { type Ending, ReasonDialog } from './reason-dialog'
@@ -73,12 +74,12 @@ export function NextStep({ act, onAnswer, onAskBack, onSendAgain, onLeft }: Next
     isProgress(answerExpertise(act, actor, '', now)) && onAnswer && (
       <Button key="answer" look={mayAccept ? 'outline' : 'filled'} label={texts.answer} onPress={onAnswer} />
     ),
-    onAskBack && <Button key="ask" label={texts.askBack} onPress={onAskBack} />,
     mayEnd.decline && <Button key="decline" label={texts.decline} onPress={() => setEnding('decline')} />,
+    onAskBack && <Button key="ask" label={texts.askBack} onPress={onAskBack} />,
     (isProgress(closing) || isTooEarlyToClose) && (
       <Button
         key="close"
-        look="filled"
+        look={isTooEarlyToClose ? 'outline' : 'filled'}
         label={texts.close}
         disabled={isTooEarlyToClose}
         isBusy={step.isBusy}
@@ -102,7 +103,7 @@ export function NextStep({ act, onAnswer, onAskBack, onSendAgain, onLeft }: Next
         ) : null}
       </Stack>
       <FailureNotice {...step} />
-      {buttons.length > 0 && <Inline wrap>{buttons}</Inline>}
+      {buttons.length > 0 && <ButtonRow>{buttons}</ButtonRow>}
       {isTooEarlyToClose && (
         <Text size="small" color="muted">
           {texts.closeLater}

@@ -93,7 +93,7 @@ export const useActTexts = defineTexts({
   urgent: ['Urgent', 'Urgent'],
   urgentHint: ['within 24 hours', 'sous 24 heures'],
 
-  due: [(moment: string) => `due ${moment}`, (moment: string) => `échéance ${moment}`],
+  due: [(moment: string) => `due ${moment}`, (moment: string) => `limite ${moment}`],
   expert: ['Expert', 'Expert'],
   requester: ['Requester', 'Requérant'],
   question: ['Question', 'Question'],

@@ -42,7 +42,7 @@ export function ChatRow(props: ChatRowProps): ReactElement {
             </Text>
             {at ? (
               <Text size="caption" color="muted" style={{ flexShrink: 0, fontVariant: ['tabular-nums'] }}>
-                {format.moment(at, now)}
+                {format.briefMoment(at, now)}
               </Text>
             ) : null}
           </Inline>

@@ -14,13 +14,18 @@ interface ColleaguePickerProps extends Pick<InputProps, 'ref'> {
   exceptIds?: string[]
   /** Any profession may take any role, but the fitting one is listed first. */
   professionFirst?: ColleagueView['profession']
+  /** For a form that goes on below: only a few contacts are suggested. */
+  isBrief?: boolean
 }
+
+const BRIEF = 4
 
 /** One's contacts until something is typed, and then every verified colleague who matches. */
 export function ColleaguePicker({
   onPick,
   exceptIds = [],
   professionFirst,
+  isBrief,
   ref,
 }: ColleaguePickerProps): ReactElement {
   const texts = useDirectoryTexts()
@@ -34,7 +39,7 @@ export function ColleaguePicker({
     <Stack gap={8}>
       <SearchField ref={ref} label={texts.search} value={typed} onChange={setTyped} />
       <PagedList
-        pages={{ ...pages, value }}
+        pages={isBrief && !q ? { ...pages, value: value?.slice(0, BRIEF), more: null } : { ...pages, value }}
         empty={
           <Text role="status" size="small" color="muted">
             {q ? texts.nobody : texts.searchAnyone}

@@ -11,15 +11,14 @@ import { useMe } from '@/data/session'
 import { useWrite } from '@/data/write'
 import { newId } from '@/platform/device'
 import { exportFile } from '@/platform/files/export-file'
-import { Button, type ButtonProps, IconButton } from '@/ui/button'
+import { IconButton } from '@/ui/button'
 import { confirm } from '@/ui/dialog'
 import { dotted, useFormat } from '@/ui/format'
-import type { Glyph } from '@/ui/icon'
+import { HeaderButton } from '@/ui/header-button'
 import { defineTexts } from '@/ui/language'
 import { FailureNotice, Notice } from '@/ui/notice'
 import { Inline, Stack } from '@/ui/stack'
 import { Text } from '@/ui/text'
-import { useWidth } from '@/ui/width'
 import { useExportTexts } from '../exports/texts'
 import { DetailsDialog } from './details-dialog'
 import { download } from './download'
@@ -93,8 +92,8 @@ export function DocumentBar({
           </Text>
         </Stack>
         <Inline gap={0} style={{ marginRight: -12 }}>
-          {isOwn && <Action icon={Share} label={texts.share} onPress={() => setDialog('share')} />}
-          <Action icon={Download} label={exportTexts.export} onPress={exportIt} />
+          {isOwn && <HeaderButton icon={Share} label={texts.share} onPress={() => setDialog('share')} />}
+          <HeaderButton icon={Download} label={exportTexts.export} onPress={exportIt} />
           <IconButton icon={Info} label={texts.details} onPress={() => setDialog('details')} />
           {isOwn && !document.shared && <IconButton icon={Trash} label={texts.delete} onPress={deleteIt} />}
         </Inline>
@@ -109,9 +108,4 @@ export function DocumentBar({
       {dialog === 'details' && <DetailsDialog document={document} onClose={() => setDialog(null)} />}
     </Stack>
   )
-}
-
-/** Shows its label where there is room. */
-function Action(props: Pick<ButtonProps, 'label' | 'onPress'> & { icon: Glyph }): ReactElement {
-  return useWidth() === 'sidebar' ? <Button look="quiet" {...props} /> : <IconButton {...props} />
 }

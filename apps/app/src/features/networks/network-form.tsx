@@ -73,6 +73,7 @@ export function NetworkForm({ onCreated }: { onCreated(networkId: string): void 
           </List>
         )}
         <ColleaguePicker
+          isBrief
           exceptIds={idsOf(members)}
           onPick={(colleague) => setMembers([...members, colleague])}
         />

@@ -2,7 +2,7 @@ import { defineTexts } from '@/ui/language'
 
 export const useOperatorTexts = defineTexts({
   professionals: ['Professionals', 'Professionnels'],
-  search: ['Search by name, ID or e-mail', 'Rechercher par nom, RPPS ou e-mail'],
+  search: ['Search by name, ID or e-mail', 'Nom, RPPS ou e-mail'],
   waiting: ['To review', 'À examiner'],
   pending: ['Pending', 'En attente'],
   verified: ['Verified', 'Vérifié'],

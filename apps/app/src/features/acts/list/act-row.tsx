@@ -46,7 +46,7 @@ export function ActRow({ act, context, ...row }: ActRowProps): ReactElement {
       icon={ACT_ICONS[act.type]}
       title={name ?? outline?.patient ?? texts[act.type]}
       subtitle={act.type === 'expertise' ? request : consultation}
-      trailing={<CourseBadge act={act} />}
+      badge={<CourseBadge act={act} />}
     />
   )
 }

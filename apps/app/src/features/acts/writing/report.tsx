@@ -86,11 +86,10 @@ function Letter({ title, about, body, author, at, children }: LetterProps): Reac
         <Stack gap={0} fill>
           <Text strong>{displayName(author)}</Text>
           <Text size="small" color="muted">
-            {dotted(
-              professions[author.profession],
-              `RPPS ${author.professionalId}`,
-              texts.signed(format.dateTime(at)),
-            )}
+            {dotted(professions[author.profession], `RPPS ${author.professionalId}`)}
+          </Text>
+          <Text size="small" color="muted">
+            {texts.signed(format.dateTime(at))}
           </Text>
         </Stack>
       </Inline>
