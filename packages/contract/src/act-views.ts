@@ -56,6 +56,7 @@ export type ActSummary = InferType<typeof actSummaryView>
 
 const auditEventView = view.shape({
   id: view.id,
+  actId: view.id,
   action: view.oneOf(ACT_AUDIT_ACTIONS),
   at: view.instant,
   /**

@@ -60,6 +60,7 @@ const horizonFields = { deliveredSeq: view.count, readSeq: view.count }
 const conversationView = view.shape({
   ...namingFields,
   lastSeq: view.count,
+  lastMessageAt: view.instant,
   participantIds: view.listOf(view.id),
   members: view.listOf(view.shape({ ...personFields, ...horizonFields, sinceSeq: view.count })),
 })

@@ -12,6 +12,7 @@ export const getAct = query(acts.get, async (ctx, { actId, opening }) => {
   // The trail was read just before this opening joined it.
   const viewed = {
     id,
+    actId: view.id,
     at,
     action: 'viewed',
     actorId: ctx.me,

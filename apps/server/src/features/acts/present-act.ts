@@ -145,6 +145,7 @@ export async function loadAct(ctx: Presenter, actId: string): Promise<LoadedAct>
     dismissed: act.role === 'requester' && act.dismissed,
     audit: act.audit.map((event) => ({
       ...event,
+      actId: act.id,
       actorId: event.actorId === GUEST_ID ? 'guest' : event.actorId,
       actor: event.actor ?? people.find((one) => one?.id === event.actorId) ?? null,
     })),

@@ -57,7 +57,7 @@ export function selectNaming(db: Database, viewer: Viewer): Conversations<Conver
 
 const selectConversation = prepared((db, values: Viewer & { conversationId: string }) =>
   selectNaming(db, values)
-    .select('lastSeq')
+    .select(['lastSeq', instant('conversations.lastMessageAt').as('lastMessageAt')])
     .select(
       jsonArrayFrom(
         db
