@@ -49,6 +49,11 @@ function monthFigures(month: string): string {
   return named.length === 1 ? String(named[0]) : month
 }
 
+/** `04/12/1970`, as `parseCalendarDate` reads it. */
+export function dayFirst(date: CalendarDate): string {
+  return date.split('-').reverse().join('/')
+}
+
 export function yearsBetween(from: CalendarDate, to: CalendarDate): number {
   const years = Number(to.slice(0, 4)) - Number(from.slice(0, 4))
   return to.slice(5) < from.slice(5) ? years - 1 : years

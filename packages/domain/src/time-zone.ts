@@ -1,4 +1,5 @@
 import { withFirstOfMonth } from './french'
+import { type Language, LOCALES } from './language'
 
 /** For a caller who names none. */
 export const USUAL_TIME_ZONE = 'Europe/Paris'
@@ -12,11 +13,11 @@ export function isTimeZone(name: string): boolean {
 }
 
 /** Without a zone, the device's own. */
-type Zoned = (instant: string, timeZone: string | undefined, language: 'en' | 'fr') => string
+type Zoned = (instant: string, timeZone: string | undefined, language: Language) => string
 
 function zoned(parts: Intl.DateTimeFormatOptions): Zoned {
   return (instant, timeZone, language) => {
-    const locale = language === 'fr' ? 'fr-FR' : 'en-GB'
+    const locale = LOCALES[language]
     const date = new Date(instant)
     const moment = new Intl.DateTimeFormat(locale, { ...parts, timeZone }).format(date)
     const zone = new Intl.DateTimeFormat(locale, { timeZoneName: 'long', timeZone })

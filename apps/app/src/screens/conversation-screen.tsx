@@ -8,6 +8,7 @@ import { useChatTexts } from '@/features/chat/texts'
 import { useThreadTexts } from '@/features/chat/thread/texts'
 import { ThreadView } from '@/features/chat/thread/thread-view'
 import { UnavailableNotice, useIsChatDown } from '@/features/chat/unavailable-notice'
+import { useMemberCount } from '@/features/networks/network-row'
 import { usePatientLine } from '@/features/patients/naming'
 import { useProfessionTexts } from '@/features/profile/texts'
 import { useStore } from '@/platform/store'
@@ -24,6 +25,7 @@ export function ConversationScreen({ route: { params } }: ScreenProps<'Conversat
 
 function ConversationPage({ conversationId, at }: Routes['Conversation']): ReactElement {
   const texts = useThreadTexts()
+  const { members } = useMemberCount()
   const chatTexts = useChatTexts()
   const professions = useProfessionTexts()
   const patientLine = usePatientLine()
@@ -41,7 +43,7 @@ function ConversationPage({ conversationId, at }: Routes['Conversation']): React
       subtitle={[
         patient && patientLine(patient),
         other && (patient ? chatTexts.withPerson(displayName(other)) : professions[other.profession]),
-        networkId && conversation && texts.members(conversation.members.length),
+        networkId && conversation && members(conversation.members.length),
       ]
         .filter(Boolean)
         .join('\n')}

@@ -1,6 +1,7 @@
 import type { CalendarDate } from '@telemed/domain/calendar-date'
+import { writeFileSize } from '@telemed/domain/documents/file-size'
 import { withFirstOfMonth } from '@telemed/domain/french'
-import type { Language } from '@telemed/domain/language'
+import { type Language, LOCALES } from '@telemed/domain/language'
 import { DAY, HOUR, type Instant, MINUTE } from '@telemed/domain/time'
 import { useLanguage } from './language'
 
@@ -26,7 +27,8 @@ export function localDate(instant: Instant): CalendarDate {
   return new Date(date.getTime() - date.getTimezoneOffset() * MINUTE).toISOString().slice(0, 10)
 }
 
-function createFormat(locale: string, units: { day: string; kB: string; MB: string }): Format {
+function createFormat(language: Language, days: string): Format {
+  const locale = LOCALES[language]
   const formatter = (options: Intl.DateTimeFormatOptions): ((text: string) => string) => {
     let format: Intl.DateTimeFormat | undefined
     return (text) => {
@@ -58,19 +60,13 @@ function createFormat(locale: string, units: { day: string; kB: string; MB: stri
       if (ms < HOUR) return `${Math.max(1, Math.floor(ms / MINUTE))} min`
       return ms < 2 * DAY
         ? `${Math.floor((ms + MINUTE) / HOUR)} h`
-        : `${Math.floor((ms + MINUTE) / DAY)} ${units.day}`
+        : `${Math.floor((ms + MINUTE) / DAY)} ${days}`
     },
-    size: (bytes) =>
-      bytes < 1024 * 1024
-        ? `${Math.ceil(bytes / 1024)} ${units.kB}`
-        : `${(bytes / 1024 / 1024).toLocaleString(locale, { maximumFractionDigits: 1 })} ${units.MB}`,
+    size: (bytes) => writeFileSize(bytes, language),
   }
 }
 
-const FORMATS: Record<Language, Format> = {
-  en: createFormat('en-GB', { day: 'days', kB: 'KB', MB: 'MB' }),
-  fr: createFormat('fr-FR', { day: 'jours', kB: 'Ko', MB: 'Mo' }),
-}
+const FORMATS: Record<Language, Format> = { en: createFormat('en', 'days'), fr: createFormat('fr', 'jours') }
 
 export function useFormat(): Format {
   return FORMATS[useLanguage()]

@@ -12,13 +12,12 @@ import { checkDatabaseIsEmpty, openBackup, restore } from '../backup/restore'
 import { verify } from '../backup/verify'
 import { backupDecrypter, backupEncrypter } from './backup-secret'
 import { withInstance, withLink } from './console'
+import { dataOption } from './data-option'
 import { reportProblems, showProgress } from './document-report'
 import { fail } from './lifecycle'
 
 function command(name: string, description: string): Command {
-  return new Command(name)
-    .description(description)
-    .option('--data <dir>', 'the data folder (default: ./data)')
+  return new Command(name).description(description).addOption(dataOption())
 }
 
 export function backupCommand(): Command {

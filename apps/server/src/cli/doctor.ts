@@ -2,6 +2,7 @@ import { Command } from 'commander'
 import { type Config, type Flags, readConfig } from '#platform/config'
 import { idleSettings } from '#platform/idle-settings'
 import { StartupError } from '#platform/startup-error'
+import { dataOption } from './data-option'
 import { checkDatabase } from './doctor/database'
 import { attempt, type Finding, failed, lineOf, noted, passed } from './doctor/finding'
 import { checkMail } from './doctor/mail'
@@ -11,7 +12,7 @@ import { checkKey, checkStore } from './doctor/store'
 export function doctorCommand(): Command {
   return new Command('doctor')
     .description('check the settings, database, store, mail server and relay')
-    .option('--data <dir>', 'the data folder (default: ./data)')
+    .addOption(dataOption())
     .option('--mail-to <address>', 'also send a test mail to this address')
     .action(doctor)
 }

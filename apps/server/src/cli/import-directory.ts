@@ -7,6 +7,7 @@ import { Command } from 'commander'
 import type { Flags } from '#platform/config'
 import { StartupError } from '#platform/startup-error'
 import { asOperator } from './console'
+import { dataOption } from './data-option'
 import { readExtract, type Tally } from './directory-extract'
 
 type ImportFlags = Flags & { allowSmaller?: true }
@@ -17,7 +18,7 @@ export function importDirectoryCommand(): Command {
   return new Command('import-directory')
     .description('replace the national directory against which registrants are checked')
     .argument('<file>', 'the extract, PS_LibreAcces_Personne_activite_….txt')
-    .option('--data <dir>', 'the data folder (default: ./data)')
+    .addOption(dataOption())
     .option('--allow-smaller', 'accept a file with far fewer entries than the directory in force')
     .action(async (path: string, flags: ImportFlags) => {
       const file = await open(path)

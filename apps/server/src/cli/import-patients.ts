@@ -17,6 +17,7 @@ import { Command, InvalidArgumentError, Option } from 'commander'
 import type { Flags } from '#platform/config'
 import { StartupError } from '#platform/startup-error'
 import { asOperator } from './console'
+import { dataOption } from './data-option'
 import { findProfessional } from './professionals'
 
 interface Options extends Flags {
@@ -42,7 +43,7 @@ export function importPatientsCommand(): Command {
     .option('--columns <list>', 'correct the mapping, as in lastName:B,phone:-', corrections)
     .option('--sheet <number>', 'the sheet to read, from 1')
     .addOption(new Option('--unknown-sex <sex>', 'import a row without a sex as this').choices(['other']))
-    .option('--data <dir>', 'the data folder (default: ./data)')
+    .addOption(dataOption())
     .addHelpText(
       'after',
       '\nExit status: 0 when nobody is left out, 2 when somebody is, 1 when it could not run.',

@@ -7,6 +7,7 @@ import { Argument, Command } from 'commander'
 import type { Flags } from '#platform/config'
 import { StartupError } from '#platform/startup-error'
 import { asOperator } from './console'
+import { dataOption } from './data-option'
 
 const REVIEWS = [
   ['verify', 'verify', 'verify a pending account'],
@@ -21,10 +22,7 @@ export function professionalsCommand(): Command {
     'list and review accounts, whether or not the server runs',
   )
   const subcommand = (name: string, description: string): Command =>
-    professionals
-      .command(name)
-      .description(description)
-      .option('--data <dir>', 'the data folder (default: ./data)')
+    professionals.command(name).description(description).addOption(dataOption())
 
   subcommand(
     'list',

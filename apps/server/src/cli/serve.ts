@@ -7,12 +7,13 @@ import { createLog } from '#platform/log'
 import { mailFolder } from '#platform/mailer'
 import { startServer } from '../server'
 import { offerConsole } from './console'
+import { dataOption } from './data-option'
 import { endOnCrash, failWhileServing, stopOnSignals } from './lifecycle'
 
 export function serveCommand(): Command {
   return new Command('serve')
     .description('run the API, the sockets and the web app')
-    .option('--data <dir>', 'the data folder (default: ./data)')
+    .addOption(dataOption())
     .option('--port <n>', 'the port (default: 4400)')
     .option('--host <address>', 'the address to listen on (default: 127.0.0.1)')
     .action(serve)

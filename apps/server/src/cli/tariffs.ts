@@ -4,6 +4,7 @@ import { parseCalendarDate } from '@telemed/domain/calendar-date'
 import { Command, InvalidArgumentError } from 'commander'
 import type { Flags } from '#platform/config'
 import { asOperator } from './console'
+import { dataOption } from './data-option'
 
 function toCents(typed: string): number {
   const [, euros, cents = ''] = typed.match(/^\s*€?\s*(\d+)(?:[.,](\d\d?))?\s*€?\s*$/) ?? []
@@ -38,7 +39,7 @@ function print({ items }: { items: Tariff[] }): void {
 export function tariffsCommand(): Command {
   const tariffs = new Command('tariffs').description('list and set the amounts that activity pages show')
   const subcommand = (name: string, description: string): Command =>
-    tariffs.command(name).description(description).option('--data <dir>', 'the data folder (default: ./data)')
+    tariffs.command(name).description(description).addOption(dataOption())
 
   subcommand('list', 'list the tariffs, with their dates').action((flags: Flags) =>
     asOperator(flags, async (client) => print(await must(client.billing.tariffs()))),

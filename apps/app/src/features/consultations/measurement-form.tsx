@@ -7,6 +7,7 @@ import {
   unusualMeasures,
   type Measurements as Values,
 } from '@telemed/domain/consultations/measurements'
+import { measuresOf, READINGS, type Reading } from '@telemed/domain/consultations/readings'
 import { type ReactElement, useState } from 'react'
 import { client } from '@/data/client'
 import type { Draft } from '@/data/drafts'
@@ -18,14 +19,7 @@ import { TextField } from '@/ui/field'
 import { FailureNotice, Notice } from '@/ui/notice'
 import { Inline, Stack } from '@/ui/stack'
 import { useCommonTexts } from '@/ui/texts'
-import {
-  measuresOf,
-  READINGS,
-  type Reading,
-  useMeasurementTexts,
-  useReadingNames,
-  useReadingText,
-} from './measurement-texts'
+import { useMeasurementTexts, useReadingNames, useReadingText } from './measurement-texts'
 
 const CELL = { flexGrow: 1, flexBasis: 150 }
 

@@ -1,9 +1,6 @@
-import { type Measure, type Measurements, SCALES } from '@telemed/domain/consultations/measurements'
+import type { Measurements } from '@telemed/domain/consultations/measurements'
+import { type Reading, writeReading } from '@telemed/domain/consultations/readings'
 import { defineTexts, useLanguage } from '@/ui/language'
-
-/** A pressure is typed and shown as one reading, which goes by its first figure's name. */
-export type Reading = Exclude<Measure, 'diastolic'>
-export const READINGS: Reading[] = ['systolic', 'pulse', 'temperature', 'oxygen', 'weight', 'pain', 'glucose']
 
 export const useReadingNames = defineTexts<Record<Reading, string>>({
   systolic: ['Blood pressure', 'Tension'],
@@ -32,18 +29,7 @@ export const useMeasurementTexts = defineTexts({
   correct: ['Correct it', 'Corriger'],
 })
 
-export function measuresOf(reading: Reading): Measure[] {
-  return reading === 'systolic' ? ['systolic', 'diastolic'] : [reading]
-}
-
-/** Writes one reading with its unit, such as "130/80 mmHg". Null if it was not taken. */
 export function useReadingText(): (reading: Reading, values: Measurements) => string | null {
   const language = useLanguage()
-  return (reading, values) => {
-    const figures = measuresOf(reading).map((measure) => values[measure])
-    if (!figures.every(Number.isFinite)) return null
-    const { unit } = SCALES[reading]
-    const written = figures.map((figure) => figure?.toLocaleString(language)).join('/')
-    return unit.startsWith('/') ? `${written}${unit}` : `${written} ${unit}`
-  }
+  return (reading, values) => writeReading(reading, values, language)
 }

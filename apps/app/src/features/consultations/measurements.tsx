@@ -3,6 +3,7 @@ import { draftKeys } from '@telemed/contract/drafts'
 import { displayName } from '@telemed/domain/accounts/professional'
 import { isBystander, whyClosed } from '@telemed/domain/acts/act'
 import { unusualMeasures } from '@telemed/domain/consultations/measurements'
+import { measuresOf, READINGS } from '@telemed/domain/consultations/readings'
 import HeartPulse from 'lucide-react-native/icons/heart-pulse'
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
 import { type ReactElement, useEffect, useState } from 'react'
@@ -17,13 +18,7 @@ import { Inline, Stack } from '@/ui/stack'
 import { Loaded } from '@/ui/states'
 import { Text } from '@/ui/text'
 import { blankReadings, MeasurementForm } from './measurement-form'
-import {
-  measuresOf,
-  READINGS,
-  useMeasurementTexts,
-  useReadingNames,
-  useReadingText,
-} from './measurement-texts'
+import { useMeasurementTexts, useReadingNames, useReadingText } from './measurement-texts'
 
 /** What was measured, the latest first, and the form for more while the act is open. */
 export function Measurements({ act }: { act: ActView }): ReactElement | null {

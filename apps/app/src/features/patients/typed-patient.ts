@@ -1,4 +1,4 @@
-import { parseCalendarDate } from '@telemed/domain/calendar-date'
+import { dayFirst, parseCalendarDate } from '@telemed/domain/calendar-date'
 import { spacedInsuranceNumber } from '@telemed/domain/patients/naming'
 import { SEXES, type Sex } from '@telemed/domain/patients/patient'
 
@@ -19,7 +19,7 @@ export function toTyped(patient: PartlyKnown | undefined): TypedPatient {
   return {
     lastName: patient?.lastName ?? '',
     firstName: patient?.firstName ?? '',
-    birthDate: patient?.birthDate?.split('-').reverse().join('/') ?? '',
+    birthDate: dayFirst(patient?.birthDate ?? ''),
     sex: SEXES.find((sex) => sex === patient?.sex),
     healthInsuranceNumber: spacedInsuranceNumber(patient?.healthInsuranceNumber ?? ''),
     phone: patient?.phone ?? '',

@@ -1,7 +1,7 @@
 import { Readable } from 'node:stream'
 import { type ActivityItem, billing } from '@telemed/contract/billing'
 import { frenchAmount } from '@telemed/domain/billing/tariffs'
-import type { CalendarDate } from '@telemed/domain/calendar-date'
+import { dayFirst } from '@telemed/domain/calendar-date'
 import { spacedInsuranceNumber } from '@telemed/domain/patients/naming'
 import { recordAudit } from '#core/audit'
 import { staged } from '#core/route'
@@ -56,8 +56,6 @@ const WORDS = {
 
 /** What a spreadsheet would run, in its plain and its full-width forms. */
 const FORMULA = /^[=+\-@\t\r＝＋－＠]/
-
-const dayFirst = (date: CalendarDate): string => date.split('-').reverse().join('/')
 
 function rowOf(item: ActivityItem, words: (typeof WORDS)['en']): string[] {
   const { date, patient, role, type, code, cents, billed, cap } = item

@@ -4,12 +4,12 @@ import { displayName } from '@telemed/domain/accounts/professional'
 import { attendsConsultation, whyClosed } from '@telemed/domain/acts/act'
 import { jsonObjectFrom } from 'kysely/helpers/postgres'
 import { type ActRow, lockAct, seesCase, visibleActs } from '#core/access/acts'
+import { loadIdentity } from '#core/people'
 import { checkIsRetry, found, invalid, Refused, refuseIf } from '#core/refusal'
 import { command, query } from '#core/route'
 import { ROOMS_SWEEP } from '#core/sweeps'
 import type { Reader, Tx } from '#core/transaction'
 import { attachedDocumentIds, shareToAct } from '#features/acts/attach-documents'
-import { signingIdentity } from '#features/acts/signature'
 import type { Tables } from '#platform/database/tables'
 
 const MAX_MESSAGES_A_CALL = 1000
@@ -83,7 +83,7 @@ export const sendMessage = command(calls.send, async (tx, { actId, id, body, doc
   refuseIf(whyClosed(act, tx.now) ?? (act.status === 'in_progress' ? null : 'not_started'))
 
   if (documentId) await shareToAct(tx, act, await attachedDocumentIds(tx, actId), [documentId])
-  const authorName = displayName(await signingIdentity(tx))
+  const authorName = displayName(await loadIdentity(tx.db, tx.me))
   await postMessage(tx, act, { id, authorId: tx.me, authorName, body: body ?? '', documentId })
   return {}
 })

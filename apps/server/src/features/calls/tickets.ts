@@ -7,11 +7,11 @@ import { whyNotEnter } from '@telemed/domain/consultations/invitation'
 import { joinCall } from '@telemed/domain/consultations/join'
 import { after, HOUR, type Instant, MINUTE } from '@telemed/domain/time'
 import { lockAct } from '#core/access/acts'
+import { loadIdentity } from '#core/people'
 import { enforceLimit, type RateLimit } from '#core/rate-limit'
 import { allowed, refuseIf } from '#core/refusal'
 import { staged } from '#core/route'
 import type { Services } from '#core/services'
-import { signingIdentity } from '#features/acts/signature'
 import type { Config } from '#platform/config'
 import type { Holder } from '#platform/database/tables/consultations'
 import { newToken, sha256 } from '#platform/secrets'
@@ -66,7 +66,7 @@ export const professionalTicket = staged(calls.ticket, async (ctx, { actId }) =>
     const { act, actor } = await lockAct(tx, actId)
     allowed(joinCall(act, actor, tx.now))
     const role = actor.role === 'nurse' ? 'nurse' : 'requester'
-    return { key: tx.session.id, accountId: tx.me, role, name: displayName(await signingIdentity(tx)) }
+    return { key: tx.session.id, accountId: tx.me, role, name: displayName(await loadIdentity(tx.db, tx.me)) }
   })
   return issueTicket(ctx.services, actId, holder)
 })

@@ -1,10 +1,6 @@
 import { defineTexts } from '@/ui/language'
 
 export const useThreadTexts = defineTexts({
-  members: [
-    (count: number) => `${count} member${count > 1 ? 's' : ''}`,
-    (count: number) => `${count} membre${count > 1 ? 's' : ''}`,
-  ],
   openAct: ['Open the act', 'Ouvrir l’acte'],
   openNetwork: ['Open the network', 'Ouvrir le réseau'],
   today: ['Today', 'Aujourd’hui'],

@@ -1,8 +1,8 @@
 import type { Observation, Quantity } from '@medplum/fhirtypes'
 import type { MeasurementView } from '@telemed/contract/acts'
 import { type Measure, SCALES } from '@telemed/domain/consultations/measurements'
+import { READINGS } from '@telemed/domain/consultations/readings'
 import type { Reader } from '../letters/reader'
-import { READINGS } from '../letters/wording'
 import type { SignedAct } from '../signed-act'
 import { coded, hl7, LOINC, partId, refer, referToPerson } from './elements'
 

@@ -1,16 +1,17 @@
 /** What the letter of an act and the summary of a file share. */
-import type { ActView, MeasurementView } from '@telemed/contract/acts'
+
+import type { ActView } from '@telemed/contract/acts'
 import type { DocumentSummary } from '@telemed/contract/documents'
 import { displayName, type Identity } from '@telemed/domain/accounts/professional'
 import { reasonInWords } from '@telemed/domain/acts/closing-reason'
-import { SCALES } from '@telemed/domain/consultations/measurements'
+import { READINGS, writeReading } from '@telemed/domain/consultations/readings'
+import { writeFileSize } from '@telemed/domain/documents/file-size'
 import { patientName, spacedInsuranceNumber } from '@telemed/domain/patients/naming'
 import type { PatientIdentity } from '@telemed/domain/patients/patient'
 import type { Instant } from '@telemed/domain/time'
 import type { Block, Fact, Letter } from '../pdf/letter'
 import { callTimes } from '../signed-act'
 import type { Reader } from './reader'
-import { READINGS } from './wording'
 
 /** A name in Arabic or Hebrew would otherwise draw the figures beside it into its own order. */
 export const isolated = (text: string): string => `\u2068${text}\u2069`
@@ -82,20 +83,11 @@ export function measurementBlocks({ measurements }: ActView, reader: Reader): Bl
     { kind: 'caption', text: dotted(reader.moment(taken.takenAt), nameOf(taken.author)) },
     {
       kind: 'facts',
-      facts: facts(READINGS.map((one) => [reader.words.readings[one], reading(taken, one, reader)])),
+      facts: facts(
+        READINGS.map((one) => [reader.words.readings[one], writeReading(one, taken, reader.language)]),
+      ),
     },
   ])
-}
-
-function reading(
-  taken: MeasurementView,
-  measure: (typeof READINGS)[number],
-  { number }: Reader,
-): string | null {
-  if (taken[measure] === null) return null
-  const figures = measure === 'systolic' ? [taken.systolic, taken.diastolic] : [taken[measure]]
-  const { unit } = SCALES[measure]
-  return `${figures.map((figure) => number(Number(figure))).join('/')}${unit.startsWith('/') ? '' : ' '}${unit}`
 }
 
 export function addendumBlocks({ addenda }: ActView, reader: Reader, kind: 'heading' | 'caption'): Block[] {
@@ -130,15 +122,10 @@ export function courseFacts(act: ActView, { words, moment, language }: Reader): 
   ])
 }
 
-export function documentLine(document: DocumentSummary, { words, number, moment }: Reader): string {
-  const kB = document.sizeBytes / 1024
-  const size =
-    kB < 1024
-      ? `${Math.ceil(kB)} ${words.sizes.kB}`
-      : `${number(Math.round(kB / 102.4) / 10)} ${words.sizes.MB}`
+export function documentLine(document: DocumentSummary, { words, language, moment }: Reader): string {
   return dotted(
     document.fromPatient ? words.patient : nameOf(document.owner),
     moment(document.uploadedAt),
-    size,
+    writeFileSize(document.sizeBytes, language),
   )
 }

@@ -1,7 +1,7 @@
 import type { Identity } from '@telemed/domain/accounts/professional'
 import type { CalendarDate } from '@telemed/domain/calendar-date'
 import { withFirstOfMonth } from '@telemed/domain/french'
-import type { Language } from '@telemed/domain/language'
+import { type Language, LOCALES } from '@telemed/domain/language'
 import type { Instant } from '@telemed/domain/time'
 import { USUAL_TIME_ZONE } from '@telemed/domain/time-zone'
 import { person } from '#core/people'
@@ -21,10 +21,7 @@ export interface Reader {
   moment(instant: Instant): string
   /** The day of an instant, in the reader's zone. */
   day(instant: Instant): string
-  number(value: number): string
 }
-
-const LOCALES: Record<Language, string> = { en: 'en-GB', fr: 'fr-FR' }
 
 export function createReader(
   known: Pick<Reader, 'person' | 'now' | 'origin' | 'language'>,
@@ -45,7 +42,6 @@ export function createReader(
     date: (date) => write(dates, date),
     day: (instant) => write(days, instant),
     moment: (instant) => write(moments, instant).replace(/ (GMT|UTC)(\+0$)?/, '\u00a0UTC'),
-    number: (value) => value.toLocaleString(locale, { maximumFractionDigits: 20 }),
   }
 }
 

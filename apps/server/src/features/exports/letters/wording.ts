@@ -1,9 +1,5 @@
-import { MEASURES } from '@telemed/domain/consultations/measurements'
 import { de } from '@telemed/domain/french'
 import type { Language } from '@telemed/domain/language'
-
-/** A pressure is one reading, which goes by its first figure's name. */
-export const READINGS = MEASURES.filter((measure) => measure !== 'diastolic')
 
 const en = {
   types: {
@@ -96,7 +92,6 @@ const en = {
       : `Call dropped after ${seconds} s without a connection`,
   documents: 'Documents',
   none: 'None',
-  sizes: { kB: 'KB', MB: 'MB' },
   exported: (who: string, when: string) => `Exported from Telemed by ${who} on ${when}`,
   page: ['Page', 'of'] as [string, string],
   file: 'Patient file',
@@ -209,7 +204,6 @@ const fr: Wording = {
       : `Appel coupé après ${seconds} s sans connexion`,
   documents: 'Documents',
   none: 'Aucun',
-  sizes: { kB: 'Ko', MB: 'Mo' },
   exported: (who, when) => `Exporté de Telemed par ${who} le ${when}`,
   page: ['Page', 'sur'],
   file: 'Dossier du patient',
