@@ -64,6 +64,8 @@ const FEATURES: Feature[] = [
 
 /** Requests still unfinished this long after a stop are cut. */
 const DRAIN_MS = 10_000
+/** Past Node's 511, a returning crowd's connections are dropped and tried again seconds later. The system may cap it. */
+const BACKLOG = 16_384
 
 export interface ServerOptions {
   config: Config
@@ -149,7 +151,7 @@ async function serveFrom(engine: Engine, options: ServerOptions): Promise<Server
     },
   }
   const app = await createApp(services, console, features)
-  await app.listen({ host: config.host, port }).catch((error: NodeJS.ErrnoException) => {
+  await app.listen({ host: config.host, port, backlog: BACKLOG }).catch((error: NodeJS.ErrnoException) => {
     const cause = error.code === 'EADDRINUSE' ? 'it is in use. Choose another with --port' : error.code
     throw new StartupError(`Cannot listen on ${config.host} port ${port}: ${cause}.`)
   })

@@ -5,6 +5,7 @@ import { type Flags, readConfig } from '#platform/config'
 import { idleSettings } from '#platform/idle-settings'
 import { createLog } from '#platform/log'
 import { mailFolder } from '#platform/mailer'
+import { keepHeapSmall } from '#platform/memory'
 import { startServer } from '../server'
 import { offerConsole } from './console'
 import { dataOption } from './data-option'
@@ -20,6 +21,7 @@ export function serveCommand(): Command {
 }
 
 async function serve(flags: Flags): Promise<void> {
+  keepHeapSmall()
   const config = readConfig(flags, process.env, { serving: true })
   console.log(
     `Opening ${config.databaseUrl ? 'PostgreSQL' : 'the embedded database'}, with data in ${config.dataDir}`,

@@ -9,6 +9,7 @@ import { MINUTE } from '@telemed/domain/time'
 import { type FastifyError, type FastifyInstance, fastify } from 'fastify'
 import { VERSION } from '#platform/installation'
 import type { Feature } from '../feature'
+import { handshakeTurn } from '../realtime/catch-up'
 import { serveSocket } from '../realtime/socket'
 import { socketRoutes } from '../realtime/socket-calls'
 import { Refused } from '../refusal'
@@ -69,7 +70,9 @@ export async function createApp(
     {
       websocket: true,
       async onRequest(request) {
-        request.session = admit(await sessionOf(services, request, request.query.account), 'signedIn')
+        const endTurn = await handshakeTurn(services)
+        const session = await sessionOf(services, request, request.query.account).finally(endTurn)
+        request.session = admit(session, 'signedIn')
         if (request.session.standing === 'suspended') throw new Refused('suspended')
       },
     },

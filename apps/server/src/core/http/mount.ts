@@ -3,6 +3,7 @@ import { type Instant, msBetween, SECOND } from '@telemed/domain/time'
 import contentDisposition from 'content-disposition'
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify'
 import { findGuest, type Guest } from '../access/guests'
+import { catchUpTurn } from '../realtime/catch-up'
 import { Refused, valid } from '../refusal'
 import type { Download, Route } from '../route'
 import type { Services } from '../services'
@@ -19,7 +20,7 @@ declare module 'fastify' {
   }
 }
 
-/** A body can take minutes to arrive, and a sign-out or a suspension must not wait for it. */
+/** A body can take minutes to arrive, and a turn seconds to come. A sign-out or a suspension must not wait for them. */
 const ADMISSION_HOLDS_MS = SECOND
 
 /** The command line, which acts as an operator with a token that only this machine's owner can read. */
@@ -43,6 +44,18 @@ export function mountRoute(app: FastifyInstance, services: Services, console: Co
     const isConsole = (callers === 'operator' || endpoint.console) && bearerToken(request) === console.token
     request.session = isConsole ? console.session : admit(await sessionOf(services, request), callers)
   }
+
+  async function answer(request: FastifyRequest, reply: FastifyReply, hasWaited: boolean): Promise<unknown> {
+    if (hasWaited && msBetween(request.admittedAt, services.clock.now()) > ADMISSION_HOLDS_MS)
+      await admitCaller(request)
+    const raw = rawInput(endpoint, request)
+    const input = valid(schemaFor(endpoint, raw), raw)
+    const exchange = exchangeOf(services.config, request, reply)
+    const value = await route.handle(services, request, input, exchange)
+    if (endpoint.upload) return inSlicesIfLong(reply, value as object)
+    return endpoint.output === 'file' ? sendFile(reply, value as Download) : value
+  }
+
   app.route({
     method: endpoint.method,
     url: endpoint.path,
@@ -55,15 +68,10 @@ export function mountRoute(app: FastifyInstance, services: Services, console: Co
     },
     async handler(request, reply) {
       if (endpoint.upload) request.body = await receiveUpload(services, request, reply)
-      const isLate =
-        request.body !== undefined && msBetween(request.admittedAt, services.clock.now()) > ADMISSION_HOLDS_MS
-      if (isLate) await admitCaller(request)
-      const raw = rawInput(endpoint, request)
-      const input = valid(schemaFor(endpoint, raw), raw)
-      const exchange = exchangeOf(services.config, request, reply)
-      const answer = await route.handle(services, request, input, exchange)
-      if (endpoint.upload) return inSlicesIfLong(reply, answer as object)
-      return endpoint.output === 'file' ? sendFile(reply, answer as Download) : answer
+      const turn = catchUpTurn(services, endpoint, request.session)
+      if (!turn) return answer(request, reply, request.body !== undefined)
+      const endTurn = await turn
+      return answer(request, reply, true).finally(endTurn)
     },
   })
 }

@@ -5,6 +5,7 @@ import { pipeline, type Readable } from 'node:stream'
 import { finished } from 'node:stream/promises'
 import { MAX_DOCUMENT_BYTES } from '@telemed/domain/documents/file-rules'
 import type { FastifyReply, FastifyRequest } from 'fastify'
+import { Allotment } from '#platform/allotment'
 import { Refused } from '../refusal'
 import { perServer, type Services } from '../services'
 
@@ -12,36 +13,14 @@ import { perServer, type Services } from '../services'
 const LARGE_BYTES = 512 * 1024
 const CIPHER = 'aes-256-ctr'
 
-/** Room in memory for one file of the largest size, or several smaller ones, given in order of asking. */
-class Room {
-  private free = MAX_DOCUMENT_BYTES
-  private readonly waiting: { bytes: number; enter(): void }[] = []
-
-  fits(bytes: number): boolean {
-    return bytes <= this.free
-  }
-
-  async hold(bytes: number, until: Promise<unknown>): Promise<void> {
-    await new Promise<void>((enter) => {
-      this.waiting.push({ bytes, enter })
-      this.admit()
-    })
-    void until.then(() => {
-      this.free += bytes
-      this.admit()
-    })
-  }
-
-  private admit(): void {
-    for (let [next] = this.waiting; next && this.fits(next.bytes); [next] = this.waiting) {
-      this.free -= next.bytes
-      this.waiting.shift()?.enter()
-    }
-  }
-}
-
-/** Two, so that a file which has arrived never waits for one that is still on a slow link. */
-const roomsOf = perServer(() => ({ arriving: new Room(), arrived: new Room() }))
+/**
+ * Each holds one file of the largest size, or several smaller ones. There are two, so that a file which has
+ * arrived never waits for one that is still on a slow link.
+ */
+const roomsOf = perServer(() => ({
+  arriving: new Allotment(MAX_DOCUMENT_BYTES),
+  arrived: new Allotment(MAX_DOCUMENT_BYTES),
+}))
 
 /**
  * Reads a request's file into memory that it shares with nothing, so that it can be handed to a worker. One that
@@ -58,8 +37,8 @@ export async function receiveUpload(
 
   const { arriving, arrived } = roomsOf(services)
   const answered = finished(reply.raw).catch(() => {})
-  if (arriving.fits(declared)) {
-    await arriving.hold(declared, answered)
+  if (arriving.has(declared)) {
+    void answered.then(await arriving.borrow(declared))
     return gather(chunksOf(raw), declared)
   }
 
@@ -75,7 +54,7 @@ export async function receiveUpload(
     const cipher = createCipheriv(CIPHER, key, iv)
     for await (const chunk of chunksOf(raw)) await file.appendFile(cipher.update(chunk))
     const { size } = await file.stat()
-    await arrived.hold(size, answered)
+    void answered.then(await arrived.borrow(size))
     if (raw.socket.destroyed) throw cutShort()
     return await gather(
       pipeline(file.createReadStream({ start: 0 }), createDecipheriv(CIPHER, key, iv), () => {}),

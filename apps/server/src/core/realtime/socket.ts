@@ -6,6 +6,7 @@ import { Refused } from '../refusal'
 import type { Services } from '../services'
 import { liveSessions, type Session } from '../sessions'
 import type { Sweep } from '../sweeps'
+import { beginCatchUp } from './catch-up'
 import { openLink, type RawFrame } from './link'
 import { answerCall, type SocketRoutes } from './socket-calls'
 
@@ -28,23 +29,23 @@ export function serveSocket(
   }
   const link = openLink(socket, services.clock, answer, wire)
   socket.on('close', services.hub.add({ session, send: link.send, close: (code) => socket.close(code) }))
+  beginCatchUp(services, session)
   link.send('{"type":"ready"}')
 }
+
+/** Few enough that other requests pass between two statements. */
+const SESSIONS_AT_ONCE = 500
 
 /** Catches what no publication announces: a session that ran out, or ended just as its socket opened. */
 export const socketSweep: Sweep = {
   name: 'sockets',
   everyMs: 3 * SECOND,
   async run({ db, clock, hub, config }) {
-    const connections = hub.connections()
-    if (connections.length === 0) return
-
-    const rows = await liveSessions(
-      { db, now: clock.now() },
-      connections.map(({ session }) => session.id),
-      config,
-    )
-    const live = new Set(rows.map(({ id }) => id))
-    for (const { session, close } of connections) if (!live.has(session.id)) close(CLOSE_CODES.revoked)
+    for (const unchecked = hub.connections(); unchecked.length > 0; ) {
+      const connections = unchecked.splice(0, SESSIONS_AT_ONCE)
+      const ids = connections.map(({ session }) => session.id)
+      const live = new Set((await liveSessions({ db, now: clock.now() }, ids, config)).map(({ id }) => id))
+      for (const { session, close } of connections) if (!live.has(session.id)) close(CLOSE_CODES.revoked)
+    }
   },
 }
