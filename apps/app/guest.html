@@ -7,6 +7,7 @@
     <link rel="icon" href="/icon.svg">
     <title>Telemed</title>
     <script defer src="guest.ts"></script>
+    <script async src="/warm-up.js"></script>
     <style>
       html,
       body,

@@ -89,7 +89,9 @@ for (const [device, store] of Object.entries(DEVICES)) {
     const { cacheStorage } = await browserStores(page)
     const cached = cacheStorage.match(/^http:\/\/localhost\S+$/gm).map((url) => new URL(url).pathname)
     expect(cached).toContain('/index.html')
-    expect(cached.filter((path) => !/^\/(assets\/|[\w-]+\.(html|svg|css)$)/.test(path))).toEqual([])
+    expect(cached.filter((path) => !/^\/(assets\/|warm-up\.js$|[\w-]+\.(html|svg|css)$)/.test(path))).toEqual(
+      [],
+    )
 
     await button(page, 'Profile').click()
     await button(page, 'Sign out').click()

@@ -6,6 +6,7 @@
     <meta name="color-scheme" content="light dark">
     <link rel="icon" href="/icon.svg">
     <title>Telemed</title>
+    <script async src="/warm-up.js"></script>
     <style>
       :root {
         --focus: #0a6468;
@@ -33,6 +34,11 @@
       #root {
         display: flex;
       }
+      #root > p {
+        margin: auto;
+        font: 600 22px system-ui, sans-serif;
+        color: var(--focus);
+      }
       :focus-visible {
         outline: 2px solid var(--focus);
         outline-offset: 2px;
@@ -55,6 +61,6 @@
   </head>
   <body>
     <noscript>Telemed needs JavaScript. Telemed a besoin de JavaScript.</noscript>
-    <div id="root"></div>
+    <div id="root"><p>Telemed…</p></div>
   </body>
 </html>

@@ -1,4 +1,4 @@
-import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query'
+import { keepPreviousData, type QueryKey, useInfiniteQuery, useQuery } from '@tanstack/react-query'
 import type { Call } from '@telemed/client/client'
 import { type Failure, type FailureCode, RequestFailed, type Result } from '@telemed/client/result'
 import type { Endpoint, Input, Output } from '@telemed/contract/endpoint'
@@ -69,18 +69,37 @@ export function useRead<E extends Endpoint>(call: Reader<E>, input: Input<E>): R
     : { ...state, value: data as Output<E> | undefined }
 }
 
+type Page<E extends Endpoint> = { items: ItemOf<E>[]; next: string | null } | Loss
+
+interface PagesQuery<E extends Endpoint> {
+  queryKey: QueryKey
+  queryFn(context: { pageParam: string | null }): Promise<Page<E>>
+  initialPageParam: string | null
+  getNextPageParam(page: Page<E>): string | null
+}
+
+function pagesQuery<E extends Endpoint>(call: Reader<E>, input: Input<E>): PagesQuery<E> {
+  return {
+    queryKey: keyOf(call.endpoint, input),
+    queryFn: ({ pageParam }) => fetchValue(call, { ...input, after: pageParam }),
+    initialPageParam: null,
+    getNextPageParam: (page) => (isLoss(page) ? null : page.next),
+  }
+}
+
+/** Starts to read a list whose page is about to be drawn. */
+export function readAhead<E extends Endpoint>(call: Reader<E>, input: Input<E>): void {
+  void queryClient.prefetchInfiniteQuery(pagesQuery(call, input))
+}
+
 /** Reads a list page by page. While a search is typed, the last results stay. */
 export function usePages<E extends Endpoint>(call: Reader<E>, input: Input<E>): Pages<ItemOf<E>> {
   const query = useInfiniteQuery({
-    queryKey: keyOf(call.endpoint, input),
-    queryFn: ({ pageParam }) =>
-      fetchValue<{ items: ItemOf<E>[]; next: string | null }>(call, { ...input, after: pageParam }),
-    initialPageParam: null as string | null,
-    getNextPageParam: (page) => (isLoss(page) ? null : page.next),
+    ...pagesQuery(call, input),
     ...('q' in input && { placeholderData: keepPreviousData }),
     ...(input.q && { gcTime: 0 }),
   })
-  const pages = query.data?.pages
+  const pages = query.data?.pages as Page<E>[] | undefined
   const isOffline = useIsOffline()
   return {
     value: isLoss(pages?.[0]) ? null : pages?.flatMap((page) => (isLoss(page) ? [] : page.items)),

@@ -7,6 +7,7 @@ import { watchConnection } from '@/data/offline'
 import { queryClient } from '@/data/query-client'
 import { SignedInContext, sessionState, startSession } from '@/data/session'
 import { storeQueries } from '@/data/stored-queries'
+import { readHomeAhead } from '@/features/acts/use-home'
 import { DemoBanner } from '@/features/demo/demo-banner'
 import { recallForm } from '@/features/guest/memory'
 import { openGuestPage } from '@/platform/navigation/guest-door'
@@ -44,6 +45,13 @@ sessionState.subscribe(() => {
   lastAccountId = state.session.accountId
 })
 storeQueries()
+// Home's answers then travel while the first page is drawn.
+const stopReadingAhead = sessionState.subscribe(() => {
+  stopReadingAhead()
+  const state = sessionState.get()
+  const session = state.phase === 'signedIn' ? state.session : null
+  if (session?.professional?.status === 'verified' && !session.mustSetUpFactor) readHomeAhead()
+})
 
 function connect(): void {
   watchConnection()

@@ -1,4 +1,4 @@
-import { Children, type ReactElement, type ReactNode } from 'react'
+import { Children, type ReactElement, type ReactNode, useDeferredValue } from 'react'
 import { View } from 'react-native'
 import { type Glyph, Icon } from './icon'
 import { Inline, Stack } from './stack'
@@ -6,9 +6,13 @@ import { Text } from './text'
 import { RADIUS, ROW_HEIGHT, useColors } from './tokens'
 import { Touchable } from './touchable'
 
+/** About a phone's height. A new list draws these first, and the others just after. */
+const FIRST_ROWS = 8
+
 /** Rows in one frame, parted by hairlines. */
 export function List({ children }: { children: ReactNode }): ReactElement {
   const { surface, divider } = useColors()
+  const shown = useDeferredValue(Number.POSITIVE_INFINITY, FIRST_ROWS)
   return (
     <View
       role="list"
@@ -20,7 +24,7 @@ export function List({ children }: { children: ReactNode }): ReactElement {
         overflow: 'hidden',
       }}
     >
-      {(Children.toArray(children) as ReactElement[]).map((row, index) => (
+      {(Children.toArray(children) as ReactElement[]).slice(0, shown).map((row, index) => (
         <View
           key={row.key}
           role="listitem"

@@ -2,7 +2,7 @@ import type { ActSummary } from '@telemed/contract/acts'
 import { useEffect, useRef } from 'react'
 import { client } from '@/data/client'
 import { serverNow, useNow } from '@/data/clock'
-import { type Pages, usePages } from '@/data/read'
+import { type Pages, readAhead, usePages } from '@/data/read'
 import { localDate } from '@/ui/format'
 import { endOfDay } from '@/ui/wall-time'
 
@@ -12,6 +12,10 @@ const readHome = Object.assign(
     client.home.get({ ...input, until: endOfDay(serverNow()), today: localDate(serverNow()) }),
   client.home.get,
 )
+
+export function readHomeAhead(): void {
+  for (const group of ['todo', 'waiting'] as const) readAhead(readHome, { group })
+}
 
 /** One of Home's two lists, for the viewer's day. It is read again at midnight. */
 export function useHome(group: 'todo' | 'waiting'): Pages<ActSummary> {
