@@ -64,6 +64,23 @@ test('a signed opinion cannot be edited, and both sides add to it', async ({ cli
   expect((await must(gp.acts.get({ actId }))).addenda.map(({ body }) => body)).toEqual(addenda)
 })
 
+test('an expert finds an earlier act by its patient', async ({ clinic, visit }) => {
+  const [gp, ana] = await clinic.verified('paul', 'ana')
+  const { id: patientId } = await clinic.patient(gp, { lastName: 'Lebœuf' })
+  const { actId } = await clinic.expertise({ from: gp, to: ana, patientId })
+  await clinic.expertise({ from: gp, to: ana })
+  const page = await visit(ana, '/acts')
+  const rows = page.getByRole('main').getByRole('button', { name: /Opinion for.* · \d/ })
+  await expect(rows).toHaveCount(2)
+
+  await page.getByRole('searchbox').fill('leboeuf z')
+  await expect(text(page, 'No act matches')).toBeVisible()
+  await page.getByRole('searchbox').fill('leboeuf')
+  await expect(rows).toHaveText([/^LEBŒUF/])
+  await rows.click()
+  await expect(page).toHaveURL(`/acts/${actId}`)
+})
+
 test('the inbox counts what is unread, and opens what it is about', async ({ clinic, visit }) => {
   const [gp, ana] = await clinic.verified('paul', 'ana')
   for (const lastName of ['Martin', 'Petit', 'Roux'])

@@ -113,6 +113,14 @@ export const acts = {
     input: object({ patientId: optional(id), after: cursor }),
     output: view.pageOf(actSummaryView),
   }),
+  search: endpoint({
+    method: 'POST',
+    path: '/api/acts/search',
+    summary: 'Search the acts that you take part in by the patient’s name or birth date, newest first',
+    callers: 'verified',
+    input: object({ q: line(100), after: cursor }),
+    output: view.pageOf(actSummaryView),
+  }),
   overlaps: endpoint({
     method: 'POST',
     path: '/api/acts/overlaps',

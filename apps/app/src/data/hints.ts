@@ -11,11 +11,13 @@ const AFFECTED: Record<Hint['kind'], (id: string | undefined) => unknown[][]> = 
     keyOf(acts.get, { actId }),
     keyOf(calls.messages, { actId }),
     keyOf(acts.overlaps),
-    ...[home.get, acts.list, documents.get, documents.list, notifications.list].map((one) => keyOf(one)),
+    ...[home.get, acts.list, acts.search, documents.get, documents.list, notifications.list].map((one) =>
+      keyOf(one),
+    ),
   ],
   patient: (patientId) => [
     keyOf(patients.get, { patientId }),
-    ...[patients.search, home.get, acts.list, acts.get].map((one) => keyOf(one)),
+    ...[patients.search, home.get, acts.list, acts.search, acts.get].map((one) => keyOf(one)),
   ],
   document: (documentId) => [keyOf(documents.get, { documentId }), keyOf(documents.list)],
   notifications: () => [keyOf(notifications.list), keyOf(notifications.unread)],

@@ -18,7 +18,7 @@ import { dismiss } from './dismiss-act'
 import { finish, followUpSweep } from './follow-up'
 import { getAct } from './get-act'
 import { ask, reply } from './inquiries'
-import { listActs } from './list-acts'
+import { listActs, searchActs } from './list-acts'
 import { deadlineSweep } from './sweeps/deadline-sweep'
 import { expirySweep } from './sweeps/expiry-sweep'
 import { unanswerableSweep } from './sweeps/unanswerable-sweep'
@@ -27,6 +27,7 @@ export const actsFeature: Feature = {
   routes: [
     create,
     listActs,
+    searchActs,
     getAct,
     accept,
     decline,

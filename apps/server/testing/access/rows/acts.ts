@@ -18,6 +18,7 @@ export const rows: Rows = {
     }),
   ],
   'acts.list': [VERIFIED, patient],
+  'acts.search': [VERIFIED, () => ({ q: 'bernard' })],
   'acts.get': [BOTH_SIDES, act],
   'acts.accept': [EXPERT, act],
   'acts.decline': [EXPERT, ({ actId }) => ({ actId, reason: 'Away' })],
