@@ -1,4 +1,5 @@
 import { createRequire } from 'node:module'
+import vm from 'node:vm'
 import ReactNativeEnvironment from '@react-native/jest-preset/jest/react-native-env.js'
 import initSqlJs from 'sql.js'
 import { register } from 'tsx/esm/api'
@@ -25,6 +26,14 @@ async function loadHost() {
 
 /** The server runs out here, in plain Node, so that the tests' own realm can be as bare as a phone's. */
 export default class PhoneEnvironment extends ReactNativeEnvironment {
+  constructor(...settings) {
+    // In Jest's kind of realm, each mention of a global such as `Object` is a call into Node.
+    const { createContext } = vm
+    vm.createContext = () => createContext(vm.constants.DONT_CONTEXTIFY)
+    super(...settings)
+    vm.createContext = createContext
+  }
+
   async setup() {
     await super.setup()
     host ??= await loadHost()

@@ -7,8 +7,7 @@ const SCRIPTS = '\\.[jt]sx?$'
 function project(platform) {
   const { watchPlugins, snapshotResolver, ...preset } = require(`jest-expo/${platform}/jest-preset`)
   const [, { caller }] = preset.transform[SCRIPTS]
-  // Metro turns `import()` into its own loader, which Jest lacks.
-  const babel = { caller, presets: ['babel-preset-expo'], plugins: ['dynamic-import-node'], babelrc: false }
+
   return {
     ...preset,
     rootDir: ROOT,
@@ -17,7 +16,7 @@ function project(platform) {
     testEnvironment: join(__dirname, 'environment.mjs'),
     setupFilesAfterEnv: [join(__dirname, 'setup.ts')],
     cacheDirectory: join(ROOT, 'node_modules/.cache/jest'),
-    transform: { ...preset.transform, [SCRIPTS]: ['babel-jest', babel] },
+    transform: { ...preset.transform, [SCRIPTS]: [join(__dirname, 'transformer.cjs'), { caller }] },
     transformIgnorePatterns: [
       ...preset.transformIgnorePatterns.map((pattern) => pattern.replace('(?!(', '(?!(escape-goat|')),
       // Already compiled.
@@ -37,8 +36,6 @@ module.exports = {
   globalSetup: join(__dirname, 'global-setup.mjs'),
   globalTeardown: join(__dirname, 'global-teardown.mjs'),
   maxWorkers: Math.min(availableParallelism(), 4),
-  // Also keeps a single worker out of Jest's own process, which a test's leftover handle would hold open.
-  workerIdleMemoryLimit: '2GB',
   // The first test of a run also waits for Babel to go through the app and React Native.
   testTimeout: 300_000,
 }

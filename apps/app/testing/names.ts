@@ -8,8 +8,9 @@ function spokenWords(view: ReactTestInstance | string): string {
 
 /** What would keep someone with a screen reader, or with large text, from using this view. */
 export function barrierOf(view: ReactTestInstance): string | false {
-  const { type, props } = view
+  const { type } = view
   if (typeof type !== 'string') return false
+  const { props } = view
   if (props.allowFontScaling === false) return 'Text that does not scale'
   const isPressable = props.onClick && props.accessible
   if (isPressable && !props.role && !props.accessibilityRole) return 'A control without a role'

@@ -28,5 +28,12 @@ export async function closeApp(): Promise<void> {
   } finally {
     dropConnections()
     stopTimers()
+    hideLazyGlobals()
   }
+}
+
+/** Jest reads every listed global when it resets modules, which would load those that the app never used. */
+function hideLazyGlobals(): void {
+  for (const [name, { get, configurable }] of Object.entries(Object.getOwnPropertyDescriptors(globalThis)))
+    if (get && configurable) Object.defineProperty(globalThis, name, { enumerable: false })
 }

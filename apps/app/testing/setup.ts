@@ -16,6 +16,9 @@ for (const file of readdirSync(join(__dirname, 'replaced')))
 
 resembleHermes()
 
+// React records a stack for each element, and Jest would have it hold 100 frames.
+Error.stackTraceLimit = 10
+
 const complaints = new Set<string>()
 console.error = (...parts) => {
   // The app answers to a real server and real timers, which no `act` could enclose.

@@ -2,7 +2,7 @@ import { setTimeout as pause } from 'node:timers/promises'
 import { jest } from '@jest/globals'
 import { screen, userEvent, within } from '@testing-library/react-native'
 import type { ReactTestInstance } from 'react-test-renderer'
-import { checkViews, layOut, openModals } from './views'
+import { allViews, checkViews, layOut, openModals } from './views'
 
 type Name = string | RegExp
 
@@ -15,8 +15,9 @@ export async function eventually<Value>(check: () => Value): Promise<Awaited<Val
   const failure = new Error()
   for (let tries = 1; ; tries++) {
     try {
-      checkViews()
-      layOut()
+      const views = allViews()
+      checkViews(views)
+      layOut(views)
       return await check()
     } catch (error) {
       if (tries < TRIES) await pause(PAUSE_MS)
