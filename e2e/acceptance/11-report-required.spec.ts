@@ -1,12 +1,9 @@
 import { must } from '@telemed/client/result'
 import { consultation } from '../../apps/server/testing/features/consultations'
-import { chromiumOptions } from '../../scripts/programs/chromium'
 import { button, confirmed, dialog, field, text } from '../support/steps'
 import { expect, PHONE, test } from '../support/test'
 
-const FAKE_DEVICES = ['--use-fake-device-for-media-stream', '--use-fake-ui-for-media-stream']
-const chromium = chromiumOptions()
-test.use({ launchOptions: { ...chromium, args: [...chromium.args, ...FAKE_DEVICES] } })
+test.use({ equipment: { flags: ['--use-fake-device-for-media-stream', '--use-fake-ui-for-media-stream'] } })
 
 const REPORT = 'Dry cough for a week, no fever. Rest, and call back in five days.'
 

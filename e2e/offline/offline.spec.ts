@@ -260,7 +260,7 @@ test('what was revoked while away leaves the device at the next contact, unviewe
 
 test('the stored readings stay within their limit, and the oldest go first', async ({ clinic, visit }) => {
   const [paul, ana] = await clinic.verified('paul', 'ana')
-  const report = 'x'.repeat(20_000)
+  const report = 'Unchanged.'.padEnd(20_000, ' No change.')
   const actIds = []
   for (const name of ['First', 'Second', 'Third']) {
     const { actId } = await clinic.expertise({

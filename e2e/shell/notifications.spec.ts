@@ -3,6 +3,8 @@ import { must } from '@telemed/client/result'
 import { button, signIn, text } from '../support/steps'
 import { expect, PHONE, test } from '../support/test'
 
+test.use({ equipment: {} })
+
 const WITH_WORKER = { serviceWorkers: 'allow' } as const
 
 /**

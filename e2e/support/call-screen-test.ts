@@ -1,11 +1,7 @@
-import { mkdtempSync, rmSync } from 'node:fs'
-import { tmpdir } from 'node:os'
-import { join } from 'node:path'
 import type { BrowserContextOptions, Page } from '@playwright/test'
 import { must } from '@telemed/client/result'
 import type { Member } from '../../apps/server/testing/clinic'
 import { consultation, guestDevice, joinRoom } from '../../apps/server/testing/features/consultations'
-import { launchWithDevices } from '../../scripts/programs/fake-devices'
 import { installProbe } from './media-probe'
 import { button } from './steps'
 import { test as base, expect } from './test'
@@ -37,17 +33,7 @@ export const probe = (page: Page, question: string, role?: string) =>
 export const openTracks = async (page: Page) => (await probe(page, 'openTracks')).sort()
 
 export const test = base.extend<Fixtures>({
-  browser: [
-    // biome-ignore lint/correctness/noEmptyPattern: Playwright reads a fixture's dependencies from this pattern
-    async ({}, use) => {
-      const folder = mkdtempSync(join(tmpdir(), 'telemed-devices-'))
-      const browser = await launchWithDevices({ colour: 'blue', hertz: 800 }, folder)
-      await use(browser)
-      await browser.close()
-      rmSync(folder, { recursive: true })
-    },
-    { scope: 'worker' },
-  ],
+  equipment: { signature: { colour: 'blue', hertz: 800 } },
   gp: async ({ clinic }, use) => use(await clinic.professional('gp')),
   nurse: async ({ clinic }, use) => use(await clinic.professional('nurse')),
   booked: async ({ clinic, gp, nurse }, use) => {

@@ -1,4 +1,6 @@
-import { expect, type Locator, type Page } from '@playwright/test'
+import { mkdirSync, writeFileSync } from 'node:fs'
+import { join } from 'node:path'
+import { expect, type Locator, type Page, test } from '@playwright/test'
 import type sharp from 'sharp'
 import type { Clinic } from '../../apps/server/testing/clinic'
 import { quadrants } from '../../apps/server/testing/files'
@@ -12,7 +14,19 @@ export interface TestFile {
 export async function chooseFiles(page: Page, ...files: TestFile[]) {
   const choosing = page.waitForEvent('filechooser')
   await page.getByRole('button', { name: 'Add files' }).click()
-  await (await choosing).setFiles(files.map((file) => ({ mimeType: 'application/octet-stream', ...file })))
+  // Playwright takes half a second for each megabyte that is not on disk.
+  const areLarge = files.some(({ buffer }) => buffer.length > 2 ** 20)
+  await (await choosing).setFiles(
+    areLarge ? files.map(save) : files.map((file) => ({ mimeType: 'application/octet-stream', ...file })),
+  )
+}
+
+/** The browser then takes its type from its name. */
+function save({ name, buffer }: TestFile): string {
+  const folder = test.info().outputPath('chosen')
+  mkdirSync(folder, { recursive: true })
+  writeFileSync(join(folder, name), buffer)
+  return join(folder, name)
 }
 
 /** Drops or pastes a file, with no type unless one is given. Says whether the app kept it from the browser. */

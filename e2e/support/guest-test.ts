@@ -1,7 +1,6 @@
 import type { BrowserContextOptions, Page } from '@playwright/test'
 import type { Member } from '../../apps/server/testing/clinic'
 import { consultation } from '../../apps/server/testing/features/consultations'
-import { chromiumOptions } from '../../scripts/programs/chromium'
 import { joinLink, WITH_DEVICES } from './guest'
 import { installProbe } from './media-probe'
 import { test as base, expect, PHONE } from './test'
@@ -16,11 +15,9 @@ interface Fixtures {
   phone(code?: string, options?: BrowserContextOptions): Promise<Page>
 }
 
-const chromium = chromiumOptions()
-
 /** Its browser has a camera, and a microphone that beeps. */
 export const test = base.extend<Fixtures>({
-  launchOptions: { ...chromium, args: [...chromium.args, '--use-fake-device-for-media-stream=fps=5'] },
+  equipment: { flags: ['--use-fake-device-for-media-stream=fps=5'] },
   gp: async ({ clinic }, use) => use(await clinic.professional('ana')),
   book: ({ clinic, gp }, use) =>
     use((inMinutes = 5, fields = {}) =>

@@ -1,12 +1,8 @@
-import { mkdtempSync, rmSync } from 'node:fs'
-import { tmpdir } from 'node:os'
-import { join } from 'node:path'
-import type { Browser, Page } from '@playwright/test'
+import type { Page } from '@playwright/test'
 import { must } from '@telemed/client/result'
 import { type Member, openClinic } from '../../apps/server/testing/clinic'
 import { consultation } from '../../apps/server/testing/features/consultations'
 import { type Relay, startCoturn } from '../../scripts/programs/coturn'
-import { launchWithDevices } from '../../scripts/programs/fake-devices'
 import { enterWaitingRoom, joinLink } from './guest'
 import { installProbe } from './media-probe'
 import { button } from './steps'
@@ -44,20 +40,7 @@ interface Fixtures {
   book(type?: 'teleconsultation' | 'assisted'): Promise<Visit>
 }
 
-export const test = base.extend<Fixtures, { browserOf(role: Role): Promise<Browser> }>({
-  // A camera and a microphone belong to a whole browser, so each role has its own.
-  browserOf: [
-    // biome-ignore lint/correctness/noEmptyPattern: Playwright reads a fixture's dependencies from this pattern
-    async ({}, use) => {
-      const folder = mkdtempSync(join(tmpdir(), 'telemed-devices-'))
-      const browsers: Partial<Record<Role, Promise<Browser>>> = {}
-      await use((role) => (browsers[role] ??= launchWithDevices(SIGNATURES[role], folder)))
-      for (const browser of Object.values(browsers)) await (await browser).close()
-      rmSync(folder, { recursive: true })
-    },
-    { scope: 'worker' },
-  ],
-  browser: [async ({ browserOf }, use) => use(await browserOf('requester')), { scope: 'worker' }],
+export const test = base.extend<Fixtures>({
   relayOver: [null, { option: true }],
   relay: async ({ relayOver }, use) => {
     const relay = relayOver && (await startCoturn())
@@ -70,7 +53,7 @@ export const test = base.extend<Fixtures, { browserOf(role: Role): Promise<Brows
     await use(clinic)
     await clinic.close()
   },
-  book: ({ clinic, visit, browserOf, relayOver }, use) =>
+  book: ({ clinic, visit, browserWith, relayOver }, use) =>
     use(async (type) => {
       const [requester, nurse] = await clinic.verified('gp', 'nurse')
       const members = { requester, nurse }
@@ -83,7 +66,8 @@ export const test = base.extend<Fixtures, { browserOf(role: Role): Promise<Brows
       async function join(role: Role, { camera = true } = {}) {
         const page = await visit(members[role] ?? null, 'about:blank', {
           ...PHONE,
-          browser: await browserOf(role),
+          // A camera and a microphone belong to a whole browser, so each role has its own.
+          browser: await browserWith({ signature: SIGNATURES[role] }),
           permissions: camera ? ['camera', 'microphone'] : ['microphone'],
         })
         await page.addInitScript(installProbe, { relayOnly: relayOver !== null })

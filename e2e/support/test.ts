@@ -1,5 +1,6 @@
-import { type Browser, type BrowserContextOptions, test as base, type Page } from '@playwright/test'
+import type { Browser, BrowserContextOptions, Page } from '@playwright/test'
 import { type Clinic, type Member, openClinic } from '../../apps/server/testing/clinic'
+import { test as base } from './browsers'
 
 export { expect } from '@playwright/test'
 
@@ -20,10 +21,11 @@ export const test = base.extend<{ clinic: Clinic; visit: Visit }>({
     await use(clinic)
     await clinic.close()
   },
-  visit: async ({ browser: usual, clinic }, use) => {
+  visit: async ({ browserWith, equipment, clinic }, use) => {
     const pages: Page[] = []
     const errors: Error[] = []
-    await use(async (member, path = '/', { browser = usual, ...options } = {}) => {
+    await use(async (member, path = '/', { browser, ...options } = {}) => {
+      browser ??= await browserWith(equipment)
       const context = await browser.newContext({
         baseURL: clinic.server.services.origin(),
         locale: 'en-GB',

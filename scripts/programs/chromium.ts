@@ -56,6 +56,11 @@ export function findChromium(): string | undefined {
   return path
 }
 
+/** Chromium without its windows, where a page costs a quarter less. The CHROMIUM setting rules it out. */
+export function findHeadlessShell(): string | undefined {
+  return process.env.CHROMIUM ? undefined : findOnPath('chromium-headless-shell')
+}
+
 /** For `chromium.launch()`, and for `launchOptions` in Playwright Test. */
 export function chromiumOptions(): { executablePath: string | undefined; args: string[] } {
   const features = `--disable-features=${[...OFF_IN_PLAYWRIGHT, ...COSTLY_FEATURES].join(',')}`

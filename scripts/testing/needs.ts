@@ -1,5 +1,5 @@
 import { existsSync } from 'node:fs'
-import { findChromium } from '../programs/chromium'
+import { findChromium, findHeadlessShell } from '../programs/chromium'
 import { findCoturn } from '../programs/coturn'
 import { findOnPath, IS_ROOT } from '../programs/find'
 import { findPostgres } from '../programs/postgres'
@@ -42,6 +42,8 @@ export async function needCoturn(): Promise<string | undefined> {
 
 export async function needChromium(): Promise<string | undefined> {
   if (!findChromium()) await installFromDebian('chromium')
+  // It only saves time, so the suite also runs without it.
+  if (!findHeadlessShell() && !process.env.CHROMIUM) await installFromDebian('chromium-headless-shell')
   if (!findChromium()) await succeeds('playwright', ['install', '--no-shell', 'chromium'])
   if (findChromium()) return undefined
   const command = HAS_APT ? 'sudo apt-get install chromium' : 'npx playwright install chromium'
