@@ -44,11 +44,13 @@ test('no endpoint lets planted data out: not when it crashes, is given it in any
     await call()
     // The operator's rows put a mail of their own making into the outbox, to see that it is not shown.
     await sql`delete from outbox where job->'mail'->>'text' = 'Dear Zorglub'`.execute(clinic.db)
-    // Long enough for its pushes to go, and for the cap on reports to let the next through.
-    await clinic.advance(5 * MINUTE)
+    // Long enough for its pushes to go, and for the cap on reports to fill up again: sweeps that crash also use it.
+    await clinic.advance(20 * MINUTE)
   }
 
+  await expect
+    .poll(() => bugsnag.events.map(({ context }) => context))
+    .toEqual(expect.arrayContaining(crashedAt))
   expect(await leaks()).toEqual({})
   expect(crashedAt.length).toBeGreaterThan(50)
-  expect(bugsnag.events.map(({ context }) => context)).toEqual(expect.arrayContaining(crashedAt))
 }, 600_000)

@@ -99,14 +99,15 @@ test('planted data goes through every flow and a crash, and reaches no outside s
   // The last request stays unopened: it is mailed, recalled, and expires.
   for (const wait of [HOUR, 20 * HOUR, DAY]) await clinic.advance(wait)
 
-  expect(await leaks()).toEqual({})
-  expect(bugsnag.events.map(({ context }) => context)).toEqual(
+  const reported = () => expect.poll(() => bugsnag.events.map(({ context }) => context))
+  await reported().toEqual(
     expect.arrayContaining([
       gp.patients.setArchived.endpoint.path,
       'chat.send',
       expect.stringMatching(/^sweep /),
     ]),
   )
+  expect(await leaks()).toEqual({})
   const mailed = smtp.received.flatMap(({ to }) => to)
   expect(mailed).toEqual(expect.arrayContaining([booking.patientEmail, ben.email]))
   expect(await smtp.transcript()).toContain('BEGIN:VCALENDAR')
@@ -122,6 +123,7 @@ test('planted data goes through every flow and a crash, and reaches no outside s
   monitor.report({ thrown: null, unhandled: true, context: lastName })
   await mailer({ to: gp.email, subject: 'Appointment', text: '', calendar: fileName })
   log.debug({ insuranceNumber })
+  await reported().toContain(lastName)
   expect(await leaks()).toEqual({
     bugsnag: ['lastName'],
     expo: ['question'],

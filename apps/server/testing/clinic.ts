@@ -9,6 +9,7 @@ import { movableClock } from '#platform/clock'
 import { readConfig } from '#platform/config'
 import { createLog } from '#platform/log'
 import { readMailFolder } from '#platform/mailer'
+import { freePort } from '../../../scripts/programs/free-port'
 import { type SeededProfile, seedAccount } from '../src/demo/seed-account'
 import { startServer } from '../src/server'
 import { checkedClient } from './checked-client'
@@ -81,7 +82,7 @@ export async function openClinic(
         throw error
       },
     })
-  let server = await start('0')
+  let server = await start(String(await freePort()))
   const { url } = elsewhere ?? server
   const sockets: { close(): void }[] = []
 

@@ -1,7 +1,7 @@
 import { must } from '@telemed/client/result'
 import { DAY, HOUR } from '@telemed/domain/time'
 import { SMTPServer } from 'smtp-server'
-import { test as base } from 'vitest'
+import { test as base, vi } from 'vitest'
 import { allPages, openClinic } from '#testing/clinic'
 import { consultation } from '#testing/features/consultations'
 import { engine, expect } from '#testing/test'
@@ -113,6 +113,7 @@ test('mail that the mail server puts off or refuses is listed without patients, 
   const [received, refusals] = [[], { code: 451 }]
   const smtp = new SMTPServer({
     authOptional: true,
+    disableReverseLookup: true,
     disabledCommands: ['STARTTLS'],
     onRcptTo({ address }, _, done) {
       const responseCode = address.startsWith('gone') ? 550 : refusals.code
@@ -123,6 +124,8 @@ test('mail that the mail server puts off or refuses is listed without patients, 
   })
   await new Promise((resolve) => smtp.listen(0, '127.0.0.1', resolve))
   const clinic = await openClinic(engine, { SMTP_URL: `smtp://127.0.0.1:${smtp.server.address().port}` })
+  // On a slow machine, the automatic tries would otherwise come between those by hand.
+  vi.spyOn(clinic.clock, 'now').mockReturnValue(clinic.clock.now())
   try {
     const [{ operator }, gp, ana] = [await clinic.operator(), ...(await clinic.verified('gp', 'ana'))]
     const list = async (group) => {
