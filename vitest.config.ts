@@ -1,5 +1,7 @@
 import { availableParallelism } from 'node:os'
 import { configDefaults, defineConfig } from 'vitest/config'
+import { SHORT_LIFE_FLAGS } from './scripts/testing/economy'
+import { SlowestFirst } from './scripts/testing/slowest-first'
 
 const UNIT = ['{packages,apps/app,scripts,bench}/**/*.test.ts', 'apps/server/**/*.unit.test.ts']
 
@@ -22,6 +24,7 @@ export const server = (engine: string, exclude: string[] = []) => ({
     env: { TELEMED_TEST_ENGINE: engine },
     // Loading the server and compiling the embedded database cost more than most files' tests, so a worker does it once.
     isolate: false,
+    execArgv: SHORT_LIFE_FLAGS,
     setupFiles: 'scripts/testing/shared-modules-setup.ts',
     testTimeout: 120_000,
     hookTimeout: 120_000,
@@ -32,6 +35,7 @@ export const server = (engine: string, exclude: string[] = []) => ({
 export default defineConfig({
   test: {
     maxWorkers: Math.min(availableParallelism(), 8),
+    sequence: { sequencer: SlowestFirst },
     projects: [
       unit,
       { test: { name: 'phones', include: PHONES, testTimeout: 600_000 } },

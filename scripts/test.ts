@@ -1,5 +1,6 @@
 import { availableParallelism } from 'node:os'
 import { parseArgs } from 'node:util'
+import { folderInMemory } from './testing/economy'
 import { type Share, schedule } from './testing/schedule'
 import { type Suite, succeeds, type Tally } from './testing/suite'
 import { SUITES } from './testing/suites'
@@ -31,6 +32,10 @@ for (const suite of chosen) {
   await Promise.allSettled([lacks.get(suite)])
 }
 
+// Tests throw their data away, and those of durability watch the calls to the disk and not the disk.
+const inMemory = folderInMemory()
+if (inMemory) process.env.TMPDIR ??= inMemory
+
 async function attempt(suite: Suite, share: Share): Promise<Tally & { note?: string }> {
   try {
     const missing = await lacks.get(suite)
@@ -56,21 +61,12 @@ async function run(suite: Suite, share: Share): Promise<void> {
   console.log(line)
 }
 
-const cores = availableParallelism()
-await Promise.all([
-  schedule(
-    chosen.filter(({ manner }) => manner === 'quick'),
-    cores,
-    run,
-  ),
-  // If it fails, so do the suites that use it, which each try again.
-  chosen.some(({ usesWebApp }) => usesWebApp) && succeeds('tsx', ['scripts/build.ts']),
-])
-await schedule(
-  chosen.filter(({ manner }) => manner !== 'quick'),
-  cores,
-  run,
-)
+// If it fails, so do the suites that use it, which each try again.
+const built = chosen.some(({ usesWebApp }) => usesWebApp) && succeeds('tsx', ['scripts/build.ts'])
+await schedule(chosen, availableParallelism(), async (suite, share) => {
+  if (suite.manner !== 'quick') await built
+  await run(suite, share)
+})
 
 console.log(['', ...chosen.map((suite) => summary.get(suite)), '', describe(total)].join('\n'))
 process.exitCode = total.failed > 0 ? 1 : 0

@@ -2,12 +2,13 @@ import { spawn } from 'node:child_process'
 import { once } from 'node:events'
 import { fileURLToPath } from 'node:url'
 import type { Clinic } from '../../apps/server/testing/clinic'
+import { COMMAND_FLAGS } from '../../scripts/testing/economy'
 
 const BIN = fileURLToPath(new URL('../../apps/server/bin/telemed.js', import.meta.url))
 
 /** Runs the real `telemed` command during `work`, which gets what it printed on starting. */
 export async function withProgram(args: string[], env: object, work: (printed: string) => Promise<void>) {
-  const child = spawn(process.execPath, [BIN, ...args], {
+  const child = spawn(process.execPath, [...COMMAND_FLAGS, BIN, ...args], {
     env: { ...env },
     stdio: ['ignore', 'pipe', 'inherit'],
   })

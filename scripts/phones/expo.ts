@@ -5,6 +5,7 @@ import { createRequire } from 'node:module'
 import { join } from 'node:path'
 import { promisify } from 'node:util'
 import { ROOT } from '../root'
+import { SHORT_LIFE_FLAGS } from '../testing/economy'
 
 export const APP = join(ROOT, 'apps/app')
 const NOT_COPIED = /\/apps\/app\/(node_modules|src|testing|dist|android|ios|\.expo|\.env.*)$/
@@ -24,7 +25,11 @@ async function run(program: string, args: string[], cwd: string, settings: objec
     ...settings,
   }
   const script = fromApp.resolve(`expo/bin/${program}`)
-  const { stdout, stderr } = await promisify(execFile)(process.execPath, [script, ...args], { cwd, env })
+  const { stdout, stderr } = await promisify(execFile)(
+    process.execPath,
+    [...SHORT_LIFE_FLAGS, script, ...args],
+    { cwd, env },
+  )
   return program === 'cli' ? stdout + stderr : stdout
 }
 
@@ -46,6 +51,8 @@ export function exportBundles(folder: string): Promise<string> {
     'ios',
     '-p',
     'android',
+    // Each further worker would load and warm Babel again.
+    '--max-workers=1',
     '--output-dir',
     folder,
     ...(HAS_HERMES ? [] : ['--no-bytecode']),

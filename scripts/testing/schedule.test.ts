@@ -4,21 +4,22 @@ import { expect, test } from 'vitest'
 import { schedule } from './schedule'
 
 const job = fc.record({
-  manner: fc.constantFrom('quick', 'live', 'steady', 'patient', 'heavy'),
+  manner: fc.constantFrom('quick', 'live', 'steady', 'heavy', 'pushy'),
   turns: fc.nat(5),
 })
 
-test('every suite runs once, within the cores there are, and none that is heavy beside a live one', () =>
+test('every suite runs once, with at most two workers to a core, and only those that yield beside a live one', () =>
   fc.assert(
-    fc.asyncProperty(fc.array(job), fc.integer({ min: 1, max: 16 }), async (jobs, machineCores) => {
+    fc.asyncProperty(fc.array(job), fc.integer({ min: 1, max: 16 }), async (jobs, cores) => {
       const running = new Map()
       const ended = []
 
-      await schedule(jobs, machineCores, async (one, { cores = machineCores }) => {
-        running.set(one, cores)
+      await schedule(jobs, cores, async (one, { workers = cores, lowPriority = false }) => {
+        running.set(one, workers)
         const manners = [...running.keys()].map(({ manner }) => manner)
-        expect(manners.includes('live') && manners.includes('heavy')).toBe(false)
-        expect([...running.values()].reduce((sum, taken) => sum + taken)).toBeLessThanOrEqual(machineCores)
+        expect(manners.includes('live') && manners.includes('pushy')).toBe(false)
+        expect(lowPriority).toBe(jobs.length > 1 && one.manner !== 'live')
+        expect([...running.values()].reduce((sum, taken) => sum + taken)).toBeLessThanOrEqual(2 * cores)
         for (let left = one.turns; left > 0; left--) await turn()
         running.delete(one)
         ended.push(jobs.indexOf(one))
@@ -29,12 +30,15 @@ test('every suite runs once, within the cores there are, and none that is heavy 
     { seed: 1 },
   ))
 
-test.for([2, 4])('on %i cores, two heavy suites run at once', async (machineCores) => {
+test.for([
+  [2, 2],
+  [4, 3],
+])('on %i cores, two heavy suites run at once with %i workers each', async ([cores, each]) => {
   const started = []
   const jobs = Array.from({ length: 3 }, () => ({ manner: 'heavy' }))
 
-  const done = schedule(jobs, machineCores, async (_, { cores }) => void started.push(cores))
+  const done = schedule(jobs, cores, async (_, { workers }) => void started.push(workers))
 
-  expect(started).toEqual([machineCores / 2, machineCores / 2])
+  expect(started).toEqual([each, each])
   await done
 })

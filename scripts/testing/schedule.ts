@@ -1,50 +1,59 @@
 /** How a suite gets on with others on one machine. */
 export type Manner =
-  /** One core for some seconds. These go first, for an early answer. */
+  /** One worker for some seconds. These go first, for an early answer. */
   | 'quick'
-  /** It watches real time, and mostly waits. No heavy suite runs beside it. */
+  /** It watches real time, and mostly waits. All others yield the processor to it. */
   | 'live'
-  /** One core for minutes. */
+  /** One worker for minutes. A second would pay again for a slow start. */
   | 'steady'
-  /** The same without a deadline, so it yields to all others. */
-  | 'patient'
-  /** As many cores as it is given. */
+  /** As many workers as it is given. */
   | 'heavy'
+  /** Heavy, with programs that leave its session and so would not yield. It waits for the live suites to end. */
+  | 'pushy'
 
 export interface Share {
   /** Undefined when the machine is all its own. */
-  cores?: number
+  workers?: number
   lowPriority?: boolean
 }
 
+/** A worker often waits for a timer or another process, so with one each the cores would idle a third of the time. */
+const PLACES_PER_CORE = 1.75
 /** Beyond this, more workers only run out of memory and database connections. */
-const MOST_CORES = 4
+const MOST_WORKERS = 4
+/** A live suite has one worker, which drives several browsers. */
+const LIVE_PLACES = 2
 
-/** Starts each job as soon as its cores are free, and earlier ones first. `run` must not reject. */
+/** Starts each job as soon as there are places for its workers, and earlier ones first. `run` must not reject. */
 export async function schedule<Job extends { manner: Manner }>(
   jobs: Job[],
-  machineCores: number,
+  cores: number,
   run: (job: Job, share: Share) => Promise<void>,
 ): Promise<void> {
   if (jobs.length === 1) return run(jobs[0] as Job, {})
 
-  // Two heavy suites run at once, so that each fills the other's waits and its last, lonely files.
-  const half = Math.min(Math.max(1, Math.floor(machineCores / 2)), MOST_CORES)
-  const coresOf = ({ manner }: Job): number => (manner === 'heavy' ? half : 1)
+  const places = Math.ceil(cores * PLACES_PER_CORE)
+  // Two heavy suites run at once, so that each fills the other's last, lonely files.
+  const half = Math.min(Math.floor(places / 2), MOST_WORKERS)
+  const workersOf = ({ manner }: Job): number => (manner === 'heavy' || manner === 'pushy' ? half : 1)
+  const placesOf = (job: Job): number => (job.manner === 'live' ? LIVE_PLACES : workersOf(job))
   const waiting = new Set(jobs)
   const running = new Map<Job, Promise<unknown>>()
 
   function canStart(job: Job): boolean {
     const isLiveLeft = [...waiting, ...running.keys()].some(({ manner }) => manner === 'live')
-    const taken = [...running.keys()].reduce((sum, other) => sum + coresOf(other), 0)
-    return taken + coresOf(job) <= machineCores && !(job.manner === 'heavy' && isLiveLeft)
+    const isLiveWaiting = [...waiting].some(({ manner }) => manner === 'live')
+    const taken = [...running.keys()].reduce((sum, other) => sum + placesOf(other), 0)
+    // Smaller jobs would otherwise take each place as it comes free, and keep the live one waiting.
+    if (isLiveWaiting && job.manner !== 'live' && job.manner !== 'quick') return false
+    return taken + placesOf(job) <= places && !(job.manner === 'pushy' && isLiveLeft)
   }
 
   while (waiting.size + running.size > 0) {
     for (const job of waiting) {
       if (!canStart(job)) continue
       waiting.delete(job)
-      const done = run(job, { cores: coresOf(job), lowPriority: job.manner === 'patient' })
+      const done = run(job, { workers: workersOf(job), lowPriority: job.manner !== 'live' })
       running.set(
         job,
         done.then(() => running.delete(job)),

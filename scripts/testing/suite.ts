@@ -4,6 +4,7 @@ import { mkdtemp, readFile, rm } from 'node:fs/promises'
 import { constants, setPriority, tmpdir } from 'node:os'
 import { delimiter, join } from 'node:path'
 import { ROOT } from '../root'
+import { SHORT_LIFE_FLAGS } from './economy'
 import type { Manner, Share } from './schedule'
 
 export interface Tally {
@@ -34,18 +35,25 @@ interface Options {
 
 export async function succeeds(program: string, args: string[], options: Options = {}): Promise<boolean> {
   const PATH = [join(ROOT, 'node_modules/.bin'), process.env.PATH].join(delimiter)
-  const output = options.quiet || options.share?.cores ? 'pipe' : 'inherit'
+  const output = options.quiet || options.share?.workers ? 'pipe' : 'inherit'
   const child = spawn(program, args, {
     cwd: join(ROOT, options.cwd ?? '.'),
     env: { ...process.env, PATH, ...options.env },
     stdio: ['ignore', output, output],
   })
-  if (options.share?.lowPriority && child.pid) setPriority(child.pid, constants.priority.PRIORITY_LOW)
+  if (options.share?.lowPriority && child.pid)
+    setPriority(child.pid, constants.priority.PRIORITY_BELOW_NORMAL)
   const chunks: Buffer[] = []
   for (const stream of [child.stdout, child.stderr]) stream?.on('data', (chunk) => chunks.push(chunk))
   const [code] = await once(child, 'close')
   if (code !== 0 || !options.quiet) process.stdout.write(Buffer.concat(chunks))
   return code === 0
+}
+
+/** The same for a test framework, whose workers inherit Node's flags. */
+export function frameworkSucceeds(name: string, args: string[], options: Options): Promise<boolean> {
+  const program = join(ROOT, 'node_modules/.bin', name)
+  return succeeds(process.execPath, [...SHORT_LIFE_FLAGS, program, ...args], options)
 }
 
 /** A command that counts as one test. */

@@ -2,7 +2,7 @@ import type { JSONReport } from '@playwright/test/reporter'
 import type { JsonTestResults } from 'vitest/reporters'
 import { needChromium, needCoturn, needPostgres, needSeaweedFs } from './needs'
 import type { Share } from './schedule'
-import { check, reported, type Suite, succeeds, type Tally } from './suite'
+import { check, frameworkSucceeds, reported, type Suite, type Tally } from './suite'
 
 /** Vitest's JSON report follows Jest's. */
 function tallyOf(report: JsonTestResults): Tally {
@@ -13,26 +13,28 @@ function tallyOf(report: JsonTestResults): Tally {
   }
 }
 
-/** Beside others, a suite has a worker for each of its cores. Alone, its own configuration decides. */
-function workers(flag: string, { cores }: Share, spare = 0): string[] {
-  return cores ? [`${flag}=${cores + spare}`] : []
+/** Alone, a suite's own configuration decides. */
+function workers(flag: string, share: Share): string[] {
+  return share.workers ? [`${flag}=${share.workers}`] : []
 }
 
-/** `spare` workers make up for those that wait for a disk, a process or a timer. */
-function vitest(project: string, share: Share, spare = 0): Promise<Tally> {
+function vitest(project: string, share: Share): Promise<Tally> {
   const args = [
     'run',
     `--project=${project}`,
     '--reporter=dot',
     '--reporter=json',
-    ...workers('--maxWorkers', share, spare),
+    ...workers('--maxWorkers', share),
   ]
-  return reported((file) => succeeds('vitest', [...args, `--outputFile.json=${file}`], { share }), tallyOf)
+  return reported(
+    (file) => frameworkSucceeds('vitest', [...args, `--outputFile.json=${file}`], { share }),
+    tallyOf,
+  )
 }
 
 function jest(share: Share): Promise<Tally> {
   const args = ['--config=apps/app/testing/jest.config.cjs', '--json', ...workers('--maxWorkers', share)]
-  return reported((file) => succeeds('jest', [...args, `--outputFile=${file}`], { share }), tallyOf)
+  return reported((file) => frameworkSucceeds('jest', [...args, `--outputFile=${file}`], { share }), tallyOf)
 }
 
 function playwright(project: string, share: Share): Promise<Tally> {
@@ -44,7 +46,7 @@ function playwright(project: string, share: Share): Promise<Tally> {
     ...workers('--workers', share),
   ]
   return reported<JSONReport>(
-    (file) => succeeds('playwright', args, { share, env: { PLAYWRIGHT_JSON_OUTPUT_FILE: file } }),
+    (file) => frameworkSucceeds('playwright', args, { share, env: { PLAYWRIGHT_JSON_OUTPUT_FILE: file } }),
     ({ stats }) => ({
       passed: stats.expected,
       failed: stats.unexpected + stats.flaky,
@@ -89,7 +91,7 @@ export const SUITES: Suite[] = [
     name: 'unit',
     about: 'tests that need no database',
     manner: 'quick',
-    run: (share) => vitest('unit', share, 1),
+    run: (share) => vitest('unit', share),
   },
   {
     name: 'media',
@@ -99,25 +101,25 @@ export const SUITES: Suite[] = [
     needs: async () => (await needChromium()) ?? (await needCoturn()),
     run: (share) => playwright('media', share),
   },
+  { name: 'native', about: 'the phone app under Jest, as iOS and as Android', manner: 'steady', run: jest },
   {
     name: 'install',
     about: 'the tarball and an install from git, which take a few minutes',
-    manner: 'patient',
+    manner: 'steady',
     // Packing builds in the checkout, which must then find nothing to change under the other suites.
     usesWebApp: true,
     run: (share) => vitest('install', share),
   },
-  { name: 'native', about: 'the phone app under Jest, as iOS and as Android', manner: 'steady', run: jest },
   {
     name: 'phones',
     about: 'the iOS and Android bundles and native projects, which take a minute or two',
-    manner: 'patient',
+    manner: 'steady',
     run: (share) => vitest('phones', share),
   },
   {
     name: 'browser',
     about: 'the web app in Chromium',
-    manner: 'heavy',
+    manner: 'pushy',
     usesWebApp: true,
     needs: needChromium,
     run: (share) => playwright('browser', share),
@@ -126,7 +128,7 @@ export const SUITES: Suite[] = [
     name: 'embedded',
     about: 'the server on the embedded database',
     manner: 'heavy',
-    run: (share) => vitest('embedded', share, 1),
+    run: (share) => vitest('embedded', share),
   },
   {
     name: 'cluster',
@@ -140,6 +142,6 @@ export const SUITES: Suite[] = [
     about: 'the server on PostgreSQL',
     manner: 'heavy',
     needs: needPostgres,
-    run: (share) => vitest('postgres', share, 1),
+    run: (share) => vitest('postgres', share),
   },
 ]

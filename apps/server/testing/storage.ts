@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto'
-import { cp, mkdtemp, readFile, rm } from 'node:fs/promises'
+import { copyFileSync, mkdirSync, readdirSync } from 'node:fs'
+import { mkdtemp, readFile, rm } from 'node:fs/promises'
 import { createRequire } from 'node:module'
 import { tmpdir } from 'node:os'
 import { dirname, join } from 'node:path'
@@ -13,6 +14,15 @@ let compiledPglite: Promise<unknown> | undefined
 async function compilePglite() {
   const folder = dirname(createRequire(import.meta.url).resolve('@electric-sql/pglite'))
   return Reflect.get(globalThis, 'WebAssembly').compile(await readFile(join(folder, 'pglite.wasm')))
+}
+
+/** For a database's thousand files, Node's own `cp` takes five times as long. */
+function copyFolder(from: string, to: string) {
+  mkdirSync(to, { mode: 0o700 })
+  for (const entry of readdirSync(from, { withFileTypes: true })) {
+    const copy = entry.isDirectory() ? copyFolder : copyFileSync
+    copy(join(from, entry.name), join(to, entry.name))
+  }
 }
 
 async function administer(statement: string) {
@@ -40,7 +50,7 @@ export async function freshStorage(engine: EngineName, { migrated = false } = {}
     compiledPglite ??= compilePglite()
     await compiledPglite
     const template = migrated ? env.TELEMED_TEST_MIGRATED_FOLDER : env.TELEMED_TEST_EMPTY_FOLDER
-    if (template) await cp(template, join(dataDir, 'database'), { recursive: true })
+    if (template) copyFolder(template, join(dataDir, 'database'))
     return { dataDir, databaseUrl: undefined, remove: removeFolder }
   }
 

@@ -4,6 +4,7 @@ import { once } from 'node:events'
 import { join } from 'node:path'
 import { fileURLToPath } from 'node:url'
 import { generateIdentity } from 'age-encryption'
+import { COMMAND_FLAGS } from '../../../../scripts/testing/economy'
 import { checkedClient } from '../checked-client'
 import { openClinic } from '../clinic'
 import { freshStorage } from '../storage'
@@ -16,7 +17,7 @@ export type Cluster = Awaited<ReturnType<typeof openCluster>>
 
 function launch(dataDir: string, env: object) {
   const args = [...SPIES, beside('../../bin/telemed.js'), 'serve', '--port', '0', '--data', dataDir]
-  const child = spawn(process.execPath, args, { env: { DISK_SPY: '{}', ...env } })
+  const child = spawn(process.execPath, [...COMMAND_FLAGS, ...args], { env: { DISK_SPY: '{}', ...env } })
   const ended = once(child, 'close').then(([code]) => code)
   const server = {
     child,

@@ -6,6 +6,7 @@ import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 import { fileURLToPath } from 'node:url'
 import { expect, onTestFinished } from 'vitest'
+import { COMMAND_FLAGS } from '../../../../scripts/testing/economy'
 import { checkedClient } from '../checked-client'
 import type { Clinic } from '../clinic'
 import { freshStorage } from '../storage'
@@ -13,8 +14,6 @@ import { engine } from '../test'
 
 const BIN = fileURLToPath(new URL('../../bin/telemed.js', import.meta.url))
 const DISK_SPY = fileURLToPath(new URL('./disk-spy.cjs', import.meta.url))
-/** Optimising the embedded database's WebAssembly costs seconds, which so short a life never earns back. */
-const NODE = [process.execPath, '--liftoff-only']
 
 export interface Place {
   dataDir: string
@@ -47,7 +46,13 @@ export async function newFolder() {
 
 /** `place` is null for a command that takes no `--data`. */
 export function launch(place: Place | null, args: string[], { env, fileSizeLimit, diskSpy }: Options = {}) {
-  const command = [...NODE, ...(diskSpy ? ['--require', DISK_SPY] : []), BIN, ...args]
+  const command = [
+    process.execPath,
+    ...COMMAND_FLAGS,
+    ...(diskSpy ? ['--require', DISK_SPY] : []),
+    BIN,
+    ...args,
+  ]
   // A POSIX shell counts blocks of 512 bytes.
   const limit = fileSizeLimit ? `ulimit -f ${Math.ceil(fileSizeLimit / 512)} && ` : ''
   const child = spawn(
