@@ -25,6 +25,32 @@ interface Line {
   typed?: ImportProblem['typed']
 }
 
+/** A line for each row of one kind, with all that is said of it. Of new patients, only the first `limit`. */
+function useLines(view: ImportView): (kind: Kind, limit: number) => Line[] {
+  const sentence = useProblemSentence()
+  const patientLine = usePatientLine()
+  return (kind, limit) => {
+    const lines = new Map<number, Line>()
+    for (const patient of kind === 'new' ? view.patients.slice(0, limit) : []) {
+      const { row, id: patientId } = patient
+      const contact = dotted(patient.healthInsuranceNumber, patient.phone, patient.email)
+      lines.set(row, {
+        row,
+        patientId,
+        name: patientName(patient),
+        sentences: [patientLine(patient), contact],
+      })
+    }
+    for (const problem of view.problems.filter(({ outcome }) => outcome === kind)) {
+      const { name, patientId, typed } = problem
+      const row = problem.row ?? 0
+      const earlier = lines.get(row) ?? { row, name, patientId, typed, sentences: [] }
+      lines.set(row, { ...earlier, sentences: [...earlier.sentences, sentence(problem)] })
+    }
+    return [...lines.values()]
+  }
+}
+
 /** The rows of the file, by what becomes of them. After the import, one that was left out can be finished here. */
 export function Rows({
   view,
@@ -35,8 +61,7 @@ export function Rows({
 }): ReactElement | null {
   const texts = useImportTexts()
   const common = useCommonTexts()
-  const sentence = useProblemSentence()
-  const patientLine = usePatientLine()
+  const linesOf = useLines(view)
   const [chosen, setChosen] = useState<Kind | null>(null)
   const [shown, setShown] = useState(PAGE)
   const [editedRow, setEditedRow] = useState<number | null>(null)
@@ -55,18 +80,8 @@ export function Rows({
   const kind = kinds.find((one) => one === chosen) ?? kinds[0]
   if (!kind) return null
 
-  const lines = new Map<number, Line>()
-  for (const patient of kind === 'new' ? view.patients.slice(0, shown + 1) : []) {
-    const { row, id: patientId } = patient
-    const contact = dotted(patient.healthInsuranceNumber, patient.phone, patient.email)
-    lines.set(row, { row, patientId, name: patientName(patient), sentences: [patientLine(patient), contact] })
-  }
-  for (const problem of view.problems.filter(({ outcome }) => outcome === kind)) {
-    const { name, patientId, typed } = problem
-    const row = problem.row ?? 0
-    const earlier = lines.get(row) ?? { row, name, patientId, typed, sentences: [] }
-    lines.set(row, { ...earlier, sentences: [...earlier.sentences, sentence(problem)] })
-  }
+  // One more than is shown, to tell whether there are more.
+  const lines = linesOf(kind, shown + 1)
 
   function action({ row, patientId }: Line): ReactElement | null {
     const fileId = finished[row] ?? (kind === 'left_out' ? null : patientId)
@@ -97,7 +112,7 @@ export function Rows({
         </Text>
       )}
       <List>
-        {[...lines.values()].slice(0, shown).map((line) => (
+        {lines.slice(0, shown).map((line) => (
           <Stack key={line.row} padding={16}>
             <Inline wrap gap={4}>
               <Stack gap={0} style={{ flexGrow: 1, flexShrink: 1, flexBasis: 200 }}>
@@ -121,12 +136,12 @@ export function Rows({
           </Stack>
         ))}
       </List>
-      {lines.size > shown ? (
+      {lines.length > shown ? (
         <Button look="quiet" label={common.showMore} onPress={() => setShown(shown + 5 * PAGE)} />
       ) : (
-        totals[kind] > lines.size && (
+        totals[kind] > lines.length && (
           <Text size="small" color="muted">
-            {texts.notListed(totals[kind] - lines.size)}
+            {texts.notListed(totals[kind] - lines.length)}
           </Text>
         )
       )}
