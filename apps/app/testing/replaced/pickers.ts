@@ -11,7 +11,7 @@ interface Choice {
   bytes: Uint8Array
 }
 
-let choices: Choice[] = []
+let choices: Choice[] | 'failure' = []
 beforeEach(() => willChoose())
 
 /** What the person takes in the next picker that opens. With nothing, they cancel it. */
@@ -19,7 +19,16 @@ export function willChoose(...files: Choice[]): void {
   choices = files
 }
 
+/** The next picker rejects, as it does for a photo that is only in the cloud and cannot be fetched. */
+export function pickerWillFail(): void {
+  choices = 'failure'
+}
+
 function answer<Asset>(takesSeveral: boolean | undefined, describe: (choice: Choice) => Asset) {
+  if (choices === 'failure') {
+    willChoose()
+    throw new Error('Failed to read picked image')
+  }
   const assets = choices.slice(0, takesSeveral ? undefined : 1).map(describe)
   willChoose()
   return assets.length > 0 ? { canceled: false as const, assets } : { canceled: true as const, assets: null }

@@ -7,6 +7,7 @@ import { allowed } from '../permissions'
 import { launchApp } from '../phone'
 import { awakeFor } from '../replaced/expo-keep-awake'
 import { audio } from '../replaced/incall-manager'
+import { pickerWillFail } from '../replaced/pickers'
 import { openConnections } from '../replaced/react-native-webrtc'
 import { clinic, launchAs, server } from '../server'
 import { button, eventually, fill, focused, gone, heading, inFront, isShown, press, text } from '../steps'
@@ -49,6 +50,11 @@ test('check 7: a code typed five minutes before opens the waiting room, and the 
   await eventually(() => expect(doctor.isOnScreen()).toBe(true))
   expect(audio.route).toBe('loudspeaker')
   expect(awakeFor.size).toBeGreaterThan(0)
+
+  await press('Send a photo')
+  pickerWillFail()
+  await press('Choose a photo')
+  await text('That did not work. Please try again.')
 })
 
 test('check 7: an expired code is refused', async () => {

@@ -47,6 +47,7 @@ export const useCallTexts = defineTexts({
   sending: ['Sending…', 'Envoi en cours…'],
   uploadFailed: ['Your file was not sent', 'Votre fichier n’est pas parti'],
   sent: ['Sent.', 'Envoyé.'],
+  notProvided: ['That did not work. Please try again.', 'Cela n’a pas fonctionné. Veuillez réessayer.'],
   cameraDenied: [
     'The camera is blocked. Choose a photo instead.',
     'La caméra est bloquée. Choisissez plutôt une photo.',

@@ -1,9 +1,10 @@
 import { type ReactElement, useState } from 'react'
 import { LargeButton } from '@/ui/large/button'
 import { LargeNote, LargeText } from '@/ui/large/text'
-import { isUnfinished, UploadState, type Uploads } from './share-panel'
+import { UploadState } from './share-panel'
 import { useCallTexts } from './texts'
 import type { Draft } from './use-draft'
+import { isUnfinished, type Uploads } from './use-uploads'
 
 /** What the guest is sending. It is held above the call's page, so that the end of the call loses none of it. */
 export interface Outgoing {
