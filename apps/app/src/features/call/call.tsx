@@ -32,7 +32,7 @@ export interface CallProps extends CurrentCall {
 
 /** A professional's call, from the tap on "Join call". Every track ends when it is unmounted. */
 export function Call({ act: joined, isMinimised, onOpenAct }: CallProps): ReactElement {
-  const t = useCallTexts()
+  const texts = useCallTexts()
   const { bottom } = useSafeAreaInsets()
   const isPhone = useWidth() === 'phone'
   const reading = useRead(client.acts.get, { actId: joined.id })
@@ -48,10 +48,15 @@ export function Call({ act: joined, isMinimised, onOpenAct }: CallProps): ReactE
   const waiting = call.participants.filter(({ admitted }) => !admitted)
   const owesReport = act.role === 'requester' && startedAt !== null
   const nameOf = ({ role, name }: Participant): string =>
-    role === 'guest' ? t.bothNames(fileName, name) : name
+    role === 'guest' ? texts.bothNames(fileName, name) : name
 
   async function leave(): Promise<void> {
-    const question = { title: t.unsentTitle, text: t.unsentText, confirmLabel: t.leave, cancelLabel: t.stay }
+    const question = {
+      title: texts.unsentTitle,
+      text: texts.unsentText,
+      confirmLabel: texts.leave,
+      cancelLabel: texts.stay,
+    }
     if (hasUnsentChat() && !(await confirm({ ...question, isDestructive: true }))) return
     stay.leave()
     currentCall.set(null)

@@ -24,7 +24,7 @@ interface ControlsProps {
 }
 
 export function Controls({ media, panel, hasStarted }: ControlsProps): ReactElement {
-  const t = useCallTexts()
+  const texts = useCallTexts()
   const isPhone = useWidth() === 'phone'
   const { microphone, camera } = useStore(media)
   const isFilming = camera.isOn && !camera.problem
@@ -38,7 +38,7 @@ export function Controls({ media, panel, hasStarted }: ControlsProps): ReactElem
         look={isOpen ? 'open' : 'plain'}
         disabled={!hasStarted}
         count={panel.unseen[pane]}
-        countLabel={t.unseen(panel.unseen[pane])}
+        countLabel={texts.unseen(panel.unseen[pane])}
         onPress={() => panel.show(isOpen && isPhone ? null : pane)}
       />
     )
@@ -56,22 +56,22 @@ export function Controls({ media, panel, hasStarted }: ControlsProps): ReactElem
     >
       <RoundButton
         icon={microphone.isOn && !microphone.problem ? Mic : MicOff}
-        label={microphone.isOn ? t.mute : t.unmute}
+        label={microphone.isOn ? texts.mute : texts.unmute}
         look={microphone.isOn ? 'plain' : 'off'}
         onPress={() => media.setOn('microphone', !microphone.isOn)}
       />
       <RoundButton
         icon={isFilming ? Video : VideoOff}
-        label={t.camera}
+        label={texts.camera}
         look={isFilming ? 'plain' : 'off'}
         isPressed={isFilming}
         onPress={() => media.setOn('camera', !isFilming)}
       />
-      <RoundButton icon={SwitchCamera} label={t.flip} disabled={!camera.isOn} onPress={media.flip} />
-      {opener('documents', t.share, Paperclip)}
-      {opener('chat', t.chat, MessageSquare)}
-      {showsMeasurements && opener('measurements', t.measurements, HeartPulse)}
-      {hasReport && !(isPhone && showsMeasurements) && opener('report', t.report, FilePenLine)}
+      <RoundButton icon={SwitchCamera} label={texts.flip} disabled={!camera.isOn} onPress={media.flip} />
+      {opener('documents', texts.share, Paperclip)}
+      {opener('chat', texts.chat, MessageSquare)}
+      {showsMeasurements && opener('measurements', texts.measurements, HeartPulse)}
+      {hasReport && !(isPhone && showsMeasurements) && opener('report', texts.report, FilePenLine)}
     </Inline>
   )
 }

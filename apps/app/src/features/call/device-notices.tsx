@@ -10,7 +10,7 @@ import { useCallTexts } from './texts'
 
 /** A device that fails never keeps anyone out of the call: this says what to do, beside the others' pictures. */
 export function DeviceNotices({ media }: { media: LocalMedia }): ReactElement | null {
-  const t = useCallTexts()
+  const texts = useCallTexts()
   const state = useStore(media)
   const troubles = useDeviceTroubles(state)
   if (troubles.length === 0) return null
@@ -24,12 +24,12 @@ export function DeviceNotices({ media }: { media: LocalMedia }): ReactElement | 
       {troubles.map((trouble) => (
         <Notice key={trouble.subject} tone="warning" title={trouble.title} text={trouble.steps.join(' ')}>
           {openSettings && trouble.problem === 'denied' && (
-            <Button label={t.openSettings} onPress={openSettings} />
+            <Button label={texts.openSettings} onPress={openSettings} />
           )}
-          <Button label={t.tryAgain} isBusy={state.isOpening} onPress={media.open} />
+          <Button label={texts.tryAgain} isBusy={state.isOpening} onPress={media.open} />
           <Button
             look="quiet"
-            label={trouble.subject === 'camera' ? t.audioOnly : t.withoutIt}
+            label={trouble.subject === 'camera' ? texts.audioOnly : texts.withoutIt}
             onPress={() => goWithout(trouble)}
           />
         </Notice>

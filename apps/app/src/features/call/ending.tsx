@@ -26,9 +26,9 @@ interface EndingProps {
 
 /** Why the call ended or could not start, and what can be done next. */
 export function Ending({ call, hasStarted, owesReport, onRejoin, onClose }: EndingProps): ReactElement {
-  const t = useCallTexts()
+  const texts = useCallTexts()
   const common = useCommonTexts()
-  const causes = { ...useFailureTexts(), lost: t.lost, replaced: t.replaced, left: t.left }
+  const causes = { ...useFailureTexts(), lost: texts.lost, replaced: texts.replaced, left: texts.left }
   const because = call.endedBecause ?? 'left'
   return (
     <ScrollView
@@ -44,7 +44,7 @@ export function Ending({ call, hasStarted, owesReport, onRejoin, onClose }: Endi
       <Icon glyph={PhoneOff} size={32} />
       <Stack gap={4} role="alert" style={{ maxWidth: 400 }}>
         <Text size="subheading" level={2} centered>
-          {hasStarted && !call.refusal ? t.ended : t.cannotStart}
+          {hasStarted && !call.refusal ? texts.ended : texts.cannotStart}
         </Text>
         <Text color="muted" centered>
           {causes[because]}
@@ -52,9 +52,14 @@ export function Ending({ call, hasStarted, owesReport, onRejoin, onClose }: Endi
       </Stack>
       <Inline wrap justify="center">
         {!FINAL.includes(because) && (
-          <Button look="filled" icon={Video} label={hasStarted ? t.rejoin : t.tryAgain} onPress={onRejoin} />
+          <Button
+            look="filled"
+            icon={Video}
+            label={hasStarted ? texts.rejoin : texts.tryAgain}
+            onPress={onRejoin}
+          />
         )}
-        <Button label={owesReport ? t.writeReport : common.close} onPress={onClose} />
+        <Button label={owesReport ? texts.writeReport : common.close} onPress={onClose} />
       </Inline>
     </ScrollView>
   )

@@ -44,27 +44,29 @@ function useElapsed({ call, startedAt }: HeaderProps): string | null {
 
 export function Header(props: HeaderProps): ReactElement {
   const { act, call, onLeave } = props
-  const t = useCallTexts()
+  const texts = useCallTexts()
   const age = useAge()
   const patientLine = usePatientLine()
   const elapsed = useElapsed(props)
   const isInFront = useIsInFront()
   const { heading, page } = useArrival(isInFront)
-  useWindowName(t.inCall)
+  useWindowName(texts.inCall)
   return (
     <Inline ref={page} gap={4} style={{ paddingVertical: 8, paddingLeft: 4, paddingRight: 12 }}>
-      <IconButton icon={Minimize2} label={t.minimise} onPress={() => setMinimised(true)} />
+      <IconButton icon={Minimize2} label={texts.minimise} onPress={() => setMinimised(true)} />
       <Stack fill gap={0}>
         <Text strong level={1} {...heading}>
-          {act.patient ? patientName(act.patient) : t.inCall}
+          {act.patient ? patientName(act.patient) : texts.inCall}
         </Text>
         <Text size="small" color="muted" style={{ fontVariant: ['tabular-nums'] }}>
           {elapsed
-            ? dotted(act.patient && age(act.patient), t.ofPlanned(elapsed, act.durationMin ?? 0))
+            ? dotted(act.patient && age(act.patient), texts.ofPlanned(elapsed, act.durationMin ?? 0))
             : act.patient && patientLine(act.patient)}
         </Text>
       </Stack>
-      {call.phase !== 'ended' && <Button look="danger" icon={PhoneOff} label={t.leave} onPress={onLeave} />}
+      {call.phase !== 'ended' && (
+        <Button look="danger" icon={PhoneOff} label={texts.leave} onPress={onLeave} />
+      )}
     </Inline>
   )
 }
@@ -72,18 +74,18 @@ export function Header(props: HeaderProps): ReactElement {
 /** The minimised call. It stays above every page, so a live microphone is never out of sight. */
 export function Bar(props: HeaderProps & { media: LocalMedia }): ReactElement {
   const { act, call, media, onLeave } = props
-  const t = useCallTexts()
+  const texts = useCallTexts()
   const stage = useStageTexts()
   const elapsed = useElapsed(props)
   const { isOn } = useStore(media).microphone
   const expand = (): void => setMinimised(false)
   const news =
-    (call.phase === 'ended' && t.ended) ||
+    (call.phase === 'ended' && texts.ended) ||
     (call.phase === 'reconnecting' && stage.reconnecting) ||
-    (call.participants.some(({ admitted }) => !admitted) && t.patientWaiting)
+    (call.participants.some(({ admitted }) => !admitted) && texts.patientWaiting)
   return (
     <Inline gap={4} style={{ paddingLeft: 4, paddingRight: 8, paddingVertical: 4 }}>
-      <IconButton icon={Maximize2} label={t.expand} onPress={expand} />
+      <IconButton icon={Maximize2} label={texts.expand} onPress={expand} />
       {/* A wider target for the same action. As a button, its name would change every second. */}
       <Touchable
         role="none"
@@ -103,16 +105,16 @@ export function Bar(props: HeaderProps & { media: LocalMedia }): ReactElement {
           color={news ? 'warning' : 'primary'}
           style={{ fontVariant: ['tabular-nums'] }}
         >
-          {news || dotted(t.inCall, elapsed)}
+          {news || dotted(texts.inCall, elapsed)}
         </Text>
       </Touchable>
       <IconButton
         icon={isOn ? Mic : MicOff}
-        label={isOn ? t.mute : t.unmute}
+        label={isOn ? texts.mute : texts.unmute}
         filled={!isOn}
         onPress={() => media.setOn('microphone', !isOn)}
       />
-      <Button look="danger" icon={PhoneOff} label={t.leave} onPress={onLeave} />
+      <Button look="danger" icon={PhoneOff} label={texts.leave} onPress={onLeave} />
     </Inline>
   )
 }

@@ -34,7 +34,7 @@ interface JoinButtonProps {
 }
 
 export function JoinButton({ act, look = 'filled' }: JoinButtonProps): ReactElement {
-  const t = useTexts()
+  const texts = useTexts()
   const failures = useFailureTexts()
   const format = useFormat()
   const now = useNow()
@@ -42,21 +42,21 @@ export function JoinButton({ act, look = 'filled' }: JoinButtonProps): ReactElem
   const open = useStore(currentCall)
   const [wasTapped, setWasTapped] = useState(false)
   if (open?.act.id === act.id)
-    return <Button look={look} icon={Video} label={t.return} onPress={() => setMinimised(false)} />
+    return <Button look={look} icon={Video} label={texts.return} onPress={() => setMinimised(false)} />
 
   const refusal = whyNotJoin(act, now)
   const awaitsNurse = refusal === 'nurse_unconfirmed'
   const reason =
-    (refusal === 'too_early' && t.opensAt(format.moment(joinOpensAt(act), now))) ||
+    (refusal === 'too_early' && texts.opensAt(format.moment(joinOpensAt(act), now))) ||
     (refusal && !awaitsNurse && failures[refusal]) ||
-    (isOffline && t.offline) ||
-    (open && t.otherCall)
+    (isOffline && texts.offline) ||
+    (open && texts.otherCall)
   return (
     <Stack gap={8}>
       <Button
         look={look}
         icon={Video}
-        label={t.join}
+        label={texts.join}
         disabled={!!reason}
         onPress={() => (awaitsNurse ? setWasTapped(true) : currentCall.set({ act, isMinimised: false }))}
       />

@@ -15,7 +15,7 @@ export function Sounds({
   isLarge?: boolean
 }): ReactElement {
   const Enable = isLarge ? LargeButton : Button
-  const t = useStageTexts()
+  const texts = useStageTexts()
   const [blocked, setBlocked] = useState<Record<string, (() => void) | null>>({})
   const waiting = Object.values(blocked).filter((unblock) => unblock !== null)
   return (
@@ -35,7 +35,7 @@ export function Sounds({
         <Enable
           look="filled"
           icon={Volume2}
-          label={t.enableSound}
+          label={texts.enableSound}
           onPress={() => {
             for (const unblock of waiting) unblock()
           }}

@@ -25,7 +25,7 @@ interface CallStageProps {
 /** Everyone's picture and voice. It fills the room that it is given. */
 export function CallStage(props: CallStageProps): ReactElement {
   const { call, media, nameOf, isLarge = false, isSilent, children } = props
-  const t = useStageTexts()
+  const texts = useStageTexts()
   const colors = useColors()
   const screen = useWindowDimensions()
   const [{ width, height }, setSize] = useState({ width: 0, height: 0 })
@@ -37,7 +37,8 @@ export function CallStage(props: CallStageProps): ReactElement {
     screen.width > screen.height
       ? { width: ownSide, height: ownSide * 0.75 }
       : { width: ownSide * 0.75, height: ownSide }
-  const warning = call.phase === 'reconnecting' ? t.reconnecting : call.isVideoPaused && t.ownVideoPaused
+  const warning =
+    call.phase === 'reconnecting' ? texts.reconnecting : call.isVideoPaused && texts.ownVideoPaused
 
   return (
     <Stack fill gap={8}>

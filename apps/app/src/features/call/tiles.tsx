@@ -22,15 +22,15 @@ interface PartyTileProps {
 }
 
 export function PartyTile({ participant, name, isLarge }: PartyTileProps): ReactElement {
-  const t = useStageTexts()
+  const texts = useStageTexts()
   const backgroundColor = useColors().sunken
   const { role, picture, link, camera, microphone, isVideoPaused } = participant
   // A picture that has stopped is covered, so that nobody examines a frozen one.
   const cover =
-    (link === 'connecting' && t.connecting) ||
-    (link === 'lost' && t.lost) ||
-    (!camera && t.cameraOff) ||
-    (isVideoPaused && t.videoPaused)
+    (link === 'connecting' && texts.connecting) ||
+    (link === 'lost' && texts.lost) ||
+    (!camera && texts.cameraOff) ||
+    (isVideoPaused && texts.videoPaused)
   return (
     <View role="group" aria-label={name} style={[styles.tile, { flex: 1, backgroundColor }]}>
       {picture && <Picture stream={picture} party={role} />}
@@ -48,13 +48,13 @@ export function PartyTile({ participant, name, isLarge }: PartyTileProps): React
             {name}
           </Text>
           {link === 'good' && (
-            <View accessible role="img" aria-label={t.good}>
+            <View accessible role="img" aria-label={texts.good}>
               <Icon glyph={Signal} color="success" size={16} />
             </View>
           )}
         </Plate>
-        {link === 'poor' && <Badge tone="warning" icon={SignalLow} label={t.poor} />}
-        {!microphone && link !== 'connecting' && <Badge tone="danger" icon={MicOff} label={t.muted} />}
+        {link === 'poor' && <Badge tone="warning" icon={SignalLow} label={texts.poor} />}
+        {!microphone && link !== 'connecting' && <Badge tone="danger" icon={MicOff} label={texts.muted} />}
       </Inline>
     </View>
   )
@@ -62,23 +62,23 @@ export function PartyTile({ participant, name, isLarge }: PartyTileProps): React
 
 /** One's own picture in the corner. Without one, only its label stays. */
 export function OwnTile({ media, size }: { media: LocalMediaState; size: ViewStyle }): ReactElement {
-  const t = useStageTexts()
+  const texts = useStageTexts()
   const { canvas, divider } = useColors()
   const { preview, camera, microphone, facing } = media
   const frame = [styles.tile, size, { backgroundColor: canvas, borderWidth: 1, borderColor: divider }]
   return (
-    <View role="group" aria-label={t.you} style={[styles.corner, preview && frame]}>
+    <View role="group" aria-label={texts.you} style={[styles.corner, preview && frame]}>
       {preview && <Picture stream={preview} mirrored={facing === 'user'} party="self" />}
       <View style={{ margin: 4 }}>
         <Plate>
-          <Text size="caption">{t.you}</Text>
+          <Text size="caption">{texts.you}</Text>
           {(!camera.isOn || camera.problem) && (
-            <View role="img" aria-label={t.cameraOff}>
+            <View role="img" aria-label={texts.cameraOff}>
               <Icon glyph={VideoOff} size={14} />
             </View>
           )}
           {(!microphone.isOn || microphone.problem) && (
-            <View role="img" aria-label={t.muted}>
+            <View role="img" aria-label={texts.muted}>
               <Icon glyph={MicOff} color="danger" size={14} />
             </View>
           )}

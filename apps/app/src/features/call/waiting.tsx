@@ -19,7 +19,7 @@ interface WaitingGuestProps {
 
 /** Whoever holds the code types a name, so it is shown beside the file's for the professional to judge. */
 export function WaitingGuest({ actId, guest, fileName }: WaitingGuestProps): ReactElement {
-  const t = useCallTexts()
+  const texts = useCallTexts()
   const stage = useStageTexts()
   const write = useWrite({ isHinted: true })
   return (
@@ -31,9 +31,9 @@ export function WaitingGuest({ actId, guest, fileName }: WaitingGuestProps): Rea
       <Inline gap={12}>
         <Stack fill gap={0} role="alert">
           <Text strong color="success">
-            {t.isWaiting(guest.name)}
+            {texts.isWaiting(guest.name)}
           </Text>
-          <Text size="small">{t.inFile(fileName)}</Text>
+          <Text size="small">{texts.inFile(fileName)}</Text>
           {guest.away && (
             <Text size="small" color="warning">
               {stage.lost}
@@ -43,19 +43,19 @@ export function WaitingGuest({ actId, guest, fileName }: WaitingGuestProps): Rea
         <Button
           look="filled"
           icon={DoorOpen}
-          label={t.admit}
+          label={texts.admit}
           isBusy={write.isBusy}
           onPress={() => write.run(() => client.calls.admit({ actId, partyId: guest.id }))}
         />
       </Inline>
-      <FailureNotice {...write} title={t.admitFailed} />
+      <FailureNotice {...write} title={texts.admitFailed} />
     </Stack>
   )
 }
 
 /** What the stage says while it has nobody to show. */
 export function Alone({ call, hadCompany }: { call: CallState; hadCompany: boolean }): ReactElement {
-  const t = useCallTexts()
+  const texts = useCallTexts()
   const stage = useStageTexts()
   if (call.phase === 'idle' || call.phase === 'joining') return <Text color="muted">{stage.connecting}</Text>
   const hasGuest = call.participants.length > 0
@@ -63,11 +63,11 @@ export function Alone({ call, hadCompany }: { call: CallState; hadCompany: boole
     <>
       {!hasGuest && (
         <Text strong centered>
-          {hadCompany ? t.aloneAgain : t.alone}
+          {hadCompany ? texts.aloneAgain : texts.alone}
         </Text>
       )}
       <Text size="small" color="muted" centered>
-        {hasGuest ? t.notAdmitted : t.aloneHelp}
+        {hasGuest ? texts.notAdmitted : texts.aloneHelp}
       </Text>
     </>
   )

@@ -26,7 +26,7 @@ interface CallChatProps {
 }
 
 export function CallChat({ actId, messages, onRead }: CallChatProps): ReactElement {
-  const t = useCallTexts()
+  const texts = useCallTexts()
   const [target, setTarget] = useState<Target>({ key: null })
   const outbox = useOutbox((message) => client.calls.send({ actId, ...message }))
   const items = messages.value?.items ?? []
@@ -36,14 +36,14 @@ export function CallChat({ actId, messages, onRead }: CallChatProps): ReactEleme
   return (
     <Stack fill gap={8} padding={12} style={{ paddingTop: 0 }}>
       <Timeline
-        label={t.messages}
+        label={texts.messages}
         target={target}
         follows
         onSight={() => {}}
         header={
           <Stack gap={8} padding={8}>
             <Text size="small" color="muted" centered>
-              {t.everyoneReads}
+              {texts.everyoneReads}
             </Text>
             <Loaded reading={messages} />
           </Stack>
@@ -54,14 +54,14 @@ export function CallChat({ actId, messages, onRead }: CallChatProps): ReactEleme
             <Bubble key={id} isOwn continues={false} look={state === 'failed' ? 'failed' : undefined}>
               <Text selectable>{body}</Text>
               <Text size="caption" color="muted">
-                {state === 'failed' ? t.notSent : t.sending}
+                {state === 'failed' ? texts.notSent : texts.sending}
               </Text>
             </Bubble>
           )),
         ]}
         footer={null}
       />
-      <FailureNotice failure={outbox.failure} retry={outbox.retry} title={t.notSent} />
+      <FailureNotice failure={outbox.failure} retry={outbox.retry} title={texts.notSent} />
       <MessageBox
         onSend={(body) => {
           outbox.add({ id: newId(), body })
@@ -76,7 +76,7 @@ function Message({
   message,
   onRead,
 }: { message: CallMessageView } & Pick<CallChatProps, 'onRead'>): ReactElement {
-  const t = useCallTexts()
+  const texts = useCallTexts()
   const format = useFormat()
   const { authorId, authorName, body, document, sentAt } = message
   const isOwn = authorId === useMe().id
@@ -84,7 +84,7 @@ function Message({
     <Bubble isOwn={isOwn} continues={false}>
       {!isOwn && (
         <Text size="caption" strong color="primary">
-          {dotted(authorName, authorId === null && t.patient)}
+          {dotted(authorName, authorId === null && texts.patient)}
         </Text>
       )}
       {document && (

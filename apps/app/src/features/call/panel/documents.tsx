@@ -26,7 +26,7 @@ interface CallDocumentsProps {
 
 /** The act's documents are the professionals'. The patient sees only those that are shared into the call. */
 export function CallDocuments({ act, onRead }: CallDocumentsProps): ReactElement {
-  const t = useCallTexts()
+  const texts = useCallTexts()
   const actTexts = useActTexts()
   const me = useMe()
   const write = useWrite()
@@ -49,7 +49,7 @@ export function CallDocuments({ act, onRead }: CallDocumentsProps): ReactElement
   return (
     <>
       {isOpen && patientId && (
-        <Section title={t.shareNew}>
+        <Section title={texts.shareNew}>
           {/* A new file's message takes the file's id, so that a retry does not share it twice. */}
           <Uploader patientId={patientId} room={room} onStored={(document) => send(document, document.id)} />
           {room > 0 && act.role === 'requester' && (
@@ -57,12 +57,12 @@ export function CallDocuments({ act, onRead }: CallDocumentsProps): ReactElement
           )}
         </Section>
       )}
-      <FailureNotice {...write} title={t.notShared} />
-      {lastShared !== null && <Notice tone="success" text={t.shared(lastShared)} />}
+      <FailureNotice {...write} title={texts.notShared} />
+      {lastShared !== null && <Notice tone="success" text={texts.shared(lastShared)} />}
       <Section title={actTexts.documents(documents.length, MAX_DOCUMENTS_PER_ACT)}>
         {documents.length === 0 ? (
           <Text size="small" color="muted">
-            {t.noDocuments}
+            {texts.noDocuments}
           </Text>
         ) : (
           <List>
@@ -76,7 +76,7 @@ export function CallDocuments({ act, onRead }: CallDocumentsProps): ReactElement
                   document.ownerId === me.id && (
                     <IconButton
                       icon={Share2}
-                      label={t.shareOne(document.name)}
+                      label={texts.shareOne(document.name)}
                       onPress={() => share(document)}
                     />
                   )

@@ -30,7 +30,7 @@ interface PanelProps {
 
 /** A drawer under the picture on a phone, a column beside it elsewhere. Closing it loses nothing that was typed. */
 export function Panel({ panel, actId, reading }: PanelProps): ReactElement {
-  const t = useCallTexts()
+  const texts = useCallTexts()
   const common = useCommonTexts()
   const failures = useFailureTexts()
   const { surface, divider } = useColors()
@@ -79,12 +79,12 @@ export function Panel({ panel, actId, reading }: PanelProps): ReactElement {
           </>
         ) : (
           <TabStrip<Pane>
-            tabs={panes.map((name) => ({ name, label: t[name], count: panel.unseen[name] }))}
+            tabs={panes.map((name) => ({ name, label: texts[name], count: panel.unseen[name] }))}
             chosen={pane}
             onChoose={panel.show}
           />
         )}
-        <IconButton icon={X} label={t.closePanel} onPress={() => panel.show(null)} />
+        <IconButton icon={X} label={texts.closePanel} onPress={() => panel.show(null)} />
       </Inline>
       {panes.map((name) => (
         <Layer key={name} isShown={name === pane && !document}>

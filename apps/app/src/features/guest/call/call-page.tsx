@@ -15,14 +15,14 @@ import { Controls, TopBar } from './controls'
 import { DocumentPanel, type SharedDocument } from './document-panel'
 import { MessagesPanel, useMessages } from './messages-panel'
 import { SharePanel } from './share-panel'
-import { useCallTexts } from './texts'
+import { useGuestCallTexts } from './texts'
 import type { Outgoing } from './unsent'
 
 type Panel = 'messages' | 'share' | 'devices' | SharedDocument
 
 /** The stage stays in place, smaller, above whatever is opened: the voices go on, and nobody wonders if the call did. */
 export function CallPage({ journey, visit, draft, uploads }: StepProps & Outgoing): ReactElement {
-  const texts = useCallTexts()
+  const texts = useGuestCallTexts()
   const guest = useGuestTexts()
   const { stay, client } = journey
   const call = useStore(stay)

@@ -14,7 +14,7 @@ import { LargeButton } from '@/ui/large/button'
 import { LargeText } from '@/ui/large/text'
 import { Inline } from '@/ui/stack'
 import type { Journey, StepProps } from '../journey'
-import { useCallTexts } from './texts'
+import { useGuestCallTexts } from './texts'
 
 interface ControlsProps {
   journey: Journey
@@ -41,7 +41,7 @@ const UNSEEN = { position: 'absolute', width: 1, height: 1, overflow: 'hidden' }
 
 /** "Hang up" is far from every other button, so that no double tap can land on it. */
 export function TopBar({ journey, visit, isCompact }: StepProps & { isCompact: boolean }): ReactElement {
-  const texts = useCallTexts()
+  const texts = useGuestCallTexts()
   const { media } = journey.stay
   const { camera } = useStore(media)
   const room = useRoom()
@@ -73,7 +73,7 @@ export function TopBar({ journey, visit, isCompact }: StepProps & { isCompact: b
 }
 
 export function Controls({ journey, onOpen }: ControlsProps): ReactElement {
-  const texts = useCallTexts()
+  const texts = useGuestCallTexts()
   const { media } = journey.stay
   const { microphone, camera } = useStore(media)
   const room = useRoom()

@@ -14,7 +14,7 @@ import { download } from '../../documents/download'
 import type { Journey } from '../journey'
 import { useGuestTexts } from '../texts'
 import { useBusy } from '../use-busy'
-import { useCallTexts } from './texts'
+import { useGuestCallTexts } from './texts'
 
 export type SharedDocument = NonNullable<CallMessageView['document']>
 type Problem = 'locked' | 'damaged' | 'unreachable'
@@ -35,7 +35,7 @@ interface ViewerProps extends Shown {
 }
 
 export function DocumentPanel({ client, document, onClose }: Shown & { onClose(): void }): ReactElement {
-  const texts = useCallTexts()
+  const texts = useGuestCallTexts()
   const { tryAgain } = useGuestTexts()
   const backgroundColor = useColors().sunken
   const [zoom, setZoom] = useState(1)
@@ -116,7 +116,7 @@ function Photo({ client, document, zoom, onZoom, onOpened, onProblem }: ViewerPr
 }
 
 function Pdf({ client, document, zoom, onZoom, onOpened, onProblem }: ViewerProps): ReactElement | null {
-  const { page } = useCallTexts()
+  const { page } = useGuestCallTexts()
   const [bytes, setBytes] = useState<Uint8Array<ArrayBuffer> | null>(null)
   useEffect(() => {
     void download(client.content({ documentId: document.id })).then((content) =>

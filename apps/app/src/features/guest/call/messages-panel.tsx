@@ -12,7 +12,7 @@ import { Inline, Stack } from '@/ui/stack'
 import { RADIUS, useColors } from '@/ui/tokens'
 import type { Journey } from '../journey'
 import type { SharedDocument } from './document-panel'
-import { useCallTexts } from './texts'
+import { useGuestCallTexts } from './texts'
 import type { Draft } from './use-draft'
 
 const RETRY_MS = 2 * SECOND
@@ -54,7 +54,7 @@ interface MessagesPanelProps {
 }
 
 export function MessagesPanel({ messages, draft, onOpen }: MessagesPanelProps): ReactElement {
-  const texts = useCallTexts()
+  const texts = useGuestCallTexts()
   const { sunken, primarySoft } = useColors()
   const list = useRef<ScrollView>(null)
   const showLatest = (): void => list.current?.scrollToEnd({ animated: false })

@@ -6,11 +6,11 @@ import { LargeButton } from '@/ui/large/button'
 import { LargeBar, LargeNote, LargeText } from '@/ui/large/text'
 import { Stack } from '@/ui/stack'
 import { useGuestTexts } from '../texts'
-import { useCallTexts, useUploadRefusals } from './texts'
+import { useGuestCallTexts, useUploadRefusals } from './texts'
 import type { Upload, Uploads } from './use-uploads'
 
 export function SharePanel({ uploads }: { uploads: Uploads }): ReactElement {
-  const texts = useCallTexts()
+  const texts = useGuestCallTexts()
   return (
     <ScrollView style={{ flex: 1 }} contentContainerStyle={{ gap: 12, paddingVertical: 8 }}>
       <LargeText strong level={2}>
@@ -34,7 +34,7 @@ export function SharePanel({ uploads }: { uploads: Uploads }): ReactElement {
 }
 
 export function UploadState({ upload, onRetry }: { upload: Upload; onRetry(): void }): ReactElement {
-  const texts = useCallTexts()
+  const texts = useGuestCallTexts()
   const { tryAgain } = useGuestTexts()
   const refusals: Partial<Record<FailureCode, string>> & { other: string } = useUploadRefusals()
   const named = (words: string): string => [upload.file.name, words].filter(Boolean).join('\n')

@@ -1,7 +1,7 @@
 import { de } from '@telemed/domain/french'
 import { defineTexts } from '@/ui/language'
 
-export const useCallTexts = defineTexts({
+export const useGuestCallTexts = defineTexts({
   title: [(name: string) => `Call with ${name}`, (name: string) => `Appel avec ${name}`],
   alone: ['Nobody else is in the call just now.', 'Il n’y a personne d’autre dans l’appel pour l’instant.'],
   mute: ['Mute', 'Couper le micro'],

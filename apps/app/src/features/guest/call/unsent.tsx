@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react'
 import { LargeButton } from '@/ui/large/button'
 import { LargeNote, LargeText } from '@/ui/large/text'
 import { UploadState } from './share-panel'
-import { useCallTexts } from './texts'
+import { useGuestCallTexts } from './texts'
 import type { Draft } from './use-draft'
 import { isUnfinished, type Uploads } from './use-uploads'
 
@@ -14,7 +14,7 @@ export interface Outgoing {
 
 /** Says what has not left once the call is over, and sends it while the appointment is still open. */
 export function Unsent({ draft, uploads, isTooLate }: Outgoing & { isTooLate: boolean }): ReactElement {
-  const texts = useCallTexts()
+  const texts = useGuestCallTexts()
   const body = draft.body.trim()
   const [wasUnsent] = useState(body !== '')
   const files = uploads.items.filter(isUnfinished)
