@@ -77,6 +77,8 @@ export interface ServerOptions {
   extraFeatures?: Feature[]
   /** False for a server that lives for one command, and leaves timed work to the real one. */
   sweeps?: boolean
+  /** False for the same server, which no browser visits. */
+  webApp?: boolean
   /** Tests pass one that leads to their stand-ins. */
   pushTransport?: Services['pushTransport']
 }
@@ -150,7 +152,7 @@ async function serveFrom(engine: Engine, options: ServerOptions): Promise<Server
       expiresAt: now,
     },
   }
-  const app = await createApp(services, console, features)
+  const app = await createApp(services, console, features, options)
   await app.listen({ host: config.host, port, backlog: BACKLOG }).catch((error: NodeJS.ErrnoException) => {
     const cause = error.code === 'EADDRINUSE' ? 'it is in use. Choose another with --port' : error.code
     throw new StartupError(`Cannot listen on ${config.host} port ${port}: ${cause}.`)

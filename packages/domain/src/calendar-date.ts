@@ -20,8 +20,8 @@ const MONTH_NAMES = [
 
 export function isCalendarDate(text: string): boolean {
   if (!/^[1-9]\d{3}-\d\d-\d\d$/.test(text)) return false
-  const time = Date.parse(text)
-  return !Number.isNaN(time) && new Date(time).toISOString().startsWith(text)
+  // The 31st of a short month is read as a day of the next.
+  return new Date(text).getUTCDate() === Number(text.slice(8))
 }
 
 /**

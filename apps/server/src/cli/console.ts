@@ -130,6 +130,7 @@ async function startOwnServer(config: Config): Promise<Server> {
     log: createLog('error', process.stderr),
     onFatal: fail,
     sweeps: false,
+    webApp: false,
   })
 }
 

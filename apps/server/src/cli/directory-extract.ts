@@ -2,7 +2,6 @@
 import { isUtf8 } from 'node:buffer'
 import { DIRECTORY_LINES } from '@telemed/contract/operator'
 import { foldedWords } from '@telemed/domain/fold'
-import iconv from 'iconv-lite'
 import { StartupError } from '#platform/startup-error'
 
 const COLUMNS = {
@@ -85,6 +84,7 @@ export async function* readExtract(bytes: AsyncIterable<Buffer>, tally: Tally): 
 
 /** Node's readline would hold a file without line breaks whole in memory. */
 async function* linesOf(bytes: AsyncIterable<Buffer>): AsyncGenerator<{ lines: string[]; isEnded: boolean }> {
+  const { default: iconv } = await import('iconv-lite')
   let decoder: ReturnType<typeof iconv.getDecoder> | undefined
   let rest = ''
   for await (const chunk of bytes) {

@@ -23,10 +23,15 @@ import { type Console, mountRoute } from './mount'
 import { serveProbes } from './probes'
 import { serveWebApp } from './web-app'
 
+const noCompiler = () => (): never => {
+  throw new Error('Routes take no JSON schema.')
+}
+
 export async function createApp(
   services: Services,
   console: Console,
   features: Feature[],
+  { webApp = true }: { webApp?: boolean } = {},
 ): Promise<FastifyInstance> {
   const { config, clock } = services
   const app = fastify({
@@ -34,6 +39,8 @@ export async function createApp(
     // Long enough for 20 MB on a poor mobile link.
     requestTimeout: 15 * MINUTE,
     exposeHeadRoutes: false,
+    // The contract validates. Left to itself, Fastify would load its own compilers at each start.
+    schemaController: { compilersFactory: { buildValidator: noCompiler, buildSerializer: noCompiler } },
     // What still arrives on an open connection during a stop is answered, and the connection then closed.
     return503OnClosing: false,
     frameworkErrors: (error, request, reply) => answerError(services, error, request, reply),
@@ -80,7 +87,7 @@ export async function createApp(
       serveSocket(services, calls, socket, raw.socket, admit(session, 'signedIn')),
   )
   serveAppLinks(app, config.phoneApps)
-  await serveWebApp(app, config)
+  if (webApp) await serveWebApp(app, config)
   return app
 }
 

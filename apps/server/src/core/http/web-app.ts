@@ -1,7 +1,6 @@
 import { existsSync } from 'node:fs'
 import { readFile } from 'node:fs/promises'
 import { join } from 'node:path'
-import fastifyStatic from '@fastify/static'
 import type { FastifyInstance } from 'fastify'
 import type { Config } from '#platform/config'
 import { builtFile } from '#platform/installation'
@@ -29,7 +28,7 @@ async function serveFiles(scope: FastifyInstance, config: Config): Promise<void>
       reply.headers(headers)
       reply.header('cache-control', IMMUTABLE.test(request.url) ? 'max-age=31536000, immutable' : 'no-cache')
     })
-    await scope.register(fastifyStatic, {
+    await scope.register((await import('@fastify/static')).default, {
       root,
       preCompressed: true,
       // A catch-all route would answer for API addresses that are merely malformed.
