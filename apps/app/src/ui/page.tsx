@@ -53,7 +53,8 @@ export function Page({
   const isInFront = useIsInFront()
   const { heading, page } = useArrival(isInFront)
   const isList = kind === 'list'
-  const margin = useWidth() === 'phone' || isList ? 16 : 32
+  const isPhone = useWidth() === 'phone'
+  const margin = isPhone || isList ? 16 : 32
   const column = {
     width: '100%',
     maxWidth: kind === 'bare' ? undefined : READABLE_WIDTH + 2 * margin,
@@ -80,7 +81,8 @@ export function Page({
                     <IconButton icon={ArrowLeft} label={common.back} onPress={goBack} />
                   </View>
                 )}
-                <Inline fill wrap gap={4}>
+                {/* Icons reach into the margin as Back does, which leaves a patient's birth date on one line. */}
+                <Inline fill wrap gap={4} style={isPhone && !isList && !!actions && { marginRight: -12 }}>
                   <Stack gap={0} style={{ flexGrow: 1, flexShrink: 1, flexBasis: isList ? 'auto' : 200 }}>
                     <Text size={isList ? 'title' : 'heading'} level={1} {...heading}>
                       {title}

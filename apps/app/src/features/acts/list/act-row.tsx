@@ -33,7 +33,7 @@ export function ActRow({ act, context, ...row }: ActRowProps): ReactElement {
   const request = dotted(
     other,
     outline?.documents,
-    context !== 'worklist' && format.moment(act.createdAt, now),
+    context !== 'worklist' && format.briefMoment(act.createdAt, now),
   )
   const consultation = dotted(
     format.moment(act.dueAt, now),
