@@ -1,12 +1,23 @@
-import { type ReactElement, useEffect, useEffectEvent, useLayoutEffect, useRef } from 'react'
+import {
+  type ReactElement,
+  useDeferredValue,
+  useEffect,
+  useEffectEvent,
+  useLayoutEffect,
+  useRef,
+} from 'react'
 import type { TimelineProps } from './timeline'
 import { sightOf, TARGET_MARGIN, type Target } from './timeline-sight'
+
+/** More than a tall window holds. A list that opens at its end draws these first, and the older ones just after. */
+const FIRST_ROWS = 16
 
 /** How things stood when the view last settled. */
 interface Stance {
   target: Target
   /** At the end, and meant to stay there. */
   isPinned: boolean
+  isWhole: boolean
   scrollTop: number
   end: number
   anchor: HTMLElement | undefined
@@ -15,7 +26,10 @@ interface Stance {
 
 /** Keeps its own place: Safari has no scroll anchoring, and other browsers suspend theirs at the very top. */
 export function Timeline(props: TimelineProps): ReactElement {
-  const { label, rows, header, footer, target, follows, onSight } = props
+  const { label, header, footer, target, follows, onSight } = props
+  const hadRows = useDeferredValue(props.rows.length > 0, false)
+  const rows = hadRows || target.key !== null ? props.rows : props.rows.slice(-FIRST_ROWS)
+  const isWhole = rows.length === props.rows.length
   const scroller = useRef<HTMLDivElement>(null)
   const list = useRef<HTMLOListElement>(null)
   const stance = useRef<Stance>(null)
@@ -42,8 +56,8 @@ export function Timeline(props: TimelineProps): ReactElement {
     const sight = sightOf(box, rows[last]?.key ?? null)
     const anchor = items[last]
     const isPinned = follows && sight.isAtEnd
-    stance.current = { target, isPinned, scrollTop, end, anchor, anchorTop: anchor?.offsetTop ?? 0 }
-    onSight(sight)
+    stance.current = { target, isPinned, isWhole, scrollTop, end, anchor, anchorTop: anchor?.offsetTop ?? 0 }
+    if (isWhole) onSight(sight)
   }
 
   useLayoutEffect(settle)
@@ -60,7 +74,7 @@ export function Timeline(props: TimelineProps): ReactElement {
       role="log"
       aria-label={label}
       // Pages of history are not read aloud as they load.
-      aria-live={stance.current?.isPinned ? 'polite' : 'off'}
+      aria-live={stance.current?.isPinned && stance.current.isWhole ? 'polite' : 'off'}
       // biome-ignore lint/a11y/noNoninteractiveTabindex: the keyboard must be able to scroll it
       tabIndex={0}
       data-ring="inside"
