@@ -7,6 +7,10 @@ import { button, cutOff, field, text, title } from '../support/steps'
 const clockIn = (timeZone: string, instant: string) =>
   new Date(instant).toLocaleTimeString('en-GB', { timeZone, timeStyle: 'short' })
 
+/** Around a clock change, the zone has its long name. */
+const inParis = (before: string, instant: string) =>
+  new RegExp(`${before} ${clockIn('Europe/Paris', instant)} \\((Paris time|Central European)`)
+
 test('a mail scanner that fetches and renders the link leaves it working', async ({
   book,
   clinic,
@@ -31,9 +35,7 @@ test('in Réunion, the waiting room of a Paris appointment names both zones', as
   const page = await phone(code, { timezoneId: 'Indian/Reunion' })
   await enterWaitingRoom(page)
 
-  await expect(
-    text(page, `will join at ${clockIn('Europe/Paris', act.dueAt)} (Central European`),
-  ).toBeVisible()
+  await expect(text(page, inParis('will join at', act.dueAt))).toBeVisible()
   await expect(
     text(page, `Where you are: ${clockIn('Indian/Reunion', act.dueAt)} (Réunion Time)`),
   ).toBeVisible()
@@ -53,9 +55,7 @@ for (const hours of [2, -2]) {
     await expect(title(page, 'Your appointment is booked')).toBeVisible()
     await page.goto(joinLink(soon.code))
     await enterWaitingRoom(page)
-    await expect(
-      text(page, `will join at ${clockIn('Europe/Paris', soon.act.dueAt)} (Central European`),
-    ).toBeVisible()
+    await expect(text(page, inParis('will join at', soon.act.dueAt))).toBeVisible()
   })
 }
 
@@ -66,9 +66,7 @@ test('before its window a code shows the date, offers the check, and then moves 
 }) => {
   const { act, actId, code } = await book(3 * 24 * 60)
   const page = await phone(code)
-  await expect(
-    text(page, new RegExp(`\\d{4} at ${clockIn('Europe/Paris', act.dueAt)} \\(Central European`)),
-  ).toBeVisible()
+  await expect(text(page, inParis('\\d{4} at', act.dueAt))).toBeVisible()
 
   await button(page, 'Test my camera and sound').click()
   await button(page, 'Turn on camera and microphone').click()
