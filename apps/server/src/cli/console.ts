@@ -56,7 +56,7 @@ function readAccess(config: Config): Promise<Access | null> {
 
 /** Runs an operator's command through the running server or, when there is none to join, a short-lived one. */
 export async function asOperator(flags: Flags, work: (client: Client) => Promise<void>): Promise<void> {
-  const config = readInstanceConfig(flags)
+  const config = await readInstanceConfig(flags)
   const { client, close } = await openOrJoin(
     async () => {
       if (!config.databaseUrl) {
@@ -80,8 +80,7 @@ export async function withInstance<Value>(
   flags: Flags,
   work: (instance: Instance) => Promise<Value>,
 ): Promise<Value> {
-  const config = readInstanceConfig(flags)
-  if (isDataFolder(config.dataDir)) await prepareDataFolder(config)
+  const config = await readInstanceConfig(flags)
   if (!config.databaseUrl || !config.s3) checkIsOwner(config.dataDir)
   return withLink(config, async (link) => work(await openInstance(config, link)))
 }
@@ -98,8 +97,10 @@ export async function withLink<Value>(config: Config, work: (link: Link) => Prom
   return work(link).finally(link.close)
 }
 
-function readInstanceConfig(flags: Flags): Config {
+async function readInstanceConfig(flags: Flags): Promise<Config> {
   const config = readConfig(flags, process.env)
+  // Before any wait for the folder's lock, which a running demo would never give up.
+  if (isDataFolder(config.dataDir)) await prepareDataFolder(config)
   // With PostgreSQL, S3 and a key in the settings, nothing of the instance is in a folder.
   if (isDataFolder(config.dataDir) || (config.databaseUrl && config.s3 && config.documentKeys)) return config
   throw new StartupError(`There is no Telemed instance in ${config.dataDir}. Name its folder with --data.`)

@@ -16,6 +16,7 @@ import { createLog } from '#platform/log'
 import { checkedClient } from '#testing/checked-client'
 import { freshStorage } from '#testing/storage'
 import { expect, test } from '#testing/test'
+import { asOperator } from '../cli/console'
 import { type Server, startServer } from '../server'
 import { CASES } from './seed/cases'
 import { expertiseId } from './seed/expertise'
@@ -200,6 +201,7 @@ describe('the demo', { timeout: 180_000 }, () => {
     const { now } = await must(stranger.demo.advanceClock({ minutes: 90 }))
     const gp = await signIn('gp')
     const before = await must(gp.acts.list())
+    await expect(asOperator({ data: storage.dataDir }, expect.unreachable)).rejects.toThrow('holds demo data')
     await server.close()
 
     const config = readConfig({ data: storage.dataDir, port: '0' }, {})
