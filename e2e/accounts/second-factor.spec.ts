@@ -156,6 +156,7 @@ required(
     await expect(text(desk, 'They are signed out')).toBeVisible()
     await button(desk, 'Close').click()
     await expect(text(desk, /Two-step verification reset · /)).toBeVisible()
+    await expect(button(desk, 'Reset two-step verification')).toHaveCount(0)
 
     await expect(text(page, 'You were signed out.')).toBeVisible()
     await signIn(page, ana.email)

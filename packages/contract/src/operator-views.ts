@@ -24,6 +24,7 @@ export const registrantView = view.shape({
   /** Rises with each change of identity, so that an approval covers exactly what the operator read. */
   revision: view.count,
   idFailsCheck: view.flag,
+  hasSecondFactor: view.flag,
   directory: directoryCheckView,
   /** The same check, of `requestedIdentity`. */
   requestedDirectory: directoryCheckView.nullable(),

@@ -44,7 +44,7 @@ function useFilter<Value extends string>(
 export function ProfessionalsScreen(): ReactElement {
   const texts = useOperatorTexts()
   const [q, setQ] = useState('')
-  const [group, filter] = useFilter(REGISTRANT_GROUPS, texts)
+  const [group, filter] = useFilter(REGISTRANT_GROUPS, useConsoleTexts())
   // A search looks through every group.
   const pages = usePages(client.operator.search, q.trim() ? { q } : { q: '', group })
   return (

@@ -27,12 +27,12 @@ const useTexts = defineTexts({
 })
 
 /** For the operator, when someone has lost both their phone and their recovery codes. */
-export function ResetFactorButton({ email }: { email: string }): ReactElement {
+export function ResetFactorButton({ email, isOffered }: { email: string; isOffered: boolean }): ReactElement {
   const texts = useTexts()
   const [isOpen, setOpen] = useState(false)
   return (
     <>
-      <Button look="quiet" label={texts.reset} onPress={() => setOpen(true)} />
+      {isOffered && <Button look="quiet" label={texts.reset} onPress={() => setOpen(true)} />}
       {isOpen && <ResetDialog email={email} onClose={() => setOpen(false)} />}
     </>
   )

@@ -38,8 +38,8 @@ const useTexts = defineTexts({
   other: ['Open or cancelled', 'En cours ou annulée'],
   wait: ['Time to answer', 'Délai de réponse'],
   waitNote: [
-    'The median, in hours. An urgent request has 24, and a routine one 168.',
-    'Médiane, en heures. Une demande urgente en a 24, les autres 168.',
+    'The median, in hours. The deadline is 24 hours if urgent, and otherwise 168.',
+    'Médiane, en heures. L’échéance est de 24 heures en urgence, sinon de 168.',
   ],
   urgent: ['Urgent', 'Urgente'],
   routine: ['Routine', 'Non urgente'],

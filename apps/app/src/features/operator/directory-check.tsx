@@ -63,7 +63,7 @@ export function DirectoryFinding({
           {dotted(`${lastName} ${firstName}`, professionLabel || professionCode)}
         </Text>
       ))}
-      {importedAt ? (
+      {importedAt && (isDeciding || verdict !== 'match') ? (
         <Text size="small" color="muted">
           {`${texts.listedOn(format.date(localDate(importedAt)))}.`}
           {isDeciding && entries.length > 0 ? ` ${texts.noProof}` : ''}

@@ -70,8 +70,9 @@ export function RegistrantCard({ registrant }: { registrant: RegistrantView }): 
           {displayName(registrant)}
         </Text>
         <Text selectable>
-          {dotted(professions[registrant.profession], `RPPS ${registrant.professionalId}`, registrant.email)}
+          {dotted(professions[registrant.profession], `RPPS\u00a0${registrant.professionalId}`)}
         </Text>
+        <Text selectable>{registrant.email}</Text>
       </Stack>
       <Inline wrap>
         <Badge {...STATUS_LOOKS[status]} label={texts[status]} />
@@ -102,7 +103,7 @@ export function RegistrantCard({ registrant }: { registrant: RegistrantView }): 
             onPress={() => review(step)}
           />
         ))}
-        <ResetFactorButton email={registrant.email} />
+        <ResetFactorButton email={registrant.email} isOffered={registrant.hasSecondFactor} />
       </Inline>
       {isSuspending && <SuspendDialog registrant={registrant} onClose={() => setSuspending(false)} />}
     </Stack>

@@ -1,9 +1,8 @@
 import { defineTexts } from '@/ui/language'
 
 export const useOperatorTexts = defineTexts({
-  professionals: ['Professionals', 'Professionnels'],
+  professionals: ['Professionals', 'Professionnels inscrits'],
   search: ['Search by name, ID or e-mail', 'Nom, RPPS ou e-mail'],
-  waiting: ['To review', 'À examiner'],
   pending: ['Pending', 'En attente'],
   verified: ['Verified', 'Vérifié'],
   suspended: ['Suspended', 'Suspendu'],
@@ -31,7 +30,7 @@ export const useOperatorTexts = defineTexts({
 export const useConsoleTexts = defineTexts({
   operator: ['Operator', 'Opérateur'],
   people: ['People', 'Inscrits'],
-  requests: ['Requests', 'Attente'],
+  requests: ['Requests', 'Demandes'],
   mail: ['Mail', 'Envois'],
   activity: ['Activity', 'Activité'],
   account: ['Account', 'Compte'],
@@ -39,6 +38,9 @@ export const useConsoleTexts = defineTexts({
   requestsTitle: ['Unanswered requests', 'Demandes en attente'],
   mailTitle: ['Mail and notifications', 'E-mails et notifications'],
   show: ['Show', 'Afficher'],
+  waiting: ['To review', 'À examiner'],
+  verified: ['Verified', 'Vérifiés'],
+  suspended: ['Suspended', 'Suspendus'],
   due: ['Due within 24 h', 'Échéance sous 24 h'],
   expired: ['Expired', 'Expirées'],
   delayed: ['Delayed', 'En retard'],

@@ -34,6 +34,9 @@ export function selectRegistrants(
   return selectProfiles(db)
     .select(['revision', 'sortKey'])
     .select([
+      sql<boolean>`exists (select from second_factors where account_id = professionals.id)`.as(
+        'hasSecondFactor',
+      ),
       listingOf(sql`professionals.professional_id`).as('listing'),
       listingOf(sql`(professionals.requested_identity ->> 'professionalId')`).as('requestedListing'),
     ])
