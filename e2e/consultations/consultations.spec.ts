@@ -103,6 +103,9 @@ test('the act keeps what happened in the call, and takes addenda once signed', a
   await must(patient.guest.upload({ documentId, name: 'Prescription.pdf' }, pdf()))
   const drop = { startedAt: clinic.clock.now(), seconds: 12, recovered: true }
   await must(gp.calls.reportIncident({ actId, id: randomUUID(), ...drop }))
+  await expect(text(page, 'Connection lost for 12 s, then restored')).toBeVisible()
+  await must(patient.guest.send({ id: randomUUID(), body: 'I forgot to mention my knee' }))
+  await expect(text(page, 'I forgot to mention my knee')).toBeVisible()
 
   await field(page, 'Report').fill('Seen by video. Nothing abnormal.')
   await confirmed(page, 'Close act', 'Sign and close')
@@ -189,7 +192,7 @@ test('Home shows the next call as its only card, and ends today at the viewer’
   await expect(group('Needs you')).toHaveText([
     /DIALLO.*Report due/,
     /DURAND.*Nurse has joined/,
-    /PETIT.*14:20 · Assisted.*Nurse pending/,
+    /PETIT.*Nurse pending.*14:20 · Assisted/,
   ])
   await expect(group('Upcoming')).toHaveText([/KLEIN.*01:20/])
   ;(await joinRoom(clinic, gp.calls.ticket({ actId: assisted.actId }))).socket.close()

@@ -61,7 +61,8 @@ test('a consultation is scheduled in the device’s time zone, once, through a r
   })
   await expect(text(page, spaced(act.inviteCode))).toBeVisible()
   await expect(text(page, 'Valid from 14:00 to 15:30')).toBeVisible()
-  await expect(button(page, 'Join call')).toBeDisabled()
+  await expect(text(page, /You can join the call from .*14:20/)).toBeVisible()
+  await expect(button(page, 'Join call')).toHaveCount(0)
   await expect(button(page, 'Close act')).toBeDisabled()
   expect((await clinic.mailTo(EMAIL)).map((mail) => mail.text)).toEqual([
     expect.stringContaining('14:30 (Réunion Time)'),

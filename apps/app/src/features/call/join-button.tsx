@@ -18,7 +18,7 @@ const useTexts = defineTexts({
   join: ['Join call', 'Rejoindre l’appel'],
   return: ['Return to call', 'Revenir à l’appel'],
   opensAt: [
-    (when: string) => `The call opens at ${when}.`,
+    (when: string) => `You can join the call from ${when}.`,
     (when: string) => `Ouverture de l’appel : ${when}.`,
   ],
   offline: [
@@ -45,9 +45,11 @@ export function JoinButton({ act, look = 'filled' }: JoinButtonProps): ReactElem
     return <Button look={look} icon={Video} label={texts.return} onPress={() => setMinimised(false)} />
 
   const refusal = whyNotJoin(act, now)
+  if (refusal === 'too_early')
+    return <Text size="small">{texts.opensAt(format.moment(joinOpensAt(act), now))}</Text>
+
   const awaitsNurse = refusal === 'nurse_unconfirmed'
   const reason =
-    (refusal === 'too_early' && texts.opensAt(format.moment(joinOpensAt(act), now))) ||
     (refusal && !awaitsNurse && failures[refusal]) ||
     (isOffline && texts.offline) ||
     (open && texts.otherCall)

@@ -75,7 +75,11 @@ export function CallStage(props: CallStageProps): ReactElement {
             align="center"
             justify="center"
             padding={24}
-            style={{ backgroundColor: colors.sunken, borderRadius: RADIUS.card, overflow: 'hidden' }}
+            style={[
+              { backgroundColor: colors.sunken, borderRadius: RADIUS.card, overflow: 'hidden' },
+              // Above an open drawer, one's own picture is level with the words.
+              height < ownSize.height * 3.5 && { paddingRight: ownSize.width + 16 },
+            ]}
           >
             {children}
           </Stack>

@@ -22,7 +22,7 @@ export const useCallTexts = defineTexts({
   flip: ['Flip', 'Inverser'],
   share: ['Share', 'Partager'],
   chat: ['Chat', 'Messages'],
-  documents: ['Documents', 'Documents'],
+  documents: ['Documents', 'Docs'],
   measurements: ['Vitals', 'Constantes'],
   report: ['Report', 'Compte rendu'],
   closePanel: ['Close the panel', 'Fermer le volet'],

@@ -33,7 +33,14 @@ export function Incidents({ incidents }: Pick<ActView, 'incidents'>): ReactEleme
   )
 }
 
-export function WrittenInCall({ actId }: { actId: string }): ReactElement | null {
+/** In plain view while the report is due, since a patient may write after the professional has left. */
+export function WrittenInCall({
+  actId,
+  isFolded,
+}: {
+  actId: string
+  isFolded: boolean
+}): ReactElement | null {
   const texts = useConsultationTexts()
   const actTexts = useActTexts()
   const format = useFormat()
@@ -41,18 +48,23 @@ export function WrittenInCall({ actId }: { actId: string }): ReactElement | null
   const messages = reading.value?.items
   if (!messages) return reading.isOffline ? null : <FailureNotice {...reading} title={texts.inCall} />
   if (messages.length === 0) return null
-  return (
+  const written = (
+    <Panel>
+      {messages.map(({ id, authorId, authorName, body, document, sentAt }) => (
+        <Stack key={id} gap={0}>
+          <Text size="small" color="muted">
+            {dotted(authorName, !authorId && actTexts.thePatient, format.time(sentAt))}
+          </Text>
+          <Text selectable>{dotted(body, document?.name)}</Text>
+        </Stack>
+      ))}
+    </Panel>
+  )
+  return isFolded ? (
     <Disclosure title={texts.inCall} summary={texts.messages(messages.length)}>
-      <Panel>
-        {messages.map(({ id, authorId, authorName, body, document, sentAt }) => (
-          <Stack key={id} gap={0}>
-            <Text size="small" color="muted">
-              {dotted(authorName, !authorId && actTexts.thePatient, format.time(sentAt))}
-            </Text>
-            <Text selectable>{dotted(body, document?.name)}</Text>
-          </Stack>
-        ))}
-      </Panel>
+      {written}
     </Disclosure>
+  ) : (
+    <Section title={texts.inCall}>{written}</Section>
   )
 }

@@ -11,8 +11,8 @@ import { FailureNotice, Notice } from '@/ui/notice'
 
 const useTexts = defineTexts({
   missing: [
-    'A patient on the nurse’s device ticks no consent form. Ask them, and record it here.',
-    'Sur l’appareil de l’IDE, le patient ne coche aucun consentement. Demandez-le-lui, puis notez-le ici.',
+    'Ask whether the patient agrees to a consultation by video.',
+    'Demandez au patient s’il accepte une consultation par vidéo.',
   ],
   record: ['The patient consents', 'Le patient consent'],
 })

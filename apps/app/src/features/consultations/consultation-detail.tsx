@@ -10,15 +10,13 @@ import { useActTexts } from '@/features/acts/texts'
 import { useWritings } from '@/features/acts/writing/use-writings'
 import { ActExports } from '@/features/exports/records'
 import { Notice } from '@/ui/notice'
-import { Section } from '@/ui/section'
-import { Text } from '@/ui/text'
-import { useBookingTexts } from './booking-texts'
 import { Incidents, WrittenInCall } from './call-record'
 import { Closing } from './closing'
 import { Consent } from './consent'
 import { Invitation } from './invitation'
 import { Measurements } from './measurements'
 import { NextStep } from './next-step'
+import { Reason } from './reason'
 
 export interface ConsultationDetailProps {
   act: ActView
@@ -31,23 +29,20 @@ export function ConsultationDetail({
   onOpenDocument,
   onCompare,
 }: ConsultationDetailProps): ReactElement {
-  const texts = useBookingTexts()
   const actTexts = useActTexts()
   const { writings } = useWritings(act)
   const isOpen = !whyClosed(act, useNow())
   const wasJoined = act.audit.some(({ action }) => action === 'joined')
+  const written = wasJoined && act.patient && <WrittenInCall actId={act.id} isFolded={!isOpen} />
   return (
     <>
       <NextStep act={act} />
       {!act.patient && <Notice tone="muted" text={actTexts.identityWithdrawn} />}
-      {act.question ? (
-        <Section title={texts.reason}>
-          <Text selectable>{act.question}</Text>
-        </Section>
-      ) : null}
+      <Reason act={act} />
       <Declines act={act} />
       <Consent act={act} />
       <Invitation act={act} />
+      {isOpen && written}
       {isOpen && act.role === 'requester' && <Closing act={act} />}
       {writings}
       <ActExports act={act} />
@@ -55,7 +50,7 @@ export function ConsultationDetail({
       <ActDocuments act={act} onOpen={onOpenDocument} onCompare={onCompare} />
       <Incidents incidents={act.incidents} />
       <Participants act={act} />
-      {wasJoined && act.patient && <WrittenInCall actId={act.id} />}
+      {!isOpen && written}
       <AuditTrail act={act} />
     </>
   )

@@ -63,6 +63,9 @@ export function NextStep({ act }: { act: ActView }): ReactElement {
   }
   const needsNurse = mayRearrange && act.nurseStatus === 'declined'
   const mayBeNoShow = now >= act.dueAt || act.status === 'in_progress'
+  // Under a button as wide as the panel, the ways to put the consultation off are only words.
+  const isAside = mayJoin && !needsNurse && whyNotJoin(act, now) !== 'too_early'
+  const look = isAside ? 'quiet' : 'outline'
   const buttons = [
     mayAccept && (
       <Button
@@ -76,6 +79,7 @@ export function NextStep({ act }: { act: ActView }): ReactElement {
     mayEnd.decline && (
       <Button
         key="decline"
+        look={look}
         label={mayAccept ? stepTexts.decline : texts.withdraw}
         onPress={() => setDialog('decline')}
       />
@@ -83,15 +87,17 @@ export function NextStep({ act }: { act: ActView }): ReactElement {
     mayRearrange && act.type === 'assisted' && (
       <Button
         key="nurse"
-        look={needsNurse ? 'filled' : 'outline'}
+        look={needsNurse ? 'filled' : look}
         label={texts.changeNurse}
         onPress={() => setDialog('nurse')}
       />
     ),
     mayRearrange && (
-      <Button key="reschedule" label={texts.reschedule} onPress={() => setDialog('reschedule')} />
+      <Button key="reschedule" look={look} label={texts.reschedule} onPress={() => setDialog('reschedule')} />
     ),
-    mayEnd.cancel && <Button key="cancel" label={stepTexts.cancel} onPress={() => setDialog('cancel')} />,
+    mayEnd.cancel && (
+      <Button key="cancel" look={look} label={stepTexts.cancel} onPress={() => setDialog('cancel')} />
+    ),
     !whyNotDismiss(act, actor, now) && !act.dismissed && (
       <DismissButton key="dismiss" act={act} step={step} />
     ),
@@ -108,7 +114,11 @@ export function NextStep({ act }: { act: ActView }): ReactElement {
       </Stack>
       <FailureNotice {...step} />
       {mayJoin && <JoinButton act={act} look={needsNurse || isReportNext(act) ? 'outline' : 'filled'} />}
-      {buttons.length > 0 && <Inline wrap>{buttons}</Inline>}
+      {buttons.length > 0 && (
+        <Inline wrap gap={isAside ? 0 : 8} style={isAside && { marginHorizontal: -12, marginVertical: -8 }}>
+          {buttons}
+        </Inline>
+      )}
       {dialog === 'reschedule' && mayRearrange && <RescheduleDialog act={act} onClose={close} />}
       {dialog === 'nurse' && mayRearrange && <NurseDialog act={act} onClose={close} />}
       {(dialog === 'cancel' || dialog === 'decline') && mayEnd[dialog] && (

@@ -3,7 +3,7 @@ import { attachDocuments } from '@telemed/domain/acts/attach-documents'
 import { recordAudit } from '#core/audit'
 import { allowed, found } from '#core/refusal'
 import { type AsGuest, command, type Download, type Route, staged } from '#core/route'
-import type { Tx } from '#core/transaction'
+import { hint, type Tx } from '#core/transaction'
 import { attachedDocumentIds, linkDocuments } from '#features/acts/attach-documents'
 import { openStored } from '#features/documents/read-document'
 import { storeDocument } from '#features/documents/store-document'
@@ -20,6 +20,8 @@ export const guestMessages = command(guest.messages, async (tx) => {
 export const guestSend = command(guest.send, async (tx, { id, body }) => {
   const visit = await lockAdmittedVisit(tx)
   await postMessage(tx, visit.act, { id, ...asAuthor(visit), body, documentId: null })
+  // The professionals may have left the room, whose news would then reach nobody.
+  hint(tx, [visit.act.requesterId, visit.act.nurseId], { kind: 'act', id: visit.act.id })
   return {}
 })
 

@@ -5,6 +5,7 @@ import type { ReactElement, ReactNode } from 'react'
 import { ScrollView, View, type ViewStyle } from 'react-native'
 import type { Reading } from '@/data/read'
 import { Measurements } from '@/features/consultations/measurements'
+import { Reason } from '@/features/consultations/reason'
 import { ReportDraft } from '@/features/consultations/report-draft'
 import { Viewer } from '@/features/documents/viewer/viewer'
 import { IconButton } from '@/ui/button'
@@ -28,6 +29,9 @@ interface PanelProps {
   reading: Reading<ActView>
 }
 
+/** From edge to edge, which keeps four French tabs on one line. */
+const DRAWER = { marginHorizontal: -12 }
+
 /** A drawer under the picture on a phone, a column beside it elsewhere. Closing it loses nothing that was typed. */
 export function Panel({ panel, actId, reading }: PanelProps): ReactElement {
   const texts = useCallTexts()
@@ -37,9 +41,13 @@ export function Panel({ panel, actId, reading }: PanelProps): ReactElement {
   const { pane, panes, document } = panel
   const screen = useWidth()
   const isPhone = screen === 'phone'
-  // The four tabs take 420 in French.
+
   const width = screen === 'sidebar' ? 420 : 380
-  const size: ViewStyle = isPhone ? { flex: document ? 3 : 2 } : document ? { flex: 1.5 } : { width }
+  const size: ViewStyle = isPhone
+    ? { ...DRAWER, flex: document ? 3 : 2 }
+    : document
+      ? { flex: 1.5 }
+      : { width }
   const rule = { borderBottomWidth: 1, borderColor: divider }
 
   const about = (content: (act: ActView) => ReactNode): ReactElement => (
@@ -50,9 +58,21 @@ export function Panel({ panel, actId, reading }: PanelProps): ReactElement {
   const contents: Record<Pane, ReactElement> = {
     chat: <CallChat actId={actId} messages={panel.messages} onRead={panel.read} />,
     documents: about((act) => <CallDocuments act={act} onRead={panel.read} />),
-    measurements: about((act) => <Measurements act={act} />),
+    measurements: about((act) => (
+      <>
+        {!panes.includes('report') && <Reason act={act} />}
+        <Measurements act={act} />
+      </>
+    )),
     report: about((act) =>
-      act.closedAt ? <Text color="muted">{failures.act_closed}</Text> : <ReportDraft act={act} />,
+      act.closedAt ? (
+        <Text color="muted">{failures.act_closed}</Text>
+      ) : (
+        <>
+          <Reason act={act} />
+          <ReportDraft act={act} />
+        </>
+      ),
     ),
   }
 
