@@ -4,6 +4,7 @@ import { build, type OutputOptions, type Plugin } from 'rolldown'
 import { ROOT } from '../root'
 
 const APP = join(ROOT, 'apps/app')
+export const OLDEST_BROWSERS = ['safari15.4', 'chrome93', 'firefox95']
 
 /**
  * A browser remembers an import that failed, so the next try needs another address. A fragment makes one, and
@@ -74,7 +75,7 @@ async function bundle(entry: string, options: OutputOptions): Promise<string> {
     },
     moduleTypes: { '.png': 'dataurl' },
     transform: {
-      target: ['safari15.4', 'chrome93', 'firefox95'],
+      target: OLDEST_BROWSERS,
       define: {
         global: 'globalThis',
         __DEV__: 'false',

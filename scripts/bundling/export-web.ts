@@ -6,7 +6,7 @@ import { promisify } from 'node:util'
 import { brotliCompress, gzip } from 'node:zlib'
 import { build } from 'esbuild'
 import { ROOT } from '../root'
-import { bundleApp, bundleGuest } from './bundle-web'
+import { bundleApp, bundleGuest, OLDEST_BROWSERS } from './bundle-web'
 
 const app = join(ROOT, 'apps/app')
 const target = join(ROOT, 'apps/server/dist/web')
@@ -57,7 +57,7 @@ async function bundleMonitor(folder: string): Promise<void> {
     bundle: true,
     minify: true,
     format: 'esm',
-    target: ['safari15.4', 'chrome93', 'firefox95'],
+    target: OLDEST_BROWSERS,
   })
 }
 

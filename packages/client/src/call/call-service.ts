@@ -5,6 +5,8 @@ import type { ReadonlyStore } from '../store'
 
 export type LinkQuality = 'connecting' | 'good' | 'poor' | 'lost'
 
+export const isUp = (link: LinkQuality): boolean => link === 'good' || link === 'poor'
+
 export interface Participant extends Party {
   link: LinkQuality
   /** What they say that they are sending. */

@@ -1,6 +1,7 @@
 import type { Signal } from '@telemed/contract/room'
 import { SECOND } from '@telemed/domain/time'
-import type { LinkQuality, Participant } from './call-service'
+import { isUp, type LinkQuality } from './call-service'
+import { type Heartbeat, openHeartbeat, type Sending } from './heartbeat'
 import { createLinkWatch, sampleOf } from './link-watch'
 import type { Rtc } from './rtc'
 import { createStandby, type Standby } from './standby'
@@ -8,14 +9,11 @@ import { createStandby, type Standby } from './standby'
 const RESTART_EVERY_MS = 4 * SECOND
 /** A first connection through a relay can take longer than a restart. */
 const FIRST_TRY_MS = 8 * SECOND
-/** Heartbeats that pile up during a cut would only tell of the past. */
-const MOST_QUEUED_BYTES = 256
 /** Time for a still to reach the encoder, before the camera takes its place. */
 const STILL_MS = 30
 const KINDS = ['audio', 'video'] as const
 
 type Kind = (typeof KINDS)[number]
-type Sending = Pick<Participant, 'microphone' | 'camera' | 'isVideoPaused'>
 
 export interface PeerOptions {
   rtc: Rtc
@@ -53,17 +51,8 @@ export interface Peer {
 interface Link {
   id: string
   connection: RTCPeerConnection
-  heartbeat: RTCDataChannel
+  heartbeat: Heartbeat
   standby: Standby
-}
-
-function readSending(heartbeat: string): Sending | null {
-  try {
-    const { microphone, camera, isVideoPaused } = JSON.parse(heartbeat)
-    return { microphone: microphone === true, camera: camera === true, isVideoPaused: isVideoPaused === true }
-  } catch {
-    return null
-  }
 }
 
 export function createPeer(options: PeerOptions): Peer {
@@ -103,22 +92,15 @@ export function createPeer(options: PeerOptions): Peer {
   function open(id: string): Link {
     hangUp()
     const connection = rtc.createConnection(configuration())
-    const heartbeat = connection.createDataChannel('heartbeat', {
-      negotiated: true,
-      id: 0,
-      ordered: false,
-      maxRetransmits: 0,
+    const heartbeat = openHeartbeat(connection, tick, (sending) => {
+      theirs = sending
+      onChange()
     })
     connection.onicecandidate = ({ candidate }) =>
       candidate && signal({ kind: 'candidate', link: id, candidate: candidate.toJSON() })
     connection.ontrack = ({ track }) => {
       if (closed || link?.connection !== connection) return
       streams[track.kind as Kind] = rtc.createStream([track])
-      onChange()
-    }
-    heartbeat.onopen = () => void tick()
-    heartbeat.onmessage = ({ data }) => {
-      theirs = readSending(data) ?? theirs
       onChange()
     }
     link = { id, connection, heartbeat, standby: createStandby(rtc, connection) }
@@ -138,15 +120,12 @@ export function createPeer(options: PeerOptions): Peer {
     beat()
   }
 
-  /** Each heartbeat says what we are sending, so that it needs no server and a lost one is soon made good. */
   function beat(): void {
-    if (link?.heartbeat.readyState !== 'open' || link.heartbeat.bufferedAmount > MOST_QUEUED_BYTES) return
-    const sending: Sending = {
+    link?.heartbeat({
       microphone: offered.audio?.enabled ?? false,
       camera: offered.video !== null,
       isVideoPaused: isHoldingVideo(),
-    }
-    link.heartbeat.send(JSON.stringify(sending))
+    })
   }
 
   async function offer(): Promise<void> {
@@ -178,8 +157,6 @@ export function createPeer(options: PeerOptions): Peer {
     else signal({ kind: 'restart' })
   }
 
-  const isUp = (): boolean => ['good', 'poor'].includes(watch.quality())
-
   async function tick(): Promise<void> {
     link?.standby.apply()
     beat()
@@ -194,7 +171,7 @@ export function createPeer(options: PeerOptions): Peer {
 
     if (isHoldingVideo() !== wasHolding) applyTracks()
     // An offer that cannot arrive would give up the old route, which may yet come back.
-    if (!isUp() && canSignal() && Date.now() >= retryAt) restart()
+    if (!isUp(watch.quality()) && canSignal() && Date.now() >= retryAt) restart()
     onChange()
   }
 
@@ -232,7 +209,7 @@ export function createPeer(options: PeerOptions): Peer {
       }
     },
     onLineBack() {
-      if (!isUp()) restart()
+      if (!isUp(watch.quality())) restart()
     },
     close() {
       closed = true

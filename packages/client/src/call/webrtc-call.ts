@@ -14,6 +14,7 @@ import {
   type CallState,
   createEmitter,
   IDLE,
+  isUp,
   type Participant,
   type TicketSource,
 } from './call-service'
@@ -46,8 +47,6 @@ interface Other {
   /** When they were last heard, once the link counts as lost. */
   downSince: number | null
 }
-
-const isUp = ({ link }: Pick<Participant, 'link'>): boolean => link === 'good' || link === 'poor'
 
 /** The production call: everyone connects to everyone, with our own signalling. */
 export function createWebRtcCall(options: WebRtcCallOptions): CallService {
@@ -134,10 +133,11 @@ export function createWebRtcCall(options: WebRtcCallOptions): CallService {
     if (!mayExchange(other)) return participant
 
     const { wasConnected, downSince } = other
-    other.wasConnected ||= isUp(view)
+    other.wasConnected ||= isUp(view.link)
     other.downSince = view.link === 'lost' ? (downSince ?? Date.now() - SILENCE_MS) : null
-    if (isUp(view) && !wasConnected) emit('participantConnected', participant)
-    if (isUp(view) && downSince !== null) emit('dropped', { msAgo: Date.now() - downSince, recovered: true })
+    if (isUp(view.link) && !wasConnected) emit('participantConnected', participant)
+    if (isUp(view.link) && downSince !== null)
+      emit('dropped', { msAgo: Date.now() - downSince, recovered: true })
     return participant
   }
 
@@ -151,7 +151,7 @@ export function createWebRtcCall(options: WebRtcCallOptions): CallService {
     const talking = participants.filter(({ admitted }) => admitted && isAdmitted())
     wasLineUp &&= line.isUp()
 
-    const isInTrouble = !talking.some(isUp) && (talking.length > 0 || !line.isUp())
+    const isInTrouble = !talking.some(({ link }) => isUp(link)) && (talking.length > 0 || !line.isUp())
     // If the server hears us and not them, the fault is on their side: we stay, and they can come back.
     const isTheirFault =
       line.isUp() && [...others.values()].every((other) => !mayExchange(other) || !isReachable(other))

@@ -17,7 +17,7 @@ async function sendHeld(): Promise<void> {
     const { monitoring, version } = await (await fetch('/api/instance')).json()
     if (!monitoring) return
     const script = `${location.origin}/monitor.js`
-    const { send }: typeof Reporter = await import(/* @metro-ignore */ script)
+    const { send }: typeof Reporter = await import(script)
     send(monitoring, version, held.splice(0))
   } catch {
     // They wait for the connection, or for the next crash.

@@ -8,7 +8,7 @@ import { Refused } from '../refusal'
 import { pageHeaders } from './headers'
 
 /** Files whose names carry their hash. */
-const IMMUTABLE = /^\/(_expo|assets)\//
+const IMMUTABLE = /^\/assets\//
 /** Patients also type it, from a printed sheet. */
 const GUEST_PAGE = /^\/join\/?(\?|$)/i
 

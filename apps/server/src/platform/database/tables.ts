@@ -1,5 +1,6 @@
 import type { AccountTables } from './tables/accounts'
 import type { ActTables } from './tables/acts'
+import type { AuditTables } from './tables/audit'
 import type { BillingTables } from './tables/billing'
 import type { ChatTables } from './tables/chat'
 import type { ConsultationTables } from './tables/consultations'
@@ -14,6 +15,7 @@ export interface Tables
     DirectoryTables,
     PatientTables,
     ActTables,
+    AuditTables,
     BillingTables,
     ChatTables,
     ConsultationTables {}

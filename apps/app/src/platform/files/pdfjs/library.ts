@@ -9,7 +9,7 @@ const HOME = `${location.origin}/assets/pdfjs-${version}`
 let attempt = 0
 
 export async function loadLibrary(): Promise<Library> {
-  const library: Library = await import(/* @metro-ignore */ `${HOME}/pdf.min.mjs?attempt=${attempt}`)
+  const library: Library = await import(`${HOME}/pdf.min.mjs?attempt=${attempt}`)
   library.GlobalWorkerOptions.workerSrc = `${HOME}/pdf.worker.min.mjs?attempt=${attempt}`
   return library
 }

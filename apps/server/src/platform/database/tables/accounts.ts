@@ -69,4 +69,5 @@ export interface AccountTables {
   }
   links: { tokenHash: string; purpose: LinkPurpose; accountId: string | null; expiresAt: Instant }
   rateLimits: { key: string; count: number; resetsAt: Instant }
+  drafts: { ownerId: string; key: string; content: string; savedAt: Instant }
 }

@@ -1,9 +1,8 @@
-import type { AuditAction } from '@telemed/domain/audit'
 import type { CalendarDate } from '@telemed/domain/calendar-date'
 import type { MimeType } from '@telemed/domain/documents/file-rules'
 import type { Sex } from '@telemed/domain/patients/patient'
 import type { Instant } from '@telemed/domain/time'
-import type { Generated, GeneratedAlways } from 'kysely'
+import type { Generated } from 'kysely'
 
 export interface PatientTables {
   patients: {
@@ -39,18 +38,5 @@ export interface PatientTables {
     storagePath: string
     fromPatient: Generated<boolean>
     uploadedAt: Instant
-  }
-  drafts: { ownerId: string; key: string; content: string; savedAt: Instant }
-  auditEvents: {
-    id: string
-    seq: GeneratedAlways<number>
-    action: AuditAction
-    at: Instant
-    actorId: string | null
-    actId: string | null
-    patientId: string | null
-    documentId: string | null
-    accountId: string | null
-    networkId: string | null
   }
 }
