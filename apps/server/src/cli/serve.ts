@@ -1,7 +1,9 @@
 import { Command } from 'commander'
+import { sql } from 'kysely'
 import { issueSetupLink } from '#features/operator/set-up-operator'
 import { systemClock } from '#platform/clock'
 import { type Flags, readConfig } from '#platform/config'
+import type { Database } from '#platform/database/database'
 import { idleSettings } from '#platform/idle-settings'
 import { createLog } from '#platform/log'
 import { mailFolder } from '#platform/mailer'
@@ -10,6 +12,8 @@ import { startServer } from '../server'
 import { offerConsole } from './console'
 import { dataOption } from './data-option'
 import { endOnCrash, failWhileServing, stopOnSignals } from './lifecycle'
+
+const FIRST_CONNECTIONS = 8
 
 export function serveCommand(): Command {
   return new Command('serve')
@@ -46,4 +50,10 @@ async function serve(flags: Flags): Promise<void> {
       `Create the operator's account with this link, which works once, for 24 hours:\n  ${setupLink}`,
   ]
   console.log(lines.filter(Boolean).join('\n'))
+  await openConnections(server.services.db)
+}
+
+/** Otherwise a request waits for a new one whenever more run together than ever before. */
+async function openConnections(db: Database): Promise<void> {
+  await Promise.allSettled(Array.from({ length: FIRST_CONNECTIONS }, () => sql`select 1`.execute(db)))
 }
