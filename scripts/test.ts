@@ -1,6 +1,6 @@
 import { availableParallelism } from 'node:os'
 import { parseArgs } from 'node:util'
-import { folderInMemory } from './testing/economy'
+import { folderInMemory, YOUNG_HEAP_FLAG } from './testing/economy'
 import { type Share, schedule } from './testing/schedule'
 import { type Suite, succeeds, type Tally } from './testing/suite'
 import { SUITES } from './testing/suites'
@@ -35,6 +35,7 @@ for (const suite of chosen) {
 // Tests throw their data away, and those of durability watch the calls to the disk and not the disk.
 const inMemory = folderInMemory()
 if (inMemory) process.env.TMPDIR ??= inMemory
+process.env.NODE_OPTIONS = `${YOUNG_HEAP_FLAG} ${process.env.NODE_OPTIONS ?? ''}`
 
 async function attempt(suite: Suite, share: Share): Promise<Tally & { note?: string }> {
   try {

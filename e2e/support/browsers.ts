@@ -11,8 +11,8 @@ import { launchWithDevices, type Signature } from '../../scripts/programs/fake-d
  */
 export type Equipment = { signature?: Signature; flags?: string[] } | null
 
-/** These tests' pages live for seconds, which is too short for optimised code to earn back its cost. */
-const SHORT_LIVED = '--js-flags=--no-opt --no-maglev'
+/** These tests' pages live for seconds, which is too short for any but the hottest code to be worth optimising. */
+const SHORT_LIVED = '--js-flags=--invocation-count-for-maglev=10000 --invocation-count-for-turbofan=30000'
 
 function launch(equipment: Equipment, headless: boolean, folder: string): Promise<Browser> {
   if (equipment?.signature) return launchWithDevices(equipment.signature, folder)

@@ -2,6 +2,9 @@ import { mkdtempSync, rmSync, statfsSync, writeFileSync } from 'node:fs'
 import { join } from 'node:path'
 import { isProgram } from '../programs/find'
 
+/** The only flag below that other tools can be given through NODE_OPTIONS. */
+export const YOUNG_HEAP_FLAG = '--max-semi-space-size=64'
+
 /**
  * V8 is tuned for programs that run for hours. Left so, it spends a quarter of a test run on optimising code that
  * will not run again, and on collecting a small young heap.
@@ -9,7 +12,7 @@ import { isProgram } from '../programs/find'
 export const SHORT_LIFE_FLAGS: string[] = [
   '--interrupt-budget=500000',
   '--wasm-tiering-budget=50000000',
-  '--max-semi-space-size=64',
+  YOUNG_HEAP_FLAG,
 ]
 
 /** For a `telemed` command that lives for seconds. It never earns back optimising the embedded database at all. */

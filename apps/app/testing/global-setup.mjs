@@ -1,9 +1,10 @@
 import { tsImport } from 'tsx/esm/api'
 
-/** Prepares the databases as for the browser tests. */
+const run = async (name) =>
+  (await tsImport(`../../../scripts/testing/${name}-setup.ts`, import.meta.url)).default()
+
+/** Prepares PostgreSQL as for the browser tests, or else the embedded database. */
 export default async function setUp() {
-  for (const name of ['embedded', 'browser']) {
-    const setup = await tsImport(`../../../scripts/testing/${name}-setup.ts`, import.meta.url)
-    globalThis.stopPostgres = await setup.default()
-  }
+  globalThis.stopPostgres = await run('browser')
+  if (!process.env.TELEMED_TEST_POSTGRES) await run('embedded')
 }
