@@ -2,7 +2,7 @@ import { availableParallelism } from 'node:os'
 import { defineConfig } from '@playwright/test'
 import { chromiumOptions } from './scripts/programs/chromium'
 
-// There is no webServer: each file starts a server of its own, whose clock it can move.
+// There is no webServer: each test starts a server of its own, whose clock it can move.
 export default defineConfig({
   testDir: 'e2e',
   testMatch: '**/*.spec.ts',
@@ -17,7 +17,7 @@ export default defineConfig({
   expect: { timeout: 15_000 },
   reporter: 'list',
   projects: [
-    { name: 'browser', testIgnore: '**/e2e/media/**' },
+    { name: 'browser', fullyParallel: true, testIgnore: '**/e2e/media/**' },
     // Each of these runs up to three browsers that encode video, and needs the machine to itself.
     { name: 'media', testDir: 'e2e/media', workers: 1, timeout: 240_000, expect: { timeout: 30_000 } },
   ],

@@ -1,7 +1,7 @@
 import { availableParallelism } from 'node:os'
 import { configDefaults, defineConfig } from 'vitest/config'
-import { SHORT_LIFE_FLAGS } from './scripts/testing/economy'
-import { SlowestFirst } from './scripts/testing/slowest-first'
+import { SHORT_LIFE_FLAGS } from './scripts/testing/economy.ts'
+import { SlowestFirst } from './scripts/testing/slowest-first.ts'
 
 const UNIT = ['{packages,apps/app,scripts,bench}/**/*.test.ts', 'apps/server/**/*.unit.test.ts']
 

@@ -1,6 +1,4 @@
-import { mkdtempSync, rmSync, statfsSync, writeFileSync } from 'node:fs'
-import { join } from 'node:path'
-import { isProgram } from '../programs/find'
+import { existsSync, readFileSync, statfsSync } from 'node:fs'
 
 /** The only flag below that other tools can be given through NODE_OPTIONS. */
 export const YOUNG_HEAP_FLAG = '--max-semi-space-size=64'
@@ -27,15 +25,8 @@ const ROOM_BYTES = 6 * 2 ** 30
 
 /** Linux's folder in memory, if it can hold a run's databases and run the programs that a test installs. */
 export function folderInMemory(): string | undefined {
-  if (process.platform !== 'linux') return undefined
-  try {
-    const { bavail, bsize } = statfsSync(IN_MEMORY)
-    const probe = mkdtempSync(join(IN_MEMORY, 'telemed-'))
-    writeFileSync(join(probe, 'program'), '', { mode: 0o700 })
-    const runsPrograms = isProgram(join(probe, 'program'))
-    rmSync(probe, { recursive: true })
-    return runsPrograms && bavail * bsize >= ROOM_BYTES ? IN_MEMORY : undefined
-  } catch {
-    return undefined
-  }
+  if (process.platform !== 'linux' || !existsSync(IN_MEMORY)) return undefined
+  const { bavail, bsize } = statfsSync(IN_MEMORY)
+  const runsPrograms = !/ \/dev\/shm .*\b(noexec|ro)\b/.test(readFileSync('/proc/mounts', 'utf8'))
+  return runsPrograms && bavail * bsize >= ROOM_BYTES ? IN_MEMORY : undefined
 }

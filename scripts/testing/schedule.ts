@@ -8,7 +8,7 @@ export type Manner =
   | 'steady'
   /** As many workers as it is given. */
   | 'heavy'
-  /** Heavy, with programs that leave its session and so would not yield. It waits for the live suites to end. */
+  /** The heaviest, with programs that leave its session and so would not yield. It waits for the live suites to end. */
   | 'pushy'
 
 export interface Share {
@@ -18,11 +18,11 @@ export interface Share {
 }
 
 /** A worker often waits for a timer or another process, so with one each the cores would idle a third of the time. */
-const PLACES_PER_CORE = 1.75
+const PLACES_PER_CORE = 2
 /** Beyond this, more workers only run out of memory and database connections. */
 const MOST_WORKERS = 4
-/** A live suite has one worker, which drives several browsers. */
-const LIVE_PLACES = 2
+/** A live suite has one worker, which drives up to three browsers. */
+const LIVE_PLACES = 3
 
 /** Starts each job as soon as there are places for its workers, and earlier ones first. `run` must not reject. */
 export async function schedule<Job extends { manner: Manner }>(
@@ -32,11 +32,12 @@ export async function schedule<Job extends { manner: Manner }>(
 ): Promise<void> {
   if (jobs.length === 1) return run(jobs[0] as Job, {})
 
-  const places = Math.ceil(cores * PLACES_PER_CORE)
-  // Two heavy suites run at once, so that each fills the other's last, lonely files.
-  const half = Math.min(Math.floor(places / 2), MOST_WORKERS)
-  const workersOf = ({ manner }: Job): number => (manner === 'heavy' || manner === 'pushy' ? half : 1)
-  const placesOf = (job: Job): number => (job.manner === 'live' ? LIVE_PLACES : workersOf(job))
+  const places = cores * PLACES_PER_CORE
+  // Two heavy suites run at once, so that each fills the other's last, lonely files, and a steady one fits beside them.
+  const heavy = Math.min(Math.ceil(cores * 0.75), MOST_WORKERS)
+  const workers = { quick: 1, live: 1, steady: 1, heavy, pushy: Math.min(cores, MOST_WORKERS) }
+  const placesOf = ({ manner }: Job): number =>
+    manner === 'live' ? Math.min(LIVE_PLACES, places) : workers[manner]
   const waiting = new Set(jobs)
   const running = new Map<Job, Promise<unknown>>()
 
@@ -53,7 +54,7 @@ export async function schedule<Job extends { manner: Manner }>(
     for (const job of waiting) {
       if (!canStart(job)) continue
       waiting.delete(job)
-      const done = run(job, { workers: workersOf(job), lowPriority: job.manner !== 'live' })
+      const done = run(job, { workers: workers[job.manner], lowPriority: job.manner !== 'live' })
       running.set(
         job,
         done.then(() => running.delete(job)),

@@ -1,11 +1,13 @@
 import { spawn } from 'node:child_process'
 import { once } from 'node:events'
 import { mkdtemp, readFile, rm } from 'node:fs/promises'
-import { constants, setPriority, tmpdir } from 'node:os'
+import { constants, getPriority, setPriority, tmpdir } from 'node:os'
 import { delimiter, join } from 'node:path'
 import { ROOT } from '../root'
 import { SHORT_LIFE_FLAGS } from './economy'
 import type { Manner, Share } from './schedule'
+
+const LOWER_PRIORITY = Math.min(getPriority() + 10, constants.priority.PRIORITY_LOW)
 
 export interface Tally {
   passed: number
@@ -41,8 +43,7 @@ export async function succeeds(program: string, args: string[], options: Options
     env: { ...process.env, PATH, ...options.env },
     stdio: ['ignore', output, output],
   })
-  if (options.share?.lowPriority && child.pid)
-    setPriority(child.pid, constants.priority.PRIORITY_BELOW_NORMAL)
+  if (options.share?.lowPriority && child.pid) setPriority(child.pid, LOWER_PRIORITY)
   const chunks: Buffer[] = []
   for (const stream of [child.stdout, child.stderr]) stream?.on('data', (chunk) => chunks.push(chunk))
   const [code] = await once(child, 'close')
