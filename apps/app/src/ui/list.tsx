@@ -39,6 +39,8 @@ export function List({ children }: { children: ReactNode }): ReactElement {
 
 export interface RowProps {
   title: string
+  /** For a row that opens its whole title, and must be as high as its neighbour. */
+  isTitleCut?: boolean
   subtitle?: string | undefined
   icon?: Glyph
   /** In place of an icon, such as a thumbnail. */
@@ -55,6 +57,7 @@ export interface RowProps {
 
 export function Row({
   title,
+  isTitleCut,
   subtitle,
   icon,
   leading,
@@ -76,7 +79,9 @@ export function Row({
               {badge}
             </Inline>
           ) : (
-            <Text strong>{title}</Text>
+            <Text strong numberOfLines={isTitleCut ? 1 : undefined}>
+              {title}
+            </Text>
           )}
           {subtitle ? (
             <Text size="small" color="muted" numberOfLines={onPress && 2}>

@@ -60,6 +60,7 @@ function Pane({
     <Stack fill gap={0} role="group" aria-label={label}>
       <Row
         title={image.name}
+        isTitleCut
         subtitle={format.dateTime(image.uploadedAt)}
         trailing={<Icon glyph={ChevronDown} />}
         onPress={() => setChoosing(true)}
