@@ -6,10 +6,10 @@ import { perServer, type Services } from '../services'
 import type { Session } from '../sessions'
 
 // A device whose socket has just opened reads again all that it shows. When thousands come back together, their
-// readings take turns, and leave most of the pool to whoever is already at work, and to every write.
+// readings take turns, and leave half of the pool to whoever is already at work, and to every write.
 
 export const CATCH_UP_MS = 30 * SECOND
-export const READINGS_AT_ONCE = 6
+export const READINGS_AT_ONCE = 8
 /** Those that share a look-up of sessions are all opened in one turn of the event loop. */
 const HANDSHAKES_AT_ONCE = 16
 
