@@ -142,6 +142,9 @@ test('a new code frees the invitation from a device, and goes to the corrected a
   await expect(text(page, 'In use on a device')).toBeVisible()
   await button(page, 'New code…').click()
   await fill(dialog(page), { 'Patient’s e-mail': EMAIL })
+  await page.reload()
+  await button(page, 'New code…').click()
+  await expect(text(page, 'What you had typed is back.')).toBeVisible()
   await button(dialog(page), 'Issue new code').click()
 
   await expect(text(page, `Mailed to ${EMAIL}`)).toBeVisible()

@@ -12,10 +12,11 @@ import { type ReactElement, useState } from 'react'
 import { client } from '@/data/client'
 import { useNow } from '@/data/clock'
 import { useActStep } from '@/features/acts/use-act-step'
+import { RestoredNotice } from '@/features/unsaved/restored-notice'
+import { useKeptForm } from '@/features/unsaved/use-kept-form'
 import { copyText, HAS_SHARE_SHEET, printPage, shareText, writeSms } from '@/platform/files/pass-on'
 import { Button } from '@/ui/button'
 import { Dialog } from '@/ui/dialog'
-import { useForm } from '@/ui/form'
 import { useFormat } from '@/ui/format'
 import { useLanguage } from '@/ui/language'
 import { FailureNotice, Notice } from '@/ui/notice'
@@ -118,7 +119,7 @@ function Card(issued: Issued): ReactElement {
 function ReissueDialog({ act, code, invitation, onClose }: Issued & { onClose(): void }): ReactElement {
   const texts = useInvitationTexts()
   const step = useActStep()
-  const form = useForm({
+  const form = useKeptForm(`reissue/${act.id}`, {
     schema: acts.reissueInvitation.input,
     initial: {
       actId: act.id,
@@ -138,6 +139,7 @@ function ReissueDialog({ act, code, invitation, onClose }: Issued & { onClose():
       }
     >
       <Text>{texts.reissueText}</Text>
+      {form.isRestored && <RestoredNotice />}
       <ContactFields email={form.field('patientEmail')} phone={form.field('patientPhone')} />
       <FailureNotice failure={form.failure} retry={form.submit} />
     </Dialog>

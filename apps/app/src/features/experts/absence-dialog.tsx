@@ -5,10 +5,11 @@ import type { ReactElement } from 'react'
 import { client } from '@/data/client'
 import { serverNow } from '@/data/clock'
 import { useWrite } from '@/data/write'
+import { RestoredNotice } from '@/features/unsaved/restored-notice'
+import { useKeptForm } from '@/features/unsaved/use-kept-form'
 import { Button } from '@/ui/button'
 import { Dialog } from '@/ui/dialog'
 import { Problem } from '@/ui/field'
-import { useForm } from '@/ui/form'
 import { localDate } from '@/ui/format'
 import { MomentField } from '@/ui/moment-field'
 import { FailureNotice } from '@/ui/notice'
@@ -27,7 +28,7 @@ export function AbsenceDialog({
   const texts = useExpertTexts()
   const common = useCommonTexts()
   const write = useWrite()
-  const form = useForm({
+  const form = useKeptForm('absence', {
     schema: experts.setAbsence.input,
     initial: absence ?? { from: localDate(serverNow()), until: localDate(after(serverNow(), 7 * DAY)) },
     failure: write.failure,
@@ -42,6 +43,7 @@ export function AbsenceDialog({
       action={<Button look="filled" label={common.save} onPress={form.submit} isBusy={write.isBusy} />}
     >
       <Text>{texts.absenceHelp}</Text>
+      {form.isRestored && <RestoredNotice />}
       <Inline wrap gap={12}>
         <MomentField {...from} kind="date" label={texts.firstDay} isWrong={!!fromProblem} />
         <MomentField {...until} kind="date" label={texts.lastDay} isWrong={!!untilProblem} />
