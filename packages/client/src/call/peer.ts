@@ -61,7 +61,8 @@ export function createPeer(options: PeerOptions): Peer {
   const watch = createLinkWatch()
   let link: Link | null = null
   let offered: Record<Kind, MediaStreamTrack | null> = { audio: null, video: null }
-  let theirs: Sending = { microphone: false, camera: false, isVideoPaused: false }
+  // Sound and picture can come before the first heartbeat, and must not be called off meanwhile.
+  let theirs: Sending = { microphone: true, camera: true, isVideoPaused: false }
   let mayExchange = false
   let isSampling = false
   let turn = 0

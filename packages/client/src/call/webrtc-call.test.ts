@@ -13,13 +13,13 @@ const pass = (seconds) => vi.advanceTimersByTimeAsync(seconds * 1000)
 
 /** A doctor who has joined a room with a guest. Bytes arrive while `world.isHeard`. */
 function joined() {
-  const world = { isHeard: true, offers: 0, tickets: 0, credential: null, socket: null }
+  const world = { isHeard: true, offers: 0, tickets: 0, credential: null, socket: null, channel: {} }
   let bytesReceived = 0
   const configure = ({ iceServers }) => Object.assign(world, iceServers[0])
   const nothing = async () => ({})
   const connection = {
     ...{ addTransceiver: nothing, createOffer: nothing, setLocalDescription: nothing, close: nothing },
-    createDataChannel: () => ({}),
+    createDataChannel: () => world.channel,
     getTransceivers: () => [],
     setConfiguration: configure,
     async getStats() {
@@ -86,6 +86,14 @@ test('late in a long call, a new route is sought with new relay credentials', as
   world.isHeard = false
   await pass(3)
   expect(world.credential).toBe(2)
+})
+
+test('nobody is shown as muted or without a camera before they have said so', async () => {
+  const { call, world } = joined()
+  await pass(2)
+  expect(call.get().participants).toMatchObject([{ link: 'good', microphone: true, camera: true }])
+  world.channel.onmessage({ data: JSON.stringify({ microphone: false, camera: true }) })
+  expect(call.get().participants).toMatchObject([{ microphone: false, camera: true }])
 })
 
 test('a listener that hangs up leaves the call ended', async () => {
