@@ -179,7 +179,10 @@ test('a shared photo and PDF open, and pdf.js loads only then', async ({
         .map(({ name }) => name)
         .filter((name) => /\.m?js/.test(name)),
     )
-  expect(await scripts()).toEqual([expect.stringMatching(/guest-\w+\.js$/)])
+  expect((await scripts()).sort()).toEqual([
+    expect.stringMatching(/guest-\w+\.js$/),
+    expect.stringMatching(/\/warm-up\.js$/),
+  ])
   await button(page, 'Open Prescription.pdf').click()
   await drawnPage(page, 2)
   const [saved] = await Promise.all([page.waitForEvent('download'), button(page, 'Save a copy').click()])
