@@ -46,19 +46,25 @@ export function createThread(client: Client, conversationId: string, cached?: Th
   })
   // Events may overtake the answer to a read, so what they said is kept apart and laid over it.
   const horizons = new Map<string, Horizon>()
-  let lastSeq = 0
+  let [lastSeq, lastMessageAt] = [0, '']
   let turn = Promise.resolve()
   let waitingSync: Promise<void> | null = null
   let timesForgotten = 0
 
   const heldUpTo = (): number => state.get().messages.at(-1)?.seq ?? 0
 
+  function noteMessage(seq: number, sentAt: string): void {
+    if (seq >= lastSeq) [lastSeq, lastMessageAt] = [seq, sentAt]
+  }
+
   function change(changes: Partial<ThreadState>): void {
     const next = { ...state.get(), ...changes }
     const { conversation } = next
-    lastSeq = Math.max(lastSeq, conversation?.lastSeq ?? 0, next.messages.at(-1)?.seq ?? 0)
+    const last = next.messages.at(-1)
+    if (conversation) noteMessage(conversation.lastSeq, conversation.lastMessageAt)
+    if (last) noteMessage(last.seq, last.sentAt)
     const members = conversation?.members.map((member) => raise(member, horizons.get(member.id))) ?? []
-    state.set({ ...next, conversation: conversation && { ...conversation, members, lastSeq } })
+    state.set({ ...next, conversation: conversation && { ...conversation, members, lastSeq, lastMessageAt } })
   }
 
   function forget(): void {
@@ -164,7 +170,7 @@ export function createThread(client: Client, conversationId: string, cached?: Th
         await catchUp()
       }),
     receive(message) {
-      lastSeq = Math.max(lastSeq, message.seq)
+      noteMessage(message.seq, message.sentAt)
       const { conversation, isAtLatest } = state.get()
       if (conversation && isAtLatest) append([message])
       if (heldUpTo() < lastSeq) {
