@@ -21,8 +21,18 @@ export function keyOf({ path }: Endpoint, input: object = {}): [string, object] 
   return [path, input]
 }
 
+let pause: Promise<void> | null = null
+
+/** For a moment in which the device has something more urgent to draw. */
+export function holdRefreshes(ms: number): void {
+  pause ??= new Promise((resolve) => setTimeout(resolve, ms)).then(() => {
+    pause = null
+  })
+}
+
 /** Reads again what is on screen. A read already on its way may predate the change, so it is cancelled first. */
 export async function refresh(filters: QueryFilters = {}): Promise<void> {
+  if (pause) await pause
   await queryClient.cancelQueries(filters)
   await queryClient.invalidateQueries(filters)
 }

@@ -11,8 +11,7 @@ export interface Writing {
   run<Value>(write: () => Promise<Result<Value>>, onDone?: (value: Value) => void): Promise<void>
 }
 
-/** `isHinted` is for a write that the server always follows with a hint, and whose moment is too busy to read twice. */
-export function useWrite({ isHinted = false } = {}): Writing {
+export function useWrite(): Writing {
   const [state, setState] = useState<Pick<Writing, 'isBusy' | 'failure'>>({ isBusy: false, failure: null })
   const isBusy = useRef(false)
   const again = useRef(() => {})
@@ -28,7 +27,7 @@ export function useWrite({ isHinted = false } = {}): Writing {
     setState({ isBusy: false, failure: result.ok ? null : result })
     if (result.ok) onDone?.(result.value)
     // A refusal often means that the screen was out of date.
-    if (result.ok ? !isHinted : !isPassing(result)) void refresh()
+    if (result.ok || !isPassing(result)) void refresh()
   }
   return { ...state, run, retry: () => again.current() }
 }

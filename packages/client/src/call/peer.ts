@@ -9,7 +9,7 @@ import { createStandby, type Standby } from './standby'
 const RESTART_EVERY_MS = 4 * SECOND
 /** A first connection through a relay can take longer than a restart. */
 const FIRST_TRY_MS = 8 * SECOND
-/** Time for a still to reach the encoder, before the camera takes its place. */
+/** Time for a still to reach the encoder, before the next or the camera takes its place. */
 const STILL_MS = 30
 const KINDS = ['audio', 'video'] as const
 

@@ -3,7 +3,7 @@ export interface Slate {
   track: MediaStreamTrack
   /** Draws a frame that has nothing of the camera. */
   wipe(camera: MediaStreamTrack | null): void
-  /** Draws the camera's latest frame, and says whether there was one. */
+  /** Draws the camera's latest frame, and says whether there was one. Without one, it repeats its last drawing. */
   copy(camera: MediaStreamTrack): boolean
 }
 

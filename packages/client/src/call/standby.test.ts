@@ -1,6 +1,9 @@
 import { setImmediate as settle } from 'node:timers/promises'
-import { expect, test } from 'vitest'
+import { afterEach, beforeEach, expect, test, vi } from 'vitest'
 import { createStandby } from './standby'
+
+beforeEach(() => void vi.useFakeTimers({ toFake: ['Date'] }))
+afterEach(() => void vi.useRealTimers())
 
 /** Each switch of the encoder waits in `asked` to be granted or refused. The slate is named after what it holds. */
 function waiting({ hasFrame = true } = {}) {
@@ -41,11 +44,14 @@ const LIVE = { active: true }
 const OFF = { active: false, maxBitrate: 150_000 }
 const CAPPED = { active: true, maxBitrate: 150_000 }
 
-test('a wait has blank frames on an encoder that is off, then one light still, then the camera in full', async () => {
+test('a wait has blank frames on an encoder that is off, then light stills, then the camera in full', async () => {
   const { send } = waiting()
   expect(await send(false).answer('refuse')).toEqual([null, LIVE])
   expect(await send(false).answer()).toEqual(['blank', OFF])
   expect(await send(true).answer()).toEqual(['still', CAPPED])
+  vi.advanceTimersByTime(149)
+  expect(await send(true).answer()).toEqual(['still', CAPPED])
+  vi.advanceTimersByTime(1)
   expect(await send(true).answer('refuse')).toEqual(['camera', CAPPED])
   expect(await send(true).answer()).toEqual(['camera', LIVE])
 })

@@ -3,6 +3,9 @@ import type { Rtc, Slate } from './rtc'
 /** A first frame that is given more takes a quarter of a second to leave, and holds up those behind it. */
 const STILL_BITS_PER_SECOND = 150_000
 
+/** A busy device may lose the first still, or the second. */
+const STILLS_FOR_MS = 150
+
 type Mode = 'off' | 'still' | 'live'
 
 /**
@@ -11,7 +14,7 @@ type Mode = 'off' | 'still' | 'live'
  * camera reaches it before, so privacy does not rest on the switch.
  */
 export interface Standby {
-  /** Returns what to send now. Just after a wait it is a still, since the camera's next frame may be 70 ms away. */
+  /** Returns what to send now. Just after a wait it is a new still, since the camera's next frame may be 70 ms away. */
   choose(mayExchange: boolean, camera: MediaStreamTrack | null): MediaStreamTrack | null
   /** Brings the encoder into line with the last choice. What fails is made good by the next call. */
   apply(): void
@@ -22,6 +25,7 @@ export function createStandby({ createSlate }: Rtc, connection: RTCPeerConnectio
   let lastCamera: MediaStreamTrack | null = null
   let wanted: Mode = 'live'
   let mode: Mode = 'live'
+  let stillsUntil = 0
   let steps = Promise.resolve()
 
   async function step(): Promise<void> {
@@ -40,6 +44,8 @@ export function createStandby({ createSlate }: Rtc, connection: RTCPeerConnectio
       }
       await sender.setParameters(parameters)
       mode = next
+      // The first was drawn for an encoder that may not have been on yet.
+      if (wanted === 'still' && lastCamera) slate?.copy(lastCamera)
     }
     if (wanted !== 'off' || mode !== 'off') return
     slate ??= createSlate()
@@ -49,7 +55,10 @@ export function createStandby({ createSlate }: Rtc, connection: RTCPeerConnectio
 
   return {
     choose(mayExchange, camera) {
-      const still = mayExchange && wanted === 'off' && camera && slate?.copy(camera) ? slate.track : null
+      if (wanted === 'off') stillsUntil = Date.now() + STILLS_FOR_MS
+      const isEarly = mayExchange && wanted !== 'live' && Date.now() < stillsUntil
+      // One's own picture has no frame while its page changes, and the last still then stands.
+      const still = isEarly && camera && (slate?.copy(camera) || wanted === 'still') ? slate?.track : null
       wanted = still ? 'still' : mayExchange ? 'live' : 'off'
       lastCamera = camera
       return mayExchange ? (still ?? camera) : null

@@ -2,6 +2,7 @@ import type { CallState, Participant } from '@telemed/client/call/call-service'
 import DoorOpen from 'lucide-react-native/icons/door-open'
 import type { ReactElement } from 'react'
 import { client } from '@/data/client'
+import { holdRefreshes } from '@/data/query-client'
 import { useWrite } from '@/data/write'
 import { Button } from '@/ui/button'
 import { FailureNotice } from '@/ui/notice'
@@ -10,6 +11,9 @@ import { Text } from '@/ui/text'
 import { RADIUS, useColors } from '@/ui/tokens'
 import { useStageTexts } from './stage-texts'
 import { useCallTexts } from './texts'
+
+/** Time for the guest's picture to come, before the pages behind the call are read again. */
+const FIRST_PICTURE_MS = 300
 
 interface WaitingGuestProps {
   actId: string
@@ -21,7 +25,11 @@ interface WaitingGuestProps {
 export function WaitingGuest({ actId, guest, fileName }: WaitingGuestProps): ReactElement {
   const texts = useCallTexts()
   const stage = useStageTexts()
-  const write = useWrite({ isHinted: true })
+  const write = useWrite()
+  function admit(): ReturnType<typeof client.calls.admit> {
+    holdRefreshes(FIRST_PICTURE_MS)
+    return client.calls.admit({ actId, partyId: guest.id })
+  }
   return (
     <Stack
       gap={8}
@@ -45,7 +53,7 @@ export function WaitingGuest({ actId, guest, fileName }: WaitingGuestProps): Rea
           icon={DoorOpen}
           label={texts.admit}
           isBusy={write.isBusy}
-          onPress={() => write.run(() => client.calls.admit({ actId, partyId: guest.id }))}
+          onPress={() => write.run(admit)}
         />
       </Inline>
       <FailureNotice {...write} title={texts.admitFailed} />

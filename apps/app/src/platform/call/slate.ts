@@ -24,10 +24,8 @@ export function createSlate(): Slate {
     },
     copy(camera) {
       const player = playerOf(camera)
-      if (!player) return false
-      fit(player)
-      context?.drawImage(player, 0, 0, canvas.width, canvas.height)
-      return true
+      context?.drawImage(player ?? canvas, 0, 0, canvas.width, canvas.height)
+      return player !== null
     },
   }
 }

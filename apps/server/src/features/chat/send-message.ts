@@ -15,9 +15,10 @@ type Lane = (posting: Posting) => Promise<Outcome>
 const LANES = 3
 
 const storeTogether = perServer((services) => {
-  const lanes = Array.from({ length: LANES }, () => openLane(services))
+  // The embedded database has one connection, so more lanes would only make smaller batches.
+  const lanes = Array.from({ length: services.config.databaseUrl ? LANES : 1 }, () => openLane(services))
   return (posting: Posting): Promise<Outcome> =>
-    (lanes[Number.parseInt(posting.conversationId.slice(-4), 16) % LANES] as Lane)(posting)
+    (lanes[Number.parseInt(posting.conversationId.slice(-4), 16) % lanes.length] as Lane)(posting)
 })
 
 /** The sends that wait in a lane share one transaction, and so one commit. */
