@@ -52,10 +52,7 @@ test('on a poor link the video pauses and the sound goes on, and the video retur
     packetQueueLength: 30,
   })
 
-  for (const [party, other] of [
-    [doctor, guest],
-    [guest, doctor],
-  ]) {
+  async function expectSoundAlone(party, other) {
     await expect(text(party.page, /^Video paused to save the sound/)).toBeVisible({ timeout: 60_000 })
     await expect(async () => {
       const before = await linkTo(party, other)
@@ -67,6 +64,8 @@ test('on a poor link the video pauses and the sound goes on, and the video retur
     }).toPass({ timeout: 60_000 })
     await expectToHear(party, other)
   }
+  // Both at once: a first pause lasts 10 seconds, and the video that is then tried may be light enough to stay.
+  await Promise.all([expectSoundAlone(doctor, guest), expectSoundAlone(guest, doctor)])
 
   await guest.setNetwork()
   for (const { page } of [doctor, guest])

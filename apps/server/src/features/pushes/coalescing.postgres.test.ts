@@ -22,7 +22,7 @@ test('a message that is stored while its conversation’s job is ending is still
   await transact(clinic.server.services, { me: null }, async (tx) => {
     const posting = { id: randomUUID(), conversationId, authorId: gp.id, body: 'Second', documentId: null }
     // This finds the first message's job, and queues none. That job then finds nothing new, and tries to end.
-    await storeMessages(tx, [{ ...posting, writtenAt: tx.now }])
+    await storeMessages({ ...tx, commitWithNext() {} }, [{ ...posting, writtenAt: tx.now }])
     sweeping = clinic.advance(30 * SECOND)
     await expect
       .poll(async () => (await blocked.execute(clinic.db)).rows, { timeout: 20_000 })
