@@ -55,13 +55,13 @@ function readAll({ requester, patientId, actId, visit }) {
 }
 
 for (const [salt, [name, endpoint]] of namedEndpoints(api).entries()) {
-  test.concurrent(`${name} never fails on generated input`, async ({ expect }) => {
+  test.concurrent(`${name} never fails on generated input`, async ({ expect, onTestFinished }) => {
     const isRead = endpoint.method === 'GET'
     let call = await validCall(name, isRead)
     const { actId, patientId, documentId, networkId, conversationId, visit } = call.scene
     const ids = [actId, patientId, documentId, networkId, conversationId, visit.actId]
     ids.push(...['requester', 'expert', 'nurse', 'suspended', 'operator'].map((kind) => call.scene[kind].id))
-    const socket = endpoint.socket && (await rawSocket(server, call.caller))
+    const socket = endpoint.socket && (await rawSocket(server, call.caller, onTestFinished))
 
     const fields = Object.entries(endpoint.input.describe().fields)
     const files = endpoint.upload ? [call.file, pdf(), await jpeg(), fixture('upright.heic')] : []

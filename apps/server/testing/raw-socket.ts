@@ -6,11 +6,16 @@ import { onTestFinished } from 'vitest'
 import { WebSocket } from 'ws'
 
 /** A socket as a script would use it, which never reconnects. Rejects with the status of a refused handshake. */
-export async function rawSocket({ url }: { url: string }, { token }: { token?: string }) {
+export async function rawSocket(
+  { url }: { url: string },
+  { token }: { token?: string },
+  whenOver = onTestFinished,
+) {
   const socket = new WebSocket(url.replace('http', 'ws') + SOCKET_PATH, {
     headers: token ? { authorization: `Bearer ${token}` } : {},
   })
-  onTestFinished(() => socket.terminate())
+  // A concurrent test gives its own, since the global one belongs to whichever test ran last.
+  whenOver(() => socket.terminate())
   const closed = new Promise<number>((resolve) => socket.on('close', resolve))
   await once(socket, 'message')
 
