@@ -1,4 +1,4 @@
-/** A video track that gives one frame at each drawing, of the camera's size. See `standby.ts`. */
+/** A video track that gives one frame at each drawing, small and of the camera's shape. See `standby.ts`. */
 export interface Slate {
   track: MediaStreamTrack
   /** Draws a frame that has nothing of the camera. */
